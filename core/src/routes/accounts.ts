@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import {
+  accessLogEntrySchema,
+  deviceClaimSchema,
+  deviceSchema,
+  displayNameSchema,
+  emailSchema,
+  passwordSchema,
+  signedInSchema,
+  userSchema,
+} from '../accounts/account';
+import { idParams, okReply, type RouteTable } from './route';
+
+const email = emailSchema;
+const code = z.string().trim().min(1, 'Enter the code').max(64);
+const device = deviceClaimSchema.optional();
+const currentPassword = z.string().min(1, 'Enter your password').max(1024);
+
+export const accountRoutes = {
+  signUp: {
+    method: 'post',
+    path: '/auth/sign-up',
+    summary: 'Start an account, and e-mail its confirmation code',
+    open: true,
+    body: z.object({
+      email,
+      password: passwordSchema,
+      displayName: displayNameSchema.optional(),
+    }),
+    reply: okReply,
+  },
+  confirmSignUp: {
+    method: 'post',
+    path: '/auth/confirm',
+    summary: 'Confirm a new account with the e-mailed code, and sign in',
+    open: true,
+    body: z.object({ email, code, device }),
+    reply: signedInSchema,
+  },
+  signIn: {
+    method: 'post',
+    path: '/auth/sign-in',
+    summary: 'Sign in',
+    open: true,
+    body: z.object({ email, password: currentPassword, device }),
+    reply: signedInSchema,
+  },
+  requestReset: {
+    method: 'post',
+    path: '/auth/reset',
+    summary: 'E-mail a code for resetting the password',
+    open: true,
+    body: z.object({ email }),
+    reply: okReply,
+  },
+  confirmReset: {
+    method: 'post',
+    path: '/auth/reset/confirm',
+    summary: 'Set a new password, end other sign-ins, and sign in',
+    open: true,
+    body: z.object({ email, code, password: passwordSchema, device }),
+    reply: signedInSchema,
+  },
+  refresh: {
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for a new pair of tokens',
+    open: true,
+    body: z.object({ refreshToken: z.string().max(256) }),
+    reply: signedInSchema,
+  },
+  signOut: {
+    method: 'post',
+    path: '/auth/sign-out',
+    summary: "Revoke this device's tokens",
+    reply: okReply,
+  },
+  getAccount: {
+    method: 'get',
+    path: '/account',
+    summary: 'The signed-in clinician',
+    reply: userSchema,
+  },
+  updateAccount: {
+    method: 'patch',
+    path: '/account',
+    summary: 'Change the display name or the remembered patient',
+    body: z.object({
+      displayName: displayNameSchema.optional(),
+      lastPatientKey: z.string().max(200).nullable().optional(),
+    }),
+    reply: userSchema,
+  },
+  deleteAccount: {
+    method: 'post',
+    path: '/account/delete',
+    summary: 'Delete the account and all of its records',
+    body: z.object({ password: currentPassword }),
+    reply: okReply,
+  },
+  listDevices: {
+    method: 'get',
+    path: '/account/devices',
+    summary: 'The devices that are signed in',
+    reply: z.object({ devices: z.array(deviceSchema) }),
+  },
+  revokeDevice: {
+    method: 'delete',
+    path: '/account/devices/:id',
+    summary: 'Sign a device out',
+    params: idParams,
+    reply: okReply,
+  },
+  listAccessLog: {
+    method: 'get',
+    path: '/account/access-log',
+    summary: "A page of the clinician's own audit entries, newest first",
+    query: z.object({ cursor: z.string().optional() }),
+    reply: z.object({
+      entries: z.array(accessLogEntrySchema),
+      nextCursor: z.string().nullable(),
+    }),
+  },
+} as const satisfies RouteTable;

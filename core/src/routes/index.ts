@@ -1,0 +1,27 @@
+import type { z } from 'zod';
+import { accountRoutes } from './accounts';
+import { noteRoutes } from './notes';
+import { visitRoutes } from './visits';
+
+export const ROUTES = {
+  ...accountRoutes,
+  ...visitRoutes,
+  ...noteRoutes,
+};
+
+type Routes = typeof ROUTES;
+type Part = 'params' | 'query' | 'body';
+
+export type RouteName = keyof Routes;
+
+/** What a caller passes. */
+export type RouteInput<N extends RouteName> = {
+  [P in keyof Routes[N] & Part]: z.input<Routes[N][P]>;
+};
+
+/** What a handler receives, once validated. */
+export type RouteRequest<N extends RouteName> = {
+  [P in keyof Routes[N] & Part]: z.output<Routes[N][P]>;
+};
+
+export type RouteReply<N extends RouteName> = z.output<Routes[N]['reply']>;
