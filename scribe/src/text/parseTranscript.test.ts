@@ -1,0 +1,57 @@
+import { describe, expect, test } from 'vitest';
+import { survivesMutations } from '../../../test/support/mutations';
+import { parseTranscript } from './parseTranscript';
+
+const CLEAN = "doctor: Any fever?\npatient: It's one oh one. Plan: rest.\n";
+const AS_SAVED = {
+  brackets: "[doctor] Any fever?\n[patient] It's one oh one. Plan: rest.",
+  'other case and Windows line ends':
+    '\uFEFFDOCTOR: Any fever?\r\n\r\nPatient : It’s one oh one. Plan: rest.\r\n',
+  'a title':
+    "Visit transcript\nDate: 4 May\n\nDr. Okoye: Any fever?\nPt: It's one oh one. Plan: rest.",
+  'wrapped lines': "D:\nAny fever?\nP: It's one\n  oh one.\nPlan: rest.",
+  times:
+    "[00:01] Doctor: Any fever?\nPatient (0:04): It's one oh one. Plan: rest.",
+  Markdown:
+    "# Visit\n- **Doctor:** Any fever?\n- **Patient**: It's one oh one. Plan: rest.",
+  'tabs and dashes':
+    "Doctor\tAny fever?\nPatient - It's one oh one. Plan: rest.",
+};
+
+describe('parseTranscript', () => {
+  test('gives a turn per line, with digits for spoken numbers', () => {
+    expect(parseTranscript(CLEAN)).toEqual([
+      { speaker: 0, role: 'clinician', start: 0, end: 0, text: 'Any fever?' },
+      {
+        speaker: 1,
+        role: 'patient',
+        start: 0,
+        end: 0,
+        text: "It's 101. Plan: rest.",
+      },
+    ]);
+  });
+
+  test.each(Object.entries(AS_SAVED))('reads %s the same', (_, text) => {
+    expect(parseTranscript(text)).toEqual(parseTranscript(CLEAN));
+  });
+
+  test('tells companions from the patient', () => {
+    const turns = parseTranscript("patient: Hi.\nPatient's wife: He snores.");
+    expect(turns.map(({ role }) => role)).toEqual(['patient', 'other']);
+  });
+
+  test.each([
+    [' \n', /empty/],
+    ['Just some prose.', /Start each turn with its speaker/],
+    ['doctor: Hi.\nAnna: Hi.\ndoctor: Pain?\nAnna: No.', /who "anna" is/],
+  ])('refuses %j, naming the cause', (text, message) => {
+    expect(() => parseTranscript(text)).toThrow(message);
+  });
+
+  test('survives mutated transcripts', async () => {
+    const samples = Object.values(AS_SAVED);
+    const { parsed } = await survivesMutations(samples, parseTranscript);
+    expect(parsed).toBeGreaterThan(0);
+  });
+});
