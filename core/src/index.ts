@@ -5,6 +5,7 @@ export * from './limits';
 export * from './notes/applyNoteChange';
 export * from './notes/assessmentPlan';
 export * from './notes/exportNote';
+export * from './notes/decisions';
 export * from './notes/fact';
 export * from './notes/layout';
 export * from './notes/listEdits';

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { codeRoutes } from './codes';
 import { noteRoutes } from './notes';
 import { visitRoutes } from './visits';
 
@@ -7,6 +8,7 @@ export const ROUTES = {
   ...accountRoutes,
   ...visitRoutes,
   ...noteRoutes,
+  ...codeRoutes,
 };
 
 type Routes = typeof ROUTES;
