@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { codeRoutes } from './codes';
+import { emrRoutes } from './emr';
 import { noteRoutes } from './notes';
 import { visitRoutes } from './visits';
 
@@ -8,6 +9,7 @@ export const ROUTES = {
   ...accountRoutes,
   ...visitRoutes,
   ...noteRoutes,
+  ...emrRoutes,
   ...codeRoutes,
 };
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addendumSchema, syncItemSchema } from '../emr/sync';
 import { countSchema, dateSchema, idSchema, instantSchema } from '../fields';
 import { noteSchema } from '../notes/note';
 import { codeSuggestionSchema, insightSchema } from '../notes/suggestions';
@@ -41,5 +42,8 @@ export const visitDetailSchema = visitSchema.extend({
   /** True while Regenerate runs. The status stays `draft`. */
   regenerating: z.boolean(),
   canUndoRegenerate: z.boolean(),
+  /** What a sync has added to the EMR, or still has to. Empty before one. */
+  emrEntries: z.array(syncItemSchema),
+  addenda: z.array(addendumSchema),
 });
 export type VisitDetail = z.infer<typeof visitDetailSchema>;
