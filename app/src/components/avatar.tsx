@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../constants/tokens';
+import { useTheme } from '../constants/useTheme';
+import { initials } from '../utils/format';
+import { AppText } from './appText';
+
+export function Avatar({ name }: { name: string }) {
+  const { colours } = useTheme();
+  return (
+    <View aria-hidden style={[styles.disc, { backgroundColor: colours.tint }]}>
+      <AppText weight={600} tone="link">
+        {initials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    minWidth: SIZE.target,
+    minHeight: SIZE.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.sm,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,47 @@
+import { Checkbox } from 'expo-checkbox';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { BRAND, RADIUS, SIZE, SPACE } from '../constants/tokens';
+import { useTheme } from '../constants/useTheme';
+import { AppText } from './appText';
+import { CheckLabel } from './checkLabel';
+import { Column, Row } from './layout';
+import type { ToggleProps } from './switchRow';
+
+export function CheckRow({
+  trailing,
+  ...toggle
+}: ToggleProps & { trailing?: ReactNode }) {
+  const { colours } = useTheme();
+  const { text, caption, value, onChange, disabled } = toggle;
+  return (
+    <CheckLabel {...toggle}>
+      <Row gap={SPACE.md} style={styles.row}>
+        <Checkbox
+          accessible={false}
+          importantForAccessibility="no"
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          // Its tick is always white, which the dark theme's fill would drown.
+          color={value ? BRAND.ground : colours.edge}
+          style={styles.box}
+        />
+        <Column fill>
+          <AppText>{text}</AppText>
+          {!!caption && (
+            <AppText variant="caption" tone="inkSoft">
+              {caption}
+            </AppText>
+          )}
+        </Column>
+        {trailing}
+      </Row>
+    </CheckLabel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZE.control, paddingVertical: SPACE.sm },
+  box: { width: 24, height: 24, borderRadius: RADIUS.tag },
+});
