@@ -1,0 +1,68 @@
+import { stemmer } from 'stemmer';
+import { lazy, readTable } from '../tables';
+
+export interface Word {
+  stem: string;
+  start: number;
+  end: number;
+}
+
+/** The rows of a one-column table under `data/note/`. */
+export function tableRows(name: string): string[] {
+  return readTable(`note/${name}`, ['row']).map(({ row }) => row);
+}
+
+export function wordsOf(text: string): Word[] {
+  const words = text.matchAll(
+    /(\d+(?:\.\d+)?|\p{L}[\p{L}\d&]*)(?:['’]\p{L}+)?/gu,
+  );
+  return Array.from(words, ({ 0: whole, 1: word = '', index }) => ({
+    stem: stemmer(word),
+    start: index,
+    end: index + whole.length,
+  }));
+}
+
+export function stemsOf(text: string): string[] {
+  return wordsOf(text).map(({ stem }) => stem);
+}
+
+const plainStems = lazy(
+  () => new Set(stemsOf(tableRows('plainWords.txt').join(' '))),
+);
+
+export function isPlain(stem: string): boolean {
+  return plainStems().has(stem);
+}
+
+export function capitalised(text: string): string {
+  // "eGFR" and "pH" keep their spelling.
+  if (/^\p{Ll}\p{Lu}/u.test(text)) return text;
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function withoutStop(text: string): string {
+  return text.trim().replace(/[.;,]$/, '');
+}
+
+export function asSentence(text: string): string {
+  return `${capitalised(withoutStop(text))}.`;
+}
+
+/** "A", "A and B", "A, B and C". */
+export function listed(items: string[], joint: 'and' | 'or' = 'and'): string {
+  const last = items.at(-1) ?? '';
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} ${joint} ${last}`
+    : last;
+}
+
+export function spliced(
+  text: string,
+  { start, end }: { start: number; end: number },
+  replacement: string,
+): string {
+  return (text.slice(0, start) + replacement + text.slice(end))
+    .replace(/ +(?=[ .,;)])/g, '')
+    .trim();
+}
