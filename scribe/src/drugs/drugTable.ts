@@ -44,6 +44,7 @@ function productNames(): DrugName[] {
     'tier',
     'classes',
     'others',
+    'label',
   ]);
   const byName = new Map(rows.map((row) => [row.name, row]));
   return rows.flatMap((row) => {
@@ -54,7 +55,10 @@ function productNames(): DrugName[] {
       ingredients,
       classes: withWider([row, ...parts].flatMap((it) => items(it.classes))),
       concept: coded?.rxcui
-        ? { rxcui: coded.rxcui, label: coded.name.replace(FORM, ' $1') }
+        ? {
+            rxcui: coded.rxcui,
+            label: coded.label || coded.name.replace(FORM, ' $1'),
+          }
         : null,
       tier: Number(row.tier),
     };

@@ -17,7 +17,7 @@ const MEASURED =
   /^[- ](?:levels?|deficien|insufficien|stud(?:y|ies)|panel|resistan|scor(?:e|ing)|channel|stores|rich|saturation|oxalate|stones?\b|deposit|receptor|diet|foods?\b)/i;
 const IN_BLOOD = /^(?:potassium|calcium|magnesium|iron|testosterone|.*B12)$/;
 const BARE_VALUE =
-  /^ (?:(?:is|was|of) )?(?:low|high|normal|\d+(?:\.\d+)?(?![\d,]|\.\d| ?(?:m?g|mcg|meq|units?|mill|micro)(?!\/d?L)))/i;
+  /^ (?:(?:is|was|of) )?(?:low|high|normal|\d+(?:\.\d+)?(?![.,]?\d| ?(?:m?g|mcg|meq|units?|mill|micro)(?!\/d?L)))/i;
 
 function keyOf(name: string): string {
   return (name.toLowerCase().match(WORD) ?? []).join(' ');

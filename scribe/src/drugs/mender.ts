@@ -1,0 +1,142 @@
+import { findDrugs } from './lexicon';
+import { isDrugWord, isOrdinaryWord } from './realWords';
+import { closestDrug } from './soundAlike';
+
+export interface MendOptions {
+  /** Entries of the patient's medication list. */
+  knownDrugs?: string[];
+  /** Imported tables protect every other drug name and medical term too. */
+  terminology?: { knowsWord(word: string): boolean };
+}
+
+export interface Mended {
+  text: string;
+  mended: { heard: string; written: string }[];
+}
+
+interface Word {
+  text: string;
+  start: number;
+  end: number;
+  isReal: boolean;
+}
+
+interface Mend {
+  start: number;
+  end: number;
+  written: string;
+  score: number;
+}
+
+const WORD = /[\p{L}\d]+(?:['’]\p{L}+)*/gu;
+const MIN_LETTERS = 5;
+const MAX_LETTERS = 30;
+const NEARBY_CHARACTERS = 80;
+const LEAST_SCORE = { amidDrugTalk: 0.93, elsewhere: 0.99, joined: 1 };
+
+const DRUG_TALK =
+  /\b(?:tak(?:e[sn]?|ing)|took|tr(?:y|ied|ying)|us(?:e[ds]?|ing)|(?:am|is|was|been|[a-z]+['’](?:m|s|re)|me|you|also|still) on|start\w*|stop\w*|continu\w+|giv\w+|gave|prescri\w+|refill\w*|medic\w+|meds?|pills?|tablets?|inhalers?|puffers?|cream|dos\w+|allerg\w+|mg|milligrams?)\b/i;
+const BEFORE_A_NAME =
+  /\b(?:dr|doctor|mr|mrs|ms|miss|nurse|name is|name['’]s|named|hi|hello|hey|thanks|thank you|morning|bye|wife|husband|son|daughter|friend|call me)[.,]? $/i;
+
+function wordsOf(text: string, { terminology }: MendOptions): Word[] {
+  return [...text.matchAll(WORD)].map(({ 0: word, index: start }) => {
+    const lower = word.toLowerCase();
+    const isReal =
+      !/^[a-z]+$/.test(lower) ||
+      lower.length === 1 ||
+      lower.length > MAX_LETTERS ||
+      isDrugWord(lower) ||
+      isOrdinaryWord(lower) ||
+      (terminology?.knowsWord(lower) ?? false);
+    return { text: word, start, end: start + word.length, isReal };
+  });
+}
+
+function amidDrugTalk(text: string, { start, end }: Word): boolean {
+  const from = Math.max(0, start - NEARBY_CHARACTERS);
+  const nearby = text.slice(from, end + NEARBY_CHARACTERS);
+  return DRUG_TALK.test(nearby) || findDrugs(nearby).length > 0;
+}
+
+/** After a title or greeting, with or without a first name between. */
+function isPersonsName(text: string, { start }: Word): boolean {
+  const before = text.slice(Math.max(0, start - 40), start);
+  return (
+    BEFORE_A_NAME.test(before) ||
+    BEFORE_A_NAME.test(before.replace(/[A-Z][a-z]+ $/, ''))
+  );
+}
+
+function mendWord(
+  text: string,
+  word: Word,
+  chart: Set<string>,
+): Mend | undefined {
+  if (word.isReal || word.text.length < MIN_LETTERS) return undefined;
+  const match = closestDrug(word.text, chart);
+  const least = amidDrugTalk(text, word)
+    ? LEAST_SCORE.amidDrugTalk
+    : LEAST_SCORE.elsewhere;
+  if (!match || match.score < least) return undefined;
+  return { ...word, written: match.drug.name, score: match.score };
+}
+
+function mendSplit(
+  text: string,
+  [first, second]: [Word, Word],
+  chart: Set<string>,
+): Mend | undefined {
+  const heard = text.slice(first.start, second.end);
+  if (!/^[a-z]+[ -][a-z]+$/i.test(heard)) return undefined;
+  const joined = (first.text + second.text).toLowerCase();
+  if (joined.length <= MIN_LETTERS) return undefined;
+  // Two real words are joined only when they spell the drug exactly.
+  const bothReal = first.isReal && second.isReal;
+  if (bothReal && !(isDrugWord(joined) && amidDrugTalk(text, first))) {
+    return undefined;
+  }
+  if (findDrugs(heard).length > 0) return undefined;
+  const match = closestDrug(joined, chart);
+  if (!match || match.score < LEAST_SCORE.joined) return undefined;
+  const written = match.drug.name;
+  if (isDrugWord(joined) && written.toLowerCase() !== joined) return undefined;
+  if (bothReal && match.drug.kind === 'class') return undefined;
+  return { start: first.start, end: second.end, written, score: match.score };
+}
+
+/**
+ * Rewrites misheard drug names. Only what is no word at all is changed, so one
+ * real drug is never swapped for another.
+ */
+export function mendDrugNames(text: string, options: MendOptions = {}): Mended {
+  const chart = new Set(
+    options.knownDrugs?.flatMap(findDrugs).flatMap((drug) => drug.ingredients),
+  );
+  const words = wordsOf(text, options);
+  const mends: Mend[] = [];
+  for (const [at, word] of words.entries()) {
+    const next = words[at + 1];
+    const candidates = [
+      mendWord(text, word, chart),
+      next && mendSplit(text, [word, next], chart),
+    ];
+    for (const mend of candidates) {
+      if (!mend || isPersonsName(text, word)) continue;
+      const last = mends.at(-1);
+      if (!last || last.end <= mend.start) mends.push(mend);
+      else if (mend.score > last.score) mends.splice(-1, 1, mend);
+    }
+  }
+  return {
+    text: mends.reduceRight(
+      (result, { start, end, written }) =>
+        result.slice(0, start) + written + result.slice(end),
+      text,
+    ),
+    mended: mends.map(({ start, end, written }) => ({
+      heard: text.slice(start, end),
+      written,
+    })),
+  };
+}
