@@ -13,6 +13,8 @@ export const LIMITS = {
   visitsPerUser: 100_000,
   identifier: { min: 1, max: 64 },
   templateSections: { min: 1, max: 20 },
+  titleCharacters: 100,
+  instructionCharacters: 2_000,
   trigger: { min: 2, max: 30 },
   phraseCharacters: 2_000,
   textCharacters: 50_000,
