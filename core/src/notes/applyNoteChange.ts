@@ -1,6 +1,6 @@
 import { ChartwrenError } from '../errors';
 import { LIMITS } from '../limits';
-import { assessmentPlanOf, sectionKinds } from './assessmentPlan';
+import { assessmentPlanOf, kindsHeld } from './assessmentPlan';
 import { emptyBody } from './layout';
 import { editedLists, mergeListEdits } from './listEdits';
 import type { Note, NoteSection, SectionText } from './note';
@@ -53,7 +53,7 @@ function changedSection(note: Note, change: SectionChange): NoteSection {
     case 'removeSentence': {
       const sentence = requireSentence(section, change.index);
       const { body, sentences } = withoutSentence(section, sentence);
-      const empty = emptyBody(sectionKinds(note.template, section.key));
+      const empty = emptyBody(kindsHeld(note.template, section.key));
       return { ...edited, sentences, body: body || empty };
     }
     case 'takeOffered':

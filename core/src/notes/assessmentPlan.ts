@@ -1,12 +1,13 @@
 import type { NoteTemplate } from '../templates/template';
+import { sectionKinds } from '../templates/understandSection';
 import type { FactKind } from './fact';
 import { ASSESSMENT_PLAN_KINDS, emptyBody, isEmptyBody } from './layout';
 import type { Note } from './note';
 
 /** The kinds of fact that a section of the template collects. */
-export function sectionKinds(template: NoteTemplate, key: string): FactKind[] {
+export function kindsHeld(template: NoteTemplate, key: string): FactKind[] {
   const section = template.sections.find((other) => other.key === key);
-  return section?.key === 'assessmentPlan' ? [...ASSESSMENT_PLAN_KINDS] : [];
+  return section ? sectionKinds(section) : [];
 }
 
 /**
@@ -17,7 +18,7 @@ export function assessmentPlanOf(
   note: Pick<Note, 'sections' | 'template' | 'assessmentPlan'>,
 ): string {
   const holders = note.sections.filter(({ key }) =>
-    sectionKinds(note.template, key).some((kind) =>
+    kindsHeld(note.template, key).some((kind) =>
       ASSESSMENT_PLAN_KINDS.includes(kind),
     ),
   );

@@ -1,0 +1,185 @@
+import { ASSESSMENT_PLAN_KINDS, topicsOf } from '@chartwren/core';
+import { findSides, sidesOf } from '../../checks/sides';
+import {
+  CONDITIONS,
+  ideasOf,
+  otherWords,
+  shareWithin,
+  SYMPTOMS,
+  termsIn,
+} from '../../checks/terms';
+import { capitalised, withoutStop } from '../../checks/words';
+import { items, lazy, readTable } from '../../tables';
+import { namesProblem } from './byProblem';
+import { lowered } from './grammar';
+import { isPlainReason } from './opening';
+import { partition, type CheckedFact } from './pieces';
+
+const PAIRED =
+  /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
+const LONGEST_REASON_HEADING = 40;
+
+const impliedSites = lazy(() =>
+  readTable('note/sites.tsv', ['problem', 'sites']).map((row) => ({
+    problem: new RegExp(row.problem, 'i'),
+    sites: items(row.sites),
+  })),
+);
+
+function sitesOf(name: string): string[] {
+  const named = termsIn(name, 'site').map(({ term }) => term.name);
+  const implied = impliedSites().find(({ problem }) => problem.test(name));
+  return [
+    ...named,
+    ...(implied?.sites ?? []),
+    ...(/\bback\b/i.test(name) ? ['lumbar'] : []),
+  ];
+}
+
+/** "Right knee pain", as opposed to a disease. */
+export function isSymptomName(name: string): boolean {
+  return (
+    termsIn(name, ...SYMPTOMS).length > 0 &&
+    termsIn(name, ...CONDITIONS).length === 0 &&
+    otherWords(
+      name.replace(
+        /\b(?:left|right|bilateral|acute|chronic|back|low|lower)\b/gi,
+        '',
+      ),
+    ).length === 0
+  );
+}
+
+/** True when `name` is another, no fuller, name for the problem `other`. */
+function givesWayTo(name: string, other: string): boolean {
+  const [sides, otherSides] = [sidesOf(name), sidesOf(other)];
+  if (
+    sides.size > 0 &&
+    otherSides.size > 0 &&
+    shareWithin(sides, otherSides) === 0
+  )
+    return false;
+  const unsided = (text: string) =>
+    ideasOf(text.replace(/\b(?:left|right|bilateral)\b/gi, ''));
+  if (/\b(?:family|screening|risk)\b/i.test(other)) return false;
+  if (shareWithin(unsided(name), unsided(other)) === 1) return true;
+  const isSameSite = sitesOf(name).some((site) =>
+    sitesOf(other).includes(site),
+  );
+  return isSymptomName(name) && !isSymptomName(other) && isSameSite;
+}
+
+/** The side is added only when all that the note says of the part agrees. */
+function withSide(name: string, facts: CheckedFact[]): string {
+  const sites = sitesOf(name);
+  if (sidesOf(name).size > 0 || !sites.some((site) => PAIRED.test(site)))
+    return name;
+  const sides = new Set(
+    facts
+      .filter(
+        ({ kind, doubt }) =>
+          !doubt && !['negative', 'history', 'family'].includes(kind),
+      )
+      .flatMap(({ text, problem }) => [problem ?? '', ...text.split(';')])
+      .filter(
+        (text) =>
+          !/^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good)\b/i.test(
+            text,
+          ),
+      )
+      .flatMap(findSides)
+      .filter(({ site }) => site && sites.includes(site))
+      .map(({ side }) => side),
+  );
+  const [side] = sides;
+  return side && sides.size === 1
+    ? capitalised(`${side} ${lowered(name)}`)
+    : name;
+}
+
+/** One name for each real problem, however many ways it was called. */
+function settledNames(decisions: CheckedFact[], all: CheckedFact[]) {
+  const names = [...new Set(decisions.flatMap(({ problem }) => problem ?? []))];
+  const kinds = (name: string) =>
+    decisions
+      .filter((fact) => fact.problem === name && !fact.doubt)
+      .map(({ kind }) => kind);
+  // A certain diagnosis never lends its certainty to a fuller, suspected one.
+  const mayMerge = (name: string, other: string) =>
+    givesWayTo(name, other) &&
+    (isSymptomName(name) ||
+      !kinds(name).includes('diagnosis') ||
+      kinds(other).includes('diagnosis'));
+  const standing = new Set(names);
+  const mergedInto = new Map<string, string>();
+  for (const name of names.toSorted((a, b) => a.length - b.length)) {
+    const into = [...standing].find(
+      (other) => other !== name && mayMerge(name, other),
+    );
+    if (!into) continue;
+    standing.delete(name);
+    mergedInto.set(name, into);
+  }
+  const settle = (name: string): string => {
+    const into = mergedInto.get(name);
+    return into ? settle(into) : withSide(name, all);
+  };
+  return new Map(names.map((name) => [name, settle(name)]));
+}
+
+function renamed(fact: CheckedFact, name: string): CheckedFact[] {
+  const wasSymptom = isSymptomName(fact.problem ?? '') && !isSymptomName(name);
+  if (!namesProblem(fact) || !wasSymptom) return [{ ...fact, problem: name }];
+  return fact.text ? [{ ...fact, kind: 'reasoning', problem: name }] : [];
+}
+
+function homeOf(
+  fact: CheckedFact,
+  names: string[],
+  isLast: boolean,
+): string | null {
+  if (namesProblem(fact)) return fact.problem;
+  const ideas = ideasOf(fact.text);
+  const mentioned = names.filter(
+    (name) => shareWithin(ideasOf(name), ideas) === 1,
+  );
+  const topics = topicsOf(fact);
+  if (fact.kind === 'plan' && mentioned.length === 1)
+    return mentioned[0] ?? null;
+  if (names.length > 1 && isLast && /^Follow up (?:in|as) /.test(fact.text))
+    return null;
+  if (fact.problem) return fact.problem;
+  const isUpkeep =
+    topics.includes('immunizations') || topics.includes('screening');
+  return names.length === 1 && !isUpkeep ? (names[0] ?? null) : null;
+}
+
+/** Files each decision under one heading, with the main problem first. */
+export function fileByProblem(facts: CheckedFact[]): CheckedFact[] {
+  const [decisions, told] = partition(facts, ({ kind }) =>
+    ASSESSMENT_PLAN_KINDS.includes(kind),
+  );
+  const settled = settledNames(decisions, facts);
+  const reason = withoutStop(told.find(isPlainReason)?.text ?? '');
+  const names = [...new Set(settled.values())];
+  if (names.length === 0 && reason && reason.length <= LONGEST_REASON_HEADING) {
+    names.push(withSide(reason, facts));
+  }
+  const followUps = decisions.filter(({ text }) =>
+    text.startsWith('Follow up'),
+  );
+  const filed = decisions
+    .flatMap((fact) =>
+      fact.problem
+        ? renamed(fact, settled.get(fact.problem) ?? fact.problem)
+        : fact,
+    )
+    .map((fact) => ({
+      ...fact,
+      problem: homeOf(fact, names, followUps.length === 1),
+    }));
+  const main = names.find((name) => reason && givesWayTo(reason, name));
+  const rank = ({ problem }: CheckedFact) =>
+    problem === main ? -1 : problem ? names.indexOf(problem) : names.length;
+  return [...told, ...filed.sort((a, b) => rank(a) - rank(b))];
+}

@@ -1,0 +1,138 @@
+import {
+  ASSESSMENT_PLAN_KINDS,
+  BULLET,
+  emptyBody,
+  PART_LABELS,
+  sectionKinds,
+  withBody,
+  type FactKind,
+  type PlacedSection,
+  type SectionText,
+  type Sentence,
+} from '@chartwren/core';
+import {
+  historySentences,
+  isPlainHistory,
+  medicationSentences,
+  plainSentences,
+} from './background';
+import { problemPieces, problemSentences } from './byProblem';
+import { denialSentences } from './denials';
+import { examPieces } from './exam';
+import { isPlainReason, isWho, openingSentence, pronounOf } from './opening';
+import {
+  asWritten,
+  joined,
+  paragraph,
+  partition,
+  prefixed,
+  toSectionText,
+  type CheckedFact,
+  type Pieces,
+} from './pieces';
+import { prose, storyPieces } from './story';
+
+/** With less of a story, a complaint line above it would only repeat it. */
+const FEWEST_UNDER_COMPLAINT = 5;
+
+const isDecision = ({ kind }: CheckedFact) =>
+  ASSESSMENT_PLAN_KINDS.includes(kind);
+
+/** Takes who and why out of the facts, with the history that introduced them. */
+function introduce(facts: CheckedFact[], tellsStory: boolean) {
+  const who = facts.find(isWho);
+  const conditions = facts.filter(
+    (fact) =>
+      isPlainHistory(fact) && who?.evidence.includes(fact.evidence[0] ?? -1),
+  );
+  const reasons = tellsStory ? facts.filter(isPlainReason) : [];
+  const used = new Set([who, ...conditions, ...reasons]);
+  return {
+    opening: openingSentence(who, conditions, reasons),
+    reasons,
+    ofKind: (...kinds: FactKind[]) =>
+      facts.filter((fact) => kinds.includes(fact.kind) && !used.has(fact)),
+  };
+}
+
+function inParts(
+  { section, reading, facts }: PlacedSection<CheckedFact>,
+  all: CheckedFact[],
+): Pieces {
+  const pronoun = pronounOf(all);
+  const kinds = [...sectionKinds(section), ...facts.map(({ kind }) => kind)];
+  const parts = new Set(
+    kinds.map((kind) => (kind === 'reason' ? 'story' : kind)),
+  );
+  const labelled = parts.size > 1;
+  const part = (kind: FactKind, run: Pieces) =>
+    prefixed(labelled ? `${PART_LABELS[kind]}: ` : '', run);
+  const { opening, reasons, ofKind } = introduce(
+    facts,
+    facts.some(({ kind }) => kind === 'story'),
+  );
+  const written = (
+    kind: FactKind,
+    write: (facts: CheckedFact[]) => Sentence[],
+  ) => part(kind, paragraph(write(ofKind(kind))));
+
+  const story = ofKind('story');
+  const headsStory = labelled && story.length >= FEWEST_UNDER_COMPLAINT;
+  const complaint = [...(headsStory ? reasons : []), ...ofKind('reason')];
+  const decisions = facts.filter(isDecision);
+  return joined(
+    [
+      part('reason', paragraph(complaint.map(asWritten))),
+      part('story', storyPieces(opening, story, pronoun)),
+      written('negative', (denials) => denialSentences(denials, pronoun)),
+      written('history', historySentences),
+      written('medication', medicationSentences),
+      written('allergy', plainSentences),
+      written('family', plainSentences),
+      written('social', (habits) =>
+        habits.flatMap((habit) => prose([habit], pronoun)),
+      ),
+      examPieces(ofKind('exam'), labelled),
+      written('result', (results) => results.map(asWritten)),
+      reading.layout === 'byProblem'
+        ? problemPieces(decisions, all.filter(isDecision))
+        : paragraph(problemSentences(decisions)),
+    ],
+    '\n\n',
+  );
+}
+
+function layOut(
+  placed: PlacedSection<CheckedFact>,
+  all: CheckedFact[],
+): Pieces {
+  const [decisions, told] = partition(placed.facts, isDecision);
+  const decided = problemSentences(decisions);
+  if (placed.reading.layout === 'list') {
+    const items = [...told.map(asWritten), ...decided];
+    return joined(
+      items.map((item) => [BULLET, item]),
+      '\n',
+    );
+  }
+  if (placed.reading.layout !== 'brief') return inParts(placed, all);
+  const { opening, ofKind } = introduce(told, placed.facts.length > 1);
+  const rest = ofKind(...told.map(({ kind }) => kind));
+  return paragraph([...opening, ...rest.map(asWritten), ...decided]);
+}
+
+/** Writes a section's facts in its layout. `all` is every fact of the note. */
+export function sectionText(
+  placed: PlacedSection<CheckedFact>,
+  all: CheckedFact[],
+): SectionText {
+  if (placed.reading.layout === 'fixed') {
+    const { body, sentences } = withBody([], placed.reading.fixedText);
+    return {
+      body,
+      sentences: sentences.map((fixed) => ({ ...fixed, origin: 'template' })),
+    };
+  }
+  const { body, sentences } = toSectionText(layOut(placed, all));
+  return { body: body || emptyBody(sectionKinds(placed.section)), sentences };
+}

@@ -1,0 +1,23 @@
+import type { Utterance } from '@chartwren/core';
+import type { Claim } from '../checks/claim';
+import type { Finding, Line } from '../findings/finding';
+import { toLines } from '../findings/lines';
+import { fileByProblem } from './assembly/filing';
+import type { CheckedFact } from './assembly/pieces';
+import { mergeRepeats } from './assembly/repeats';
+
+function toFact(claim: Claim, lines: Line[]): CheckedFact {
+  const { kind, text, problem, doubt, first, last } = claim;
+  const cited = lines.slice(first, last + 1).map(({ utterance }) => utterance);
+  return { kind, text, problem, evidence: [...new Set(cited)], doubt };
+}
+
+/** The facts for the note, and those that were heard but are less sure. */
+export function gatherFacts(
+  utterances: Utterance[],
+  findings: Finding[],
+): { facts: CheckedFact[]; heard: CheckedFact[] } {
+  const lines = toLines(utterances);
+  const facts = findings.map((it) => toFact({ ...it, doubt: null }, lines));
+  return { facts: mergeRepeats(fileByProblem(facts)), heard: [] };
+}
