@@ -1,0 +1,76 @@
+// The text that the built-in writer reads and writes. Its adapter was trained
+// on exactly this, so a change here needs training to go with it.
+
+import type { FactKind } from '@chartwren/core';
+import type { Finding } from './finding';
+import { speakersOf } from './speakers';
+import type { Stretch } from './writer';
+
+/**
+ * Lines are marked by words that are one token each and foreign to English
+ * talk. Numbers would leak into doses.
+ */
+export const MARKS = `und der von mit ist auf für eine auch sich nicht werden
+  oder bei wird aus sind nach zum noch über kann haben durch nur dans pour une
+  avec vous sont aber mais nous comme pentru sau acest foarte dacă`.split(
+  /\s+/,
+);
+
+export const NOTHING = 'none';
+export const NO_PROBLEM = '-';
+
+export function namesProblem(kind: FactKind): boolean {
+  return kind === 'diagnosis' || kind === 'suspected';
+}
+
+/** Findings of this kind go under a problem in Assessment & Plan. */
+export function isFiled(kind: FactKind): boolean {
+  return namesProblem(kind) || kind === 'reasoning' || kind === 'plan';
+}
+
+/** The problem under discussion once these findings have been made. */
+export function problemAfter(
+  findings: Finding[],
+  before: string | null,
+): string | null {
+  const last = findings.findLast(({ kind }) => isFiled(kind));
+  return last ? last.problem : before;
+}
+
+/** The model has no "<", and "</s>" in talk must not end its input. */
+function readable(text: string): string {
+  return text
+    .replace(/(?:<=|≤) ?(?=\d)/g, 'at most ')
+    .replace(/(?:>=|≥) ?(?=\d)/g, 'at least ')
+    .replace(/< ?(?=\d)/g, 'under ')
+    .replace(/[µμ]g\b/g, 'mcg')
+    .replaceAll('<', ' ');
+}
+
+export function sourceText({ lines, start, problem }: Stretch): string {
+  const speakers = speakersOf(lines);
+  const talk = lines.map(({ text }, i) => `${MARKS[i]} ${speakers[i]} ${text}`);
+  return readable(
+    [
+      `Problem: ${problem ?? NO_PROBLEM} Earlier:`,
+      ...talk.slice(0, start),
+      'Chart:',
+      ...talk.slice(start),
+    ].join(' '),
+  );
+}
+
+/** The answer that a stretch with these findings should get. */
+export function targetText(findings: Finding[], before: string | null): string {
+  const parts = findings.flatMap((finding, index) => {
+    const { first, last, kind, corrects, problem, text } = finding;
+    const isNew = problem !== problemAfter(findings.slice(0, index), before);
+    const isNamed = namesProblem(kind) || (isFiled(kind) && isNew);
+    return [
+      `${MARKS[first]} ${MARKS[last]} ${kind}${corrects ? '!' : ''}`,
+      ...(isNamed ? [`[${problem ?? NO_PROBLEM}]`] : []),
+      ...(text ? [text] : []),
+    ];
+  });
+  return parts.join(' ') || NOTHING;
+}

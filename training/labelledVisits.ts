@@ -1,0 +1,133 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import type { FactKind, Role } from '@chartwren/core';
+import type { Finding, Line } from '@chartwren/scribe/findings/finding';
+import {
+  isFiled,
+  namesProblem,
+  NO_PROBLEM,
+} from '@chartwren/scribe/findings/format';
+
+/** Training commands run from the repository's root. */
+const CORPUS = 'training/corpus';
+const MAX_CITED_LINES = 8;
+
+const ROLES: Record<string, Role> = {
+  D: 'clinician',
+  P: 'patient',
+  O: 'other',
+};
+const KINDS = new Map<string, FactKind>([
+  ['CC', 'reason'],
+  ['HPI', 'story'],
+  ['ROS', 'negative'],
+  ['PMH', 'history'],
+  ['MED', 'medication'],
+  ['ALG', 'allergy'],
+  ['FH', 'family'],
+  ['SH', 'social'],
+  ['EXAM', 'exam'],
+  ['RES', 'result'],
+  ['DX', 'diagnosis'],
+  ['DX?', 'suspected'],
+  ['WHY', 'reasoning'],
+  ['PLAN', 'plan'],
+]);
+const TALK = /^(?:\d+ )?([DPO]) (.*)$/;
+const LABEL =
+  /^(?:> (?<back>\d+)|(?<from>\d+)(?:-(?<to>\d+))?) (?<code>[A-Z]+\??)(?<corrects>!?)(?: \[(?<problem>[^\]]+)\])?(?: (?<text>.*))?$/;
+
+export interface LabelledVisit {
+  id: string;
+  /** The name of the file that holds its labels, less its number. */
+  group: string;
+  lines: Line[];
+  findings: Finding[];
+}
+
+function readLabel(row: string, lineCount: number): Finding {
+  const parts = LABEL.exec(row)?.groups;
+  const kind = KINDS.get(parts?.code ?? '');
+  if (!parts || !kind) throw new Error(`Not a line or a label: ${row}`);
+  const { back, from, to = from, corrects, problem, text = '' } = parts;
+  const first = back ? lineCount - Number(back) : Number(from) - 1;
+  const last = (back ? lineCount : Number(to)) - 1;
+  if (
+    first < 0 ||
+    last < first ||
+    last >= Math.min(lineCount, first + MAX_CITED_LINES)
+  ) {
+    throw new Error(`Cites lines that it cannot: ${row}`);
+  }
+  if (Boolean(problem) !== isFiled(kind) || !(text || namesProblem(kind))) {
+    throw new Error(`Its problem or sentence is missing or misplaced: ${row}`);
+  }
+  return {
+    kind,
+    text,
+    problem: problem && problem !== NO_PROBLEM ? problem : null,
+    first,
+    last,
+    corrects: Boolean(corrects),
+    confidence: 1,
+  };
+}
+
+/** Reads rows of talk and labels, as corpus/GUIDE.md describes them. */
+export function parseVisit(
+  rows: string[],
+): Pick<LabelledVisit, 'lines' | 'findings'> {
+  const lines: Line[] = [];
+  const findings: Finding[] = [];
+  for (const row of rows) {
+    const [, tag = '', text = ''] = TALK.exec(row) ?? [];
+    const role = ROLES[tag];
+    if (role) lines.push({ role, text, utterance: lines.length });
+    else findings.push(readLabel(row, lines.length));
+  }
+  return { lines, findings: findings.sort((a, b) => a.last - b.last) };
+}
+
+function blocksIn(folder: string) {
+  return readdirSync(folder)
+    .filter((name) => name.endsWith('.txt'))
+    .sort()
+    .flatMap((name) =>
+      readFileSync(join(folder, name), 'utf8')
+        .split(/^## /m)
+        .slice(1)
+        .map((block) => {
+          const [id = '', ...rows] = block.trim().split(/\s*\n\s*/);
+          return {
+            id,
+            group: basename(name, '.txt').replace(/-\d+$/, ''),
+            rows,
+          };
+        }),
+    );
+}
+
+/** The fictional visits, which hold their own talk. */
+export function writtenVisits(): LabelledVisit[] {
+  return blocksIn(join(CORPUS, 'written')).map(({ rows, ...names }) => ({
+    ...names,
+    ...parseVisit(rows),
+  }));
+}
+
+/** Our labels on public talk, which lies in the data folder. */
+export function publicVisits(dataFolder: string): LabelledVisit[] {
+  const talk = new Map(
+    blocksIn(join(dataFolder, 'corpus/talk')).map(({ id, rows }) => [id, rows]),
+  );
+  return blocksIn(join(CORPUS, 'labels')).map(({ rows, ...names }) => {
+    const spoken = talk.get(names.id);
+    if (!spoken) throw new Error(`${dataFolder} has no talk for ${names.id}.`);
+    return { ...names, ...parseVisit([...spoken, ...rows]) };
+  });
+}
+
+/** ACI-Bench's validation visits are for measuring, never for learning. */
+export function isHeldOut({ group }: LabelledVisit): boolean {
+  return group === 'valid';
+}
