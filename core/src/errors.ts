@@ -38,6 +38,7 @@ export const ERROR_STATUS = {
   emr_unavailable: 502,
   emr_busy: 503,
   models_missing: 503,
+  mail_unset: 503,
   disk_full: 507,
 } as const;
 
