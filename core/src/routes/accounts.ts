@@ -34,7 +34,13 @@ export const accountRoutes = {
     path: '/auth/confirm',
     summary: 'Confirm a new account with the e-mailed code, and sign in',
     open: true,
-    body: z.object({ email, code, device }),
+    body: z.object({
+      email,
+      code,
+      /** Makes sure that the code is for this sign-up and not a stranger's. */
+      password: currentPassword.optional(),
+      device,
+    }),
     reply: signedInSchema,
   },
   signIn: {
@@ -90,6 +96,14 @@ export const accountRoutes = {
       lastPatientKey: z.string().max(200).nullable().optional(),
     }),
     reply: userSchema,
+  },
+  checkPassword: {
+    method: 'post',
+    path: '/account/password-check',
+    summary: 'Check the password, to unlock the app in a browser',
+    repeatable: true,
+    body: z.object({ password: currentPassword }),
+    reply: okReply,
   },
   deleteAccount: {
     method: 'post',

@@ -1,0 +1,59 @@
+import { ChartwrenError } from '@chartwren/core';
+import { OK, type Handlers } from '../http/handler';
+import type { Owner } from '../storage/owner';
+import { signedInDevices } from './devices';
+import type { Sessions } from './sessions';
+import { readProfile, saveProfile } from './users';
+
+/** `onDeleted` removes what an account has outside the database. */
+export function accountHandlers(
+  sessions: Sessions,
+  onDeleted: (owner: Owner) => void,
+): Handlers {
+  return {
+    signIn: async ({ body: { email, password, device } }, { address }) => {
+      const owner = await sessions.findByPassword(email, password, address);
+      if (owner) return sessions.begin(owner, device);
+      throw new ChartwrenError(
+        'bad_credentials',
+        'The e-mail address or the password is not right',
+      );
+    },
+
+    refresh: ({ body }) => sessions.refresh(body.refreshToken),
+
+    signOut: (_request, caller) => {
+      sessions.tokens.revoke(caller);
+      return OK;
+    },
+
+    getAccount: (_request, caller) => sessions.user(caller),
+
+    updateAccount: ({ body }, caller) => {
+      saveProfile(caller, { ...readProfile(caller), ...body });
+      return sessions.user(caller);
+    },
+
+    checkPassword: async ({ body }, caller) => {
+      await sessions.requirePassword(caller, body.password);
+      return OK;
+    },
+
+    deleteAccount: async ({ body }, caller) => {
+      await sessions.requirePassword(caller, body.password);
+      caller.transaction(() => {
+        caller.audit('delete', caller.userId);
+        sessions.users.remove(caller);
+      });
+      onDeleted(caller);
+      return OK;
+    },
+
+    listDevices: (_request, caller) => ({ devices: signedInDevices(caller) }),
+
+    revokeDevice: ({ params }, { userId }) => {
+      if (sessions.tokens.revoke({ userId, deviceId: params.id })) return OK;
+      throw new ChartwrenError('not_found', 'No such device is signed in');
+    },
+  };
+}
