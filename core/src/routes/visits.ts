@@ -1,29 +1,27 @@
 import { z } from 'zod';
-import { countSchema, dateSchema, idSchema, instantSchema } from '../fields';
+import { countSchema, idSchema, instantSchema } from '../fields';
 import {
   byteRangeSchema,
   chunkPlaceSchema,
   segmentSchema,
 } from '../visits/audio';
+import { patientChoiceSchema } from '../visits/patient';
 import { visitStatusSchema } from '../visits/states';
 import { utteranceSchema } from '../visits/transcript';
 import { visitDetailSchema, visitSchema } from '../visits/visit';
 import { bytesBody, idParams, okReply, type RouteTable } from './route';
 
-/** A `local:` key needs nothing more; an `emr:` key brings name and birth. */
-const patientChoice = z.object({
-  patientKey: z.string().max(200),
-  displayLabel: z.string().max(200).optional(),
-  dob: dateSchema.nullish(),
-  appointmentId: z.string().max(200).nullish(),
-});
+const MOST_RANGES = 5000;
+
+/** Seconds for which the server may hold the call open, waiting for news. */
+const wait = z.coerce.number<number>().min(0).max(25).default(0);
 
 export const visitRoutes = {
   createVisit: {
     method: 'post',
     path: '/visits',
     summary: 'Start a visit, parking the one that this device was recording',
-    body: patientChoice.extend({
+    body: patientChoiceSchema.extend({
       id: idSchema,
       templateId: idSchema.optional(),
       consentAt: instantSchema,
@@ -53,8 +51,10 @@ export const visitRoutes = {
   getVisit: {
     method: 'get',
     path: '/visits/:id',
-    summary: 'A visit with its status, note, codes and insights',
+    summary:
+      'A visit with its status, note, codes and insights. `wait` waits for a draft in the making',
     params: idParams,
+    query: z.object({ wait }),
     reply: visitDetailSchema,
   },
   deleteVisit: {
@@ -64,11 +64,28 @@ export const visitRoutes = {
     params: idParams,
     reply: okReply,
   },
+  listDeletedVisits: {
+    method: 'get',
+    path: '/deleted-visits',
+    summary: 'The ids of deleted records, whose audio a device should drop too',
+    reply: z.object({ ids: z.array(idSchema) }),
+  },
+  exportVisits: {
+    method: 'get',
+    path: '/account/export',
+    summary: "A page of all the clinician's visits, whole, oldest first",
+    query: z.object({ cursor: z.string().optional() }),
+    reply: z.object({
+      visits: z.array(visitDetailSchema),
+      nextCursor: z.string().nullable(),
+    }),
+  },
   uploadVisitAudio: {
     method: 'post',
     path: '/visits/:id/audio',
     summary: 'Store a chunk of audio. Chunks may repeat and come in any order',
     params: idParams,
+    repeatable: true,
     query: chunkPlaceSchema,
     body: bytesBody,
     reply: okReply,
@@ -93,11 +110,12 @@ export const visitRoutes = {
     path: '/visits/:id/process',
     summary:
       'Finish a visit, or retry a failed one. If `missing` names any bytes, nothing starts: send them and call again',
+    repeatable: true,
     params: idParams,
     body: z.object({
-      segments: z.array(segmentSchema).optional(),
+      segments: z.array(segmentSchema).max(MOST_RANGES).optional(),
       /** Bytes that the device can no longer send. The note shows the gap. */
-      lost: z.array(byteRangeSchema).optional(),
+      lost: z.array(byteRangeSchema).max(MOST_RANGES).optional(),
       durationSec: countSchema.optional(),
     }),
     reply: visitDetailSchema.extend({ missing: z.array(byteRangeSchema) }),
@@ -109,6 +127,7 @@ export const visitRoutes = {
     params: idParams,
     query: z.object({
       from: z.coerce.number<number>().int().nonnegative().default(0),
+      wait,
     }),
     reply: z.object({
       from: countSchema,
@@ -120,7 +139,7 @@ export const visitRoutes = {
     path: '/visits/:id/patient',
     summary: 'Move a visit to another patient, before it is synced',
     params: idParams,
-    body: patientChoice,
+    body: patientChoiceSchema,
     reply: visitDetailSchema,
   },
 } as const satisfies RouteTable;

@@ -37,6 +37,11 @@ export const chunkPlaceSchema = z.object({
   format: audioFormatSchema,
   start: queryCount,
   sha256: z.hash('sha256'),
+  /**
+   * The length of all earlier segments together. It tells the server that they
+   * are whole, so that it can read on before Finish.
+   */
+  bytesBefore: queryCount.optional(),
   /** On every chunk of a segment that follows a call. */
   after: z.literal('call').optional(),
 });

@@ -5,6 +5,8 @@ import { LIMITS } from '../limits';
 const { min, max } = LIMITS.identifier;
 const IDENTIFIER_RULE = `A patient identifier is ${min} to ${max} characters`;
 
+const afterPrefix = (key: string): string => key.slice(key.indexOf(':') + 1);
+
 export const identifierSchema = z
   .string()
   .trim()
@@ -30,7 +32,37 @@ export function localPatient(typed: string): Patient {
   };
 }
 
+/** A `local:` key needs nothing more; an `emr:` key brings name and birth. */
+export const patientChoiceSchema = z.object({
+  patientKey: z
+    .string()
+    .regex(/^(local:|emr:.{1,196}$)/, 'A patient key starts "local:" or "emr:"')
+    .refine(
+      (key) =>
+        !key.startsWith('local:') ||
+        identifierSchema.safeParse(afterPrefix(key)).success,
+      IDENTIFIER_RULE,
+    ),
+  displayLabel: z.string().max(200).optional(),
+  dob: dateSchema.nullish(),
+  appointmentId: z.string().max(200).nullish(),
+});
+export type PatientChoice = z.infer<typeof patientChoiceSchema>;
+
+export function chosenPatient(choice: PatientChoice): Patient {
+  const { patientKey: key, displayLabel, dob } = choice;
+  const id = afterPrefix(key);
+  if (key.startsWith('local:')) return localPatient(id);
+  return {
+    key,
+    emrPatientId: id,
+    displayLabel: displayLabel?.trim() || id,
+    dob: dob ?? null,
+  };
+}
+
 /** Typed identifiers match ignoring case; an EMR's ids are case-sensitive. */
 export function comparablePatientKey(key: string): string {
-  return key.startsWith('local:') ? key.normalize().toLowerCase() : key;
+  if (!key.startsWith('local:')) return key;
+  return `local:${afterPrefix(key).trim().normalize().toLowerCase()}`;
 }

@@ -1,0 +1,121 @@
+import { SOAP_TEMPLATE } from '@chartwren/core';
+import { NO_HISTORY } from '@chartwren/scribe/history';
+import type { Router } from 'express';
+import { accountHandlers } from './accounts/accountHandlers';
+import { emailCodeHandlers } from './accounts/emailCodeHandlers';
+import { Sessions } from './accounts/sessions';
+import { accessLogHandlers } from './audit/accessLog';
+import { AuditLog } from './audit/auditLog';
+import type { Handlers } from './http/handler';
+import type { Log } from './log';
+import { MailQueue } from './mail/mailQueue';
+import { AudioFiles } from './recordings/audioFiles';
+import { Recordings } from './recordings/recordings';
+import { SpeechWork } from './recordings/speechWork';
+import type { Settings } from './settings';
+import { Changes } from './storage/changes';
+import { expiredRowSweeper } from './storage/expiry';
+import type { Owner } from './storage/owner';
+import type { Storage } from './storage/storage';
+import { HistoryWork } from './visits/historyWork';
+import type { VisitLinks } from './visits/links';
+import { noteHandlers } from './visits/noteHandlers';
+import { NoteWork } from './visits/noteWork';
+import { recordingHandlers } from './visits/recordingHandlers';
+import { visitHandlers } from './visits/visitHandlers';
+import { findVisit } from './visits/visitRows';
+import { Visits } from './visits/visits';
+import type { StepRunner } from './work/steps';
+import { WorkLoop } from './work/workLoop';
+
+export interface Foundation {
+  settings: Settings;
+  log: Log;
+  storage: Storage;
+  runner: StepRunner;
+  /** The server's public URL. */
+  address: () => string;
+}
+
+/** Started once the server listens, and stopped before the database closes. */
+export interface Background {
+  start(): void;
+  stop(): void | Promise<void>;
+}
+
+interface Links extends VisitLinks {
+  dictationHeard(owner: Owner, id: string): void;
+  /** For the access log. */
+  patientLabel(owner: Owner, recordId: string): string | null;
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Builds each subject, and joins them up. */
+export function createServices(foundation: Foundation) {
+  const { settings, log, storage, runner } = foundation;
+  const { db, serverCipher } = storage;
+  const changes = new Changes();
+  const auditLog = new AuditLog(db, serverCipher);
+  const mail = new MailQueue(db, serverCipher, log, settings);
+  const audioFiles = new AudioFiles(db, settings.dataFolder);
+  const recordings = new Recordings(audioFiles, changes);
+
+  const links: Links = {
+    template: () => ({ ...SOAP_TEMPLATE, id: 'soap', isDefault: true }),
+    dictationHeard: () => undefined,
+    patientLabel: (owner, id) =>
+      findVisit(owner, id)?.patient.displayLabel ?? null,
+    review: () => ({ codes: [], insights: [] }),
+    requireValidCodes: () => undefined,
+    history: () => Promise.resolve(NO_HISTORY),
+    syncBegun: () => false,
+    extras: () => ({ emrEntries: [], addenda: [] }),
+  };
+  const visits = new Visits(links);
+  const sessions = new Sessions(
+    storage,
+    auditLog,
+    (owner) => links.template(owner).id,
+  );
+  const shared = {
+    ...foundation,
+    ...storage,
+    changes,
+    auditLog,
+    mail,
+    audioFiles,
+    recordings,
+    links,
+    visits,
+    sessions,
+  };
+
+  const noteWork = new NoteWork(storage, changes, links);
+  const speechWork = new SpeechWork(storage, audioFiles, changes, {
+    visit: noteWork,
+    dictation: { heard: (owner, id) => links.dictationHeard(owner, id) },
+  });
+  const sources = [new HistoryWork(storage, links), noteWork, speechWork];
+  const work = new WorkLoop(sources, runner, log);
+  changes.onWork(() => work.wake());
+
+  const handlers: Handlers = {
+    ...emailCodeHandlers(shared),
+    ...accountHandlers(sessions, (deleted) => {
+      audioFiles.sweep();
+      visits.search.forget(deleted);
+    }),
+    ...accessLogHandlers((owner, id) => links.patientLabel(owner, id)),
+    ...recordingHandlers(shared),
+    ...visitHandlers(shared),
+    ...noteHandlers(shared),
+  };
+
+  /** Pages that a browser opens, outside the API. */
+  const pages: Router[] = [];
+
+  const background: Background[] = [mail, work, expiredRowSweeper(db, log)];
+
+  return { ...shared, handlers, pages, background };
+}

@@ -1,0 +1,36 @@
+import type {
+  Note,
+  Template,
+  Utterance,
+  Visit,
+  VisitDetail,
+} from '@chartwren/core';
+import type { PatientHistory } from '@chartwren/scribe/history';
+import type { Owner } from '../storage/owner';
+
+export type Suggestions = Pick<VisitDetail, 'codes' | 'insights'>;
+
+export interface ReviewInput {
+  note: Note;
+  utterances: Utterance[];
+  history: PatientHistory;
+  date: string;
+  previous?: Suggestions;
+}
+
+/** What visits need from the other subjects, which in turn build on visits. */
+export interface VisitLinks {
+  /** That template, or the clinician's default if there is no such one. */
+  template(owner: Owner, id?: string): Template;
+  review(input: ReviewInput): Suggestions;
+  /** Throws unless the accepted codes may be signed for that date. */
+  requireValidCodes(codes: Suggestions['codes'], date: string): void;
+  /** What the chart and earlier final notes say of the visit's patient. */
+  history(owner: Owner, visit: Visit): Promise<PatientHistory>;
+  /** Some of the note may have reached the EMR. */
+  syncBegun(owner: Owner, visitId: string): boolean;
+  extras(
+    owner: Owner,
+    visitId: string,
+  ): Pick<VisitDetail, 'emrEntries' | 'addenda'>;
+}

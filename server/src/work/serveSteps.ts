@@ -1,0 +1,45 @@
+import type { ModelProgress } from '@chartwren/scribe/models/prepareModels';
+import type { Settings } from '../settings';
+import type { FromChild, ToChild } from './childMessages';
+import { outcomeOf } from './outcome';
+import { runStepsOn, type Models } from './runSteps';
+import type { RunStep } from './steps';
+
+type LoadModels = (
+  settings: Settings,
+  onProgress: (progress: ModelProgress) => void,
+) => Promise<Models>;
+
+/** Unlike exit(), this does not wait for a model that is in the midst of a run. */
+const die = (): void => void process.kill(process.pid, 'SIGKILL');
+
+function send(message: FromChild): void {
+  process.send?.(message, (error: Error | null) => error && die());
+}
+
+/** The child's side of ChildRunner. It lives only as long as its parent. */
+export function serveSteps(loadModels: LoadModels): void {
+  let runStep: RunStep;
+
+  async function answer(message: ToChild): Promise<FromChild> {
+    if (message.type === 'step') {
+      const { id, kind, input } = message;
+      const outcome = await outcomeOf(() => runStep(kind, input));
+      return { type: 'done', id, outcome };
+    }
+    try {
+      const models = await loadModels(message.settings, (progress) =>
+        send({ type: 'progress', progress }),
+      );
+      runStep = runStepsOn(models);
+      return { type: 'loaded' };
+    } catch (error) {
+      return { type: 'unavailable', reason: (error as Error).message };
+    }
+  }
+
+  process.on('message', (message: ToChild) => void answer(message).then(send));
+  process.on('disconnect', die);
+  // A terminal or systemd signals the whole group; the parent decides when.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+}
