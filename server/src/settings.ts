@@ -58,6 +58,11 @@ const settingsSchema = z.object({
   codesDownload: onOff.default(true),
   queueUrl: secureAddressOf('redis').optional(),
   queueSecret: z.string().min(32, 'must be at least 32 characters').optional(),
+  emrPracticeId: z.string().max(64, 'must be at most 64 characters').optional(),
+  emrUrl: webAddress.optional(),
+  emrClientId: z.string().optional(),
+  emrClientSecret: z.string().optional(),
+  emrTimeoutSeconds: wholeNumber(1, 15).default(7),
   logLevel: z
     .string()
     .toLowerCase()
@@ -128,6 +133,15 @@ function conflicts(settings: Settings): string[] {
   if (settings.tlsKey) need('tlsCert', 'with its key');
   if (settings.queueUrl) need('queueSecret', 'to encrypt what is queued');
   if (settings.modelServerUrl) need('modelServerModel', 'with its address');
+  const emr = [
+    'emrPracticeId',
+    'emrUrl',
+    'emrClientId',
+    'emrClientSecret',
+  ] as const;
+  if (emr.some((key) => settings[key])) {
+    for (const key of emr) need(key, 'with the other EMR settings');
+  }
   if (isExposed(settings)) {
     const reason = 'when other machines can reach the server';
     if (!settings.trustProxy) {

@@ -33,6 +33,8 @@ export const syncPreviewSchema = z.object({
   items: z.array(syncItemSchema),
   /** Sync never removes, so the clinician stops these in the EMR. */
   stoppedMedications: z.array(z.string()),
+  /** Entries of the chart whose dose differs from the note's. */
+  changedMedications: z.array(z.string()),
 });
 export type SyncPreview = z.infer<typeof syncPreviewSchema>;
 

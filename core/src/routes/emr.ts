@@ -13,7 +13,7 @@ import {
 } from '../emr/schedule';
 import { addendumTextSchema, syncPreviewSchema } from '../emr/sync';
 import { countSchema, dateSchema, idSchema } from '../fields';
-import { patientSchema } from '../visits/patient';
+import { patientChoiceSchema, patientSchema } from '../visits/patient';
 import { visitDetailSchema } from '../visits/visit';
 import { idParams, type RouteTable } from './route';
 
@@ -21,7 +21,7 @@ import { idParams, type RouteTable } from './route';
 const timeZone = timeZoneSchema.optional();
 
 const briefSubject = z.object({
-  patientKey: patientSchema.shape.key.max(200),
+  patientKey: patientChoiceSchema.shape.patientKey,
   appointmentId: emrIdSchema.optional(),
 });
 
@@ -39,6 +39,7 @@ export const emrRoutes = {
     method: 'post',
     path: '/emr/connect',
     summary: "Get a single-use link to the practice's EMR sign-in",
+    repeatable: true,
     body: z.object({
       practiceId: practiceIdSchema,
       returnTo: emrReturnSchema.default('browser'),
@@ -76,6 +77,7 @@ export const emrRoutes = {
     method: 'post',
     path: '/briefs',
     summary: 'Build or rebuild a pre-visit brief. Ticks are kept',
+    repeatable: true,
     body: briefSubject.extend({
       appointmentId: emrIdSchema.nullish(),
       timeZone,
@@ -93,6 +95,7 @@ export const emrRoutes = {
     method: 'put',
     path: '/briefs/:id/checklist/:itemId',
     summary: 'Tick or untick a checklist item',
+    repeatable: true,
     params: idParams.extend({ itemId: idSchema }),
     body: z.object({ done: z.boolean() }),
     reply: briefSchema,
