@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import type { ToggleProps } from './switchRow';
 import { Touch } from './touch';
 
-export type CheckLabelProps = ToggleProps & { children: ReactNode };
+export interface CheckLabelProps extends ToggleProps {
+  /** What else the row shows. A browser reads that from the row itself. */
+  hint?: string;
+  children: ReactNode;
+}
 
 /** Makes a checkbox and its words one control. */
 export function CheckLabel({
   text,
   caption,
+  hint,
   value,
   onChange,
   ...touch
@@ -17,6 +22,7 @@ export function CheckLabel({
       {...touch}
       role="checkbox"
       label={caption ? `${text}, ${caption}` : text}
+      accessibilityHint={hint}
       checked={value}
       onPress={() => onChange(!value)}
     />

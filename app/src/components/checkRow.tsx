@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native';
 import { BRAND, RADIUS, SIZE, SPACE } from '../constants/tokens';
 import { useTheme } from '../constants/useTheme';
 import { AppText } from './appText';
-import { CheckLabel } from './checkLabel';
+import { CheckLabel, type CheckLabelProps } from './checkLabel';
 import { Column, Row } from './layout';
-import type { ToggleProps } from './switchRow';
 
 export function CheckRow({
   trailing,
   ...toggle
-}: ToggleProps & { trailing?: ReactNode }) {
+}: Omit<CheckLabelProps, 'children'> & { trailing?: ReactNode }) {
   const { colours } = useTheme();
   const { text, caption, value, onChange, disabled } = toggle;
   return (

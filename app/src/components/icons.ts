@@ -57,3 +57,9 @@ export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-ale
 export { default as UserRound } from 'lucide-react-native/icons/user-round';
 export { default as WifiOff } from 'lucide-react-native/icons/wifi-off';
 export { default as X } from 'lucide-react-native/icons/x';
+export { default as Calendar } from 'lucide-react-native/icons/calendar';
+export { default as CalendarX } from 'lucide-react-native/icons/calendar-x';
+export { default as Clock } from 'lucide-react-native/icons/clock';
+export { default as Link } from 'lucide-react-native/icons/link';
+export { default as ListChecks } from 'lucide-react-native/icons/list-checks';
+export { default as Unlink } from 'lucide-react-native/icons/unlink';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOWS, SIZE, SPACE } from '../constants/tokens';
 import { useTheme } from '../constants/useTheme';
 import { AppText } from './appText';
+import { ConfirmDialog } from './confirmDialog';
 import { IconButton } from './iconButton';
 import { X } from './icons';
 import { Column, Row } from './layout';
@@ -24,6 +25,8 @@ interface Props {
   footer?: ReactNode;
   /** Takes half the screen at most and leaves the rest undimmed, to be read. */
   peek?: boolean;
+  /** It holds typed text, so closing it asks first. */
+  unsaved?: boolean;
   children?: ReactNode;
 }
 
@@ -32,10 +35,19 @@ export function Sheet({ visible = true, ...props }: Props) {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, caption, onClose, footer, peek, children }: Props) {
+function OpenSheet({
+  title,
+  caption,
+  footer,
+  peek,
+  children,
+  ...props
+}: Props) {
   const { t } = useTranslation();
   const { colours, wide, largeText } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const onClose = props.unsaved ? () => setAsking(true) : props.onClose;
   const { drag, motion } = useSheetMotion(!wide, onClose);
   const peeks = peek && !wide && !largeText;
 
@@ -90,6 +102,15 @@ function OpenSheet({ title, caption, onClose, footer, peek, children }: Props) {
           </Column>
         )}
       </Animated.View>
+      <ConfirmDialog
+        visible={asking}
+        title={t('common.unsaved.title')}
+        message={t('common.unsaved.message')}
+        cancelText={t('common.unsaved.stay')}
+        confirmText={t('common.discard')}
+        onConfirm={props.onClose}
+        onCancel={() => setAsking(false)}
+      />
     </Overlay>
   );
 }

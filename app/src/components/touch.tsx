@@ -11,7 +11,10 @@ import { useTheme } from '../constants/useTheme';
 
 export interface TouchProps extends Pick<
   PressableProps,
-  'role' | 'accessibilityActions' | 'onAccessibilityAction'
+  | 'role'
+  | 'accessibilityHint'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
 > {
   /** What a screen reader says. It names the object: "Accept code I10". */
   label: string;

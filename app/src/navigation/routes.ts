@@ -1,3 +1,4 @@
+import type { Appointment, Patient } from '@chartwren/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -8,11 +9,17 @@ export type TabParams = {
   Settings: undefined;
 };
 
-/** The signed-in screens. Of their params, only a visit's id reaches a URL. */
+/** Of these params, only a visit's id ever reaches a URL. */
 export type StackParams = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+  Microphone: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Recorder: { visitId: string };
   NoteReview: { visitId: string };
+  Brief: { patient: Patient; appointment?: Appointment };
+  TypedVisit: undefined;
   Account: undefined;
   Devices: undefined;
   AccessLog: undefined;

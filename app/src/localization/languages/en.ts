@@ -1,3 +1,9 @@
 export { common } from './en/common';
 export { device } from './en/device';
 export { entry } from './en/entry';
+export { emr } from './en/emr';
+export { today } from './en/today';
+export { visits } from './en/visits';
+export { recorder } from './en/recorder';
+export { review } from './en/review';
+export { settings } from './en/settings';

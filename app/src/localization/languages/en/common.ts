@@ -20,6 +20,7 @@ export const common = {
   moreFor: 'More actions for {{name}}',
   notCached: 'Not saved on this device',
   notCachedHint: 'It loads as soon as you’re back online.',
+  notNow: 'Not now',
   offline: 'You’re offline',
   offlineHint: 'You can still record and edit. Everything is sent later.',
   remove: 'Remove',
@@ -31,6 +32,11 @@ export const common = {
   showTyping: 'Show what is typed',
   undo: 'Undo',
   waiting: 'Waiting for connection',
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you typed here hasn’t been saved.',
+    stay: 'Keep editing',
+  },
   errors: {
     title: 'That didn’t work',
     load: 'Couldn’t load this',

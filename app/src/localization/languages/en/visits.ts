@@ -1,0 +1,28 @@
+export const visits = {
+  visit: 'Visit',
+  search: 'Search by patient identifier',
+  filter: 'Filter by status',
+  all: 'All',
+  group: '{{status}} · {{total, number}}',
+  showAll: 'Show all {{total, number}}',
+  showAllLabel: 'Show all {{total, number}}: {{status}}',
+  none: 'No visits yet',
+  noneHint: 'Start one from Today, and it will be listed here.',
+  noMatch: 'No visits match',
+  noMatchHint: 'Check the identifier, or clear the search to see every visit.',
+  noneInStatus: 'No visit has this status at the moment.',
+  clearSearch: 'Clear the search',
+  clearFilter: 'Show every visit',
+  elsewhere: 'Recorded on another device',
+  refused: 'A change wasn’t accepted',
+  dropChange: 'Drop this change',
+  gone: 'This visit is no longer here',
+  goneHint: 'It may have been deleted on another device.',
+  delete: {
+    title: 'Delete the visit with {{name}}?',
+    message:
+      '{{when}}, {{length}}. Its audio, transcript, note, codes and insights are removed for good.',
+    emrStays: 'The copy in the EMR stays.',
+    done: 'Visit deleted',
+  },
+} as const;

@@ -1,0 +1,26 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { Mark } from '../../components/mark';
+import { Screen } from '../../components/screen';
+import { useTheme } from '../../constants/useTheme';
+import { BriefLink } from '../emr/brief/briefLink';
+import { MicrophoneNotice } from './microphoneNotice';
+import { NewVisitCard } from './newVisitCard';
+import { UnfinishedVisits } from './unfinishedVisits';
+
+export function Today() {
+  const { t } = useTranslation();
+  const { wide } = useTheme();
+  return (
+    <Screen
+      tab
+      title={t('common.tabs.Today')}
+      caption={dayjs().format('dddd D MMMM')}
+      actions={!wide && <Mark size={36} />}>
+      <MicrophoneNotice />
+      <NewVisitCard />
+      <BriefLink />
+      <UnfinishedVisits />
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import { markedSentences, type Note, type Utterance } from '@chartwren/core';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionDock } from '../../../components/actionDock';
+import { Column, Content } from '../../../components/layout';
+import { Page } from '../../../components/screen';
+import { Segments } from '../../../components/segments';
+import { TopBar } from '../../../components/topBar';
+import { SPACE } from '../../../constants/tokens';
+import { useTheme } from '../../../constants/useTheme';
+import type { VisitView } from '../../../queries/visits';
+import { EvidenceContext } from './evidence';
+import { EvidenceSheet } from './evidenceSheet';
+import { MarkedSheet } from './markedSheet';
+import { ReviewDock } from './reviewDock';
+import { ReviewPanels } from './reviewPanels';
+import { TranscriptList } from './transcriptList';
+import { TranscriptPane } from './transcriptPane';
+import { useReview } from './useReview';
+import { useReviewBar } from './useReviewBar';
+import { useReviewScroll, type Part } from './useReviewScroll';
+
+const NO_LINES: Utterance[] = [];
+
+/** A note with all that belongs to it: one scroll, or two panes when wide. */
+export function NoteDesk({ visit, note }: { visit: VisitView; note: Note }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colours, twoPanes, largeText } = useTheme();
+  const review = useReview(visit, note);
+  const scroll = useReviewScroll();
+  const bar = useReviewBar(visit, review.exporter.pdf);
+  const [checkingAll, setCheckingAll] = useState(false);
+
+  const { selection, select } = review;
+  const evidence = useMemo(() => ({ show: select }), [select]);
+  const lines = visit.transcript?.utterances ?? NO_LINES;
+  const [firstMarked] = markedSentences(note);
+  if (checkingAll && (!firstMarked || review.editor)) setCheckingAll(false);
+  const selectedMark =
+    selection?.sentence?.supported === false && selection.place;
+  const inSheet = checkingAll ? firstMarked : selectedMark;
+
+  function checkMarked() {
+    if (!twoPanes) setCheckingAll(true);
+    else if (firstMarked) review.selectSentence(firstMarked);
+  }
+  function closeSheet() {
+    setCheckingAll(false);
+    select(undefined);
+  }
+  function showLine(index: number | undefined) {
+    closeSheet();
+    if (index === undefined) scroll.jumpTo('transcript');
+    else void scroll.list.current?.scrollToIndex({ index, animated: false });
+  }
+
+  const segment = (value: Part, count?: number) => ({
+    value,
+    count,
+    text: t(`review.parts.${value}`),
+  });
+  const segments = (
+    <Content style={[styles.segments, twoPanes && styles.underBar]}>
+      <Segments
+        label={t('review.parts.label')}
+        options={[
+          segment('note'),
+          segment('codes', visit.codes.length),
+          segment('insights', visit.insights.length),
+          ...(twoPanes ? [] : [segment('transcript')]),
+        ]}
+        value={scroll.part}
+        onChange={scroll.jumpTo}
+      />
+    </Content>
+  );
+  const ruled = { backgroundColor: colours.card, borderColor: colours.line };
+
+  return (
+    <EvidenceContext value={evidence}>
+      <Page>
+        <Content style={twoPanes && [styles.wideBar, ruled]}>
+          <TopBar {...bar} onBack={() => navigation.goBack()} />
+        </Content>
+        <View style={styles.panes}>
+          <Column fill>
+            {!largeText && segments}
+            <TranscriptList
+              ref={scroll.list}
+              review={review}
+              lines={twoPanes ? NO_LINES : lines}
+              onScroll={scroll.onScroll}
+              header={
+                <ReviewPanels review={review} scroll={scroll}>
+                  {largeText && segments}
+                </ReviewPanels>
+              }
+            />
+            <ActionDock>
+              <ReviewDock
+                review={review}
+                onCheckMarked={() => review.closeEditor(checkMarked)}
+              />
+            </ActionDock>
+          </Column>
+          {twoPanes && <TranscriptPane review={review} lines={lines} />}
+        </View>
+      </Page>
+      {!twoPanes && inSheet && (
+        <MarkedSheet
+          review={review}
+          place={inSheet}
+          lines={lines}
+          onClose={closeSheet}
+        />
+      )}
+      {!twoPanes && !inSheet && selection && (
+        <EvidenceSheet
+          review={review}
+          selection={selection}
+          lines={lines}
+          onShowLine={showLine}
+          onClose={closeSheet}
+        />
+      )}
+    </EvidenceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideBar: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.xl,
+    borderBottomWidth: 1,
+  },
+  panes: { flex: 1, flexDirection: 'row' },
+  segments: { paddingBottom: SPACE.sm },
+  underBar: { paddingTop: SPACE.lg },
+});

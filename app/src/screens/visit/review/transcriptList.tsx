@@ -1,0 +1,68 @@
+import type { Utterance } from '@chartwren/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { AppText } from '../../../components/appText';
+import { Content } from '../../../components/layout';
+import { SPACE } from '../../../constants/tokens';
+import { CorrectionSheet } from './correctionSheet';
+import { TranscriptLine } from './transcriptLine';
+import type { Review } from './useReview';
+
+interface Props extends Pick<ScrollViewProps, 'onScroll' | 'tabIndex'> {
+  review: Review;
+  lines: Utterance[];
+  header?: ReactElement;
+  ref: Ref<FlashListRef<Utterance>>;
+}
+
+/** Draws only the lines in view, so hours of talk cost no more than minutes. */
+export function TranscriptList({ review, lines, header, ...list }: Props) {
+  const { t } = useTranslation();
+  const [correcting, setCorrecting] = useState<number>();
+  const corrected = correcting === undefined ? undefined : lines[correcting];
+
+  return (
+    <>
+      <FlashList
+        {...list}
+        data={lines}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <Content style={styles.line}>
+            <TranscriptLine
+              line={item}
+              index={index}
+              source={review.selection?.evidence.includes(index)}
+              onCorrect={review.editable ? setCorrecting : undefined}
+            />
+          </Content>
+        )}
+        ListFooterComponent={
+          lines.length > 0 ? (
+            <AppText variant="caption" tone="inkSoft" center style={styles.end}>
+              {t('review.transcript.end')}
+            </AppText>
+          ) : null
+        }
+        // The default holds a line still, and would push away a growing note.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+      {corrected && correcting !== undefined && (
+        <CorrectionSheet
+          visitId={review.visit.id}
+          index={correcting}
+          line={corrected}
+          onClose={() => setCorrecting(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingBottom: SPACE.xs, paddingHorizontal: SPACE.sm },
+  end: { padding: SPACE.lg },
+});

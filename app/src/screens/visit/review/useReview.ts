@@ -1,0 +1,107 @@
+import {
+  locateSentences,
+  type Note,
+  type NoteChange,
+  type NoteSection,
+  type Sentence,
+} from '@chartwren/core';
+import { useState } from 'react';
+import { useAction } from '../../../components/useAction';
+import { changeNote, saveSectionDrafts } from '../../../queries/notes';
+import type { VisitView } from '../../../queries/visits';
+import type { Evidence } from './evidence';
+import { useNoteExport } from './useNoteExport';
+
+export interface SentencePlace {
+  sectionKey: string;
+  index: number;
+}
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** What the clinician is looking into. */
+export interface Selection extends Evidence {
+  /** Set where it is a sentence of the note. */
+  place?: SentencePlace;
+  sentence?: Sentence;
+}
+
+/** A selected sentence that has since changed or moved is let go. */
+function current(note: Note, selection?: Selection): Selection | undefined {
+  if (!selection?.place) return selection;
+  const { sectionKey, index } = selection.place;
+  const sentence = sectionOf(note, sectionKey)?.sentences[index];
+  return sentence?.text === selection.title
+    ? { ...selection, sentence }
+    : undefined;
+}
+
+export function sectionOf(note: Note, key: string): NoteSection | undefined {
+  return note.sections.find((section) => section.key === key);
+}
+
+/** What the parts of Note review share: selection, the open editor, actions. */
+export function useReview(visit: VisitView, note: Note) {
+  const [selection, select] = useState<Selection>();
+  const [editor, setEditor] = useState<{ sectionKey: string; span?: Span }>();
+  const exporter = useNoteExport(visit.id);
+  const editable = visit.status === 'draft' && !visit.regenerating;
+
+  // Typing is saved first. If it cannot be, its editor stays open and says so.
+  const afterTyping = useAction(async (work: () => unknown) => {
+    if (await saveSectionDrafts()) await work();
+  });
+  const change = (made: NoteChange) =>
+    afterTyping.run(() => changeNote(visit.id, made));
+
+  function edit(sectionKey: string, index?: number) {
+    const section = sectionOf(note, sectionKey);
+    const span =
+      section && locateSentences(section).find((at) => at.index === index);
+    select(undefined);
+    afterTyping.run(() => setEditor({ sectionKey, span }));
+  }
+
+  function selectSentence(place: SentencePlace) {
+    const sentence = sectionOf(note, place.sectionKey)?.sentences[place.index];
+    select(
+      sentence && { place, title: sentence.text, evidence: sentence.evidence },
+    );
+  }
+
+  function settle(
+    { sectionKey, index }: SentencePlace,
+    type: 'keepSentence' | 'removeSentence',
+  ) {
+    const section = sectionOf(note, sectionKey);
+    select(undefined);
+    if (section)
+      change({ type, sectionKey, index, baseRevision: section.revision });
+  }
+
+  return {
+    visit,
+    note,
+    editable,
+    exporter,
+    error: afterTyping.error ?? exporter.error,
+    selection: current(note, selection),
+    select,
+    selectSentence,
+    editor: editable ? editor : undefined,
+    edit,
+    /** `then` runs once what was typed is saved. */
+    closeEditor: (then?: () => unknown) =>
+      afterTyping.run(() => {
+        setEditor(undefined);
+        return then?.();
+      }),
+    change,
+    settle,
+  };
+}
+
+export type Review = ReturnType<typeof useReview>;

@@ -1,0 +1,80 @@
+import type { Utterance } from '@chartwren/core';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import {
+  Dimensions,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SPACE } from '../../../constants/tokens';
+
+export type Part = 'note' | 'codes' | 'insights' | 'transcript';
+
+/** The blocks of the one scroll, in order, with the segment that each is under. */
+const BLOCKS = [
+  ['note', 'note'],
+  ['codes', 'codes'],
+  ['insights', 'insights'],
+  ['rest', 'insights'],
+  ['transcript', 'transcript'],
+] as const;
+export type Block = (typeof BLOCKS)[number][0];
+
+/** Shares of the window's height that stay clear of the bars and of a sheet. */
+const IN_VIEW = { from: 0.15, best: 0.3, to: 0.42 };
+
+/** Ties Note review's segments to its one scroll, in both directions. */
+export function useReviewScroll() {
+  const list = useRef<FlashListRef<Utterance>>(null);
+  // A browser reports a change of size but not of place, so places are summed.
+  const heights = useRef<Partial<Record<Block, number>>>({});
+  const offset = useRef(0);
+  const jumped = useRef(false);
+  const [part, setPart] = useState<Part>('note');
+  const animated = !useReducedMotion();
+
+  function topOf(block: Block): number {
+    const above = BLOCKS.slice(
+      0,
+      BLOCKS.findIndex(([name]) => name === block),
+    );
+    return above.reduce((top, [name]) => top + (heights.current[name] ?? 0), 0);
+  }
+
+  return {
+    list,
+    part,
+    measure: (block: Block) => (event: LayoutChangeEvent) => {
+      heights.current[block] = event.nativeEvent.layout.height;
+    },
+    onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      const moved = nativeEvent.contentOffset.y !== offset.current;
+      offset.current = nativeEvent.contentOffset.y;
+      if (!moved) return;
+      // A part near the end cannot reach the top, but stays the chosen one.
+      if (!jumped.current) {
+        const reached = offset.current + SPACE.xxxl;
+        setPart(
+          BLOCKS.findLast(([name]) => topOf(name) <= reached)?.[1] ?? 'note',
+        );
+      }
+      jumped.current = false;
+    },
+    jumpTo: (chosen: Part) => {
+      jumped.current = true;
+      setPart(chosen);
+      list.current?.scrollToOffset({ offset: topOf(chosen), animated: false });
+    },
+    /** Brings what is now at `pageY` in the window into the clear. */
+    reveal: (pageY: number) => {
+      const { height } = Dimensions.get('window');
+      if (pageY > height * IN_VIEW.from && pageY < height * IN_VIEW.to) return;
+      const wanted = offset.current + pageY - height * IN_VIEW.best;
+      list.current?.scrollToOffset({ offset: Math.max(0, wanted), animated });
+    },
+  };
+}
+
+export type ReviewScroll = ReturnType<typeof useReviewScroll>;
