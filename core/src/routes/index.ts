@@ -18,10 +18,14 @@ type Part = 'params' | 'query' | 'body';
 
 export type RouteName = keyof Routes;
 
-/** What a caller passes. */
-export type RouteInput<N extends RouteName> = {
+type Parts<N extends RouteName> = {
   [P in keyof Routes[N] & Part]: z.input<Routes[N][P]>;
 };
+type Needed<T> = { [P in keyof T as object extends T[P] ? never : P]: T[P] };
+
+/** What a caller passes. A part with no required field may be left out. */
+export type RouteInput<N extends RouteName> = Partial<Parts<N>> &
+  Needed<Parts<N>>;
 
 /** What a handler receives, once validated. */
 export type RouteRequest<N extends RouteName> = {

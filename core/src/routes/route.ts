@@ -11,6 +11,8 @@ export interface Route {
   summary: string;
   /** Needs no bearer token. */
   open?: true;
+  /** Safe to repeat, so its reply is never replayed. */
+  repeatable?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

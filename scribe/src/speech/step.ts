@@ -40,5 +40,9 @@ export interface SpeechOutput {
 
 /** The outcome does not depend on how the audio is divided into steps. */
 export interface Listener {
-  step(input: SpeechInput): Promise<SpeechOutput>;
+  step(
+    input: SpeechInput,
+    /** Called after each window, with this step's utterances so far. */
+    onHeard?: (utterances: Utterance[]) => void,
+  ): Promise<SpeechOutput>;
 }

@@ -144,6 +144,7 @@ function asRatio(whole: string, upper: string, lower: string): string {
 export function toDigits(text: string): string {
   const digits = text
     .replace(/\bnine[ -]one[ -]one\b/gi, '911')
+    .replace(/\bnine[ -]eight[ -]eight\b/gi, '988')
     .replace(/\ba[ -](?:one|1)[ -]?c\b/gi, 'A1c')
     .replace(PHRASE, convertPhrase);
   if (!/\d/.test(digits)) return digits;

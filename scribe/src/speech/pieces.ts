@@ -1,0 +1,57 @@
+import type { Sound } from '../audio/samples';
+import {
+  openSegment,
+  readBytes,
+  readRest,
+  skipLostBytes,
+} from '../audio/segmentReader';
+import type { Checkpoint } from './checkpoint';
+import type { AudioPiece, SpeechInput } from './step';
+
+/** An imported file comes whole, so a step takes only this much of it. */
+const FILE_STEP_SECONDS = 15 * 60;
+
+type Heard = Sound | 'call' | 'lost';
+
+async function* readPiece(
+  state: Checkpoint,
+  { segment, format, afterCall, bytes }: AudioPiece,
+): AsyncGenerator<Heard> {
+  if (state.reader?.segment !== segment) {
+    if (state.reader) yield* readRest(state.reader);
+    state.reader = openSegment(segment, format);
+    if (afterCall) yield 'call';
+  }
+  if ('lost' in bytes) {
+    yield* readRest(state.reader);
+    skipLostBytes(state.reader, bytes.lost);
+    yield 'lost';
+  } else yield* readBytes(state.reader, bytes);
+}
+
+/**
+ * The sounds and gaps in a step's pieces, in order. Ends with 'more' where the
+ * step must stop. A file's decoder cannot be stored, so the next step decodes
+ * it again and skips what was heard.
+ */
+export async function* readPieces(
+  state: Checkpoint,
+  { pieces, final }: SpeechInput,
+): AsyncGenerator<Heard | 'more'> {
+  const { done } = state;
+  for (const piece of pieces.slice(done.pieces)) {
+    let [sounds, seconds] = [0, 0];
+    for await (const heard of readPiece(state, piece)) {
+      if (piece.format === 'file' && typeof heard === 'object') {
+        if (sounds++ < done.sounds) continue;
+        if (seconds >= FILE_STEP_SECONDS) return yield 'more';
+        seconds += heard.samples.length / heard.rate;
+        done.sounds = sounds;
+      }
+      yield heard;
+    }
+    Object.assign(done, { pieces: done.pieces + 1, sounds: 0 });
+  }
+  done.pieces = 0;
+  if (final && state.reader) yield* readRest(state.reader);
+}

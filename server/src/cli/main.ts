@@ -1,0 +1,25 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { description, version } from '../../../package.json';
+import { noteCommand, transcribeCommand } from './files/commands';
+import { serveCommand } from './serve';
+import { workerCommand } from './worker';
+
+const COMMANDS = [noteCommand, transcribeCommand, serveCommand, workerCommand];
+
+// A reader that has seen enough, as `head` has, is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+const program = new Command('chartwren')
+  .description(description)
+  .version(version);
+for (const command of COMMANDS) program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
