@@ -3,7 +3,7 @@ const MB = 1024 * 1024;
 /** Every limit that a refusal names. App and server read the same figures. */
 export const LIMITS = {
   recordingSeconds: 6 * 60 * 60,
-  recordingBytes: 1024 * MB,
+  recordingBytes: 250 * MB,
   recordingWarningSeconds: 10 * 60,
   dictationSeconds: 30 * 60,
   minSpeechSeconds: 10,

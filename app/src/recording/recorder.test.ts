@@ -257,7 +257,7 @@ describe('recording', () => {
   });
 
   test('warns of a low disk, and parks on a full one with nothing lost', async () => {
-    disk.capacity = 1_000_000;
+    disk.capacity = 1_500_000;
     const id = await record('PT-0042', 2);
     expect(state().warnings).toEqual(['lowDisk']);
 

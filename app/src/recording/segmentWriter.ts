@@ -42,11 +42,13 @@ export class SegmentWriter {
 
     const { id } = this.spool.place;
     const whole = { ...last.chunk, start: first.chunk.start };
-    await this.chunks.write(
-      id,
-      whole,
-      joinBytes(parts.map(({ bytes }) => bytes)),
-    );
+    const bytes = joinBytes(parts.map((part) => part.bytes));
+    try {
+      await this.chunks.write(id, whole, bytes);
+    } catch {
+      // With no room for a second copy, the parts serve just as well.
+      return;
+    }
     await Promise.all(parts.map(({ chunk }) => this.chunks.remove(id, chunk)));
   }
 }

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { queryClient } from '../queries/queryClient';
 import { restoreSignIn, useSignInStore } from '../store/signInStore';
+import { prepareOfflineStart } from './offlineStart';
 import { PrivacyGuard } from './privacyGuard';
 import { startUpkeep } from './upkeep';
 import { findWorkspace } from './workspace';
@@ -11,6 +12,8 @@ export function DeviceProvider({ children }: PropsWithChildren) {
     status === 'signedIn' ? user?.id : undefined,
   );
   const [failure, setFailure] = useState<Error>();
+
+  useEffect(prepareOfflineStart, []);
 
   useEffect(() => {
     if (useSignInStore.getState().status === 'loading') {

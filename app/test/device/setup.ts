@@ -1,15 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { queryClient } from '../../src/queries/queryClient';
-import { closeWorkspace } from '../../src/services/openWorkspace';
-import { useConnectionStore } from '../../src/store/connectionStore';
-import { useLockStore } from '../../src/store/lockStore';
-import { useMicrophoneStore } from '../../src/store/microphoneStore';
-import { usePreferenceStore } from '../../src/store/preferenceStore';
-import { useServerStore } from '../../src/store/serverStore';
-import { useSignInStore } from '../../src/store/signInState';
-import { disk } from './disk';
-import { microphone } from './microphone';
-import { server } from './server';
+import { cleanupAsync } from '@testing-library/react-native/pure';
+import { resetDevice } from './resetDevice';
 
 // Only native modules and the server are replaced, so tests run the app's own
 // phone code: its files, cipher, capture and outbox.
@@ -63,23 +53,8 @@ jest.mock('../../src/services/saveFile', () => ({
   saveFile: jest.fn(async () => {}),
 }));
 
-const STORES = [
-  useConnectionStore,
-  useLockStore,
-  useMicrophoneStore,
-  usePreferenceStore,
-  useServerStore,
-  useSignInStore,
-];
-
 afterEach(async () => {
   // Screens save what was typed as they unmount, so they go first.
-  require('@testing-library/react-native/pure').cleanup();
-  await require('../../src/queries/sectionDraft').saveSectionDrafts();
-  await closeWorkspace();
-  queryClient.clear();
-  for (const store of STORES) store.setState(store.getInitialState());
-  for (const fake of [disk, microphone, server]) fake.reset();
-  await AsyncStorage.clear();
-  jest.clearAllMocks();
+  await cleanupAsync();
+  await resetDevice();
 });
