@@ -103,7 +103,7 @@ export class TestServer extends Site {
       runner = inThisProcess(models);
     }
     this.#running = await startServer({ settings, log, runner, webAppFolder });
-    const wasUp = this.url !== '';
+    const wasUp = this.url !== '' && !settings.tlsCert;
     this.url = `${settings.tlsCert ? 'https' : 'http'}://127.0.0.1:${port}`;
     // Lets fetch find out that the connections it kept open are dead.
     if (wasUp)

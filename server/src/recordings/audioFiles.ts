@@ -69,9 +69,11 @@ export class AudioFiles {
   sweep(): void {
     this.db.afterCommit(() => {
       const spent = this.db.all<{ file: string }>(
-        'DELETE FROM spent_files RETURNING file',
+        'SELECT file FROM spent_files',
       );
+      // In this order, so that it makes room on a disk that is full.
       for (const { file } of spent) this.#unlink(file);
+      if (spent.length > 0) this.db.run('DELETE FROM spent_files');
     });
   }
 

@@ -8,6 +8,7 @@ export interface StoredSegment extends Segment {
   afterCall: 0 | 1;
 }
 
+const MB = 2 ** 20;
 const PCM_BYTES_PER_SECOND = 32_000;
 
 /** A device stops at the limit by its own timer, so it may run a little over. */
@@ -45,6 +46,12 @@ export function extendSegments(
 ): void {
   const { id, mode } = recording;
   for (const { bytesBefore = null, afterCall = 0, ...segment } of segments) {
+    if (segment.format === 'file' && segment.bytes > LIMITS.recordingBytes) {
+      throw new ChartwrenError(
+        'too_long',
+        `An imported file is limited to ${LIMITS.recordingBytes / MB} MB`,
+      );
+    }
     const stored = owner.run(
       `INSERT INTO segments
          (user_id, recording_id, segment, format, bytes, bytes_before, after_call)
@@ -66,7 +73,7 @@ export function extendSegments(
 
   // The length in time is known only once heard. No format outgrows PCM.
   const { seconds, rule } = LONGEST[mode];
-  const megabytes = Math.floor((seconds * PCM_BYTES_PER_SECOND) / 2 ** 20);
+  const megabytes = Math.floor((seconds * PCM_BYTES_PER_SECOND) / MB);
   const tooLarge = owner.get(
     `SELECT sum(bytes) AS total FROM segments
      WHERE user_id = @user AND recording_id = @id HAVING total > @most`,

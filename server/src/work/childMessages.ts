@@ -7,11 +7,13 @@ export type ToChild =
   | { type: 'load'; settings: Settings }
   | { type: 'step'; id: number; kind: StepKind; input: StepInput };
 
-export type FromChild =
+/** What there is to tell the operator while the models load. */
+export type ModelNews =
   | { type: 'progress'; progress: ModelProgress }
   | { type: 'loaded' }
-  | { type: 'unavailable'; reason: string }
-  | { type: 'done'; id: number; outcome: Outcome };
+  | { type: 'unavailable'; reason: string };
 
-/** What there is to tell the operator while the models load. */
-export type ModelNews = Exclude<FromChild, { type: 'done' }>;
+export type FromChild =
+  | ModelNews
+  | { type: 'alive'; id: number }
+  | { type: 'done'; id: number; outcome: Outcome };

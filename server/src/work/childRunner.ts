@@ -114,10 +114,15 @@ export class ChildRunner implements StepRunner {
     if (message.type === 'done') {
       return this.#settle(message.id, message.outcome);
     }
+    if (message.type === 'alive') {
+      this.#pending.get(message.id)?.timer?.refresh();
+      return;
+    }
     this.options.onNews?.(message);
     if (message.type === 'unavailable') this.#end(NO_MODELS);
     if (message.type === 'loaded') {
       this.#readiness = 'ready';
+      this.options.log.info({ pid: this.pid }, 'The models are loaded');
       this.#onLoaded?.(true);
       this.#sendWaiting();
     }

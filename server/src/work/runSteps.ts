@@ -2,7 +2,7 @@ import { noteSchema, utteranceSchema } from '@chartwren/core';
 import type { Reader } from '@chartwren/scribe/findings/step';
 import { draftNote } from '@chartwren/scribe/note/draftNote';
 import type { Listener } from '@chartwren/scribe/speech/step';
-import type { RunStep, StepInput, StepKind, StepOutput } from './steps';
+import type { StepInput, StepKind, StepOutput } from './steps';
 
 export interface Models {
   listener: Listener;
@@ -11,18 +11,28 @@ export interface Models {
 
 const utterancesSchema = utteranceSchema.array();
 
+/** Called now and then by a long step, to show that it has not hung. */
+type OnAlive = () => void;
+
 /** Runs steps in this process. What reaches a clinician is checked for form. */
-export function runStepsOn({ listener, reader }: Models): RunStep {
+export function runStepsOn({ listener, reader }: Models) {
   const steps: {
-    [K in StepKind]: (input: StepInput<K>) => Promise<StepOutput<K>>;
+    [K in StepKind]: (
+      input: StepInput<K>,
+      onAlive?: OnAlive,
+    ) => Promise<StepOutput<K>>;
   } = {
-    speech: async (input) => {
-      const output = await listener.step(input);
+    speech: async (input, onAlive) => {
+      const output = await listener.step(input, onAlive);
       utterancesSchema.parse(output.utterances);
       return output;
     },
     findings: (input) => reader.step(input),
     draft: (input) => Promise.resolve(noteSchema.parse(draftNote(input))),
   };
-  return async (kind, input) => steps[kind](input);
+  return async <K extends StepKind>(
+    kind: K,
+    input: StepInput<K>,
+    onAlive?: OnAlive,
+  ): Promise<StepOutput<K>> => steps[kind](input, onAlive);
 }

@@ -3,7 +3,6 @@ import type { Settings } from '../settings';
 import type { FromChild, ToChild } from './childMessages';
 import { outcomeOf } from './outcome';
 import { runStepsOn, type Models } from './runSteps';
-import type { RunStep } from './steps';
 
 type LoadModels = (
   settings: Settings,
@@ -19,12 +18,14 @@ function send(message: FromChild): void {
 
 /** The child's side of ChildRunner. It lives only as long as its parent. */
 export function serveSteps(loadModels: LoadModels): void {
-  let runStep: RunStep;
+  let runStep: ReturnType<typeof runStepsOn>;
 
   async function answer(message: ToChild): Promise<FromChild> {
     if (message.type === 'step') {
       const { id, kind, input } = message;
-      const outcome = await outcomeOf(() => runStep(kind, input));
+      const outcome = await outcomeOf(() =>
+        runStep(kind, input, () => send({ type: 'alive', id })),
+      );
       return { type: 'done', id, outcome };
     }
     try {
