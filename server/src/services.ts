@@ -6,6 +6,7 @@ import { emailCodeHandlers } from './accounts/emailCodeHandlers';
 import { Sessions } from './accounts/sessions';
 import { accessLogHandlers } from './audit/accessLog';
 import { AuditLog } from './audit/auditLog';
+import { createEmr, syncLinks } from './emr/emr';
 import type { Handlers } from './http/handler';
 import type { Log } from './log';
 import { MailQueue } from './mail/mailQueue';
@@ -69,8 +70,7 @@ export function createServices(foundation: Foundation) {
     review: () => ({ codes: [], insights: [] }),
     requireValidCodes: () => undefined,
     history: () => Promise.resolve(NO_HISTORY),
-    syncBegun: () => false,
-    extras: () => ({ emrEntries: [], addenda: [] }),
+    ...syncLinks,
   };
   const visits = new Visits(links);
   const sessions = new Sessions(
@@ -100,7 +100,10 @@ export function createServices(foundation: Foundation) {
   const work = new WorkLoop(sources, runner, log);
   changes.onWork(() => work.wake());
 
+  const emr = createEmr(shared);
+
   const handlers: Handlers = {
+    ...emr.handlers,
     ...emailCodeHandlers(shared),
     ...accountHandlers(sessions, (deleted) => {
       audioFiles.sweep();
@@ -113,7 +116,7 @@ export function createServices(foundation: Foundation) {
   };
 
   /** Pages that a browser opens, outside the API. */
-  const pages: Router[] = [];
+  const pages: Router[] = [emr.pages];
 
   const background: Background[] = [mail, work, expiredRowSweeper(db, log)];
 

@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+import { capitalised, withoutStop } from '../checks/words';
+import { lazy, readTable } from '../tables';
+
+const LONGEST_FACT = 20;
+
+const shortenings = lazy(() =>
+  readTable('brief/names.tsv', ['pattern', 'short']).map((row) => ({
+    pattern: new RegExp(row.pattern, 'i'),
+    short: row.short,
+  })),
+);
+
+/** Words as a reader counts them. */
+export function wordsOf(text: string): string[] {
+  return text.match(/\S+/g) ?? [];
+}
+
+/** On one line, and cut short so that one long entry cannot fill the brief. */
+export function clipped(text: string): string {
+  const words = wordsOf(text);
+  const kept = words.slice(0, LONGEST_FACT).join(' ');
+  return words.length > LONGEST_FACT ? `${kept}…` : withoutStop(kept);
+}
+
+/** "Essential hypertension (disorder)" as a clinician would write it. */
+export function shortName(term: string): string {
+  return capitalised(
+    shortenings().reduce(
+      (name, { pattern, short }) => name.replace(pattern, short),
+      clipped(term),
+    ),
+  );
+}
+
+const FORMATS = { day: 'D MMM YYYY', month: 'MMM YYYY', year: 'YYYY' };
+
+/** Never more exact than the chart was. */
+export function dated(date: string | null, to: keyof typeof FORMATS): string {
+  if (!date) return 'undated';
+  const [year = '', month, day] = date.split('-');
+  if (!month) return year;
+  return dayjs(date).format(FORMATS[to === 'day' && !day ? 'month' : to]);
+}
+
+/** Whole units from `date` to `today`; negative for a date still to come. */
+export function elapsed(
+  date: string,
+  today: string,
+  unit: 'day' | 'month' | 'year',
+): number {
+  return dayjs(today).diff(date, unit);
+}
