@@ -1,4 +1,5 @@
-import type { Refusal, StoredOperation } from './operation';
+import { newId } from '../services/ids';
+import type { NewOperation, Refusal, StoredOperation } from './operation';
 
 /** One record's queued operations, oldest first. */
 export type Lane = readonly StoredOperation[];
@@ -58,4 +59,18 @@ export function withRefused(lane: Lane, id: string, refusal: Refusal): Lane {
 export function nextToSend(lane: Lane): StoredOperation | undefined {
   const next = lane.find(({ refusal, creates }) => !refusal || creates);
   return next?.refusal ? undefined : next;
+}
+
+/** Lifts refusals. A second try is a new request, so it gets a new id. */
+export function withRetried(
+  lane: Lane,
+  isRetried: (operation: StoredOperation) => boolean,
+): Lane {
+  return lane.map((each) =>
+    each.refusal && isRetried(each) ? unsent(each) : each,
+  );
+}
+
+export function unsent(operation: NewOperation): StoredOperation {
+  return { ...operation, id: newId(), attempted: false, refusal: null };
 }

@@ -92,6 +92,29 @@ test('Finish sends again what the server says it lacks', async () => {
   expect(framesOnServer(id)).toEqual(microphone.captured.get(id));
 });
 
+test('a visit that a restored server has forgotten is made again', async () => {
+  const id = await record('PT-0042', 8);
+  server.records.visits.clear();
+  server.records.uploads.clear();
+  await pass(8);
+  await finishVisit(id);
+  await pass(1);
+  expect(server.records.requireVisit(id)).toMatchObject({
+    patientKey: 'local:PT-0042',
+    status: 'draft',
+  });
+  expect(framesOnServer(id)).toEqual(microphone.captured.get(id));
+});
+
+test('refused audio shows once, and one Retry sends all of it', async () => {
+  server.failNext('uploadVisitAudio', 'tls_required');
+  const id = await record('PT-0042', 60);
+  expect(outbox().operations).toHaveLength(1);
+  await retryOperation(outbox().operations[0]);
+  await pass(0);
+  expect(framesOnServer(id)).toHaveLength(600);
+});
+
 test("the server's full disk is named, and tried again", async () => {
   for (let times = 0; times < 4; times++) {
     server.failNext('uploadVisitAudio', 'disk_full', 'The disk is full');
@@ -191,6 +214,18 @@ describe('importing a file', () => {
     await pass(1);
     expect(statusOf(id)).toBe('draft');
     expect(Buffer.compare(server.records.audioOf(id)[0], content)).toBe(0);
+  });
+
+  test('that a kill cuts short leaves nothing', async () => {
+    let relaunch;
+    const readUntilKilled = (start, end) => {
+      if (start > 0) relaunch = kill();
+      return read(start, end);
+    };
+    await importVisit(choice, { size: content.length, read: readUntilKilled });
+    await relaunch();
+    await pass(6);
+    expect(disk.paths(/audio|outbox|importing/)).toEqual([]);
   });
 
   test.each([

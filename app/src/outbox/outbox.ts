@@ -6,9 +6,11 @@ import type { Channel } from '../storage/types';
 import type { Vault } from '../storage/vault';
 import {
   nextToSend,
+  unsent,
   withAdded,
   withChanged,
   withRefused,
+  withRetried,
   type AddRules,
   type Lane,
 } from './lane';
@@ -96,14 +98,29 @@ export class Outbox {
   /** Resolves once the operation is on disk. */
   async add(operation: NewOperation, rules: AddRules = {}): Promise<void> {
     const { lane } = operation;
-    const stored = { ...operation, ...fresh() };
+    const stored = unsent(operation);
     await this.change(lane, (queued) => withAdded(queued, stored, rules));
     if (this.host.isOnline()) void this.drainLane(lane);
   }
 
+  /** Tries a refused operation again, with those that were refused with it. */
   async retry(lane: string, id: string): Promise<void> {
-    await this.change(lane, (queued) => withChanged(queued, id, fresh()));
+    const topic = this.lane(lane).find((each) => each.id === id)?.topic;
+    await this.change(lane, (queued) =>
+      withRetried(queued, (each) =>
+        topic ? each.topic === topic : each.id === id,
+      ),
+    );
     void this.drain([lane]);
+  }
+
+  /** Makes a record again, ahead of all that was refused for lack of it. */
+  async recreate(create: NewOperation): Promise<void> {
+    await this.change(create.lane, (queued) => [
+      unsent(create),
+      ...withRetried(queued, ({ refusal }) => refusal?.code === 'not_found'),
+    ]);
+    void this.drain([create.lane]);
   }
 
   async drop(lane: string, ids: string[]): Promise<void> {
@@ -170,7 +187,10 @@ export class Outbox {
         await this.change(lane, () => []);
       } else {
         await this.change(lane, (queued) => withRefused(queued, id, refusal));
-        await this.settle({ type: 'refused', operation });
+        await this.settle({
+          type: 'refused',
+          operation: { ...operation, refusal },
+        });
       }
     }
   }
@@ -236,8 +256,4 @@ export class Outbox {
     );
     this.host.changed(operations, Object.fromEntries(delays));
   }
-}
-
-function fresh(): Pick<StoredOperation, 'id' | 'attempted' | 'refusal'> {
-  return { id: newId(), attempted: false, refusal: null };
 }

@@ -29,7 +29,7 @@ export function queueAudio(
 ): Promise<void> {
   const input = { params: { id } };
   return outbox.add(
-    { lane: id, route, input, audio: { route, ranges: [range] } },
+    { lane: id, route, input, topic: route, audio: { route, ranges: [range] } },
     {
       merge(last) {
         const [earlier] = last.audio?.ranges ?? [];

@@ -13,7 +13,7 @@ import {
 import { defineOperation } from '../outbox/defineOperation';
 import { findWorkspace } from '../services/workspace';
 import { usePreferenceStore } from '../store/preferenceStore';
-import { forgetVisit, storeVisit } from './visitCache';
+import { forgetVisit, knownVisits, storeVisit } from './visitCache';
 import { CANCELLED_BY_EDIT, defineVisitOperation } from './visitOperation';
 
 function moved(visit: VisitDetail, event: VisitEvent): VisitDetail {
@@ -38,6 +38,23 @@ export const queueCreate = defineOperation('createVisit', {
   creates: true,
   onSent: storeVisit,
 });
+
+/**
+ * A server restored from a backup lacks its latest visits. (A deleted one it
+ * reports as deleted.) This device has all that is needed to make one again.
+ */
+export async function recreateVisit(id: string): Promise<void> {
+  const visit = knownVisits().get(id);
+  if (!visit) return;
+  const { patient, appointmentId, templateId, consentAt, startedAt } = visit;
+  const choice = choiceOf(patient, appointmentId);
+  await findWorkspace()?.outbox.recreate({
+    lane: id,
+    route: 'createVisit',
+    creates: true,
+    input: { body: { ...choice, id, templateId, consentAt, startedAt } },
+  });
+}
 
 export const queuePark = defineVisitOperation('parkVisit', {
   replay: (visit, { body }) => ({

@@ -23,15 +23,23 @@ function cachedLists(): [QueryKey, VisitPages | undefined][] {
   return queryClient.getQueriesData({ queryKey: routeKey('listVisits') });
 }
 
-/** Every visit that a list or a screen has loaded, by id. */
+const loadedAt = (queryKey: QueryKey) =>
+  queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+
+/** The latest copy of every visit that a list or a screen has loaded. */
 export function knownVisits(): Map<string, Visit> {
-  const rows = cachedLists().flatMap(([, list]) =>
-    (list?.pages ?? []).flatMap(({ visits }) => visits),
-  );
-  const details = queryClient
-    .getQueriesData<VisitDetail>({ queryKey: routeKey('getVisit') })
-    .flatMap(([, detail]) => detail ?? []);
-  return new Map([...details, ...rows].map((visit) => [visit.id, visit]));
+  const visits = queryClient
+    .getQueryCache()
+    .findAll({
+      predicate: ({ queryKey: [route] }) =>
+        route === 'getVisit' || route === 'listVisits',
+    })
+    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)
+    .flatMap(({ state }) => {
+      const data = (state.data ?? { pages: [] }) as VisitPages | VisitDetail;
+      return 'pages' in data ? data.pages.flatMap((page) => page.visits) : data;
+    });
+  return new Map(visits.map((visit) => [visit.id, visit]));
 }
 
 function changeLists(change: VisitChange): void {
@@ -43,7 +51,11 @@ function changeLists(change: VisitChange): void {
     const pages = list.pages.map((_, index) =>
       index === 0 ? all : { ...all, visits: [] },
     );
-    queryClient.setQueryData(queryKey, { ...list, pages });
+    queryClient.setQueryData(
+      queryKey,
+      { ...list, pages },
+      { updatedAt: loadedAt(queryKey) },
+    );
   }
   // Invalidating alone would let a first load, begun earlier, run to its end.
   void queryClient.cancelQueries({ queryKey: routeKey('listVisits') });

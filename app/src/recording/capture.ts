@@ -10,7 +10,8 @@ import { SpoolFile } from './spoolFile';
 import type { Capture, CaptureEvent, SegmentPlace } from './types';
 
 const TICK_MS = 100;
-const STALL_MS = 2_000;
+const ROUND_MS = 1_000;
+const STALL_ROUNDS = 2;
 const CALL_SILENCE_MS = 1_000;
 const SILENCE_DB = -120;
 
@@ -36,6 +37,7 @@ class PhoneCapture {
   private state: 'capturing' | 'silenced' | 'stalled' = 'capturing';
   private spool?: SpoolFile;
   private tickedAt = 0;
+  private roundsSinceTick = 0;
   private silentMs = 0;
   private stopWatching?: () => void;
 
@@ -77,19 +79,23 @@ class PhoneCapture {
 
   private watch(): void {
     this.tickedAt = performance.now();
+    this.roundsSinceTick = 0;
     Sound.addRecordBackListener(({ currentMetering = SILENCE_DB }) =>
       this.tick(currentMetering),
     );
+    // Rounds are counted, not time, so a busy JavaScript thread is no stall.
     const watchdog = setInterval(() => {
-      if (performance.now() - this.tickedAt > STALL_MS) this.enter('stalled');
-    }, STALL_MS / 2);
-    // In the foreground a new recorder can be started, which always works.
+      if (++this.roundsSinceTick <= STALL_ROUNDS) return;
+      this.enter('stalled');
+      void this.revive('same recorder');
+    }, ROUND_MS);
+    // In the foreground a new recorder can be started, which is surer.
     const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void this.revive();
+      if (state === 'active') void this.revive('new recorder');
     });
     const stopListening = this.system.listen({
       interrupted: () => this.enter('stalled'),
-      interruptionEnded: () => void this.revive(),
+      interruptionEnded: () => void this.revive('same recorder'),
       inputChanged: () => this.listener({ type: 'inputChanged' }),
     });
     this.stopWatching = () => {
@@ -100,16 +106,15 @@ class PhoneCapture {
     };
   }
 
-  /** While the call lasts this fails, and the next event tries again. */
-  private async revive(): Promise<void> {
+  private async revive(using: 'same recorder' | 'new recorder') {
     if (this.state !== 'stalled') return;
     try {
       await this.system.reclaim();
+      if (using === 'new recorder') this.listener({ type: 'callEnded' });
       // It resolves even when it failed. Only a tick shows that it worked.
-      if (AppState.currentState !== 'active') await Sound.resumeRecorder();
-      else this.listener({ type: 'callEnded' });
+      else await Sound.resumeRecorder();
     } catch {
-      return;
+      // The call still has the microphone, and the watchdog tries again.
     }
   }
 
@@ -118,6 +123,7 @@ class PhoneCapture {
     const ms = this.state === 'stalled' ? TICK_MS : now - this.tickedAt;
     const peak = decibels > SILENCE_DB ? Math.min(1, 10 ** (decibels / 20)) : 0;
     this.tickedAt = now;
+    this.roundsSinceTick = 0;
     this.silentMs = peak > 0 ? 0 : this.silentMs + ms;
     const silenced = !this.isIos && this.silentMs >= CALL_SILENCE_MS;
     this.enter(silenced ? 'silenced' : 'capturing');

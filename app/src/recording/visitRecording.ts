@@ -1,12 +1,5 @@
-import {
-  ChartwrenError,
-  LIMITS,
-  type Patient,
-  type Visit,
-} from '@chartwren/core';
+import { LIMITS, type Patient, type Visit } from '@chartwren/core';
 import dayjs from 'dayjs';
-import { t } from 'i18next';
-import { queueAudio } from '../outbox/sender';
 import {
   choiceOf,
   isTooShort,
@@ -16,7 +9,6 @@ import {
   queueProcess,
   queueResume,
 } from '../queries/visitActions';
-import { DeviceError } from '../services/deviceError';
 import { newId } from '../services/ids';
 import type { PickedFile } from '../services/types';
 import { requireWorkspace } from '../services/workspace';
@@ -25,10 +17,9 @@ import {
   finishRecording,
   startRecording,
 } from '../store/recorderStore';
+import { importAudio } from './importAudio';
 import { defineRecordingKind } from './kinds';
 import type { Take } from './types';
-
-const MB = 1024 * 1024;
 
 export interface VisitChoice {
   patient: Patient;
@@ -107,48 +98,17 @@ export function deleteVisit(id: string): Promise<void> {
   return discardRecording('visit', id);
 }
 
-function checkSize({ size }: PickedFile): void {
-  if (size === 0) throw new ChartwrenError('empty_file', t('device.emptyFile'));
-  if (size <= LIMITS.recordingBytes) return;
-  const limits = {
-    hours: LIMITS.recordingSeconds / 3600,
-    size: LIMITS.recordingBytes / MB,
-  };
-  throw new ChartwrenError('too_large', t('device.fileTooLarge', limits));
-}
-
-/** Makes a finished visit of an audio file. */
+/** Makes a finished visit of an audio file. Finish is what uploads it. */
 export async function importVisit(
   choice: VisitChoice,
   file: PickedFile,
 ): Promise<string> {
-  checkSize(file);
-  const { chunks, outbox, recorder } = requireWorkspace();
+  const workspace = requireWorkspace();
   const { id, create } = planVisit(choice);
-  const whole = { segment: 0, start: 0, end: file.size };
-  try {
-    for (let start = 0; start < file.size; start += MB) {
-      const end = Math.min(start + MB, file.size);
-      const chunk = {
-        ...whole,
-        start,
-        end,
-        format: 'file',
-        elapsedMs: 0,
-      } as const;
-      await chunks
-        .write(id, chunk, await file.read(start, end))
-        .catch((error: unknown) => {
-          throw new DeviceError('storageFull', error);
-        });
-    }
-    await recorder.park();
+  await importAudio(workspace, id, file, async () => {
+    await workspace.recorder.park();
     await create();
-  } catch (error) {
-    await chunks.removeAll(id);
-    throw error;
-  }
-  await queueAudio(outbox, 'uploadVisitAudio', id, whole);
+  });
   await finishVisit(id);
   return id;
 }

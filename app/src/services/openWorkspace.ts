@@ -1,9 +1,10 @@
 import type { User } from '@chartwren/core';
 import { tellDefinition } from '../outbox/defineOperation';
-import { Outbox } from '../outbox/outbox';
+import { Outbox, type Outcome } from '../outbox/outbox';
 import { sendOperation } from '../outbox/sender';
 import { DiskCache } from '../queries/diskCache';
 import { queryClient } from '../queries/queryClient';
+import { recreateVisit } from '../queries/visitActions';
 import { forgetVisit } from '../queries/visitCache';
 import { ChunkStore } from '../recording/chunkStore';
 import { Recorder } from '../recording/recorder';
@@ -14,22 +15,29 @@ import { showOutbox } from '../store/outboxStore';
 import { loadPatient, unloadPatient } from '../store/patientStore';
 import { findWorkspace, setWorkspace } from './workspace';
 
+async function settled(outcome: Outcome): Promise<void> {
+  const workspace = findWorkspace();
+  const { lane, audio, refusal } = outcome.operation;
+  tellDefinition(outcome);
+  if (outcome.type === 'gone') {
+    forgetVisit(lane);
+    await workspace?.recorder.erase(lane);
+  } else if (audio && refusal?.code === 'not_found') {
+    await recreateVisit(lane);
+  }
+  // The result is on disk before the operation leaves it.
+  await workspace?.diskCache.flush();
+}
+
 export async function openWorkspace(user: User): Promise<void> {
   const vault = await Vault.open(user.id);
   const chunks = new ChunkStore(vault);
   const diskCache = new DiskCache(vault);
-  const outbox: Outbox = new Outbox(vault, {
+  const outbox = new Outbox(vault, {
     isOnline,
     send: (operation, signal) =>
       sendOperation(operation, chunks, { signal, userId: user.id }),
-    async settled(outcome) {
-      tellDefinition(outcome);
-      if (outcome.type === 'gone') {
-        forgetVisit(outcome.operation.lane);
-        await recorder.erase(outcome.operation.lane);
-      }
-      await diskCache.flush();
-    },
+    settled,
     changed: showOutbox,
   });
   const recorder = new Recorder(vault, chunks, outbox);

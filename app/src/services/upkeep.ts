@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { forgetVisit } from '../queries/visitCache';
+import { discardBrokenImports } from '../recording/importAudio';
 import {
   isOnline,
   setOnline,
@@ -48,12 +49,17 @@ export function startUpkeep(workspace: Workspace): () => void {
     eraseDeleted(workspace).catch(() => {});
   }
 
+  function wake(): void {
+    void checkMicrophone();
+    // A tab that was recording may have been closed in the meantime.
+    void workspace.recorder.recover();
+    catchUp();
+  }
+
   const appState = AppState.addEventListener('change', (state) => {
     lockIfIdle();
     focusManager.setFocused(state === 'active');
-    if (state !== 'active') return;
-    void checkMicrophone();
-    catchUp();
+    if (state === 'active') wake();
   });
   const stops = [
     watchNetwork((connected) => (connected ? void probe() : setOnline(false))),
@@ -65,9 +71,8 @@ export function startUpkeep(workspace: Workspace): () => void {
     setInterval(() => isOnline() && void workspace.outbox.drain(), SWEEP_MS),
   ];
 
-  void checkMicrophone();
-  void workspace.recorder.recover();
-  catchUp();
+  void discardBrokenImports(workspace);
+  wake();
 
   return () => {
     appState.remove();

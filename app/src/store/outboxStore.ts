@@ -30,7 +30,10 @@ export function showOutbox(
   delays: OutboxState['delays'],
 ): void {
   const operations = stored
-    .filter((operation) => operation.refusal ?? !isUpload(operation))
+    .filter(
+      (operation) =>
+        !isUpload(operation) || (operation.refusal && operation.attempted),
+    )
     .map(({ id, lane, route, input, refusal }) => {
       return { id, lane, route, input, refusal } as Operation;
     });

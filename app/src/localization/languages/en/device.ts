@@ -16,7 +16,8 @@ export const device = {
   recordingInOtherTab: 'This recording is open in another tab.',
   storageFull: 'This device is out of storage. Free some space and try again.',
   emptyFile: 'That file is empty.',
-  fileTooLarge: 'A recording is limited to {{hours}} hours and {{size}} MB.',
+  fileTooLarge:
+    'A file is limited to {{size, number}} MB. Save it as MP3 or M4A, which are smaller.',
   unlockPrompt: 'Unlock Chartwren',
   browserName: 'Browser on {{system}}',
   notificationTitle: 'Chartwren is recording',
