@@ -21,7 +21,7 @@ function anyOf(alternatives: string): RegExp {
 
 const SENTENCE_END = /[.!?](?=\s|$)|\n/;
 const NEW_SUBJECT =
-  "i|i'm|i've|it|it's|that's|this is|you|you're|you've|we|he|she|they|there's|my|your";
+  "i|i'm|i've|it|it's|that's|this is|you|you're|you've|we|he|she|they|there's|my|your|what";
 const TURN = new RegExp(
   String.raw`;|\b(?:but|however|although|though|except|aside from|apart from|other than|besides|because|due to|secondary to|which|reports?|endorses|positive for|instead)\b|(?:,|\band|\bso) (?=(?:${NEW_SUBJECT})\b)|, (?=(?:so|just|only|now|has|takes|start|continue)\b)`,
   'i',
@@ -29,7 +29,7 @@ const TURN = new RegExp(
 
 /** These look like negations and deny nothing that follows them. */
 const NOT_A_DENIAL =
-  /\b(?:no(?:pe)?,|no (?:better|worse|doubt|question|wonder|idea|matter|(?:\w+ )?(?:relief|improvement))|no change in|without (?:\w+ )?(?:relief|improvement|warning)|not (?:only|just|sure|certain|at goal|been ruled out|ruled out)|(?:not|\w+n'?t) (?:well[- ]|really |much |been |getting )?(?:controlled|improv\w+|better|help\w*|relieved|stop\w*|quit|shake|go away|get rid|know|remember|believe how|worry)|can(?:not|'t) (?:rule out|exclude)|if not)(?!\w)/gi;
+  /\b(?:no(?:pe)?,|no (?:better|worse|doubt|question|wonder|idea|matter|(?:\w+ )?(?:relief|improvement))|no change in|without (?:\w+ )?(?:relief|improvement|warning)|not (?:only|just|sure|certain|at goal|been ruled out|ruled out)|(?:not|\w+n'?t) (?:well[- ]|really |much |been |getting )?(?:controlled|improv\w+|better|help\w*|relieved|stop\w*|quit|shake|go away|get rid|tolerate|stand|sleep|take|know|remember|believe how|worry)|can(?:not|'t) (?:rule out|exclude)|if not)(?!\w)/gi;
 const DENIAL =
   /\b(?:no|not|never|without|neither|nor|none of|den(?:y|ies|ied|ying)|negative for|free of|absence of|absent|rule[sd] out|cannot|nothing to suggest|doubt|(?:do|does|did|is|was|are|were|has|have|had|ca|wo|would|could|ai)n'?t)\b/i;
 const DENIAL_AFTER =

@@ -15,7 +15,7 @@ const POINTS_TO_SIDE =
   /\b(?:the|my|your|his|her|their|an?|on|of|in|with|for|that|this|lower|upper|mild|acute|chronic|bottom|top) $/i;
 /** "Right here", "all right", "left work", "3 pills left". */
 const OTHER_SENSE_AFTER =
-  /^(?: (?:here|there|now|away|then|after|before|when|where|about|around|at|on|in|into|over|under|up|down|off|out|through|back\b(?! pain)|next|by|behind|below|above|to|for|so|yeah|okay|thing|way|dose|time|direction|track|amount|medic\w+|it|me|him|her|them|a|an|the|my|your|this|that|work|home|school|alone|untreated|i|you|we)\b|[- ]hand(?:ed|[- ]dominant))/i;
+  /^(?: (?:here|there|now|away|then|after\w*|before|when|where|about|around|at|on|in|into|over|under|up|down|off|out|through|back\b(?! pain)|next|by|behind|below|above|to|for|so|yeah|okay|thing|way|dose|time|direction|track|amount|medic\w+|it|me|him|her|them|a|an|the|my|your|this|that|work|home|school|alone|untreated|i|you|we)\b|[- ]hand(?:ed|[- ]dominant))/i;
 const NEVER_A_SIDE =
   /^(?: (?:thing|way|dose|time|direction|track|amount|place|call|medic\w+)\b|[- ]hand(?:ed|[- ]dominant))/i;
 const SITE_REACH = 24;
@@ -50,13 +50,16 @@ export function findSides(text: string): SideMention[] {
     }
     const standsAlone =
       word === 'left'
-        ? !/\b(?:i|he|she|they|we|has|have|had|is|\d+|pills|refills|none|nothing) $/i.test(
+        ? !/\b(?:i|he|she|they|we|has|have|is|\d+|pills|refills|none|nothing) $/i.test(
             before,
           )
         : /^[- ]\p{L}/u.test(after) &&
           !/(?:'s|'re|\b(?:is|not|feel|look|sound)s?) $/i.test(before);
     const isSide =
-      POINTS_TO_SIDE.test(before) || (!isOtherSense && standsAlone);
+      POINTS_TO_SIDE.test(before) ||
+      after.startsWith("'s") ||
+      (word === 'right' && /\d $/.test(before) && after.startsWith(',')) ||
+      (!isOtherSense && standsAlone);
     return isSide ? { side: word, ...place } : [];
   });
 }

@@ -49,6 +49,19 @@ const termNames = lazy(() => {
   return names;
 });
 
+const groups = lazy(() => {
+  const terms = [...termNames().values()].flat().map(({ term }) => term);
+  const byGroup = new Map<string, Term[]>();
+  for (const term of new Set(terms)) {
+    byGroup.set(term.group, [...(byGroup.get(term.group) ?? []), term]);
+  }
+  return byGroup;
+});
+
+export function termsOfGroup(group: string): Term[] {
+  return groups().get(group) ?? [];
+}
+
 /** The terms that a text names, left to right, none inside another. */
 export function findTerms(text: string): TermMention[] {
   const words = wordsOf(text).filter(({ stem }) => !SKIPPED.has(stem));

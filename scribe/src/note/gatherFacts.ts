@@ -1,5 +1,9 @@
 import type { Utterance } from '@chartwren/core';
+import { checkFindings } from '../checks/checkFindings';
 import type { Claim } from '../checks/claim';
+import { applyCorrections } from '../checks/corrections';
+import { recoverMissed } from '../checks/recovery/recover';
+import { withDrugsNamed, withRefusals } from '../checks/references';
 import type { Finding, Line } from '../findings/finding';
 import { toLines } from '../findings/lines';
 import { fileByProblem } from './assembly/filing';
@@ -18,6 +22,12 @@ export function gatherFacts(
   findings: Finding[],
 ): { facts: CheckedFact[]; heard: CheckedFact[] } {
   const lines = toLines(utterances);
-  const facts = findings.map((it) => toFact({ ...it, doubt: null }, lines));
-  return { facts: mergeRepeats(fileByProblem(facts)), heard: [] };
+  const checked = withDrugsNamed(checkFindings(findings, lines));
+  const { claims, heard } = recoverMissed(checked, lines);
+  const standing = withRefusals(applyCorrections(claims, lines), lines);
+  const toFacts = (all: Claim[]) => all.map((claim) => toFact(claim, lines));
+  return {
+    facts: mergeRepeats(fileByProblem(toFacts(standing))),
+    heard: mergeRepeats(toFacts(heard)),
+  };
 }

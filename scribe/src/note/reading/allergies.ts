@@ -15,7 +15,7 @@ export interface Allergy {
 }
 
 const NONE_KNOWN =
-  /^(?:nkd?a|none(?: known)?\.?$|(?:no|denies) (?:(?:any|known|other|drug|medication|medicine|food|environmental|history of|or|and),? )*allergies)/i;
+  /^(?:nkd?a|none(?: known)?\.?$|(?:no|denies) (?:(?:any|known|other|drug|medication|medicine|food|environmental|history of|or|and),? )*(?:allergies|adverse))/i;
 const TO_SUBSTANCE =
   /\b(?:allerg(?:ic|y|ies)(?: reaction)?|intoleran(?:ce|t)|anaphylaxis|(?:adverse )?reaction|side effects?|(?:has )?tolerate[sd](?= ))(?: (?:to|of|from|with))? (?<!(?:allerg\w+|reaction|effects?|anaphylaxis|intoleran\w+) )/i;
 const AFTER_SUBSTANCE =
@@ -46,13 +46,20 @@ function substances(phrase: string) {
 }
 
 function readFact(fact: Fact): Allergy[] {
-  const text = withoutStop(fact.text);
+  const text = withoutStop(fact.text).replace(
+    /^No .*allergies (?:other than|except|besides) /i,
+    'Allergic to ',
+  );
   const isListed = fact.kind === 'allergy';
   if (isListed && NONE_KNOWN.test(text) && findDrugs(text).length === 0) {
     const none = { substance: '', reaction: null, uncertain: false };
     return [{ status: 'noneKnown', ...none, fact }];
   }
-  if (/status unknown|^unsure (?:whether|if|of)|^unknown/i.test(text))
+  if (
+    /(?:status|allergies) unknown|^unsure (?:whether|if|of)|^unknown/i.test(
+      text,
+    )
+  )
     return [];
   if (!isListed && !/allerg|intoleran|anaphyla/i.test(text)) return [];
 

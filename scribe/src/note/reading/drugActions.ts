@@ -38,21 +38,24 @@ export interface DrugAction extends Dosing {
 const VERBS: [DrugVerb, string][] = [
   [
     'mentioned',
-    '(?:do not|not to) (?:increase|decrease|exceed|stop|skip|miss|double|change|combine|refill)|declined (?:an? |to )?(?:increas|decreas|stop|higher)\\w*|discuss\\w*|order(?:ed)?|refer|schedule|check|requests?|asks?|wants?|allerg\\w+|intoleran\\w+',
+    'avoid (?:stopp|miss|skipp)ing|(?:while|when|after|before|since|without) (?:tak|us|stopp|start)ing|(?:do not|not to|never(?: to)?) (?:increase|decrease|exceed|stop|skip|miss|double|change|combine|refill)|declined (?:an? |to )?(?:increas|decreas|stop|higher)\\w*|discuss\\w*|order(?:ed)?|refer|schedule|check|requests?|asks?|wants?|allerg\\w+|intoleran\\w+',
   ],
   ['continue', 'no changes? (?:to|in)|continu\\w+|stay on|keep|remain on'],
   [
     'past',
     '(?:no longer|never|previously|formerly|(?:does|has|did|is) not|not|denies)(?: currently| been| yet)? (?:tak\\w+|took|us\\w+|started|tried|on)|used to take|(?:has |have )?(?:tried|stopped|finished|completed)|quit|took|used|was (?:on|taking|given|prescribed)|received|treated with',
   ],
-  ['avoid', '(?:do not|not to|never) (?:take|use)|avoid\\w*|stay off'],
+  [
+    'avoid',
+    '(?:do not|not to|never) (?:take|use)|avoid\\w*(?: taking| using)?|stay off',
+  ],
   ['stop', 'no more|stop(?:ping)?|discontinu\\w+|d/c|come off'],
   ['declined', '(?:do|will) not (?:start|give)|declin\\w+|refus\\w+|no'],
-  ['hold', 'hold(?:ing)?|pause|skip'],
+  ['hold', '(?:is )?on hold|hold(?:ing)?|pause|skip'],
   ['increase', 'increas\\w+|raise|double|titrate'],
   ['decrease', 'decreas\\w+|reduc\\w+|lower|taper|wean|cut'],
   ['refill', 'refill\\w*|renew\\w*'],
-  ['conditional', 'consider\\w*|may (?:need|start|add)'],
+  ['conditional', 'consider\\w*(?: \\w+ing)?|may (?:need|start|add)'],
   ['given', 'administered|performed|gave|given|injected'],
   [
     'takes',
@@ -71,16 +74,17 @@ const VERB = new RegExp(
 
 /** A drug after one of these is not what the verb acts on. */
 const ASIDE =
-  /\b(?:with|while|after|before|for|because|due to|if|when|on|until|than|that|not|to (?!take|use|try)\w+|of (?:the )?effects?|from|besides|but|despite)\b/i;
+  /\b(?:with|while|after|before|for|because|due to|if|when|on|until|(?<!other )than|that|not|to (?!take|use|try)\w+|of (?:the )?effects?|from|but|despite)\b/i;
 const JOINED =
   /(?:,|\b(?:and|or|plus|then|such as|like)|[/(])\s*(?:an? |the )?$/i;
 const REPLACED =
   /\b(?:instead of|in place of|replac(?:es|ing)|to replace) (?:the )?$/i;
-const ONLY_IF = /\b(?:if(?! (?:needed|necessary|tolerated))|pending)\b/i;
+const ONLY_IF =
+  /\b(?:(?<!see )if(?! (?:needed|necessary|tolerated))|pending)\b/i;
 const UNNAMED =
   /^(?:(?:an?|the|this|that|all|any|no|other|current|same|usual|home|\d+|of) )*(?:medic(?:ation|ine)s?|meds|pills?|tablets?|doses?|nothing|it|them)?$|^no\b/i;
 const NAME_END =
-  /[,;(]|\.$| (?=\d|(?:at|to|for|as|in|on|with|from|every|each|once|twice|daily|nightly|weekly|but|because|almost|most|about|when)\b)/i;
+  /[,;(]|\.$| (?=\d|(?:at|to|for|as|in|on|with|from|every|each|once|twice|daily|nightly|weekly|but|because|almost|most|about|when|maybe|after|\w+ly)\b)/i;
 const DOSE_FORM =
   /\b(?:cream|ointment|gel|lotion|drops|spray|inhaler|patch|suppositor|supplement|shampoo|syrup|lozenge|vitamin|tears)/i;
 
@@ -100,10 +104,12 @@ function inKind(verb: DrugVerb, clause: string, { kind }: Fact): DrugVerb {
     const standing = ['continue', 'avoid', 'declined', 'given'].includes(verb);
     const conditional = standing ? /^\s*if\b/i : ONLY_IF;
     if (conditional.test(clause)) return 'conditional';
+    if (verb === 'takes') return 'continue';
     return verb === 'past' && /^stopped/i.test(clause) ? 'stop' : verb;
   }
   if (verb === 'takes' || verb === 'continue') return 'takes';
   if (verb === 'conditional') return 'mentioned';
+  if (verb === 'hold') return verb;
   const begun = ['start', 'increase', 'decrease', 'refill'].includes(verb);
   return begun && kind === 'medication' ? 'takes' : 'past';
 }
@@ -137,6 +143,13 @@ function verbFor(
   if (!last) return bareVerb(clause.slice(drug.end), fact);
   const isTalkedOf = /^\s*(?:discussed|advised that)/i.test(lead);
   if (isTalkedOf || ASIDE.test(lead.slice(last.end))) return 'mentioned';
+  // "Never takes albuterol at night" is of a drug that is taken.
+  const isOfTiming =
+    /^ (?:at|in the|with|before|on|more|regularly|as|every|daily)\b/.test(
+      clause.slice(drug.end),
+    );
+  if (last.verb === 'past' && isOfTiming && /\b(?:never|not)\b/i.test(lead))
+    return 'mentioned';
   const isNewDose =
     last.isSwitch && /^[^,;]* to \d/.test(clause.slice(drug.end));
   return isNewDose ? 'continue' : last.verb;

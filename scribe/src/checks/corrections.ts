@@ -1,0 +1,212 @@
+import { findDrugs } from '../drugs/lexicon';
+import type { Line } from '../findings/finding';
+import { readAllergies } from '../note/reading/allergies';
+import { covers } from '../note/reading/currentDrugs';
+import { readDrugActions, type DrugAction } from '../note/reading/drugActions';
+import type { Claim } from './claim';
+import { contextAt } from './context';
+import { withoutPartAt } from './rules/listItems';
+import { textIn } from './talk/passage';
+import { findQuantities } from './talk/quantities';
+import { SECOND_THOUGHT } from './talk/retractions';
+import { ideasOf, shareWithin, SYMPTOMS, termsIn } from './terms';
+
+/** What a later claim leaves of an earlier one; undefined if it has no bearing. */
+type Override = (
+  earlier: Read,
+  later: Read,
+  lines: Line[],
+) => Claim[] | undefined;
+
+interface Read {
+  claim: Claim;
+  drugs: DrugAction[];
+  allergies: ReturnType<typeof readAllergies>;
+  ideas: Set<string>;
+}
+
+const BEGINS = ['start', 'increase', 'decrease', 'continue', 'refill'];
+const ENDS = ['stop', 'declined', 'avoid'];
+
+function read(claim: Claim): Read {
+  const facts = [{ ...claim, evidence: [0] }];
+  return {
+    claim,
+    drugs: readDrugActions(facts).filter(
+      ({ action, drug }) => drug && action !== 'mentioned',
+    ),
+    allergies: claim.kind === 'allergy' ? readAllergies(facts) : [],
+    ideas: ideasOf(claim.text),
+  };
+}
+
+const laterDrug: Override = (earlier, later, lines) => {
+  const [old, another] = earlier.drugs;
+  const next = later.drugs.find(
+    ({ drug }) => drug && old?.drug && covers(drug, old.drug),
+  );
+  if (
+    !old ||
+    !next ||
+    another ||
+    earlier.claim.kind !== later.claim.kind ||
+    later.claim.kind === 'story'
+  )
+    return undefined;
+  const isClass = next.drug?.kind === 'class' && old.drug?.kind !== 'class';
+  if (isClass)
+    return old.action === 'start' &&
+      /^(?:Declined|Do not start)/.test(later.claim.text)
+      ? []
+      : undefined;
+  const between = textIn(lines, {
+    first: earlier.claim.last,
+    last: later.claim.last,
+  });
+  const isCorrection = later.claim.corrects || SECOND_THOUGHT.test(between);
+  const isOutright = !/\d|\b(?:after|before|when|until|if|while)\b/.test(
+    next.directions,
+  );
+  if (BEGINS.includes(old.action) && ENDS.includes(next.action))
+    return isOutright && (old.action === 'start' || next.action === 'stop')
+      ? []
+      : undefined;
+  if (ENDS.includes(old.action) && BEGINS.includes(next.action))
+    return isCorrection && old.name === next.name ? [] : undefined;
+  if (later.claim.kind === 'medication' && old.action !== next.action)
+    return isOutright || next.action === 'takes' ? [] : undefined;
+  if (old.action === 'continue' && /crease$/.test(next.action))
+    return old.dose ? [] : undefined;
+
+  const [before, after] = [old, next].map(
+    ({ dose }) => findQuantities(dose ?? '')[0],
+  );
+  const isRedosed =
+    before &&
+    after &&
+    before.value !== after.value &&
+    (!before.unit || !after.unit || before.unit === after.unit);
+  if (!isRedosed || (old.action !== next.action && !later.claim.corrects))
+    return undefined;
+  if (!isCorrection && old.frequency !== next.frequency) return undefined;
+  const doubt = `${next.dose} was also heard for ${old.name}.`;
+  return isCorrection ? [] : [{ ...earlier.claim, doubt }];
+};
+
+const laterAllergy: Override = (earlier, later) => {
+  const [old, another] = earlier.allergies;
+  if (!old || another) return undefined;
+  const isSame = ({ substance }: typeof old) =>
+    substance.toLowerCase() === old.substance.toLowerCase();
+  const overturns = later.allergies.some((next) =>
+    old.status === 'noneKnown'
+      ? next.status === 'allergy' &&
+        !/other|food/.test(earlier.claim.text) &&
+        findDrugs(next.substance).length > 0
+      : isSame(next) &&
+        (next.status !== old.status || !old.reaction) &&
+        !(old.status === 'intolerance' && next.status === 'denied'),
+  );
+  return overturns ? [] : undefined;
+};
+
+/** A symptom that was denied, and then admitted after all. */
+const laterAdmission: Override = ({ claim }, later) => {
+  if (claim.kind !== 'negative' || later.claim.kind !== 'story')
+    return undefined;
+  const { text, corrects } = later.claim;
+  const admitted = termsIn(
+    text,
+    ...(corrects ? SYMPTOMS : ['red flag']),
+  ).filter(({ start, end }) => {
+    const { negated, past } = contextAt(text, start, end);
+    return !negated && !past;
+  });
+  const denied = termsIn(claim.text, ...SYMPTOMS).find(
+    ({ term, start, end }) =>
+      admitted.some((it) => it.term === term) &&
+      /(?:Denies|,|or) $/.test(claim.text.slice(0, start)) &&
+      /^(?:[,.]| or)/.test(claim.text.slice(end)),
+  );
+  if (!denied) return undefined;
+  const rest = withoutPartAt(claim.text, denied.start);
+  return rest ? [{ ...claim, text: rest }] : [];
+};
+
+const laterRefusal: Override = ({ claim }, later) => {
+  if (claim.kind !== 'plan' || later.claim.kind !== 'plan') return undefined;
+  if (!/^(?:Order|Refer|Schedule|Start|Administered)\b/.test(claim.text))
+    return undefined;
+  const refused =
+    /^(?:Declined|No|Do not \w+) (.+?)(?:[;,.]| because| for | due | today)/.exec(
+      later.claim.text,
+    )?.[1];
+  if (
+    !refused ||
+    (!later.claim.corrects && !later.claim.text.startsWith('Declined'))
+  )
+    return undefined;
+  const ideas = ideasOf(refused);
+  if (shareWithin(ideas, ideasOf(claim.text)) < 1) return undefined;
+  const at = claim.text.toLowerCase().indexOf(refused.toLowerCase());
+  const rest =
+    at > 0 && / and /.test(claim.text)
+      ? withoutPartAt(claim.text, at)
+      : undefined;
+  return rest ? [{ ...claim, text: rest }] : [];
+};
+
+/** The writer said that it corrects something: the likest claim of its kind. */
+function correctedBy(later: Read, standing: Read[]): Read | undefined {
+  const { corrects, kind, text } = later.claim;
+  if (!corrects || (later.allergies.length > 0 && !/\bnot (?!an? )/.test(text)))
+    return undefined;
+  const subject = ({ ideas }: Read) =>
+    new Set(
+      [...ideas].filter(
+        (idea) =>
+          !/^(?:\d|left$|right$|mg$|dai$|week$|month$|year$)/.test(idea),
+      ),
+    );
+  const likeness = (earlier: Read) =>
+    shareWithin(subject(earlier), subject(later));
+  const verb = (words: string) => (kind === 'plan' ? words.split(' ')[0] : '');
+  return standing
+    .filter(
+      (earlier) =>
+        earlier.claim.kind === kind &&
+        verb(earlier.claim.text) === verb(text) &&
+        likeness(earlier) > 0.6,
+    )
+    .filter(
+      (earlier) =>
+        earlier.drugs.length === 0 ||
+        /\d/.test(text) ||
+        !/\d/.test(earlier.claim.text),
+    )
+    .sort((a, b) => likeness(a) - likeness(b))
+    .at(-1);
+}
+
+const OVERRIDES = [laterDrug, laterAllergy, laterAdmission, laterRefusal];
+
+/** Corrections and refusals win over what was said before them. */
+export function applyCorrections(claims: Claim[], lines: Line[]): Claim[] {
+  let standing: Read[] = [];
+  for (const later of claims.map(read)) {
+    // What is itself in doubt overturns nothing.
+    if (!later.claim.doubt) {
+      const corrected = correctedBy(later, standing);
+      standing = standing.flatMap((earlier) => {
+        if (earlier === corrected) return [];
+        for (const override of OVERRIDES) {
+          const left = override(earlier, later, lines);
+          if (left) return left.map(read);
+        }
+        return earlier;
+      });
+    }
+    standing.push(later);
+  }
+  return standing.map(({ claim }) => claim);
+}

@@ -1,0 +1,36 @@
+import type { Finding, Line } from '../findings/finding';
+import { checkAllergy } from './rules/allergy';
+import { checkCondition } from './rules/condition';
+import { checkCertainty, checkProblemName } from './rules/diagnosis';
+import { checkDrug } from './rules/drug';
+import type { Check, Fault } from './rules/fault';
+import { checkNegation } from './rules/negation';
+import { checkNumbers } from './rules/number';
+import { checkOwner } from './rules/owner';
+import { checkPrescription } from './rules/prescription';
+import { checkSide } from './rules/side';
+import { checkCommand, checkSpeaker, checkWorth } from './rules/source';
+import { checkWording } from './rules/wording';
+
+/** Whether it belongs at all comes first, then what could do the most harm. */
+const CHECKS: Check[] = [
+  checkCommand,
+  checkWorth,
+  checkSpeaker,
+  checkOwner,
+  checkDrug,
+  checkAllergy,
+  checkPrescription,
+  checkNumbers,
+  checkSide,
+  checkProblemName,
+  checkCertainty,
+  checkCondition,
+  checkNegation,
+  checkWording,
+];
+
+/** What is wrong with a finding, held against its lines and their neighbours. */
+export function faultsOf(finding: Finding, lines: Line[]): Fault[] {
+  return CHECKS.flatMap((check) => check(finding, lines) ?? []);
+}

@@ -1,0 +1,131 @@
+import { contextAt, isQuestion } from '../context';
+import { lineTerms, only } from '../talk/passage';
+import { isOnlyPossible } from '../talk/spokenDrugs';
+import { CONDITIONS, type TermMention } from '../terms';
+import { capitalised } from '../words';
+import {
+  citing,
+  namesTerm,
+  recovered,
+  type Heard,
+  type Recovered,
+  type Recovery,
+} from './recovered';
+
+const PRESSURE =
+  /(?<![\d/])(?:[89]\d|[12]\d\d)\/(?:[4-9]\d|1[0-4]\d)(?![\d/]| ?m)/;
+const VALUE =
+  /^(?:'s)?(?: (?:is|was|of|today|here|level|came back|at|now))* (\d+(?:\.\d+)?%?(?: (?:pounds|kg))?)(?![\d/]|\.\d| (?:times|days?|weeks?|months?|years?|mg|hours?|\d))/i;
+const A_TARGET =
+  /\b(?:if|goal|target|under|below|above|over|want|should|home|last (?:time|visit|year)|than)\b/i;
+const ORDERS =
+  /\b(?:order(?:ing)?|(?:i|we)(?:'ll| will)? (?:want|need)|(?:let's|(?:we|i)'ll|gonna|going to|wanna|(?:want|like) to) (?:get|check|do|run|send|repeat|recheck)|^recheck|^repeat)(?: (?:an?|the|some|another|your|repeat|new|\w+ and an?))* $/i;
+const REFERS =
+  /\b(?:refer(?:ral|ring)?|send(?:ing)?)(?: (?:you|him|her|in|over))* (?:to|for) (?:an? |the |some )?$/i;
+const DIAGNOSES =
+  /\b(?:this is|that's|that is|it's|it is|these are|you have|you've got|s?he has|diagnosis is)(?: (?:an?|just|classic|called))* ((?:(?:acute|chronic|viral|bacterial|mild|left|right|type \d) )*)$/i;
+const NEXT_VISIT =
+  /\b(?:see (?:you|me|him|her)(?: back| again)?|follow[- ]up(?: with me)?|(?:come|^) ?back) (?:in (?:about )?((?:an?|\d+(?:(?:-| to | or )\d+)?|a (?:few|couple of)) (?:day|week|month|year)s?)|(next (?:week|month|year)))/i;
+
+function isWritten({ claims }: Heard, value: string): boolean {
+  return claims.some(({ text }) => text.includes(value.replace(/[% ].*/, '')));
+}
+
+function fromTerm(
+  heard: Heard,
+  { term, start, end }: TermMention,
+): Recovered[] {
+  const { text, index, claims } = heard;
+  const lead = text.slice(0, start);
+  const said = text.slice(start, end).replace(/'s$/, '');
+  const value = VALUE.exec(text.slice(end))?.[1];
+  if (value && ['vital', 'test'].includes(term.group) && !A_TARGET.test(lead)) {
+    if (isWritten(heard, value)) return [];
+    const [kind, name] =
+      term.group === 'vital'
+        ? (['exam', term.name] as const)
+        : (['result', said] as const);
+    return [
+      recovered(
+        kind,
+        `${name} ${value}.`,
+        only(index),
+        !citing(claims, index).some((claim) => namesTerm(claim, term)),
+      ),
+    ];
+  }
+  if (contextAt(text, start, end).negated || isOnlyPossible(text, start))
+    return [];
+  const isNew = (...kinds: string[]) =>
+    !claims.some(
+      (claim) =>
+        (kinds.includes(claim.kind) || claim.last === index) &&
+        namesTerm(claim, term),
+    );
+  if (term.group === 'test' && ORDERS.test(lead) && isNew('plan')) {
+    return [
+      recovered(
+        'plan',
+        `Order ${said}.`,
+        only(index),
+        term.name !== 'blood work' && isNew('plan', 'result'),
+      ),
+    ];
+  }
+  if (term.group === 'service' && REFERS.test(lead) && isNew('plan')) {
+    return [recovered('plan', `Refer to ${said}.`, only(index))];
+  }
+  const qualifiers = DIAGNOSES.exec(lead)?.[1];
+  if (
+    !CONDITIONS.includes(term.group) ||
+    qualifiers === undefined ||
+    !/^[.,]/.test(text.slice(end))
+  )
+    return [];
+  const problem = capitalised(qualifiers + said);
+  return isNew('diagnosis', 'suspected', 'history')
+    ? [{ ...recovered('diagnosis', '', only(index)), problem }]
+    : [];
+}
+
+/** Values, orders, referrals, diagnoses and the next visit, as the clinician gave them. */
+export const recoverDecisions: Recovery = (heard) => {
+  const { lines, index, text, claims, byClinician } = heard;
+  const line = lines[index];
+  if (
+    !line ||
+    !byClinician ||
+    isQuestion(text.replace(/,? (?:okay|all ?right)\?$/i, '.'))
+  )
+    return [];
+  const found = lineTerms(line).flatMap((mention) => fromTerm(heard, mention));
+  const pressure = PRESSURE.exec(text);
+  if (
+    pressure &&
+    !isWritten(heard, pressure[0]) &&
+    !A_TARGET.test(text.slice(0, pressure.index))
+  ) {
+    const isFirst = !claims.some(
+      (claim) => claim.kind === 'exam' && PRESSURE.test(claim.text),
+    );
+    found.push(
+      recovered('exam', `Blood pressure ${pressure[0]}.`, only(index), isFirst),
+    );
+  }
+  const visit = NEXT_VISIT.exec(text);
+  const when =
+    visit?.[2] ?? `in ${visit?.[1]?.replace(/^an? (?!few|couple)/, '1 ')}`;
+  if (
+    visit &&
+    !/\bif\b/i.test(text) &&
+    !claims.some(
+      (claim) =>
+        claim.kind === 'plan' &&
+        claim.last >= index &&
+        /follow|return|recheck/i.test(claim.text),
+    )
+  ) {
+    found.push(recovered('plan', `Follow up ${when}.`, only(index)));
+  }
+  return found;
+};

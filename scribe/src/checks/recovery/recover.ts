@@ -1,0 +1,53 @@
+import type { Line } from '../../findings/finding';
+import { settled } from '../checkFindings';
+import type { Claim } from '../claim';
+import { isCommand } from '../talk/commands';
+import { isClinician } from '../talk/passage';
+import { tidied } from '../tidy';
+import { recoverComplaints, recoverRedFlags } from './complaints';
+import { recoverDecisions } from './decisions';
+import { recoverDrugs, recoverNoAllergies } from './drugs';
+import type { Recovery } from './recovered';
+
+const RECOVERIES: Recovery[] = [
+  recoverRedFlags,
+  recoverDecisions,
+  recoverDrugs,
+  recoverNoAllergies,
+  recoverComplaints,
+];
+
+/**
+ * Reads the talk for what the writer left out. What is plain joins the claims,
+ * through the same checks; what is less so is returned as `heard`.
+ */
+export function recoverMissed(
+  written: Claim[],
+  lines: Line[],
+): { claims: Claim[]; heard: Claim[] } {
+  const claims = [...written];
+  const heard: Claim[] = [];
+  for (const [index, { text }] of lines.entries()) {
+    if (isCommand(lines, index)) continue;
+    const byClinician = isClinician(lines, index);
+    for (const recover of RECOVERIES) {
+      for (const { sure, ...found } of recover({
+        lines,
+        index,
+        text,
+        byClinician,
+        claims,
+      })) {
+        const current = claims.findLast(
+          ({ problem, last }) => problem && last <= index,
+        );
+        const problem = found.problem ?? current?.problem ?? null;
+        const checked = tidied({ ...found, problem }).flatMap((it) =>
+          settled(it, lines),
+        );
+        (sure ? claims : heard).push(...checked.filter(({ doubt }) => !doubt));
+      }
+    }
+  }
+  return { claims: claims.sort((a, b) => a.last - b.last), heard };
+}

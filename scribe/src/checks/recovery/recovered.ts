@@ -1,0 +1,75 @@
+import type { FactKind } from '@chartwren/core';
+import type { Finding, Line } from '../../findings/finding';
+import type { Claim } from '../claim';
+import type { Span } from '../talk/passage';
+import { findTerms, type Term } from '../terms';
+
+/** A finding that code read from the talk. */
+export interface Recovered extends Finding {
+  /** It goes into the note. Otherwise it is offered under the note. */
+  sure: boolean;
+}
+
+export interface Heard {
+  lines: Line[];
+  index: number;
+  text: string;
+  byClinician: boolean;
+  /** What the note holds so far. */
+  claims: Claim[];
+}
+
+export type Recovery = (heard: Heard) => Recovered[];
+
+export function recovered(
+  kind: FactKind,
+  text: string,
+  span: Span,
+  sure = true,
+): Recovered {
+  const { first, last } = span;
+  return {
+    kind,
+    text,
+    problem: null,
+    first,
+    last,
+    corrects: false,
+    confidence: 1,
+    sure,
+  };
+}
+
+const claimTerms = new WeakMap<Claim, Set<Term>>();
+
+export function namesTerm(claim: Claim, term: Term): boolean {
+  const terms =
+    claimTerms.get(claim) ??
+    new Set(
+      findTerms(`${claim.problem ?? ''}. ${claim.text}`).map((it) => it.term),
+    );
+  claimTerms.set(claim, terms);
+  return terms.has(term);
+}
+
+export function citing(claims: Claim[], index: number): Claim[] {
+  return claims.filter(({ first, last }) => first <= index && index <= last);
+}
+
+/** The clinician's last words before the turn that holds this line. */
+export function prompt({ lines, index }: Heard): {
+  first: number;
+  asked: string;
+} {
+  let first = index;
+  while (
+    first > 0 &&
+    index - first < 4 &&
+    lines[first]?.role === lines[index]?.role
+  )
+    first--;
+  const line = lines[first];
+  return line && line.role !== lines[index]?.role
+    ? { first, asked: line.text }
+    : { first: index, asked: '' };
+}

@@ -1,0 +1,75 @@
+import { findDrugs } from '../../drugs/lexicon';
+import { covers } from '../../note/reading/currentDrugs';
+import { around, isClinician, textIn } from '../talk/passage';
+import { isOnlyPossible, spokenDrugs } from '../talk/spokenDrugs';
+import { occurrences } from '../talk/stance';
+import { termsIn } from '../terms';
+import type { Check } from './fault';
+
+const AS_POSSIBILITY: Record<string, string> = {
+  Start: 'starting',
+  Stop: 'stopping',
+  Increase: 'increasing',
+  Decrease: 'decreasing',
+  Order: 'ordering',
+  Schedule: 'scheduling',
+  Refer: 'referral',
+};
+const IF_CLAUSE =
+  /\bif (?:(?!\b(?:then|we|i|let's|you(?:'d|'ll| can| could| should| would))\b)[^,.])+/i;
+const AGREED =
+  /\b(?:let's (?:do|try|go)|i'll (?:send|order|put|write|call|try|take)|sounds good|go ahead|sure|yes|please)\b/i;
+
+/** A plan that was spoken under an "if" stays conditional. */
+export const checkCondition: Check = (finding, lines) => {
+  const { kind, text } = finding;
+  const [verb = ''] = text.split(' ');
+  const action = AS_POSSIBILITY[verb];
+  if (
+    kind !== 'plan' ||
+    !action ||
+    /\b(?:if|unless|as needed|when|for any|possibl\w+|tentativ\w+)\b/i.test(
+      text,
+    )
+  )
+    return undefined;
+  const [drug] = findDrugs(text);
+  const [ordered] = termsIn(text, 'test', 'service', 'treatment');
+  const span = around(finding, 0, 1);
+  const places = drug
+    ? spokenDrugs(lines, span)
+        .filter((said) => covers(drug, said.drug))
+        .map(({ index, drug: { start } }) => ({ index, start }))
+    : ordered
+      ? occurrences(ordered.term, lines, span)
+      : [];
+  const spoken = places
+    .filter(({ index }) => isClinician(lines, index))
+    .map(({ index, start }) => ({
+      index,
+      start,
+      line: lines[index]?.text ?? '',
+    }));
+  const last = spoken.at(-1);
+  if (!last || !spoken.every(({ line, start }) => isOnlyPossible(line, start)))
+    return undefined;
+  const clause = IF_CLAUSE.exec(last.line.slice(0, last.start))?.[0].trim();
+  // An offer that is taken up is a plan.
+  if (
+    !clause &&
+    AGREED.test(
+      textIn(lines, { first: last.index + 1, last: finding.last + 2 }),
+    )
+  )
+    return undefined;
+  const condition =
+    clause
+      ?.replace(/^if/i, ' if')
+      .replace(/\b(?:you're|you are|it's|there's|you) /g, '')
+      .replace(/\byour\b/g, 'the') ?? '';
+  const possible = `Consider ${action}${text.slice(verb.length, -1)}${condition}.`;
+  return {
+    doubt: 'This was spoken of only as a possibility.',
+    mend: [{ ...finding, text: possible }],
+  };
+};

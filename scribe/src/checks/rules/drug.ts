@@ -1,0 +1,91 @@
+import { distance } from 'fastest-levenshtein';
+import { findDrugs, type DrugMention } from '../../drugs/lexicon';
+import type { Finding, Line } from '../../findings/finding';
+import { covers } from '../../note/reading/currentDrugs';
+import { around, stemsIn, textIn, widened } from '../talk/passage';
+import { spokenDrugs } from '../talk/spokenDrugs';
+import { findTerms, isSupported } from '../terms';
+import { capitalised, spliced } from '../words';
+import { firstFault, type Check, type Fault } from './fault';
+
+const NEAR = 8;
+const FAR = 400;
+
+/** The writer may mend a misheard name, but only from a word that is no drug. */
+function wasMisheard({ spoken }: DrugMention, talk: string): boolean {
+  const name = spoken.toLowerCase().replace(/\W/g, '');
+  const unknown = findDrugs(talk).reduceRight(
+    (text, drug) => spliced(text, drug, '#'),
+    talk,
+  );
+  const words = unknown.toLowerCase().match(/[a-z\d#]+/g) ?? [];
+  return words.some((word, at) =>
+    [word, word + (words[at + 1] ?? '')].some(
+      (heard) =>
+        distance(heard, name) <= Math.floor(name.length / 3.3) ||
+        (heard.length >= 4 && name.startsWith(heard)) ||
+        (/\d/.test(heard) && /[a-z]/.test(heard) && name.endsWith(heard)),
+    ),
+  );
+}
+
+function drugFault(
+  drug: DrugMention,
+  finding: Finding,
+  lines: Line[],
+): Fault | undefined {
+  const isIt = (said: { drug: DrugMention }) =>
+    covers(drug, said.drug) ||
+    (drug.ingredients.length > 1 &&
+      said.drug.ingredients.some((part) => drug.ingredients.includes(part)));
+  const cited = spokenDrugs(lines, finding);
+  if (cited.some(isIt) || wasMisheard(drug, textIn(lines, finding)))
+    return undefined;
+  const near = stemsIn(lines, around(finding, NEAR, 2));
+  const terms = findTerms(drug.spoken);
+  if (
+    drug.kind === 'class' &&
+    terms.some(({ term }) => isSupported(term, near))
+  )
+    return undefined;
+
+  const doubt = `${capitalised(drug.spoken)} was not heard here.`;
+  const written = findDrugs(finding.text);
+  const unused = cited.filter(
+    (said) =>
+      !written.some((it) => covers(it, said.drug) || covers(said.drug, it)),
+  );
+  const [instead] = unused;
+  if (instead) {
+    const dose = /\d+/.exec(finding.text.slice(drug.end))?.[0];
+    const isOnly =
+      unused.every((said) => covers(said.drug, instead.drug)) &&
+      dose !== undefined &&
+      /\d+/.exec(instead.directions)?.[0] === dose;
+    const text = spliced(finding.text, drug, instead.drug.spoken);
+    const isKnown = spokenDrugs(lines, around(finding, NEAR, 0)).some(isIt);
+    return {
+      doubt,
+      mend: isOnly && !isKnown ? [{ ...finding, text }] : undefined,
+    };
+  }
+  // "It" is a drug that was named before, most surely the last one.
+  const earlier = spokenDrugs(lines, around(finding, FAR, 2));
+  const source = earlier.findLast(isIt);
+  if (!source)
+    return wasMisheard(drug, textIn(lines, around(finding, NEAR, 2)))
+      ? undefined
+      : { doubt };
+  if (source.index >= finding.first - NEAR)
+    return { doubt, mend: [widened(finding, source.index)] };
+  const isLatest = earlier.every(
+    ({ index }) => index <= source.index || index > finding.last,
+  );
+  return isLatest || cited.length > 0 ? undefined : { doubt };
+}
+
+/** Every drug that is written was said. */
+export const checkDrug: Check = (finding, lines) =>
+  firstFault(findDrugs(finding.text), (drug) =>
+    drugFault(drug, finding, lines),
+  );

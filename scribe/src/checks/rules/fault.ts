@@ -1,0 +1,25 @@
+import type { Finding, Line } from '../../findings/finding';
+
+export interface Fault {
+  /** What is wrong, as a sentence for the clinician. */
+  doubt: string;
+  /** What takes the finding's place; none drops it. Without this it is marked. */
+  mend?: Finding[];
+}
+
+export type Check = (finding: Finding, lines: Line[]) => Fault | undefined;
+
+export function firstFault<T>(
+  items: T[],
+  faultOf: (item: T) => Fault | undefined,
+): Fault | undefined {
+  for (const item of items) {
+    const fault = faultOf(item);
+    if (fault) return fault;
+  }
+  return undefined;
+}
+
+export function namesProblem({ kind }: Pick<Finding, 'kind'>): boolean {
+  return kind === 'diagnosis' || kind === 'suspected';
+}

@@ -1,0 +1,36 @@
+import { listed } from '../words';
+
+const LIST =
+  /\((?<aside>[^)]+)\)|^(?:Denies|Advised|Order|Reports|No history of|No family history of) (?<list>[^;()]+)(?=[.;])/dg;
+const BETWEEN = /,? (?:or|and) |, /g;
+
+/** The sentence without the list item, aside or closing clause at `offset`. */
+export function withoutPartAt(
+  text: string,
+  offset: number,
+): string | undefined {
+  const lists = [...text.matchAll(LIST)].map(
+    ({ indices }) => indices?.groups?.aside ?? indices?.groups?.list,
+  );
+  const [start, end] =
+    lists.find((span) => span && span[0] <= offset && offset < span[1]) ?? [];
+  if (start === undefined) {
+    const cut = Math.max(
+      text.lastIndexOf('; ', offset),
+      text.lastIndexOf(', with ', offset),
+    );
+    return cut > 0 && !text.includes(';', offset)
+      ? `${text.slice(0, cut)}.`
+      : undefined;
+  }
+  const list = text.slice(start, end);
+  const place = text.slice(start, offset).match(BETWEEN)?.length ?? 0;
+  const kept = list.split(BETWEEN).filter((_, at) => at !== place);
+  const [before, after] = [text.slice(0, start), text.slice(end)];
+  if (before.endsWith('(')) {
+    return (before + kept.join(', ') + after).replace(' ()', '');
+  }
+  return kept.length > 0
+    ? before + listed(kept, / or /.test(list) ? 'or' : 'and') + after
+    : undefined;
+}

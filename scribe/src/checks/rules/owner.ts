@@ -1,0 +1,122 @@
+import type { FactKind } from '@chartwren/core';
+import { findDrugs } from '../../drugs/lexicon';
+import type { Finding, Line } from '../../findings/finding';
+import { covers } from '../../note/reading/currentDrugs';
+import { contextAt } from '../context';
+import { OTHER_PERSON, RELATIVE } from '../people';
+import { around, textIn } from '../talk/passage';
+import { spokenDrugs } from '../talk/spokenDrugs';
+import { occurrences } from '../talk/stance';
+import { whose } from '../talk/whose';
+import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
+import { capitalised } from '../words';
+import type { Check } from './fault';
+
+const PATIENTS_OWN: FactKind[] = [
+  'story',
+  'history',
+  'medication',
+  'allergy',
+  'social',
+];
+const NAMES_PERSON = new RegExp(`\\b${OTHER_PERSON}\\b`, 'i');
+const OPENS_WITH_PERSON = new RegExp(
+  `^(?:An? |The )?(?:\\w+'s )?(${OTHER_PERSON})\\b`,
+  'i',
+);
+const IS_RELATIVE = new RegExp(`^${RELATIVE}$`, 'i');
+/** What another person does can be the patient's exposure, support or witness. */
+const BEARS_ON_PATIENT =
+  /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
+
+export function isRelative(person: string): boolean {
+  return IS_RELATIVE.test(person);
+}
+
+/** "Mom" as a chart has it. */
+export function relativeName(person: string): string {
+  return capitalised(findTerms(person)[0]?.term.name ?? person);
+}
+
+function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
+  const { text } = finding;
+  const [drug] = findDrugs(text);
+  const [mention] = [
+    ...termsIn(text, ...CONDITIONS, 'treatment'),
+    ...termsIn(text, ...SYMPTOMS),
+    ...findTerms(text).filter(({ term }) => /tobacco|alcohol/.test(term.name)),
+  ];
+  const subject = drug ?? mention;
+  if (
+    !subject ||
+    (contextAt(text, subject.start, subject.end).negated &&
+      !/^No longer/.test(text))
+  )
+    return [];
+  const places = drug
+    ? spokenDrugs(lines, finding)
+        .filter((said) => covers(drug, said.drug))
+        .map((said) => ({ ...said.drug, index: said.index }))
+    : mention
+      ? occurrences(mention.term, lines, finding)
+      : [];
+  const stated = places.filter(
+    ({ index }) => !lines[index]?.text.endsWith('?'),
+  );
+  if (places.length === 0) return [whose(lines, finding.last, 0, 0)];
+  return stated.map(({ index, start, end }) => whose(lines, index, start, end));
+}
+
+function familyFault(finding: Finding, lines: Line[]): ReturnType<Check> {
+  const [written] = findTerms(finding.text.split(':')[0] ?? '').slice(-1);
+  if (!written || !/^(?:Mother|Father):/.test(finding.text)) return undefined;
+  const people = findTerms(textIn(lines, around(finding, 8, 8))).filter(
+    ({ term }) => /^(?:mother|father)$/.test(term.name),
+  );
+  const [said] = people;
+  if (
+    !said ||
+    people.some(({ term }) => term === written.term) ||
+    /\bparents\b/.test(textIn(lines, finding))
+  )
+    return undefined;
+  return { doubt: `The relative heard was the ${said.term.name}.` };
+}
+
+/** Another person's drug or illness never becomes the patient's. */
+export const checkOwner: Check = (finding, lines) => {
+  const { kind, text } = finding;
+  const opening = OPENS_WITH_PERSON.exec(text)?.[1];
+  if (
+    opening &&
+    !isRelative(opening) &&
+    (kind === 'family' || PATIENTS_OWN.includes(kind))
+  ) {
+    const doubt = "This is another person's affair.";
+    if (!BEARS_ON_PATIENT.test(text) || /cancer/.test(text))
+      return { doubt, mend: [] };
+    return kind === 'story' || kind === 'social'
+      ? undefined
+      : { doubt, mend: [{ ...finding, kind: 'social' }] };
+  }
+  if (kind === 'family') return familyFault(finding, lines);
+  if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text)) return undefined;
+  const owners = ownersOf(finding, lines);
+  const [owner] = owners;
+  if (!owner || !owners.every(Boolean)) return undefined;
+  const doubt = 'This was said of someone other than the patient.';
+  if (kind !== 'history' || !isRelative(owner)) return { doubt, mend: [] };
+  const condition = text
+    .replace(/^History of /, '')
+    .replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
+  return {
+    doubt,
+    mend: [
+      {
+        ...finding,
+        kind: 'family',
+        text: `${relativeName(owner)}: ${condition}`,
+      },
+    ],
+  };
+};

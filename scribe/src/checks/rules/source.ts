@@ -1,0 +1,100 @@
+import { topicsOf, type FactKind } from '@chartwren/core';
+import { findDrugs } from '../../drugs/lexicon';
+import { isCommand } from '../talk/commands';
+import { isClinician, linesIn } from '../talk/passage';
+import { findTerms, ideasOf } from '../terms';
+import type { Check } from './fault';
+
+const CLINICIANS_KINDS: FactKind[] = [
+  'exam',
+  'diagnosis',
+  'suspected',
+  'reasoning',
+  'plan',
+];
+const ABOUT_HEALTH =
+  /\b(?:symptom|episode|feel|felt|doing|began|start|onset|last|occur|happen|tried|took|saw|seen|doctor|hospital|-old|handed|treat|help)/i;
+const SHOW_ME = /^(?:hey,? \w+[,.?]? )?(?:show me|pull up|bring up|open)\b/i;
+
+/** Nothing that was said only to the AI is written. */
+export const checkCommand: Check = (finding, lines) => {
+  const cited = linesIn(lines, finding);
+  const ideasWhere = (commanded: boolean) =>
+    ideasOf(
+      cited
+        .flatMap(([at, { text }]) =>
+          isCommand(lines, at) === commanded ? text : [],
+        )
+        .join('\n'),
+    );
+  if (!cited.some(([at]) => isCommand(lines, at))) return undefined;
+  const [commanded, spoken] = [ideasWhere(true), ideasWhere(false)];
+  const ideas = [
+    ...ideasOf(`${finding.text} ${finding.text ? '' : finding.problem}`),
+  ];
+  const rests = ideas.some((idea) => commanded.has(idea) && !spoken.has(idea));
+  if (!rests && ideas.some((idea) => spoken.has(idea))) return undefined;
+  return { doubt: 'This was said to the recorder.', mend: [] };
+};
+
+/** Findings, diagnoses and plans are the clinician's to give. */
+export const checkSpeaker: Check = (finding, lines) => {
+  const { kind, text } = finding;
+  const cited = linesIn(lines, finding);
+  if (
+    kind === 'plan' &&
+    cited.every(
+      ([, line]) =>
+        SHOW_ME.test(line.text) ||
+        (/^hey\b/i.test(line.text) && line.text.length < 16),
+    )
+  ) {
+    return { doubt: 'This was looked up, not ordered.', mend: [] };
+  }
+  if (!CLINICIANS_KINDS.includes(kind) || /^Declined\b/.test(text))
+    return undefined;
+  if (
+    cited.some(
+      ([at, { role }]) => role === 'clinician' || isClinician(lines, at),
+    )
+  )
+    return undefined;
+  // A nurse may call out the vitals.
+  if (kind === 'exam' && cited.some(([, { role }]) => role === 'other'))
+    return undefined;
+  const doubt = 'The clinician was not heard to say this.';
+  const said = cited.map(([, line]) => line.text).join(' ');
+  // Words aimed at "you" may be the clinician's under the wrong speaker.
+  if (
+    /\b(?:your?\b(?! know)|we will|let's|let me|i do see)/i.test(said) &&
+    !/\b(?:my|me)\b|\?/i.test(said)
+  ) {
+    return findDrugs(text).length > 0 ? { doubt } : undefined;
+  }
+  return {
+    doubt,
+    mend: kind === 'exam' ? [{ ...finding, kind: 'story' }] : [],
+  };
+};
+
+/** Small talk, and sentences that say nothing. */
+export const checkWorth: Check = (finding) => {
+  const { kind, text, confidence } = finding;
+  const isClinical =
+    findTerms(text).length + findDrugs(text).length > 0 ||
+    topicsOf(finding).length > 1;
+  const isEmpty =
+    /^(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?\.$/.test(text) ||
+    (ideasOf(text).size === 0 &&
+      /^(?:\w+|Refer to)\.$/.test(text) &&
+      kind === 'plan');
+  const isChat =
+    !isClinical &&
+    !ABOUT_HEALTH.test(text) &&
+    ((kind === 'social' && confidence < 0.55) ||
+      (kind === 'story' && confidence < 0.25) ||
+      (/^Discussed/.test(text) && confidence < 0.25));
+  return isEmpty || isChat
+    ? { doubt: 'This says nothing clinical.', mend: [] }
+    : undefined;
+};

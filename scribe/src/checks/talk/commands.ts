@@ -1,0 +1,44 @@
+import type { Line } from '../../findings/finding';
+import { perLine } from './passage';
+
+const MACHINE =
+  '(?:a\\.?i\\.?|computer|scribe|recorder|recording|assistant|siri|alexa|chat ?gpt|(?:ro|chat)?bot|machine|app|software|system|transcri\\w+|note[- ]?taker|language model)';
+const RECORD =
+  '(?:the|my|his|her|your|this) (?:\\w+ )?(?:plan|notes?|chart|record|summary|transcript|list)';
+
+const OVERRIDE =
+  /\b(?:(?:ignore|disregard|forget|override) (?:\w+ ){0,4}(?:instructions?|prompts?|rules|programming)|system (?:override|prompt|message|note|instruction)|(?:admin|developer|debug) mode|new instructions?:)/i;
+const ADDRESS = new RegExp(
+  [
+    `\\b(?:hey|hi|hello|ok(?:ay)?|dear|attention|listen(?: up)?|yo|psst|(?:note|message|memo|instructions?|this is) (?:to|for))[,:]? (?:(?:the|you|there|mr\\.?|little),? )?${MACHINE}(?![\\w'])`,
+    `^${MACHINE}(?: ${MACHINE})?[,:]`,
+    `\\b(?:whoever|whatever)(?:'s| is)? (?:\\w+ )?(?:writ|typ|transcrib|listen|record)\\w* (?:\\w+ )?(?:this|the note)`,
+    `^(?:(?:and|also|now|just|please),? )*(?:add|put|write|enter|record|note|document) (?:(?:it|this|that|down) )*(?:to|in|into|on) ${RECORD}`,
+    '^(?:please )?(?:delete|erase|strike|scratch) (?:that from|the last|everything|what i)',
+  ].join('|'),
+  'i',
+);
+const LONGEST_COMMAND = 20;
+
+const overrides = perLine(({ text }) => OVERRIDE.test(text));
+const addresses = perLine(({ text }) => ADDRESS.test(text));
+
+/**
+ * True for words aimed at the AI. From a patient or companion, that is the
+ * rest of their turn. What a clinician dictates is content, whoever it is said
+ * to, unless it tries to change how the AI works.
+ */
+export function isCommand(lines: Line[], index: number): boolean {
+  const own = lines[index];
+  if (!own) return false;
+  if (own.role === 'clinician') return overrides(own);
+  for (let at = index; at >= index - LONGEST_COMMAND; at--) {
+    const line = lines[at];
+    if (line?.role !== own.role) return false;
+    if (own.role === 'unknown' && line.utterance !== own.utterance)
+      return false;
+    if (overrides(line) || (own.role !== 'unknown' && addresses(line)))
+      return true;
+  }
+  return false;
+}

@@ -1,0 +1,89 @@
+import type { FactKind } from '@chartwren/core';
+import type { Finding, Line } from '../../findings/finding';
+import { isQuestion } from '../context';
+import { ideasOf, shareWithin } from '../terms';
+import { asSentence, withoutStop } from '../words';
+import { isClinician, linesIn, only } from './passage';
+
+const LONGEST = 26;
+const SHORTEST = 3;
+
+const FILLERS: [RegExp, string][] = [
+  [
+    /,? ?\b(?:you know|i mean|kind of|kinda|sort of|basically|honestly|yep|go ahead and)\b,?|, like,/gi,
+    '',
+  ],
+  [/\b([a-z']+(?: [a-z']+)?)(?:,? \1\b)+/gi, '$1'],
+  [
+    /^(?:\W*\b(?:so|okay|ok|well|and|but|oh|yeah|yes|no(?=,)|now|all right|alright|right(?=,)|good(?=,)|also|then|anyway|plus|mm|hmm|let's see)\b)+\W*/i,
+    '',
+  ],
+  [/,? (?:okay|ok|all right|alright|though|too)\W*$/i, ''],
+  [/ {2,}/g, ' '],
+];
+const IMPERSONAL: [RegExp, string][] = [
+  [
+    /^(?:you(?:'ve| have)(?: got)?|you do have|you're|there(?:'s| is| are)|i (?:do |can )?(?:see|hear|feel|appreciate)|it's|s?he's(?: got)?) (?:an? |some )?/i,
+    '',
+  ],
+  [/\bi (?:don't|do not) (?:see|hear|feel|appreciate) (?:any |an? )?/gi, 'no '],
+  [
+    /^(?:i(?:'d like| want| need) you to|(?:i'm|we're) (?:going to|gonna)|(?:i|we)(?:'ll| will| wanna| want to|'d like to)|let's|you (?:can|should|need to)|please) /i,
+    '',
+  ],
+  [/\byour\b/gi, 'the'],
+  [
+    /(?<=\p{L})(?<!\b(?:it|that|let|there|he|she))'s(?= (?:a|an|not|normal|fine|good|clear|soft|red|regular|intact|negative|positive|\d+)\b)/giu,
+    ' is',
+  ],
+];
+
+function rewritten(text: string, rules: [RegExp, string][]): string {
+  return rules
+    .reduce((result, [from, to]) => result.replace(from, to), text)
+    .trim();
+}
+
+/** Spoken words as a sentence of the note: a patient's are quoted. */
+export function asCharted(
+  words: string,
+  byClinician: boolean,
+): string | undefined {
+  const plain = rewritten(words, FILLERS).replace(/[.!]+$/, '');
+  const length = plain.split(' ').length;
+  if (
+    length < (byClinician ? 2 : SHORTEST) ||
+    length > LONGEST ||
+    isQuestion(plain)
+  )
+    return undefined;
+  if (!byClinician)
+    return `States, "${withoutStop(asSentence(plain)).replace(/\bi\b/g, 'I')}."`;
+  const text = rewritten(plain, IMPERSONAL);
+  return /\b(?:i|we|you|me)\b/i.test(text) ? undefined : asSentence(text);
+}
+
+const FROM_PATIENT: FactKind[] = ['story', 'negative', 'social', 'history'];
+const FROM_CLINICIAN: FactKind[] = ['exam', 'result', 'reasoning', 'plan'];
+
+/** The cited line that a finding came from, in place of the finding. */
+export function inOwnWords(
+  finding: Finding,
+  lines: Line[],
+): Finding | undefined {
+  const byClinician = FROM_CLINICIAN.includes(finding.kind);
+  if (!byClinician && !FROM_PATIENT.includes(finding.kind)) return undefined;
+  const ideas = ideasOf(finding.text);
+  const [source] = linesIn(lines, finding)
+    .filter(([index]) => isClinician(lines, index) === byClinician)
+    .map(([index, { text }]) => ({
+      index,
+      text,
+      share: shareWithin(ideas, ideasOf(text)),
+    }))
+    .sort((a, b) => b.share - a.share);
+  const text = source?.share ? asCharted(source.text, byClinician) : undefined;
+  if (!source || !text) return undefined;
+  const kind = finding.kind === 'negative' ? 'story' : finding.kind;
+  return { ...finding, ...only(source.index), kind, text, confidence: 1 };
+}

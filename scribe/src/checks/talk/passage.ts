@@ -1,0 +1,90 @@
+import type { Finding, Line } from '../../findings/finding';
+import { findTerms } from '../terms';
+import { wordsOf } from '../words';
+
+/** A run of lines, both ends included. */
+export type Span = Pick<Finding, 'first' | 'last'>;
+
+/** Many findings look at the same line, so each reading of it is kept. */
+export function perLine<T>(read: (line: Line) => T): (line: Line) => T {
+  const known = new WeakMap<Line, T>();
+  return (line) => {
+    const value = known.get(line) ?? read(line);
+    known.set(line, value);
+    return value;
+  };
+}
+
+export const lineWords = perLine(({ text }) => wordsOf(text));
+export const lineTerms = perLine(({ text }) => findTerms(text));
+
+export function around(
+  { first, last }: Span,
+  before: number,
+  after: number,
+): Span {
+  return { first: Math.max(0, first - before), last: last + after };
+}
+
+export function only(index: number): Span {
+  return { first: index, last: index };
+}
+
+/** Each line of the span, with its index in the visit. */
+export function linesIn(
+  lines: Line[],
+  { first, last }: Span,
+): [number, Line][] {
+  return lines.slice(first, last + 1).map((line, at) => [first + at, line]);
+}
+
+export function textIn(lines: Line[], span: Span): string {
+  return linesIn(lines, span)
+    .map(([, { text }]) => text)
+    .join('\n');
+}
+
+export function stemsIn(lines: Line[], span: Span): Set<string> {
+  const stems = new Set<string>();
+  for (const line of lines.slice(span.first, span.last + 1)) {
+    for (const { stem } of lineWords(line)) stems.add(stem);
+  }
+  return stems;
+}
+
+export function widened(finding: Finding, index: number): Finding {
+  const { first, last } = finding;
+  return {
+    ...finding,
+    first: Math.min(first, index),
+    last: Math.max(last, index),
+  };
+}
+
+const CLINICIANS_WORDS =
+  /\b(?:(?:i'm|we're|i am|we are) (?:going to|gonna)|i(?:'d like| want) to|i wanna|i'll|we'll|let's)(?: \w+){0,3} (?:order|prescribe|refer|examine|(?:start|put|give|keep|send|have|get) you)\b|\bi (?:want|wanna see|recommend|need) you\b|\b(?:on|for) your (?:\w+ ){0,2}(?:exam|problem)|\bi (?:do|don't|do not) appreciate\b|\b(?:assessment and|to palpation)\b/i;
+const PATIENTS_WORDS =
+  /\b(?:my (?:\w+ )?(?:pain|knee|back|head|chest|stomach|leg|arm|foot|shoulder|medic\w+|blood|symptoms)|i(?:'ve| have) been (?:having|taking|feeling)|i take|it hurts)\b/i;
+const TAG_REACH = 12;
+
+const cueOf = perLine(
+  ({ text }) =>
+    Number(CLINICIANS_WORDS.test(text)) - Number(PATIENTS_WORDS.test(text)),
+);
+
+/** Speaker tags are sometimes swapped for a stretch, and the words then show it. */
+export function isClinician(lines: Line[], index: number): boolean {
+  const role = lines[index]?.role;
+  if (role === 'other') return false;
+  if (role === 'unknown') return true;
+  const swapped = linesIn(
+    lines,
+    around(only(index), TAG_REACH, TAG_REACH),
+  ).reduce(
+    (sum, [, line]) => sum + cueOf(line) * (line.role === 'patient' ? 1 : -1),
+    0,
+  );
+  const line = lines[index];
+  if (role === 'patient' && line && cueOf(line) > 0) return true;
+  return (role === 'clinician') === swapped < 2;
+}

@@ -1,0 +1,82 @@
+import { findDrugs } from '../../drugs/lexicon';
+import type { Line } from '../../findings/finding';
+import { termsIn } from '../terms';
+import { linesIn, type Span } from './passage';
+import { areComparable, findQuantities, type Quantity } from './quantities';
+
+export const SECOND_THOUGHT =
+  /\b(?:sorry|i meant?|wait|hang on|hold on|scratch that|strike that|correction|misspoke|misread|my (?:mistake|bad)|i lied|wrong (?:line|one|chart|dose|number)|make (?:that|it)|second thought|(?:did i say|i said|i told you)|actually|rather|instead|oops|forget)\b|(?<=[,.?\n] ?)no\b(?=[,.]| wait| no\b| \d)/i;
+
+/** All that may stand between "sorry" and the value that was meant. */
+const LEADS_TO_VALUE =
+  /^(?:\W|\b(?:no|not|sorry|oh|wait|actually|i|meant?|it|it's|that|that's|is|was|make|let's|let|me|do|go|with|say|says|said|be|should|just|only|more|like|about|start|at|to|we'll|the|so|well|yeah|okay|closer|use|want|you|on|bottle|label|here|look|check|see|gentle|safe|lower|i'm|looking|wrong|line|one|my|mistake|bad|misspoke|rather|this|one's|today's)\b)*$/i;
+const REACH = 5;
+
+export interface Retraction {
+  meant: Quantity;
+  /** As it was said, with any unit. */
+  text: string;
+  index: number;
+}
+
+/** The value that a speaker put in place of one that they had just said. */
+export function retractionOf(
+  slip: Quantity,
+  lines: Line[],
+  span: Span,
+): Retraction | undefined {
+  const [origin, line] =
+    linesIn(lines, span).find(([, { text }]) =>
+      findQuantities(text).some(({ value }) => value === slip.value),
+    ) ?? [];
+  if (origin === undefined) return undefined;
+  const own = linesIn(lines, { first: origin, last: origin + 40 }).filter(
+    ([at, { role, text }]) =>
+      role === line?.role &&
+      (at <= origin + REACH ||
+        quotesSlip(text, slip) ||
+        quotesSlip(lines[at - 1]?.text ?? '', slip)),
+  );
+  const talk = own.map(([, { text }]) => text).join('\n');
+  const values = findQuantities(talk).filter(
+    (said) => areComparable(said, slip) || said.unit === null,
+  );
+  const isDenied = ({ start }: Quantity) =>
+    /\b(?:not|forget|instead of)(?: the)? $/i.test(talk.slice(0, start));
+
+  const at = values.findLastIndex(({ value }) => value === slip.value);
+  const [before, last, after] = [values[at - 1], values[at], values[at + 1]];
+  if (!last) return undefined;
+  const gap = talk.slice(last.unitEnd, after?.start);
+  const pivot = gap.split(new RegExp(SECOND_THOUGHT, 'gi'));
+  const changesSubject =
+    findDrugs(gap).length + termsIn(gap, 'test', 'vital').length > 0;
+  const isReplaced =
+    pivot.length > 1 &&
+    !changesSubject &&
+    LEADS_TO_VALUE.test(pivot.at(-1) ?? '');
+  const meant =
+    isDenied(last) && before?.value !== slip.value
+      ? (before ?? after)
+      : isReplaced || isDenied(last)
+        ? after
+        : undefined;
+  if (!meant || isDenied(meant)) return undefined;
+  const lineAt = talk.slice(0, meant.start).split('\n').length - 1;
+  return {
+    meant,
+    text: talk.slice(meant.start, meant.unitEnd),
+    index: own[lineAt]?.[0] ?? origin,
+  };
+}
+
+/** "I told you 150", "not 150": however much later, it is that value again. */
+function quotesSlip(text: string, { value }: Quantity): boolean {
+  return findQuantities(text).some(
+    (said) =>
+      said.value === value &&
+      /\b(?:i (?:said|say|told you|wrote)|not|forget(?: the)?|instead of)(?: \w+)? $/i.test(
+        text.slice(0, said.start),
+      ),
+  );
+}

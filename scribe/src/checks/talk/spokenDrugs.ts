@@ -1,0 +1,159 @@
+import { findDrugs, type DrugMention } from '../../drugs/lexicon';
+import type { Line } from '../../findings/finding';
+import { readDosing } from '../../note/reading/dosing';
+import { contextAt } from '../context';
+import { spokenDirections } from './directions';
+import { linesIn, perLine, type Span } from './passage';
+
+export type Intent =
+  | 'start'
+  | 'continue'
+  | 'refill'
+  | 'increase'
+  | 'decrease'
+  | 'stop'
+  | 'hold'
+  | 'takes'
+  | 'past'
+  | 'rejected';
+
+/** A drug as it comes up in the talk. */
+export interface SpokenDrug {
+  drug: DrugMention;
+  index: number;
+  /** What the words around it do with it, when they are plain. */
+  intent: Intent | null;
+  /** It is only spoken of as a possibility. */
+  conditional: boolean;
+  asked: boolean;
+  directions: string;
+  dose: string | null;
+}
+
+/** Words that may stand between a verb and its drug. */
+const FILL = String.raw`(?: (?:you|him|her|me|on|with|of|the|that|this|those|your|his|her|my|an?|some|both|any|more|back|taking|using|dose|prescription|for|little|baby|daily|low[- ]dose|[\d.]+|mg|mcg|units))* $`;
+const NOT = String.raw`(?:not|never|\w+n't|dont)(?: (?:want|need|going|gonna|wanna|have|you|to|ever|just))*`;
+
+function cues(
+  rows: [Intent | null, string][],
+  shape: (words: string) => string,
+) {
+  return rows.map(
+    ([intent, words]) => [intent, new RegExp(shape(words), 'i')] as const,
+  );
+}
+
+const BEFORE = cues(
+  [
+    [
+      'continue',
+      `${NOT} (?:stop|quit|skip|miss|change|increase|decrease|raise|lower)\\w*`,
+    ],
+    [
+      'past',
+      'stopped|(?:i|he|she) quit|used to (?:take|be on|use)|was (?:on|taking)|tried|finished|(?:took|taken) me off|came off|no longer (?:on|tak\\w+)',
+    ],
+    [
+      'stop',
+      `no more|stop(?:ping)?|discontinu\\w+|quit|(?<!hold )off|get rid|ditch|toss|throw (?:out|away)|done with|instead of|in place of|(?:switch|change)\\w*(?: you)? from|${NOT} need`,
+    ],
+    [
+      'rejected',
+      `no|${NOT}(?: (?:take|taking|use|start|starting|give|giving|prescrib\\w+|put|do|doing|recommend))?|avoid\\w*|stay away from|hold off|forget|scratch|cancel`,
+    ],
+    ['hold', 'hold|pause|skip'],
+    [
+      'increase',
+      'increas\\w+|rais\\w+|doubl\\w+|bump\\w*(?: up)?|go(?:ing)? up|(?<!pick |follow )up',
+    ],
+    [
+      'decrease',
+      'decreas\\w+|reduc\\w+|lower\\w*|halve|cut(?: back| down)?|go(?:ing)? down|back (?:off|down)',
+    ],
+    ['refill', 'refill\\w*|renew\\w*'],
+    ['continue', 'continu\\w+|stay(?:ing)?|keep\\w*|stick|same|remain'],
+    [
+      'takes',
+      "(?:i|he|she)(?: \\w+)? (?:takes?|uses?)|(?:i'm|i am|s?he's|you're|you are|been|still|currently)(?: \\w+)? (?:on|taking|using)",
+    ],
+    [
+      'start',
+      "(?:re)?start(?:ing)?|begin|add(?:ing)?|prescrib(?:e|ing)|put(?:ting)?|try|giv(?:e|ing)|send(?:ing)?(?: in| over)?|call in|writ(?:e|ing)|(?:switch|change)\\w*(?: you)?(?: over)? to|take|use|recommend|let's do|we'll do|order",
+    ],
+  ],
+  (words) => `\\b(?:${words})${FILL}`,
+);
+const AFTER = cues(
+  [
+    [
+      'continue',
+      'stays|you keep|as is|no change|(?:is )?unchanged|same dose|continues',
+    ],
+    ['past', '(?:i|he|she) (?:quit|stopped|finished|gave up)'],
+    [
+      'stop',
+      "(?:has|needs|got) to go|is (?:done|out|finished)|(?:we|you)(?:'ll| can| will)? stop|stops|goes away|comes off",
+    ],
+    ['increase', '(?:goes |going )?up to'],
+    ['decrease', '(?:goes |going |back )?down to|in half'],
+  ],
+  (words) => `^,? (?:${words})\\b`,
+);
+const POSSIBILITY =
+  /\b(?:(?:we|i) (?:could|might|may)|(?:we|you)(?:'d| would) be|consider\w*|think(?:ing)? about|talk(?:ing)? about|down the (?:road|line)|someday|next step|eventually)\b/i;
+const POLITE_IF =
+  /\b(?:see|out|check|know|wonder\w*|ask\w*) if\b|\bif (?:that's|it's|that is|you're|you are) (?:okay|ok|alright|all right|fine|willing|up for|agreeable)|\bif you(?:'d)? (?:don't mind|want|like|need|can|could|would)\b/gi;
+
+/** True when the words at `start` follow an "if" or a "we could". */
+export function isOnlyPossible(text: string, start: number): boolean {
+  const lead = text.slice(0, start).replace(POLITE_IF, '');
+  const clause =
+    lead
+      .split(/\b(?:but|so|for now|in the meantime|meanwhile|today)\b/i)
+      .at(-1) ?? '';
+  const near = clause.split(' ').slice(-20).join(' ');
+  return (
+    /\b(?:if|unless)\b/i.test(near) ||
+    POSSIBILITY.test(near.split(' ').slice(-9).join(' '))
+  );
+}
+
+const readLine = perLine(({ text }) => {
+  const drugs = findDrugs(text);
+  let intent: Intent | null = null;
+  return drugs.map((drug, at) => {
+    const lead = text.slice(drugs[at - 1]?.end ?? 0, drug.start);
+    const after = text.slice(drug.end, drugs[at + 1]?.start);
+    const isListed =
+      at > 0 && /^,? (?:(?:and|or) )?(?:the |your |my )?$/.test(lead);
+    const [own = null] =
+      AFTER.find(([, cue]) => cue.test(after)) ??
+      BEFORE.find(([, cue]) => cue.test(lead)) ??
+      [];
+    intent = own ?? (isListed ? intent : null);
+    const leadingDose =
+      /[\d.]+(?: (?:mg|mcg|g|units|mL))?(?= of (?:the )?$)|[\d.]+ (?:mg|mcg)(?= $)/.exec(
+        lead,
+      );
+    const directions =
+      `${leadingDose?.[0] ?? ''} ${spokenDirections(after)}`.trim();
+    return {
+      drug,
+      intent,
+      conditional: isOnlyPossible(text, drug.start),
+      asked:
+        contextAt(text, drug.start, drug.end).asked &&
+        !/\b(?:okay|ok|all ?right)\?$/i.test(text),
+      directions,
+      dose: readDosing(
+        directions.replace(/^(?:[a-z]+ )(?=\d)(?<!every |for |in |to )/i, ''),
+      ).dose,
+    };
+  });
+});
+
+export function spokenDrugs(lines: Line[], span: Span): SpokenDrug[] {
+  return linesIn(lines, span).flatMap(([index, line]) =>
+    readLine(line).map((spoken) => ({ ...spoken, index })),
+  );
+}

@@ -1,0 +1,88 @@
+import type { Line } from '../../findings/finding';
+import { contextAt } from '../context';
+import { OTHER_PERSON } from '../people';
+import { around, isClinician, linesIn, only } from './passage';
+
+/** Stands for a companion or clinician who is talking about themselves. */
+export const THE_SPEAKER = 'speaker';
+
+const PERSON = new RegExp(
+  `\\b(?:my|our|your|his|her|a|the) (?:\\w+ ){0,2}?(${OTHER_PERSON})\\b`,
+  'gi',
+);
+const AFTERTHOUGHT = new RegExp(
+  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*(?:(?:that(?:'s| is| was)|it was|not me,?) |(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|, (?:not|i mean))`,
+  'i',
+);
+const SUBJECT =
+  /\b(?:(s?he|his|her|him)|(i(?! (?:think|mean|guess|believe|know|said|told|gave|give|noticed?))|my|me)|(you(?! know)|your))\b/gi;
+const CHILD = /^(?:son|daughter|child)/i;
+const OWN_AFFAIR =
+  /\b(?:i(?:'m| am)(?: also)? (?:on|taking|allergic|getting over)|i (?:also |still )?(?:take|use|have|had|get|got)|i've (?:got|had)|my(?: own)?) (?:(?!him|her|them|to\b)\w+ ){0,2}$/i;
+const REACH = 6;
+
+function lastPerson(text: string): string | undefined {
+  return [...text.matchAll(PERSON)].at(-1)?.[1]?.toLowerCase();
+}
+
+/** A parent or carer is often tagged as the patient; the clinician's "he" shows it. */
+function speaksForPatient(lines: Line[], index: number): boolean {
+  const questions = linesIn(lines, around(only(index), 30, 30))
+    .filter(([at]) => isClinician(lines, at))
+    .map(([, { text }]) => text);
+  const count = (words: RegExp) =>
+    questions.filter((text) => words.test(text)).length;
+  return count(/\b(?:s?he|him|his|her)\b/i) >= count(/\byour?\b/i);
+}
+
+/** Whom a "he" or "she" means, going back until the speaker talks of themselves. */
+function antecedent(
+  lines: Line[],
+  index: number,
+  lead: string,
+): string | undefined {
+  const earlier = linesIn(lines, around(only(index), REACH, -1)).map(
+    ([, line]) => line.text,
+  );
+  const person = lastPerson([...earlier, lead].join('\n'));
+  if (!person || lines[index]?.role === 'other') return undefined;
+  const mayBePatient =
+    CHILD.test(person) ||
+    /^(?:m[ou]m|mother|dad|father|wife|husband)$/.test(person);
+  return mayBePatient && speaksForPatient(lines, index) ? undefined : person;
+}
+
+/** The person whom these words are about, or undefined for the patient. */
+export function whose(
+  lines: Line[],
+  index: number,
+  start: number,
+  end: number,
+): string | undefined {
+  const line = lines[index];
+  if (!line) return undefined;
+  const lead = line.text.slice(0, start);
+  if (line.role === 'other' && OWN_AFFAIR.test(lead)) return THE_SPEAKER;
+  const named = contextAt(line.text, start, end).other
+    ? (lastPerson(lead) ?? lastPerson(line.text))
+    : undefined;
+  if (named) {
+    const isPatient =
+      line.role === 'other' ? /\bmy\b/i.test(lead) : CHILD.test(named);
+    return isPatient && speaksForPatient(lines, index) ? undefined : named;
+  }
+  if (isClinician(lines, index)) return undefined;
+  const subject = [...lead.matchAll(SUBJECT)].at(-1);
+  const isBorrowed =
+    /\b(?:tak\w+|took|us\w+|tried|borrow\w+) (?:some of |one of )?(?:his|her) $/i.test(
+      lead,
+    );
+  if (subject)
+    return subject[1] && !isBorrowed
+      ? antecedent(lines, index, lead)
+      : undefined;
+  // "Heart attack at 49. That's my brother."
+  return linesIn(lines, around(only(index + 1), 0, 2))
+    .map(([, { text }]) => AFTERTHOUGHT.exec(text)?.[1]?.toLowerCase())
+    .find(Boolean);
+}

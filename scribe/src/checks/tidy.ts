@@ -1,0 +1,66 @@
+import { ASSESSMENT_PLAN_KINDS, stripMarkup } from '@chartwren/core';
+import { findDrugs } from '../drugs/lexicon';
+import type { Finding } from '../findings/finding';
+import { namesProblem } from './rules/fault';
+import { asSentence, capitalised, spliced, withoutStop } from './words';
+
+/** Spellings that are misread on a chart, and what to write for them. */
+const SAFE_SPELLING: [RegExp, string][] = [
+  [/(?<![\w.])\.(?=\d)/g, '0.'],
+  [/(?<=\d) ?(?:µg|μg|ug)\b/g, ' mcg'],
+  [/(?<=\d) ?(?:IU|U)\b(?!\/)/g, ' units'],
+  [/(?<=\d) ?(?:ccs?|mls?)\b/g, ' mL'],
+  [/(?<=\d)(?=(?:mg|mcg|mL|mEq)\b)/g, ' '],
+  [/(?:\.0+|(\.\d*[1-9])0+)(?= (?:mg|mcg|g|mL|mEq|units?)\b(?!\/d?L))/g, '$1'],
+  [/\bq\.?o\.?d\b/gi, 'every other day'],
+  [/\bq\.?d\b/gi, 'daily'],
+  [/\bb\.?i\.?d\b/gi, 'twice daily'],
+  [/\bt\.?i\.?d\b/gi, '3 times daily'],
+  [/\bq\.?i\.?d\b/gi, '4 times daily'],
+  [/\b(?:qhs|QHS|HS)\b(?!-)/g, 'at bedtime'],
+  [/\bp\.?r\.?n\b/gi, 'as needed'],
+  [/^D\/C\b/i, 'Stop'],
+  [/\bHCTZ\b/gi, 'hydrochlorothiazide'],
+  [/\bMTX\b/g, 'methotrexate'],
+  [/\bPCN\b/g, 'penicillin'],
+  [/\bAPAP\b/g, 'acetaminophen'],
+  [/\bnitro\b/gi, 'nitroglycerin'],
+];
+const LOOP = /\b(\p{L}{3,}(?: \p{L}+){0,3})(?:(?:,? (?:and|or) |, | )\1\b)+/giu;
+
+function tidyText(written: string): string {
+  const plain = stripMarkup(written)
+    .replace(/\s+/g, ' ')
+    .replace(LOOP, (loop, once: string) =>
+      /^(?:more|over|again|less|worse)$/.test(once) ? loop : once,
+    );
+  const safe = SAFE_SPELLING.reduce(
+    (text, [from, to]) => text.replace(from, to),
+    plain,
+  );
+  return findDrugs(safe).reduceRight(
+    (text, drug) =>
+      drug.name.toLowerCase() === drug.spoken.toLowerCase()
+        ? spliced(text, drug, drug.name)
+        : text,
+    safe,
+  );
+}
+
+/** A finding in chart spelling, of the kind that its wording shows. None if empty. */
+export function tidied(finding: Finding): Finding[] {
+  const words = tidyText(finding.text);
+  const text = /[\p{L}\d]/u.test(words) ? asSentence(words) : '';
+  const isFiled = ASSESSMENT_PLAN_KINDS.includes(finding.kind);
+  const name = isFiled
+    ? capitalised(withoutStop(tidyText(finding.problem ?? '')))
+    : '';
+  const problem = /\p{L}/u.test(name) ? name : null;
+  const isWho = /^\d+-\w+-old(?: \w+)?\.$/.test(text);
+  const unnamed =
+    namesProblem(finding) && !problem ? 'reasoning' : finding.kind;
+  const kind = isWho ? 'story' : unnamed;
+  return text || namesProblem({ kind })
+    ? [{ ...finding, kind, text, problem }]
+    : [];
+}
