@@ -1,11 +1,18 @@
 import { SOAP_TEMPLATE } from '@chartwren/core';
-import { NO_HISTORY } from '@chartwren/scribe/history';
+import { openTerminology } from '@chartwren/scribe/codes/terminology';
+import { assertCodesValid } from '@chartwren/scribe/codes/validity';
+import { reviewNote } from '@chartwren/scribe/review';
 import type { Router } from 'express';
 import { accountHandlers } from './accounts/accountHandlers';
 import { emailCodeHandlers } from './accounts/emailCodeHandlers';
 import { Sessions } from './accounts/sessions';
 import { accessLogHandlers } from './audit/accessLog';
 import { AuditLog } from './audit/auditLog';
+import { briefHandlers } from './briefs/briefHandlers';
+import { findBrief } from './briefs/briefRows';
+import { patientHistory } from './briefs/patientHistory';
+import { codeHandlers } from './codes/codeHandlers';
+import { TableUpdates } from './codes/tableUpdates';
 import { createEmr, syncLinks } from './emr/emr';
 import type { Handlers } from './http/handler';
 import type { Log } from './log';
@@ -61,15 +68,19 @@ export function createServices(foundation: Foundation) {
   const mail = new MailQueue(db, serverCipher, log, settings);
   const audioFiles = new AudioFiles(db, settings.dataFolder);
   const recordings = new Recordings(audioFiles, changes);
+  const terminology = openTerminology(settings.codesFolder);
 
   const links: Links = {
     template: () => ({ ...SOAP_TEMPLATE, id: 'soap', isDefault: true }),
     dictationHeard: () => undefined,
     patientLabel: (owner, id) =>
-      findVisit(owner, id)?.patient.displayLabel ?? null,
-    review: () => ({ codes: [], insights: [] }),
-    requireValidCodes: () => undefined,
-    history: () => Promise.resolve(NO_HISTORY),
+      findVisit(owner, id)?.patient.displayLabel ??
+      findBrief(owner, id)?.patientLabel ??
+      null,
+    review: (input) => reviewNote({ ...input, terminology }),
+    requireValidCodes: (codes, date) =>
+      assertCodesValid(codes, date, terminology),
+    history: (owner, visit) => patientHistory(charts, owner, visit),
     ...syncLinks,
   };
   const visits = new Visits(links);
@@ -101,9 +112,11 @@ export function createServices(foundation: Foundation) {
   changes.onWork(() => work.wake());
 
   const emr = createEmr(shared);
+  const charts = { visits, connections: emr.connections };
 
   const handlers: Handlers = {
     ...emr.handlers,
+    ...briefHandlers(charts),
     ...emailCodeHandlers(shared),
     ...accountHandlers(sessions, (deleted) => {
       audioFiles.sweep();
@@ -113,12 +126,18 @@ export function createServices(foundation: Foundation) {
     ...recordingHandlers(shared),
     ...visitHandlers(shared),
     ...noteHandlers(shared),
+    ...codeHandlers(visits, terminology),
   };
 
   /** Pages that a browser opens, outside the API. */
   const pages: Router[] = [emr.pages];
 
-  const background: Background[] = [mail, work, expiredRowSweeper(db, log)];
+  const background: Background[] = [
+    mail,
+    work,
+    expiredRowSweeper(db, log),
+    new TableUpdates(terminology, settings, log),
+  ];
 
   return { ...shared, handlers, pages, background };
 }

@@ -56,6 +56,15 @@ const settingsSchema = z.object({
   stepTimeoutSeconds: wholeNumber(1, 3600).default(180),
   codesFolder: filePath.optional(),
   codesDownload: onOff.default(true),
+  codesOrderUrl: webAddress.default(
+    'https://www.cms.gov/files/zip/YEAR-code-descriptions-tabular-order.zip',
+  ),
+  codesIndexUrl: webAddress.default(
+    'https://www.cms.gov/files/zip/YEAR-code-tables-tabular-index.zip',
+  ),
+  codesRxnormUrl: webAddress.default(
+    'https://download.nlm.nih.gov/rxnorm/RxNorm_full_prescribe_current.zip',
+  ),
   queueUrl: secureAddressOf('redis').optional(),
   queueSecret: z.string().min(32, 'must be at least 32 characters').optional(),
   emrPracticeId: z.string().max(64, 'must be at most 64 characters').optional(),

@@ -38,8 +38,10 @@ export const codeSuggestionSchema = codeEntrySchema.extend({
   question: codeQuestionSchema.optional(),
   /** Set when the clinician added it, or answered its question. */
   origin: z.enum(['added', 'chosen']).optional(),
-  /** What to check before billing it, as a sentence for the clinician. */
+  /** Why it may not fit the note, as a sentence for the clinician. */
   warning: z.string().optional(),
+  /** Why it may not be billable: on that date, or beside another code. */
+  conflict: z.string().optional(),
 });
 export type CodeSuggestion = z.infer<typeof codeSuggestionSchema>;
 

@@ -84,3 +84,10 @@ function classNames(): DrugName[] {
 }
 
 export const drugNames = lazy(() => [...classNames(), ...productNames()]);
+
+/** `group` lists ingredients and class ids, as rule files do. */
+export function isAmong(drug: DrugName, group: string[]): boolean {
+  return group.some(
+    (name) => drug.ingredients.includes(name) || drug.classes.includes(name),
+  );
+}

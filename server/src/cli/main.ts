@@ -1,11 +1,18 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { description, version } from '../../../package.json';
+import { codesCommand } from './codes';
 import { noteCommand, transcribeCommand } from './files/commands';
 import { serveCommand } from './serve';
 import { workerCommand } from './worker';
 
-const COMMANDS = [noteCommand, transcribeCommand, serveCommand, workerCommand];
+const COMMANDS = [
+  noteCommand,
+  transcribeCommand,
+  serveCommand,
+  workerCommand,
+  codesCommand,
+];
 
 // A reader that has seen enough, as `head` has, is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

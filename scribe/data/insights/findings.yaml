@@ -1,0 +1,163 @@
+# Rules on what the patient reports. Model-labelled; no clinician has reviewed them.
+
+# `words` is sought in the note and in what the patient said. `alongside` must be
+# found too. It counts as dealt with if the clinician then says, or the plan has, `addressed`.
+redFlags:
+  - name: Suicidal thoughts
+    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living
+    addressed: suicid\w+|988|crisis|safety plan|(?:hurt|harm|kill)\w* yourself|end\w* your life|those thoughts|psychiatr\w+|a plan to|intent
+    step: assess suicide risk today
+  - name: Chest pain on exertion
+    words: (?:chest (?:pain|pressure|tightness|discomfort|heaviness)|(?:pressure|tight\w*|squeez\w+|heav\w+|pain|band) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|felt|got|goes) (?:\w+ ){0,3}(?:tight|heavy|squeez\w+))(?=[^.?]*(?:stairs|walk|exert|exercis|climb|hill|mow|shovel|carry|rest|jaw|left arm))|(?:stairs|walk\w*|exertional|climb\w*|uphill|mow\w*|shovel\w*)[^.?]{0,60}(?:chest (?:pain|pressure|tightness|discomfort|heaviness)|(?:pressure|tight\w*|squeez\w+|heav\w+) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|goes) (?:\w+ ){0,3}(?:tight|heavy))
+    addressed: &heart E[CK]G|electrocardiogram|stress test|troponin|cardi\w+|angina|nitro\w*|emergency|ER|911|echo\w*|your heart|coronary|asthma|costochondritis|heart failure|pneumonia|COPD
+    step: consider an ECG and cardiac work-up
+  - name: Black stools
+    words: melena|(?:black|tarry|tar-like),? (?:\w+,? ){0,3}(?:stools?|poop|poo|bowel movements?)|(?:stools?|poop|poo|bowel movements?)(?:.s)? (?:\w+,? ){0,6}(?:black|tarry|like tar)
+    addressed: &gut occult|FIT|guaiac|\w+scopy|EGD|scope|CBC|blood count|hemoglobin|GI|gastro\w+|bleed\w*|rectal exam|h[ae]+morrhoids?|fissure|pepto|bismuth|from the iron|stool (?:test|stud|sampl|cultur)\w+
+    step: evaluate for GI bleeding with a blood count
+  - name: Blood in the stool
+    words: hematochezia|rectal bleeding|bloody (?:stools?|diarrh\w+)|blood (?:\w+ ){0,2}(?:in|on|with) (?:my |the )?(?:stools?|poop|toilet|bowel movements?)|blood when I wipe
+    addressed: *gut
+    step: examine and consider colonoscopy
+  - name: Vomiting blood
+    words: hematemesis|(?:vomit\w*|thr[eo]w\w* up) (?:\w+ ){0,2}blood|coffee[- ]grounds?
+    addressed: *gut
+    step: evaluate for GI bleeding today
+  - name: Coughing up blood
+    words: hemoptysis|cough\w* (?:up )?(?:\w+ ){0,4}blood(?! pressure)|blood(?:y|-tinged|-streaked)? (?:in (?:my |the )?)?(?:sputum|phlegm)
+    addressed: x-?ray|CT|imaging|pulmon\w+|bronchoscopy|sputum|TB
+    step: consider chest imaging
+  - name: Blood in the urine
+    words: (?:gross|painless|visible) hematuria|blood in (?:my |the )?(?:urine|pee)|(?:urine|pee) (?:\w+ ){0,3}(?:red|pink|bloody)|pee\w* blood|(?:red|pink|bloody) urine
+    addressed: urin(?:e|alysis)|UA|cystoscopy|urolog\w+|CT|ultrasound|stones?|UTI|cystitis|infection|hematuria
+    step: get a urinalysis and consider urology referral
+  - name: Passing weakness, speech or vision loss
+    words: slurr\w+|(?:words|speech) (?:\w+ ){0,3}(?:garbled|jumbled|wrong|scrambled)|garbled speech|(?:couldn.t|could not|unable to) (?:get (?:my |the )?words out|speak)|(?:face|mouth|facial) (?:\w+ ){0,2}droop\w*|(?:arm|hand|side) (?:\w+ )?went (?:\w+ )?(?:dead|limp|weak)|(?:curtain|shade) (?:\w+ ){0,4}(?:eye|vision)|(?:lost|loss of) (?:\w+ )?(?:vision|sight) in|went blind|(?:transient|sudden) (?:\w+ ){0,3}(?:weakness|vision loss|loss of vision)
+    addressed: stroke|TIA|MRI|CT|carotids?|neurolog\w+|emergency|ER|911|retina\w*|ophthalmolog\w+|bell.s|aura
+    step: evaluate urgently for TIA or stroke
+  - name: A sudden, severe headache
+    words: thunderclap|worst headache|worst (?:\w+ )?of my life(?<=head.*)
+    addressed: CT|MRI|scan|imaging|emergency|ER|911|bleed\w*|subarachnoid|aneurysm
+    step: rule out subarachnoid hemorrhage today
+  - name: Saddle numbness or loss of bladder control with back pain
+    words: saddle (?:an\w+|numb\w+)|numb\w* (?:\w+,? ){0,5}(?:groin|between (?:my|the) legs|when (?:I )?wip\w+|private\w*|crotch|perine\w+|down there)|(?:urinary|bladder|bowel|fecal) (?:incontinence|retention|accidents?)|wet(?:ting)? (?:myself|my pants)|(?:los[ts]|losing) (?:of )?(?:control of my bladder|bladder control|bowel control)|leak\w* urine
+    alongside: back pain|sciatica|lumbar
+    addressed: MRI|cauda|emergency|ER|neurosurg\w+|rectal (?:exam|tone)|bladder scan|stress incontinence
+    step: rule out cauda equina syndrome with an urgent MRI
+  - name: Fainting
+    words: syncop\w+|(?:passed|blacked) out|fainted|lost consciousness
+    addressed: E[CK]G|holter|monitor|echo\w*|cardi\w+|orthosta\w+|vasovagal|syncope|faint\w*|pass\w* out|concussion|CT|seizures?|emergency|hypoglycemia
+    step: take its history and get an ECG
+  - name: Unintended weight loss
+    words: (?:unintentional|unexplained|unintended) (?:[\w-]+ )?weight loss|(?:lost|losing|dropped|down) (?:\w+ ){0,4}(?:pounds|lbs?|kg|kilos|weight)[^.?]{0,50}(?:without (?:even |really )?(?:trying|meaning|dieting)|(?:not|n.t) (?:even |really |been )*(?:trying|dieting)|unintentional\w*|no reason)
+    addressed: weight|CT|TSH|thyroid|cancer|malignan\w+|\w+scopy|work-?up|diabetes|x-?ray
+    step: look for its cause
+  - name: Bleeding after menopause
+    words: post-?menopausal (?:bleeding|spotting)|spotting|vaginal bleeding|bleeding (?:again )?down there|period (?:\w+ ){0,2}back
+    alongside: (?<!peri-?|pre-?)(?:post-?)?menopaus\w+|periods? (?:stopped|ended)|last (?:menstrual )?period (?:\w+ ){0,3}years|went through the change
+    addressed: ultrasound|biopsy|gyn\w*|endometri\w+|pelvic exam
+    step: evaluate the endometrium
+  - name: A breast lump
+    words: breast (?:lump|mass)|(?:lump|mass|knot) (?:\w+ ){0,4}breast
+    addressed: mammo\w+|ultrasound|biopsy|breast
+    step: examine and image it
+  - name: A testicular lump
+    words: testic\w+ (?:lump|mass)|(?:lump|mass|knot) (?:\w+ ){0,4}testic\w+
+    addressed: ultrasound|urolog\w+|testic\w+|scrot\w+
+    step: examine it and get an ultrasound
+  - name: A changing mole
+    words: changing mole|mole (?:[\w']+,? ){0,10}(?:chang\w+|bigger|darker|grow\w+|grew|bleed\w*|bled)
+    addressed: biops\w+|derm\w+|excis\w+|melanoma|mole
+    step: examine it and consider biopsy for melanoma
+  - name: Food sticking on swallowing
+    words: progressive dysphagia|(?:food|meat|bread|solids?)(?:.s)? (?:\w+ ){0,3}(?:stuck|sticks?|sticking)
+    addressed: \w+scopy|EGD|scope|barium|swallow\w*|GI|gastroenterolog\w+|ENT|dysphagia
+    step: consider endoscopy for dysphagia
+  - name: A swollen calf
+    words: calf(?:.s)? (?:\w+,? ){0,6}(?:swollen|swelling|puffy)|swollen,? (?:\w+ ){0,2}calf
+    addressed: ultrasound|doppler|duplex|d-?dimer|DVT|clots?|cellulitis|strain|tear|rupture|baker\w*
+    step: rule out deep vein thrombosis (DVT)
+  - name: Headache or visual change in pregnancy
+    words: (?:severe|bad|pounding) headaches?|seeing (?:spots|stars)|blurr\w+ vision
+    alongside: (?:2\d|3\d|40) weeks.? (?:pregnant|gestation)|third trimester
+    addressed: pre-?eclampsia|protein|labor and delivery|blood pressure
+    step: check blood pressure and urine protein for preeclampsia
+  - name: Reduced fetal movement
+    words: (?:decreased|reduced|less) fetal movements?|baby(?:.s)? (?:\w+ ){0,2}(?:moving|kicking) less|baby (?:hasn.t|isn.t|is not) (?:\w+ ){0,1}(?:mov|kick)\w+
+    addressed: non-?stress|NST|monitor\w*|labor and delivery|ultrasound|kick counts?
+    step: arrange fetal monitoring today
+  - name: Fever on chemotherapy
+    words: fevers?
+    alongside: chemo(?:therapy)?|neutropeni\w+
+    addressed: CBC|blood count|neutro\w+|emergency|ER|oncolog\w+|cultures?
+    step: rule out neutropenia today
+  - name: Jaw pain on chewing with headache
+    words: jaw claudication|jaw (?:\w+ ){0,4}(?:when|with|while) (?:I )?chew\w*
+    alongside: headaches?|temple
+    addressed: ESR|sed rate|CRP|arteritis|prednisone|TMJ|temporomandibular
+    step: check ESR and CRP for giant cell arteritis
+  - name: Chest pain
+    words: chest (?:pain|pressure|heaviness)|(?:pressure|squeez\w+|heaviness|elephant) (?:\w+ ){0,2}(?:in|on|across) (?:my|the) chest
+    addressed: E[CK]G|electrocardiogram|stress test|troponin|cardi\w+|angina|nitro\w*|emergency|ER|911|echo\w*|heart|chest|reflux|GERD|panic|costochondritis|pneumonia|bronchitis|asthma|x-?ray|ribs?
+    step: take its history and consider an ECG
+
+# With `byAge`, the relative must have been no older than that.
+familyScreening:
+  - words: (?:colon|colorectal|rectal|bowel) cancer
+    addressed: colonoscopy|screening|cologuard
+    step: 'consider colonoscopy from age 40, or 10 years before that diagnosis'
+  - words: ovarian cancer|BRCA\d?|pancreatic cancer
+    anyRelative: true
+    addressed: genetic\w*|BRCA\d?
+    step: consider genetic counseling
+  - words: breast cancer
+    byAge: 50
+    addressed: genetic\w*|BRCA\d?|mammo\w+|MRI
+    step: consider earlier breast screening and genetic counseling
+  - words: prostate cancer
+    byAge: 65
+    addressed: PSA
+    step: consider PSA screening from age 40 to 45
+  - words: aortic aneurysm|AAA
+    addressed: ultrasound|echo\w*
+    step: consider aortic screening
+  - words: sudden (?:cardiac )?death|died suddenly|hypertrophic cardiomyopathy
+    byAge: 50
+    addressed: 'E[CK]G|echo\w*|cardiolog\w+'
+    step: consider an ECG and echocardiogram
+  - words: heart attack|myocardial infarction|coronary\w*
+    byAge: 54
+    addressed: 'lipids?|cholesterol|\w*statin|lipitor|crestor|calcium score|cardiolog\w+|stress test'
+    step: consider a lipid panel and cardiac risk assessment
+
+cost:
+  words: (?:can.?t|cannot|couldn.t|could not|unable to) afford|(?:too|so) (?:expensive|pricey)|(?:because of|due to|over) (?:the )?(?:cost|price|copay|expense)|costs? (?:too|so) much|save money|\(cost
+  skipping: skip\w*|stretch\w*|ration\w*|split\w*|halv\w+|half|stopped|no longer|ran out|every other|(?:not|n.t|never) (?:\w+ ){0,2}(?:tak|fill|pick|refill|start)\w+|miss\w*
+  addressed: generic|coupons?|goodrx|assistance|cheaper|less expensive|affordable|samples?|discount|savings?|social work\w*|prior auth\w*|formulary|covered|lower[- ]cost|dollars?
+
+# A patient's question on one of these subjects should get an answer.
+questions:
+  words: is (?:it|that|this) (?:safe|okay|ok|all right|alright|dangerous|contagious)|(?:can|should) I (?:\w+ )?(?:take|drink|drive|stop|keep|use|be worried|worry)|(?:will|would|does|could) (?:it|that|this) (?:\w+ )?(?:interact|affect|hurt|harm)|any side effects
+  answers: yes|yeah|yep|yup|no|nope|not|sure|absolutely|definitely|of course|fine|safe|okay to|can|could|should\w*|would\w*|\w+n.t|do n.t|may|might|probably|possibl\w+|sometimes|usually|depends|question|go ahead|please|avoid|only|just|once|until|after|keep|stop|rarely|some|mostly|it.s|it is|that.s
+
+# Blood tests that the plan may name without naming any one of them.
+anyTest: labs?|lab work|blood ?work|blood tests?
+
+# Spoken results that call for a plan, by id from brief/tests.tsv, with words that show there is one.
+abnormalResults:
+  potassium: potassium|\w+kalemia|[BC]MP|electrolytes?
+  sodium: sodium|\w+natremia|[BC]MP|electrolytes?
+  calcium: calcium|\w+calcemia|PTH|parathyroid
+  inr: INR|warfarin|coumadin
+  bp: blood pressures?|BP|hyp(?:er|o)tensi\w+|pre-?eclampsia|emergency
+  a1c: A1c|\w*diabet\w+|sugars?|glucose
+  glucose: A1c|\w*diabet\w+|sugars?|glucose|\w+glycemia
+  egfr: &kidney kidneys?|renal|CKD|nephro\w+|creatinine|e?GFR|[BC]MP
+  creatinine: *kidney
+  hemoglobin: an[ae]+mi\w+|iron|ferritin|CBC|hemoglobin|blood count|bleed\w*
+  platelets: platelets?|thrombocyt\w+|CBC|hematolog\w+
+  tsh: TSH|\w*thyro\w+|graves
+  ldl: LDL|cholesterol|\w*lipid\w*|\w*statin
+  alt: ALT|liver|hepat\w+|LFTs?
+  psa: PSA|prostat\w+|urolog\w+
+  phq9: depress\w+|mood|therapy|counseling|psych\w+

@@ -1,0 +1,124 @@
+import type { Fact } from '@chartwren/core';
+import type { DiagnosisTable } from '../tables/diagnosisTable';
+import { assertedTokens } from './asserted';
+import { isStatus, isSymptom } from './codingRules';
+import { distinctMatches, matchesIn, type Match } from './matchTerms';
+import type { Details } from './pickCode';
+import { statedSide } from './statedSide';
+import { isQualifier, tokensOf, type Token } from './vocabulary';
+
+/** A condition as the note names it, with all that may add detail. */
+export interface Named {
+  name: string;
+  /** The note's own assessment of it. */
+  assessed?: string[];
+  /** The sentences of talk that the note cites for it. */
+  spoken?: string[];
+  /** The whole note, in which a side may be stated. */
+  facts?: Fact[];
+}
+
+/** How far from a condition's name, in words, talk still describes it. */
+const REACH = { sameCategory: 7, otherCategory: 4 };
+/** Longer text is no name for a condition, and would be slow to match. */
+const MOST_TOKENS = 80;
+
+const TURNS_TO_PLAN =
+  /\b(?:let['’]?s|(?:i|we)(?:['’](?:ll|d)| will| want| wan na| wanna| need| should| can| recommend| would)|going to|gon ?na|go ahead)\b/i;
+/** Such a name mentions a disease that the patient does not have. */
+const STATUS_ONLY =
+  /\b(?:(?:family|personal) history|screening|exposure|risk|prevention|prophylaxis|vaccin\w+|counseling)\b/i;
+const SEVERAL = /\b(?:and|with|due to|secondary to|from)\b|[,/&;+]/i;
+
+function wordsIn(tokens: Token[]): string[] {
+  return tokens.map(({ word }) => word);
+}
+
+/** The stretches of talk that name the condition, cut where a plan begins. */
+function stretchesAbout(name: Token[], spoken: string[]) {
+  const own = wordsIn(name).filter((word) => !isQualifier(word));
+  return spoken
+    .flatMap((sentence) => sentence.split(TURNS_TO_PLAN))
+    .flatMap((text) => {
+      const tokens = tokensOf(text);
+      const places = tokens.flatMap(({ word }, at) =>
+        own.includes(word) ? at : [],
+      );
+      const within = (reach: number) =>
+        tokens.filter((_, at) =>
+          places.some((place) => Math.abs(place - at) <= reach),
+        );
+      const wide = within(REACH.sameCategory);
+      if (wide.length === 0) return [];
+      const asserted = assertedTokens(text, wide);
+      const from = Math.max(0, (wide[0]?.start ?? 0) - 12);
+      return {
+        text: text.slice(from, (wide.at(-1)?.end ?? 0) + 12),
+        wide: asserted,
+        near: within(REACH.otherCategory).filter((it) => asserted.includes(it)),
+      };
+    });
+}
+
+/** Whether `fuller` is the same condition as `base`, told in more detail. */
+function refines(fuller: Match, base: Match, near: string[]): boolean {
+  const [from, to] = [base.rows[0], fuller.rows[0]];
+  const told = wordsIn(fuller.tokens);
+  if (!base.term.words.every((word) => told.includes(word))) return false;
+  if (from.code.slice(0, 3) === to.code.slice(0, 3)) return true;
+  return (
+    isStatus(from) === isStatus(to) &&
+    isSymptom(from) === isSymptom(to) &&
+    fuller.term.words.every((word) => near.includes(word))
+  );
+}
+
+/** The codes for a problem's name. A name may hold more than one condition. */
+export function codeName(named: Named, table: DiagnosisTable): Match[] {
+  const { name, assessed = [], spoken = [], facts = [] } = named;
+  const isStatusOnly = STATUS_ONLY.test(name);
+  const tokens = tokensOf(name).slice(0, MOST_TOKENS);
+  const own = isStatusOnly ? tokens : assertedTokens(name, tokens);
+  const stretches = stretchesAbout(own, [...assessed, ...spoken]);
+  const described = assessed.flatMap((text) => assertedTokens(text));
+  const all = [
+    ...own,
+    ...stretches.flatMap(({ wide }) => wide),
+    ...described,
+  ].slice(0, MOST_TOKENS);
+  const near = wordsIn([...own, ...stretches.flatMap((it) => it.near)]);
+  const about = [...assessed, ...stretches.map(({ text }) => text)];
+  const details: Details = {
+    words: new Set(wordsIn(all)),
+    text: [name, ...about].join('. '),
+    sideOf: (words) => statedSide(words, { name, about, facts }),
+  };
+
+  const anyOrder = { anyOrder: true };
+  const plain = distinctMatches(
+    matchesIn(own, details, table, anyOrder).filter(
+      ({ rows }) => !isStatusOnly || isStatus(rows[0]),
+    ),
+  );
+  const bases = SEVERAL.test(name) ? plain : plain.slice(0, 1);
+  if (all.length === own.length) return bases;
+  const fuller = matchesIn(all, details, table, anyOrder);
+  return bases.map(
+    (base) => fuller.find((match) => refines(match, base, near)) ?? base,
+  );
+}
+
+/** The conditions that a sentence states as fact, best match first. */
+export function codeSentence(
+  text: string,
+  facts: Fact[],
+  table: DiagnosisTable,
+): Match[] {
+  const tokens = assertedTokens(text, tokensOf(text).slice(0, MOST_TOKENS));
+  const details: Details = {
+    words: new Set(wordsIn(tokens)),
+    text,
+    sideOf: (words) => statedSide(words, { name: '', about: [text], facts }),
+  };
+  return distinctMatches(matchesIn(tokens, details, table));
+}

@@ -1,0 +1,34 @@
+import type { CodeQuestion } from '@chartwren/core';
+import type { Row } from '../tables/diagnosisTable';
+import type { Match } from './matchTerms';
+
+/** A diagnosis code on its way to being suggested. */
+export interface Coded extends Row {
+  basis: string;
+  evidence: number[];
+  question?: CodeQuestion;
+  warning?: string;
+}
+
+export function codedFrom(
+  matches: Match[],
+  source: Pick<Coded, 'basis' | 'evidence' | 'warning'>,
+): Coded[] {
+  return matches.flatMap(({ rows, question }) =>
+    rows.map(({ code, label }) => ({ code, label, question, ...source })),
+  );
+}
+
+/** The first of each code, with the evidence of all. */
+export function distinctCodes(all: Coded[]): Coded[] {
+  const byCode = new Map<string, Coded>();
+  for (const coded of all) {
+    const first = byCode.get(coded.code) ?? coded;
+    const evidence = new Set([...first.evidence, ...coded.evidence]);
+    byCode.set(coded.code, {
+      ...first,
+      evidence: [...evidence].sort((a, b) => a - b),
+    });
+  }
+  return [...byCode.values()];
+}

@@ -1,0 +1,58 @@
+import { capitalised } from '../../checks/words';
+import { isAmong } from '../../drugs/drugTable';
+import { findDrugs } from '../../drugs/lexicon';
+import { codedFrom, type Coded } from './coded';
+import { codeName } from './codeName';
+import { codingRules, isUnder } from './codingRules';
+import type { Visit } from './problemCodes';
+
+const OTHER_DRUG_ALLERGY = 'Z88.8';
+const SHORT_COURSE = /\bfor \d+ (?:more )?(?:day|week)s?\b|taper|burst|pack/i;
+
+function longTermDrugCodes({ reading, table }: Visit, codes: Coded[]): Coded[] {
+  return codingRules().longTermDrugs.flatMap((rule) => {
+    const taken = reading.drugs.find(
+      ({ drug, directions }) =>
+        drug && isAmong(drug, rule.drugs) && !SHORT_COURSE.test(directions),
+    );
+    const row = taken && table.row(rule.code);
+    if (!row || !codes.some((coded) => isUnder(coded, rule.for))) return [];
+    const { name, fact } = taken;
+    return { ...row, basis: capitalised(name), evidence: fact.evidence };
+  });
+}
+
+function allergyCodes({ reading, table }: Visit): Coded[] {
+  return reading.allergies.flatMap(({ status, uncertain, substance, fact }) => {
+    const [drug] = findDrugs(substance);
+    if (!drug || status !== 'allergy' || uncertain) return [];
+    const rule = codingRules().drugAllergies.find(({ drugs }) =>
+      isAmong(drug, drugs),
+    );
+    const row = table.row(rule?.code ?? OTHER_DRUG_ALLERGY);
+    const basis = `Allergy to ${substance}`;
+    return row ? { ...row, basis, evidence: fact.evidence } : [];
+  });
+}
+
+function familyCodes({ reading, table }: Visit): Coded[] {
+  return reading.family.flatMap(({ relative, condition, fact }) =>
+    condition.split(/,? and |, /).flatMap((part) => {
+      const name = `Family history of ${part}`;
+      const basis = `${relative}: ${part}`;
+      const matches = codeName({ name }, table);
+      return codedFrom(matches, { basis, evidence: fact.evidence }).filter(
+        ({ code }) => /^Z8[0-4]/.test(code),
+      );
+    }),
+  );
+}
+
+/** Long-term drugs, drug allergies and family history. */
+export function statusCodes(visit: Visit, codes: Coded[]): Coded[] {
+  return [
+    ...longTermDrugCodes(visit, codes),
+    ...allergyCodes(visit),
+    ...familyCodes(visit),
+  ];
+}

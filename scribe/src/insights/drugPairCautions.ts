@@ -1,0 +1,100 @@
+import { capitalised } from '../checks/words';
+import { isAmong } from '../drugs/drugTable';
+import { drugKey } from '../note/reading/currentDrugs';
+import { decisions, names, passagesOn, wasWeighed } from './discussed';
+import { withSource, type Flag } from './insight';
+import { drugRules, interactionRules } from './insightRules';
+import type { Patient } from './patient';
+import type { Taken } from './takenDrugs';
+
+type Pair = [Taken, Taken];
+
+const REPLACES =
+  /\b(?:instead|in place of|replac\w+|switch\w*|rather than|stronger than|on top of|(?:don.?t|do n.t|do not|no more|stop|not with) (?:\w+ ){0,3}(?:other|both|together|any))\b/i;
+
+function pairsOf(drugs: Taken[]): Pair[] {
+  return drugs.flatMap((a, at) => drugs.slice(at + 1).map((b): Pair => [a, b]));
+}
+
+function wasDiscussed(patient: Patient, [a, b]: Pair, risk?: RegExp): boolean {
+  const passages = [a, b].flatMap((taken) => passagesOn(patient, taken));
+  return (
+    [...passages, decisions(patient)].some((text) => risk?.test(text)) ||
+    wasWeighed(patient, a.isNew ? a : b, (text) => names(text, a.isNew ? b : a))
+  );
+}
+
+function flag(
+  kind: Flag['kind'],
+  pair: Pair,
+  joint: string,
+  rest: string,
+): Flag {
+  const both = pair.map((taken) => withSource(taken.name, taken)).join(joint);
+  return {
+    kind,
+    severity: 'caution',
+    subject: pair
+      .map(({ drug }) => drugKey(drug))
+      .sort()
+      .join(' '),
+    text: `${capitalised(both)} ${rest}.`,
+    sources: pair,
+  };
+}
+
+function interaction(patient: Patient, [x, y]: Pair): Flag | undefined {
+  if (x.isLocal || y.isLocal) return undefined;
+  const orders: Pair[] = [
+    [x, y],
+    [y, x],
+  ];
+  for (const { a, b, onlyNew, discussed, reason, step } of interactionRules()) {
+    const pair = orders.find(
+      ([first, second]) => isAmong(first.drug, a) && isAmong(second.drug, b),
+    );
+    if (!pair || (onlyNew && !x.isNew && !y.isNew)) continue;
+    if (wasDiscussed(patient, pair, discussed)) return undefined;
+    return flag('interaction', pair, ' with ', `${reason}; ${step}`);
+  }
+  return undefined;
+}
+
+function overlapOf([a, b]: Pair): string | undefined {
+  const shared = Object.entries(drugRules().duplicateClasses).find(
+    ([id]) => a.drug.classes.includes(id) && b.drug.classes.includes(id),
+  );
+  if (shared && a.isLocal === b.isLocal) return `are both ${shared[1]}`;
+  const part = a.drug.ingredients.find((it) => b.drug.ingredients.includes(it));
+  return part && !a.isLocal && !b.isLocal ? `both contain ${part}` : undefined;
+}
+
+/** "Ibuprofen or naproxen" in one breath is a choice, and a shot is given once. */
+function areAlternatives([a, b]: Pair): boolean {
+  const isOffered = a.isNew && b.isNew && a.evidence[0] === b.evidence[0];
+  const isOnce = [a, b].some(({ fact }) =>
+    /^(?:administered|performed)/i.test(fact?.text ?? ''),
+  );
+  const isEither = a.fact === b.fact && / or /.test(a.fact?.text ?? '');
+  return (isOffered && !(a.dose && b.dose)) || isOnce || isEither;
+}
+
+function duplicate(patient: Patient, pair: Pair): Flag | undefined {
+  const isNamed = pair.every(({ drug }) => drug.kind !== 'class');
+  const overlap = isNamed && !areAlternatives(pair) && overlapOf(pair);
+  if (!overlap || wasDiscussed(patient, pair, REPLACES)) return undefined;
+  const rest = `${overlap}, which is duplicate therapy; stop one or confirm that both are meant`;
+  return flag('duplicate', pair, ' and ', rest);
+}
+
+/** Interactions first, then duplicate therapy. */
+export function drugPairCautions(patient: Patient): Flag[] {
+  return pairsOf(patient.drugs)
+    .filter(([a, b]) => drugKey(a.drug) !== drugKey(b.drug))
+    .flatMap(
+      (pair) => interaction(patient, pair) ?? duplicate(patient, pair) ?? [],
+    )
+    .sort(
+      (a, b) => Number(a.kind === 'duplicate') - Number(b.kind === 'duplicate'),
+    );
+}

@@ -1,0 +1,104 @@
+import type { Fact, Utterance } from '@chartwren/core';
+import { contextAt } from '../checks/context';
+import { ageOf, listItemFact, type NoteReading } from '../codes/noteReading';
+import type { DrugName } from '../drugs/drugTable';
+import type { HistoryItem, PatientHistory } from '../history';
+import { readAllergies, type Allergy } from '../note/reading/allergies';
+import type { Sourced } from './insight';
+import { recordedResults, spokenResults, type KnownResult } from './results';
+import { takenDrugs, type Taken } from './takenDrugs';
+
+export interface Statement extends Sourced {
+  text: string;
+}
+
+export interface PatientSource {
+  reading: NoteReading;
+  utterances: Utterance[];
+  history: PatientHistory;
+  date: string;
+}
+
+/** All that the rules know of a patient: this visit, then the record. */
+export interface Patient extends PatientSource {
+  age: number | undefined;
+  drugs: Taken[];
+  allergies: (Allergy & Sourced)[];
+  /** What may state a condition or symptom of the patient's own. */
+  statements: Statement[];
+  results: KnownResult[];
+}
+
+const NOT_OWN: Fact['kind'][] = [
+  'family',
+  'negative',
+  'plan',
+  'suspected',
+  'reasoning',
+];
+
+export function recordedAllergies(items: HistoryItem[]) {
+  return items.flatMap((item) =>
+    readAllergies([listItemFact('allergies', item.text)]).map((allergy) => ({
+      ...allergy,
+      evidence: [],
+      item,
+    })),
+  );
+}
+
+export function recordedStatements(items: HistoryItem[]): Statement[] {
+  return items.map((item) => ({ text: item.text, evidence: [], item }));
+}
+
+export function patientOf(
+  source: PatientSource,
+  identify: (name: string) => DrugName | undefined = () => undefined,
+): Patient {
+  const { reading, history, date } = source;
+  const { facts, problems } = reading;
+  const stated = [
+    ...problems
+      .filter(({ status }) => status === 'established')
+      .map(({ name, evidence }) => ({ text: name, evidence })),
+    ...facts.filter(({ kind }) => !NOT_OWN.includes(kind)),
+  ];
+  return {
+    ...source,
+    age: ageOf(facts, history.birthDate, date),
+    drugs: takenDrugs(reading, history.medications, identify),
+    allergies: [
+      ...reading.allergies.map((it) => ({ ...it, evidence: it.fact.evidence })),
+      ...recordedAllergies(history.allergies),
+    ],
+    statements: [
+      ...stated.filter(({ text }) => !reading.isStruckOff(text)),
+      ...recordedStatements(history.problems),
+    ],
+    results: [
+      ...spokenResults(facts, date),
+      ...recordedResults(history.results),
+    ],
+  };
+}
+
+/** The first statement that has the words, and holds them as the patient's. */
+export function findStated<T extends Statement>(
+  statements: T[],
+  words: RegExp,
+  { mustBeCurrent = false, ofAnyone = false } = {},
+): (T & { said: string }) | undefined {
+  for (const statement of statements) {
+    const match = words.exec(statement.text);
+    if (!match) continue;
+    const { 0: said, index } = match;
+    const held = contextAt(statement.text, index, index + said.length);
+    const isNotSo =
+      held.negated ||
+      held.conditional ||
+      (held.other && !ofAnyone) ||
+      (held.past && mustBeCurrent);
+    if (!isNotSo) return { ...statement, said };
+  }
+  return undefined;
+}

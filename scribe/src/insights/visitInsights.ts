@@ -1,0 +1,74 @@
+import { createHash } from 'node:crypto';
+import { LIMITS, type Insight } from '@chartwren/core';
+import type { Terminology } from '../codes/terminology';
+import { evidenceOf } from '../note/reading/problems';
+import { allergyCautions } from './allergyCautions';
+import { conditionCautions } from './conditionCautions';
+import { contradictions } from './contradictions';
+import { doseCautions } from './doseCautions';
+import { drugPairCautions } from './drugPairCautions';
+import type { Flag } from './insight';
+import {
+  familyScreening,
+  sideEffects,
+  skippedOverCost,
+  unansweredQuestions,
+} from './looseEnds';
+import { missingMonitoring, unplannedResults } from './monitoring';
+import { patientOf, type PatientSource } from './patient';
+import { redFlags } from './redFlags';
+import { identifyDrug, unlistedDrugs } from './unlistedDrugs';
+
+/** In order of importance. */
+const RULES = [
+  allergyCautions,
+  redFlags,
+  doseCautions,
+  conditionCautions,
+  drugPairCautions,
+  contradictions,
+  unplannedResults,
+  skippedOverCost,
+  missingMonitoring,
+  sideEffects,
+  unansweredQuestions,
+  familyScreening,
+];
+
+/** Cautions first, and of each severity what this visit touched before the rest. */
+function rankOf({ severity, sources }: Flag): number {
+  const isOnlyRecord = sources.every(({ item }) => item);
+  return (severity === 'caution' ? 0 : 2) + Number(isOnlyRecord);
+}
+
+function idOf({ kind, subject }: Flag): string {
+  const digest = createHash('sha256').update(subject).digest('hex');
+  return `${kind}-${digest.slice(0, 12)}`;
+}
+
+export function visitInsights(
+  { terminology, ...source }: PatientSource & { terminology: Terminology },
+  previous: Insight[],
+): Insight[] {
+  const patient = patientOf(source, (name) => identifyDrug(name, terminology));
+  const flags = [
+    ...RULES.flatMap((rule) => rule(patient)),
+    ...unlistedDrugs(source.reading.drugs, terminology),
+  ].sort((a, b) => rankOf(a) - rankOf(b));
+
+  const insights = new Map<string, Insight>();
+  for (const flag of flags) {
+    const { text, severity, sources } = flag;
+    const id = idOf(flag);
+    if (insights.has(id)) continue;
+    const state = previous.find((old) => old.id === id)?.state ?? 'open';
+    insights.set(id, {
+      id,
+      text,
+      severity,
+      state,
+      evidence: evidenceOf(sources),
+    });
+  }
+  return [...insights.values()].slice(0, LIMITS.insights);
+}

@@ -1,0 +1,66 @@
+import type { Note, Suggestions, Utterance } from '@chartwren/core';
+import { suggestDiagnoses } from './codes/diagnoses/suggestDiagnoses';
+import { keepCodeDecisions } from './codes/keepDecisions';
+import { ageOf, readNote } from './codes/noteReading';
+import { suggestMedications } from './codes/suggestMedications';
+import { suggestProcedures } from './codes/suggestProcedures';
+import { suggestVisitLevel } from './codes/suggestVisitLevel';
+import type { Terminology } from './codes/terminology';
+import { withConflicts } from './codes/validity';
+import type { PatientHistory } from './history';
+import { visitInsights } from './insights/visitInsights';
+import { standingFacts } from './note/standingFacts';
+
+export interface ReviewSource {
+  note: Note;
+  utterances: Utterance[];
+  history: PatientHistory;
+  /** The visit's local date, YYYY-MM-DD. */
+  date: string;
+  terminology: Terminology;
+  /** The suggestions as they stood, with the clinician's decisions. */
+  previous?: Suggestions;
+}
+
+/** The codes and insights for a note as it stands. */
+export function reviewNote(source: ReviewSource): Suggestions {
+  const { note, utterances, history, date, terminology, previous } = source;
+  const facts = standingFacts(note);
+  const reading = readNote(facts, note.listEdits);
+  const table = terminology.diagnosesOn(date);
+  const diagnoses = suggestDiagnoses({ reading, utterances, table });
+  const isReturning = [...history.problems, ...history.medications].some(
+    (item) => item.source === 'note',
+  );
+  const age = ageOf(facts, history.birthDate, date);
+  const fresh = [
+    ...diagnoses,
+    ...suggestVisitLevel({
+      reading,
+      diagnoses,
+      age,
+      isReturning,
+      date,
+      terminology,
+    }),
+    ...suggestProcedures(facts, date, terminology),
+    ...suggestMedications(reading.drugs, terminology),
+  ];
+  const codes = keepCodeDecisions(fresh, previous?.codes ?? []);
+
+  // A danger is no smaller for having been left out of the note.
+  const heard = [...facts, ...note.omissions.map(({ fact }) => fact)];
+  return {
+    codes: withConflicts(codes, date, terminology),
+    insights: visitInsights(
+      {
+        reading: readNote(heard, note.listEdits),
+        utterances,
+        history,
+        date,
+        terminology,
+      },
+      previous?.insights ?? [],
+    ),
+  };
+}
