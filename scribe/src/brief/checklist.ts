@@ -6,18 +6,11 @@ import { drugLabel } from './drugNames';
 import { drugTasks } from './drugTasks';
 import { dueTasks } from './due';
 import { SETTING_NAMES, type Picture } from './picture';
-import type { Concern } from './results';
+import { resultTasks } from './resultTasks';
 import type { Task } from './task';
-import { dated, elapsed, shortName } from './wording';
+import { dated, elapsed, several, shortName } from './wording';
 
 const REFILL_NOTICE_DAYS = 30;
-const MOST_NAMED = 5;
-
-function several(names: string[]): string {
-  const rest = names.length - MOST_NAMED;
-  const more = rest > 0 ? [`${rest} more`] : [];
-  return [...names.slice(0, MOST_NAMED), ...more].join('; ');
-}
 
 function unreadLists({ chart }: Picture): Task[] {
   const unread = (['allergies', 'medications'] as const).filter(
@@ -27,44 +20,6 @@ function unreadLists({ chart }: Picture): Task[] {
   const text = `Ask about ${listed(unread)}`;
   const reason = 'They could not be read in full, so conflicts may be missed.';
   return [{ priority: 1, text, reason, sources: [] }];
-}
-
-function measured({ reading, trend, result }: Concern): string {
-  const aside = [dated(result.date, 'month'), trend?.text].filter(Boolean);
-  return `${reading} (${aside.join(', ')})`;
-}
-
-/** A result that came in after the last visit has had no visit to address it. */
-function resultTasks({ concerns, lastSeen }: Picture): Task[] {
-  const isNew = ({ result }: Concern) =>
-    (result.date ?? '') > (lastSeen?.date ?? '');
-  const single = concerns.filter(({ urgent, goal }) => urgent || goal);
-  const others = concerns.filter((one) => isNew(one) && !single.includes(one));
-
-  const tasks = single.map((concern): Task => {
-    const { name, goal, urgent, result } = concern;
-    const reasons = [
-      measured(concern),
-      goal?.words ?? 'no later result',
-      ...(lastSeen && isNew(concern) ? ['new since the last visit'] : []),
-    ];
-    return {
-      key: `${name} ${result.source}`,
-      priority: urgent || isNew(concern) ? 1 : 2,
-      text: goal?.action ?? `Address the ${name} result`,
-      reason: `${capitalised(reasons.join('; '))}.`,
-      sources: [result.source],
-    };
-  });
-  if (!others.length) return tasks;
-  const sources = others.map(({ result }) => result.source);
-  return tasks.concat({
-    key: sources.join(),
-    priority: 1,
-    text: 'Review new abnormal results',
-    reason: `${capitalised(several(others.map(measured)))}.`,
-    sources,
-  });
 }
 
 function afterAcuteCare({ acuteCare }: Picture): Task[] {

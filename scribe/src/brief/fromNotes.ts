@@ -1,5 +1,6 @@
-import { isEmptyBody, type Note } from '@chartwren/core';
+import { isEmptyBody, type Fact, type Note } from '@chartwren/core';
 import type { HistoryItem } from '../history';
+import { spokenResults } from '../insights/results';
 import { historyFromNotes } from '../insights/noteHistory';
 import { standingFacts } from '../note/standingFacts';
 import { EMPTY_CHART, type Chart, type Entry } from './chart';
@@ -14,12 +15,18 @@ function entryOf({ visitId, date }: EarlierNote, text: string): Entry {
   return { text, date, source: `Visit/${visitId}` };
 }
 
+function measuredIn(note: Note): Fact[] {
+  return standingFacts(note).filter(
+    ({ kind }) => kind === 'exam' || kind === 'result',
+  );
+}
+
 /** A patient with no EMR chart has the clinician's final notes, newest first. */
-export function chartFromNotes(notes: EarlierNote[]): Chart {
+export function chartFromNotes(notes: EarlierNote[], today: string): Chart {
   const [last] = notes;
   if (!last) return { ...EMPTY_CHART, origin: 'notes' };
 
-  const history = historyFromNotes(notes);
+  const history = historyFromNotes(notes, today);
   const entry = ({ text, date }: HistoryItem): Entry => {
     const ofDay = notes.filter((one) => one.date === date);
     const saying = ofDay.find(({ note }) =>
@@ -54,13 +61,10 @@ export function chartFromNotes(notes: EarlierNote[]): Chart {
       treats: [],
       validUntil: null,
     })),
-    results: history.results.map((item) => ({
-      ...entry(item),
-      loinc: item.loinc ? [item.loinc] : [],
-      values: item.value === null ? [] : [item.value],
-      words: null,
-      unit: item.unit,
-      flag: null,
-    })),
+    results: notes.flatMap((one) =>
+      spokenResults(measuredIn(one.note), one.date)
+        .map(({ result }) => ({ ...result, ...entryOf(one, result.text) }))
+        .reverse(),
+    ),
   };
 }

@@ -23,6 +23,7 @@ const tests = lazy(() =>
     'urgentFrom',
     'trend',
     'adults',
+    'explainedBy',
   ]).map((row, order) => ({
     ...row,
     order,
@@ -44,8 +45,12 @@ export interface Concern {
   /** Such as "A1c 8.6%". */
   reading: string;
   /** Such as "up from 7.8%". */
-  trend: { text: string; source: string } | null;
+  trend: { text: string; source: string; worse: boolean } | null;
   urgent: boolean;
+  /** The test has urgent limits, so a worsening value is a matter of safety. */
+  vital: boolean;
+  /** A listed problem accounts for it. */
+  explained: boolean;
   goal: { action: string; words: string } | null;
 }
 
@@ -97,7 +102,8 @@ function trendOf(result: Result, all: Result[], test: Test): Concern['trend'] {
   const change = (result.values[0] ?? NaN) - (before?.values[0] ?? NaN);
   if (!before || !(Math.abs(change) >= Number(test.trend))) return null;
   const text = `${change > 0 ? 'up' : 'down'} from ${valueOf(before, test)}`;
-  return { text, source: before.source };
+  const worse = isUnder(result, test.lowBelow) ? change < 0 : change > 0;
+  return { text, source: before.source, worse };
 }
 
 function goalMissed(result: Result, test: Test, problems: WeighedProblem[]) {
@@ -149,7 +155,10 @@ export function findConcerns(
       const name = test?.name ?? shortName(result.text);
       const reading = `${name} ${valueOf(result, test) || 'abnormal'}`;
       const trend = limits ? trendOf(result, results, limits) : null;
-      return [{ result, name, reading, trend, urgent, goal }];
+      const vital = Boolean(test?.urgentBelow || test?.urgentFrom);
+      const cause = problemOfKind(problems, items(test?.explainedBy ?? ''));
+      const explained = cause !== undefined;
+      return [{ result, name, reading, trend, urgent, vital, explained, goal }];
     })
     .toSorted((a, b) => Number(b.urgent) - Number(a.urgent));
 }

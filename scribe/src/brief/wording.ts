@@ -3,6 +3,7 @@ import { capitalised, withoutStop } from '../checks/words';
 import { lazy, readTable } from '../tables';
 
 const LONGEST_FACT = 20;
+const MOST_NAMED = 5;
 
 const shortenings = lazy(() =>
   readTable('brief/names.tsv', ['pattern', 'short']).map((row) => ({
@@ -50,4 +51,10 @@ export function elapsed(
   unit: 'day' | 'month' | 'year',
 ): number {
   return dayjs(today).diff(date, unit);
+}
+
+export function several(names: string[]): string {
+  const rest = names.length - MOST_NAMED;
+  const more = rest > 0 ? [`${rest} more`] : [];
+  return [...names.slice(0, MOST_NAMED), ...more].join('; ');
 }

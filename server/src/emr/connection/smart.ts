@@ -44,12 +44,11 @@ export interface Tokens {
   expiresAt: number;
 }
 
-export type SignInChecks = Required<
-  Pick<
-    oidc.AuthorizationCodeGrantChecks,
-    'expectedState' | 'expectedNonce' | 'pkceCodeVerifier'
-  >
->;
+export interface SignInChecks {
+  expectedState: string;
+  expectedNonce: string;
+  pkceCodeVerifier: string;
+}
 
 /** The OAuth error code, or failing that the HTTP status. */
 function causeOf(error: unknown): string | number | undefined {
