@@ -7,3 +7,8 @@ export { visits } from './en/visits';
 export { recorder } from './en/recorder';
 export { review } from './en/review';
 export { settings } from './en/settings';
+export { dictate } from './en/dictate';
+export { phrases } from './en/phrases';
+export { documents } from './en/documents';
+export { templates } from './en/templates';
+export { codes, insights } from './en/codes';

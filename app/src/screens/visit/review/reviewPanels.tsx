@@ -7,6 +7,8 @@ import { Content } from '../../../components/layout';
 import { SectionHeading } from '../../../components/sectionHeading';
 import { SPACE } from '../../../constants/tokens';
 import { useTheme } from '../../../constants/useTheme';
+import { CodesPanel } from '../../codes/codesPanel';
+import { InsightsPanel } from '../../codes/insightsPanel';
 import { SyncNotice } from '../../emr/sync/syncNotice';
 import { SyncPanel } from '../../emr/sync/syncPanel';
 import { ChartLists } from './chartLists';
@@ -55,8 +57,12 @@ export function ReviewPanels({ review, scroll, children }: Props) {
           <ChartLists review={review} />
         </Content>
       </View>
-      <Content {...block('codes')}></Content>
-      <Content {...block('insights')}></Content>
+      <Content {...block('codes')}>
+        <CodesPanel visit={visit} editable={review.editable} />
+      </Content>
+      <Content {...block('insights')}>
+        <InsightsPanel visit={visit} />
+      </Content>
       <Content {...block('rest')}></Content>
       {!twoPanes && (
         <Content style={styles.block}>
