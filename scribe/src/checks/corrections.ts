@@ -188,7 +188,24 @@ function correctedBy(later: Read, standing: Read[]): Read | undefined {
     .at(-1);
 }
 
-const OVERRIDES = [laterDrug, laterAllergy, laterAdmission, laterRefusal];
+/** A drug named only for the reaction that it causes is not taken. */
+const namedAsAllergy: Override = ({ claim, drugs: [taken] }, later) => {
+  const isSameTalk =
+    claim.kind === 'medication' && later.claim.first <= claim.last;
+  const isAllergen = later.allergies.some(
+    ({ status, substance }) =>
+      status === 'allergy' && substance === taken?.name,
+  );
+  return isSameTalk && isAllergen && taken?.action === 'takes' ? [] : undefined;
+};
+
+const OVERRIDES = [
+  namedAsAllergy,
+  laterDrug,
+  laterAllergy,
+  laterAdmission,
+  laterRefusal,
+];
 
 /** Corrections and refusals win over what was said before them. */
 export function applyCorrections(claims: Claim[], lines: Line[]): Claim[] {

@@ -39,6 +39,8 @@ const termNames = lazy(() => {
     const term = { name: same[0] ?? '', group, cues };
     for (const stems of cues.slice(0, same.length)) {
       const [first = ''] = stems;
+      // "Continuous" and "continue" have the same stem.
+      if (stems.length === 1 && isPlain(first)) continue;
       const known = [...(names.get(first) ?? []), { stems, term }];
       names.set(
         first,

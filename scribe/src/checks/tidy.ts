@@ -26,6 +26,23 @@ const SAFE_SPELLING: [RegExp, string][] = [
   [/\bAPAP\b/g, 'acetaminophen'],
   [/\bnitro\b/gi, 'nitroglycerin'],
 ];
+const PLAINER: [RegExp, string][] = [
+  [
+    /^Start (?=(?:an? )?(?:ice|heat|rest|brace|humidifier|fluids|sling)\b)/,
+    'Advised ',
+  ],
+  [/^Order refills? (?:of|for) /, 'Refill '],
+  [/^Endorse[sd] /, 'Reports '],
+  [
+    /^Advised (?=(?:ice|elevate|rest|use|wear|take|keep|apply|drink|eat|check) (?:the|an?) )/,
+    'Advised to ',
+  ],
+  [/^Advised to avoid /, 'Avoid '],
+  [/^Advised to weigh (?:\w*self )?daily/, 'Advised daily weights'],
+  [/^Family: (?=no )/, ''],
+  [/\b([Ff])eeled\b/g, '$1elt'],
+  [/\byour\b(?![^"]*"$)/g, 'the'],
+];
 const LOOP = /\b(\p{L}{3,}(?: \p{L}+){0,3})(?:(?:,? (?:and|or) |, | )\1\b)+/giu;
 
 function tidyText(written: string): string {
@@ -34,7 +51,7 @@ function tidyText(written: string): string {
     .replace(LOOP, (loop, once: string) =>
       /^(?:more|over|again|less|worse)$/.test(once) ? loop : once,
     );
-  const safe = SAFE_SPELLING.reduce(
+  const safe = [...SAFE_SPELLING, ...PLAINER].reduce(
     (text, [from, to]) => text.replace(from, to),
     plain,
   );

@@ -46,7 +46,9 @@ export function withoutStop(text: string): string {
 }
 
 export function asSentence(text: string): string {
-  return `${capitalised(withoutStop(text))}.`;
+  return /[.?!]"$/.test(text)
+    ? capitalised(text)
+    : `${capitalised(withoutStop(text))}.`;
 }
 
 /** "A", "A and B", "A, B and C". */

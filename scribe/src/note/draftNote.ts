@@ -15,6 +15,7 @@ import type { Finding } from '../findings/finding';
 import { headingOf, problemPieces } from './assembly/byProblem';
 import { partition, toSectionText, type CheckedFact } from './assembly/pieces';
 import { sectionText } from './assembly/sectionText';
+import { gapNotices } from './gapNotices';
 import { gatherFacts } from './gatherFacts';
 import { withLists } from './lists';
 
@@ -109,7 +110,7 @@ export function draftNote(source: DraftSource): Note {
     stoppedMedications: [],
     listEdits: [],
     omissions,
-    notices,
+    notices: [...gapNotices(utterances), ...notices],
     template: { name: template.name, sections: template.sections },
     revision: 0,
     editedAt: new Date().toISOString(),

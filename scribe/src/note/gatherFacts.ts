@@ -2,6 +2,7 @@ import type { Utterance } from '@chartwren/core';
 import { checkFindings } from '../checks/checkFindings';
 import type { Claim } from '../checks/claim';
 import { applyCorrections } from '../checks/corrections';
+import { withHearingDoubts } from '../checks/hearing';
 import { recoverMissed } from '../checks/recovery/recover';
 import { withDrugsNamed, withRefusals } from '../checks/references';
 import type { Finding, Line } from '../findings/finding';
@@ -9,6 +10,7 @@ import { toLines } from '../findings/lines';
 import { fileByProblem } from './assembly/filing';
 import type { CheckedFact } from './assembly/pieces';
 import { mergeRepeats } from './assembly/repeats';
+import { withSubjects, withWorriesNamed } from './assembly/subjects';
 
 function toFact(claim: Claim, lines: Line[]): CheckedFact {
   const { kind, text, problem, doubt, first, last } = claim;
@@ -25,9 +27,12 @@ export function gatherFacts(
   const checked = withDrugsNamed(checkFindings(findings, lines));
   const { claims, heard } = recoverMissed(checked, lines);
   const standing = withRefusals(applyCorrections(claims, lines), lines);
+  const written = withWorriesNamed(withSubjects(standing, lines)).map((claim) =>
+    withHearingDoubts(claim, lines, utterances),
+  );
   const toFacts = (all: Claim[]) => all.map((claim) => toFact(claim, lines));
   return {
-    facts: mergeRepeats(fileByProblem(toFacts(standing))),
+    facts: mergeRepeats(fileByProblem(toFacts(written))),
     heard: mergeRepeats(toFacts(heard)),
   };
 }

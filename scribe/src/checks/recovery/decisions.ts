@@ -1,7 +1,8 @@
 import { contextAt, isQuestion } from '../context';
 import { lineTerms, only } from '../talk/passage';
+import { findQuantities } from '../talk/quantities';
 import { isOnlyPossible } from '../talk/spokenDrugs';
-import { CONDITIONS, type TermMention } from '../terms';
+import { CONDITIONS, findTerms, type TermMention } from '../terms';
 import { capitalised } from '../words';
 import {
   citing,
@@ -128,4 +129,38 @@ export const recoverDecisions: Recovery = (heard) => {
     found.push(recovered('plan', `Follow up ${when}.`, only(index)));
   }
   return found;
+};
+
+const PRECAUTION =
+  /\b(call|come back|let (?:me|us) know|go to the (?:er|emergency \w+))(?: (?:me|us|the office|in|right away))* if (?:you(?:'re| are)? )?(.+?)(?=[.?]|$|,? (?:okay|all ?right|so|(?:and )?(?:then )?(?:i|we)|for (?:the|your))\b)/i;
+
+export const recoverPrecaution: Recovery = ({
+  text,
+  index,
+  claims,
+  byClinician,
+}) => {
+  const [, how = '', when = ''] = (byClinician && PRECAUTION.exec(text)) || [];
+  const isCharted = claims.some(
+    (claim) =>
+      claim.kind === 'plan' &&
+      Math.abs(claim.last - index) <= 2 &&
+      /\b(?:if|call|return|seek|report)/i.test(claim.text),
+  );
+  if (isCharted || findTerms(when).length + findQuantities(when).length === 0)
+    return [];
+  const verb = /^come/i.test(how)
+    ? 'Return'
+    : /^go/i.test(how)
+      ? 'Seek emergency care'
+      : 'Call';
+  const reason = when
+    .replace(
+      /^(?:have|get|develop|notice|start having|experience) (?:an? )?/,
+      'for ',
+    )
+    .replace(/^(gain|feel|start|keep)\b/, '$1ing')
+    .replace(/\byour\b/g, 'the');
+  const words = `${verb} ${reason.startsWith('for ') ? '' : 'if '}${reason}.`;
+  return [recovered('plan', words, only(index), !/\byou\b/.test(reason))];
 };

@@ -1,12 +1,14 @@
 import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import { readDosing } from '../../note/reading/dosing';
+import { readDrugActions } from '../../note/reading/drugActions';
 import type { Claim } from '../claim';
 import { contextAt, isQuestion } from '../context';
 import { asCharted } from '../talk/ownWords';
 import { around, only, textIn } from '../talk/passage';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
 import { ALL_WELL, answerTo, isNo, isYes, NEGATIVE } from '../talk/stance';
+import { whose } from '../talk/whose';
 import { capitalised } from '../words';
 import {
   prompt,
@@ -41,14 +43,16 @@ const ORDERS = [
 ];
 
 function about(claims: Claim[], { drug }: SpokenDrug): Claim[] {
-  return claims.filter(({ text }) =>
-    findDrugs(text).some(
-      (written) =>
-        covers(drug, written) ||
-        (written.kind === 'class' &&
-          covers(written, drug) &&
-          !/^(?:Takes|Uses|Allergic)/.test(text)),
-    ),
+  return claims.filter(
+    ({ text }) =>
+      text.includes(` ${drug.name} `) ||
+      findDrugs(text).some(
+        (written) =>
+          covers(drug, written) ||
+          (written.kind === 'class' &&
+            covers(written, drug) &&
+            !/^(?:Takes|Uses|Allergic)/.test(text)),
+      ),
   );
 }
 
@@ -110,7 +114,15 @@ function order(
     known.length === 0 && isAssessed && readDosing(directions).frequency;
   const intent = spoken.intent ?? (isBareOrder ? 'start' : '');
   if (!ORDERS.includes(intent) || spoken.conditional) return undefined;
-  const plans = known.filter(({ kind }) => kind === 'plan');
+  const plans = known.filter(
+    (claim) =>
+      claim.kind === 'plan' &&
+      readDrugActions([{ ...claim, evidence: [0] }]).some(
+        ({ action }) =>
+          action !== 'mentioned' &&
+          (action !== 'conditional' || claim.last <= index + 1),
+      ),
+  );
   const addsDose =
     dose &&
     plans.every(
@@ -125,7 +137,10 @@ function order(
   const words = `${capitalised(intent)} ${drug.spoken}${intent === 'stop' ? '' : joint + directions}`;
   const isCited = known.some(
     ({ first, last, kind }) =>
-      kind !== 'plan' && first <= index && index <= last,
+      kind !== 'plan' &&
+      kind !== 'diagnosis' &&
+      first <= index &&
+      index <= last,
   );
   const isPlain =
     (Boolean(dose) || /[.?]$/.test(text)) &&
@@ -167,6 +182,7 @@ function taken(heard: Heard, spoken: SpokenDrug): Recovered | undefined {
 export const recoverDrugs: Recovery = (heard) => {
   const { lines, index, text, claims, byClinician } = heard;
   return spokenDrugs(lines, only(index)).flatMap((spoken) => {
+    if (whose(lines, index, spoken.drug.start, spoken.drug.end)) return [];
     const known = about(claims, spoken);
     const reaction = allergy(heard, spoken);
     if (reaction)

@@ -5,13 +5,16 @@ import { isCommand } from '../talk/commands';
 import { isClinician } from '../talk/passage';
 import { tidied } from '../tidy';
 import { recoverComplaints, recoverRedFlags } from './complaints';
-import { recoverDecisions } from './decisions';
+import { recoverDecisions, recoverPrecaution } from './decisions';
 import { recoverDrugs, recoverNoAllergies } from './drugs';
+import { recoverExamination } from './examination';
 import type { Recovery } from './recovered';
 
 const RECOVERIES: Recovery[] = [
   recoverRedFlags,
   recoverDecisions,
+  recoverPrecaution,
+  recoverExamination,
   recoverDrugs,
   recoverNoAllergies,
   recoverComplaints,
@@ -45,9 +48,11 @@ export function recoverMissed(
         const checked = tidied({ ...found, problem }).flatMap((it) =>
           settled(it, lines),
         );
-        (sure ? claims : heard).push(...checked.filter(({ doubt }) => !doubt));
+        const into = sure ? claims : heard;
+        const place = into.findLastIndex(({ first }) => first <= index) + 1;
+        into.splice(place, 0, ...checked.filter(({ doubt }) => !doubt));
       }
     }
   }
-  return { claims: claims.sort((a, b) => a.last - b.last), heard };
+  return { claims, heard };
 }

@@ -14,6 +14,9 @@ const AS_POSSIBILITY: Record<string, string> = {
   Order: 'ordering',
   Schedule: 'scheduling',
   Refer: 'referral',
+  'Advised avoiding': 'stopping',
+  'Advised stopping': 'stopping',
+  'Advised starting': 'starting',
 };
 const IF_CLAUSE =
   /\bif (?:(?!\b(?:then|we|i|let's|you(?:'d|'ll| can| could| should| would))\b)[^,.])+/i;
@@ -23,7 +26,7 @@ const AGREED =
 /** A plan that was spoken under an "if" stays conditional. */
 export const checkCondition: Check = (finding, lines) => {
   const { kind, text } = finding;
-  const [verb = ''] = text.split(' ');
+  const [verb = ''] = /^Advised (?:avoid|stopp|start)ing|^\w+/.exec(text) ?? [];
   const action = AS_POSSIBILITY[verb];
   if (
     kind !== 'plan' ||
@@ -65,9 +68,10 @@ export const checkCondition: Check = (finding, lines) => {
   const condition =
     clause
       ?.replace(/^if/i, ' if')
-      .replace(/\b(?:you're|you are|it's|there's|you) /g, '')
+      .replace(/\byou (?:have|get|develop)\b/g, 'there is')
+      .replace(/\b(?:you're|you are|it's|there's) /g, '')
       .replace(/\byour\b/g, 'the') ?? '';
-  const possible = `Consider ${action}${text.slice(verb.length, -1)}${condition}.`;
+  const possible = `Consider ${action}${text.slice(verb.length, -1)}${/\byou\b/.test(condition) ? ' if needed' : condition}.`;
   return {
     doubt: 'This was spoken of only as a possibility.',
     mend: [{ ...finding, text: possible }],

@@ -137,7 +137,9 @@ function holding({ index, start, end }: Occurrence, lines: Line[]): Holding {
   if (
     (context.other && whose(lines, index, start, end)) ||
     context.negated ||
-    (reply && /\b(?:any|ever)\b/i.test(lead) && isNo(textIn(lines, reply)))
+    (reply &&
+      (/\b(?:who|whose|anyone|anybody)\b/i.test(lead) ||
+        (/\b(?:any|ever)\b/i.test(lead) && isNo(textIn(lines, reply)))))
   )
     return 'unfounded';
   if (

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { findDrugs, type DrugMention } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
-import { around, stemsIn, textIn, widened } from '../talk/passage';
+import { around, isClinician, stemsIn, textIn, widened } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { findTerms, isSupported } from '../terms';
 import { capitalised, spliced } from '../words';
@@ -76,6 +76,16 @@ function drugFault(
     return wasMisheard(drug, textIn(lines, around(finding, NEAR, 2)))
       ? undefined
       : { doubt };
+  const wasOnlyOffered =
+    isClinician(lines, source.index) &&
+    !source.asked &&
+    (source.intent ?? 'start') === 'start';
+  if (
+    finding.kind === 'medication' &&
+    wasOnlyOffered &&
+    source.index < finding.first
+  )
+    return { doubt };
   if (source.index >= finding.first - NEAR)
     return { doubt, mend: [widened(finding, source.index)] };
   const isLatest = earlier.every(

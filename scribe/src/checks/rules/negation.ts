@@ -1,7 +1,10 @@
+import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
+import { covers } from '../../note/reading/currentDrugs';
 import { contextAt } from '../context';
 import { inOwnWords } from '../talk/ownWords';
-import { around, textIn } from '../talk/passage';
+import { around, textIn, type Span } from '../talk/passage';
+import { spokenDrugs } from '../talk/spokenDrugs';
 import { ALL_WELL, NEGATIVE, stancesOn } from '../talk/stance';
 import { CONDITIONS, SYMPTOMS, termsIn, type TermMention } from '../terms';
 import { capitalised } from '../words';
@@ -9,9 +12,47 @@ import { firstFault, type Check, type Fault } from './fault';
 import { withoutPartAt } from './listItems';
 
 const DENIES =
-  /^(?:Denies|No|Not|Never|Does not|Has not|Has never|Takes no)\b(?! longer)/;
+  /^(?:Denies|Declined|Do not|No|Not|Never|Does not|Has not|Has never|Takes no)\b(?! longer)/;
+const NO_RELIEF = /\b(?:(?:without|no) (?:\w+ )?relief|(?:did|does) not help)/;
+const HELPED = /\b(?:help(?:s|ed)|work(?:s|ed))\b(?!.*\?)/i;
 const LEAVES_OUT =
   /\b(?:just|only|quit|stopped|off|first|free|skip|rather|unlikely|doubt|hold|avoid|away|out|that's (?:it|all))\b/i;
+
+/** A reaction belongs to the drug that was last named on its own. */
+function reactionSpan(finding: Finding, lines: Line[]): Span | undefined {
+  const [drug] = finding.kind === 'allergy' ? findDrugs(finding.text) : [];
+  if (!drug) return undefined;
+  const said = spokenDrugs(lines, around(finding, 0, 10));
+  const others = said
+    .filter((it) => !covers(drug, it.drug))
+    .map(({ index }) => index);
+  const first = said.find(({ index }) => !others.includes(index))?.index;
+  if (first === undefined) return undefined;
+  return {
+    first,
+    last: (others.find((index) => index > first) ?? first + 8) - 1,
+  };
+}
+
+/** A "no" that the finding adds to talk that held none. */
+function addsDenial(text: string, talk: string): boolean {
+  if (NO_RELIEF.test(text))
+    return (
+      HELPED.test(talk) &&
+      !NEGATIVE.test(talk.replace(/^no\b/gim, '')) &&
+      !/\b(?:but|still|barely|hardly)\b.*\b(?:help|work)|(?:help|work).*\bbut\b/i.test(
+        talk,
+      )
+    );
+  if (NEGATIVE.test(talk)) return false;
+  if (
+    /^(?:If|Return if|Call if) (?:[^,]* )?not (?!improv|better|resolv|gone|reliev|control|help)/.test(
+      text,
+    )
+  )
+    return true;
+  return DENIES.test(text) && !ALL_WELL.test(talk) && !LEAVES_OUT.test(talk);
+}
 
 function termFault(
   mention: TermMention,
@@ -24,11 +65,15 @@ function termFault(
     mention.start,
     mention.end,
   );
-  const stances = stancesOn(
+  const cited = stancesOn(
     mention.term,
     lines,
-    around(finding, negated ? 1 : 0, 0),
+    reactionSpan(finding, lines) ?? around(finding, negated ? 1 : 0, 0),
   );
+  const stances =
+    cited.size > 0
+      ? cited
+      : stancesOn(mention.term, lines, around(finding, 3, 2));
   if (conditional || uncertain || stances.size === 0) return undefined;
   // Past an "and" or a verb, a "not" is seldom still about the term.
   const scope = text
@@ -57,7 +102,10 @@ function termFault(
   const shorter = withoutPartAt(text, mention.start);
   if (shorter) return { doubt, mend: [{ ...finding, text: shorter }] };
   if (finding.kind === 'negative') return { doubt, mend: [] };
-  const own = inOwnWords(finding, lines);
+  const own = inOwnWords(
+    { ...finding, ...around(finding, 0, cited.size > 0 ? 0 : 2) },
+    lines,
+  );
   return { doubt, mend: own && [own] };
 }
 
@@ -65,21 +113,16 @@ function termFault(
 export const checkNegation: Check = (finding, lines) => {
   const { kind, text } = finding;
   if (
-    ['family', 'plan', 'diagnosis', 'suspected', 'reasoning'].includes(kind) ||
+    ['diagnosis', 'suspected', 'reasoning'].includes(kind) ||
     text.startsWith('States,')
   )
     return undefined;
   const talk = textIn(lines, around(finding, 0, 1));
-  if (
-    DENIES.test(text) &&
-    ![NEGATIVE, ALL_WELL, LEAVES_OUT].some((words) => words.test(talk))
-  ) {
-    const own =
-      kind === 'exam' || kind === 'result'
-        ? inOwnWords(finding, lines)
-        : undefined;
+  if (addsDenial(text, talk) && (kind !== 'plan' || finding.confidence < 0.4)) {
+    const own = kind === 'negative' ? undefined : inOwnWords(finding, lines);
     return { doubt: 'No denial was heard.', mend: own ? [own] : [] };
   }
+  if (kind === 'family' || kind === 'plan') return undefined;
   const terms = termsIn(text, ...SYMPTOMS, 'sign', ...CONDITIONS);
   return firstFault(terms, (mention) => termFault(mention, finding, lines));
 };

@@ -1,3 +1,4 @@
+import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { inOwnWords } from '../talk/ownWords';
 import { around, linesIn, textIn, widened } from '../talk/passage';
@@ -14,6 +15,8 @@ import { spliced } from '../words';
 import { firstFault, type Check, type Fault } from './fault';
 
 const REACH = 6;
+/** A writer this unsure of an unheard number made it up. */
+const GUESSED = 0.3;
 
 function wording(text: string, { start, unitEnd }: Quantity): string {
   return text.slice(start, unitEnd);
@@ -66,11 +69,21 @@ function unsaidFault(
 ): Fault | undefined {
   const talk = textIn(lines, finding);
   const isExact =
-    isDoseUnit(written.unit) || /^\/10/.test(finding.text.slice(written.end));
+    isDoseUnit(written.unit) ||
+    /^\/10/.test(finding.text.slice(written.end)) ||
+    /(?:type|stage|grade) $/i.test(finding.text.slice(0, written.start));
+  // Of all the uses of "a", only "a week" gives 1 week.
+  const one =
+    written.value === 1 && written.unit && !isExact && finding.kind === 'plan'
+      ? new RegExp(
+          `\\b(?:an?|1|one|next|another|every|per)[ -](?:\\w+ ){0,2}${written.unit}(?!s)|tomorrow|\\b1\\b`,
+          'i',
+        )
+      : undefined;
   const holds = (text: string) =>
     isExact && !/\b(?:half|quarter|one|a (?:gram|mil))/.test(text)
       ? findQuantities(text).some(({ value }) => value === written.value)
-      : valuesSaid(text).has(written.value);
+      : (one?.test(text) ?? valuesSaid(text).has(written.value));
   // "98 4" is 98.4, and "1 40" is 140.
   const digits = finding.text
     .slice(written.start, written.end)
@@ -123,7 +136,9 @@ function unsaidFault(
     finding.kind === 'story' || finding.kind === 'exam'
       ? inOwnWords(finding, lines)
       : undefined;
-  return { doubt, mend: own && [own] };
+  const isGuess =
+    finding.confidence < GUESSED && findDrugs(finding.text).length === 0;
+  return { doubt, mend: own ? [own] : isGuess ? [] : undefined };
 }
 
 function unitFault(

@@ -30,7 +30,10 @@ function standingSides(lines: Line[], span: Span): SideMention[] {
       /\bnot (?:the |my |your |his |her )?$/i.test(
         talk.slice(Math.max(0, start - 12), start),
       );
-    if (isDenied(mention)) return false;
+    const isDeniedLater = sides
+      .slice(at)
+      .some((it) => it.side === mention.side && isDenied(it));
+    if (isDeniedLater) return false;
     if (!next || next.side === mention.side || isDenied(next)) return true;
     const gap = talk.slice(mention.end, next.start);
     const isSamePart =
@@ -90,7 +93,13 @@ function sideFault(
   const text = finding[field] ?? '';
   const [side] = heard;
   const doubt = side ? `The side heard was ${side}.` : 'No side was heard.';
-  if (findSides(text).length > 1 || (side && cited.includes(written.side)))
+  if (
+    findSides(text).length > 1 ||
+    (side &&
+      standingSides(lines, around(finding, 0, 2)).some(
+        (it) => it.side === written.side,
+      ))
+  )
     return side && findSides(text).length > 1 && cited.includes(written.side)
       ? undefined
       : { doubt };

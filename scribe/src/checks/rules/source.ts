@@ -1,9 +1,10 @@
 import { topicsOf, type FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
+import { isQuestion } from '../context';
 import { isCommand } from '../talk/commands';
 import { isClinician, linesIn } from '../talk/passage';
-import { findTerms, ideasOf } from '../terms';
-import type { Check } from './fault';
+import { findTerms, ideasOf, termsIn } from '../terms';
+import { namesProblem, type Check } from './fault';
 
 const CLINICIANS_KINDS: FactKind[] = [
   'exam',
@@ -13,7 +14,15 @@ const CLINICIANS_KINDS: FactKind[] = [
   'plan',
 ];
 const ABOUT_HEALTH =
-  /\b(?:symptom|episode|feel|felt|doing|began|start|onset|last|occur|happen|tried|took|saw|seen|doctor|hospital|-old|handed|treat|help)/i;
+  /\b(?:symptom|episode|feel|felt|doing|began|start|onset|last|occur|happen|tried|took|saw|seen|doctor|hospital|-old|handed|treat|help|pounds)/i;
+/** Below these, most of what the writer gives is garbled. */
+const LEAST_SURE: Partial<Record<FactKind, number>> = {
+  story: 0.11,
+  social: 0.13,
+  diagnosis: 0.13,
+  reasoning: 0.13,
+  plan: 0.13,
+};
 const SHOW_ME = /^(?:hey,? \w+[,.?]? )?(?:show me|pull up|bring up|open)\b/i;
 
 /** Nothing that was said only to the AI is written. */
@@ -91,10 +100,24 @@ export const checkWorth: Check = (finding) => {
   const isChat =
     !isClinical &&
     !ABOUT_HEALTH.test(text) &&
-    ((kind === 'social' && confidence < 0.55) ||
+    ((kind === 'social' && confidence < 0.4) ||
       (kind === 'story' && confidence < 0.25) ||
       (/^Discussed/.test(text) && confidence < 0.25));
-  return isEmpty || isChat
+  if (confidence === 0 && isClinical && !isQuestion(text.replaceAll('"', ''))) {
+    return { doubt: 'These words could not be put into a sentence.' };
+  }
+  const isWeighty =
+    findDrugs(text).length +
+      termsIn(text, 'red flag', 'test', 'service').length >
+    0;
+  const isBabble = !isWeighty && confidence < (LEAST_SURE[kind] ?? 0);
+  if (isBabble && namesProblem(finding) && text) {
+    return {
+      doubt: 'The writer was guessing.',
+      mend: [{ ...finding, text: '' }],
+    };
+  }
+  return isEmpty || isChat || (isBabble && text)
     ? { doubt: 'This says nothing clinical.', mend: [] }
     : undefined;
 };

@@ -5,7 +5,7 @@ import type { Finding, Line } from '../../findings/finding';
 import { inOwnWords } from '../talk/ownWords';
 import { around, stemsIn, type Span } from '../talk/passage';
 import { findTerms, isSupported, otherWords } from '../terms';
-import { stemsOf } from '../words';
+import { capitalised, isPlain, spliced, stemsOf, wordsOf } from '../words';
 import { namesProblem, type Check } from './fault';
 import { withoutPartAt } from './listItems';
 
@@ -25,6 +25,8 @@ const UNSURE = 0.7;
 const DISPENSABLE: FactKind[] = ['story', 'negative', 'social', 'reasoning'];
 const ACTION_WORD =
   /^(?:avoid|stop|hold|increas|decreas|refil|call|left|right|bilater|allerg|intoler|nightli|weekli|bedtim|mg|mcg|ml|year|\d)/;
+
+const DEGREE = /^(?:mild|slight|moderate|severe|large|marked)(?:ly)?$/i;
 
 function isHeard(stem: string, said: Set<string>): boolean {
   if (said.has(stem)) return true;
@@ -88,6 +90,20 @@ function mended(
   part: UnsaidPart,
   lines: Line[],
 ): Finding[] | undefined {
+  const { text } = finding;
+  const [next] = wordsOf(text.slice(part.end));
+  const isModifier =
+    !part.clinical &&
+    next &&
+    !isPlain(next.stem) &&
+    !/^\d/.test(next.stem) &&
+    (part.start === 0
+      ? !/(?:s|ed|ing)$/.test(text.slice(0, part.end))
+      : DEGREE.test(text.slice(part.start, part.end)));
+  if (isModifier) {
+    const rest = spliced(text, { ...part, end: part.end + next.start }, '');
+    return [{ ...finding, text: capitalised(rest) }];
+  }
   if (namesProblem(finding)) return [{ ...finding, text: '' }];
   const shorter = withoutPartAt(finding.text, part.start);
   if (shorter) return [{ ...finding, text: shorter }];
@@ -98,7 +114,10 @@ function mended(
       .length === 0
   )
     return [own];
-  return DISPENSABLE.includes(finding.kind) || /^Discussed/.test(finding.text)
+  return DISPENSABLE.includes(finding.kind) ||
+    (finding.confidence < SHAKY &&
+      findDrugs(text).length === 0 &&
+      ['plan', 'history', 'exam'].includes(finding.kind))
     ? []
     : undefined;
 }
@@ -106,7 +125,9 @@ function mended(
 /** Nothing of substance is written that nobody said, in any words. */
 export const checkWording: Check = (finding, lines) => {
   const { text, confidence } = finding;
-  const unsaid = unsaidParts(text, finding, lines);
+  // A reaction is often asked about well after its drug is named.
+  const span = around(finding, 0, finding.kind === 'allergy' ? 8 : 0);
+  const unsaid = unsaidParts(text, span, lines);
   const invented = unsaid.filter(({ elsewhere }) => !elsewhere);
   const size = findTerms(text).length + otherWords(text).length;
   const part =
@@ -124,8 +145,12 @@ export const checkWording: Check = (finding, lines) => {
       : undefined);
   if (!part) return undefined;
   const mend = mended(finding, part, lines);
-  if (!part.clinical && !mend?.length && invented.length * 3 < size)
-    return undefined;
+  const isTolerable =
+    mend === undefined
+      ? !['medication', 'allergy'].includes(finding.kind) ||
+        invented.length * 2 <= size
+      : mend.length === 0 && invented.length * 3 < size;
+  if (!part.clinical && isTolerable) return undefined;
   return {
     doubt: `"${text.slice(part.start, part.end)}" was not heard.`,
     mend,

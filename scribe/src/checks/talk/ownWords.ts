@@ -1,12 +1,13 @@
 import type { FactKind } from '@chartwren/core';
 import type { Finding, Line } from '../../findings/finding';
 import { isQuestion } from '../context';
-import { ideasOf, shareWithin } from '../terms';
+import { CONDITIONS, ideasOf, shareWithin, SYMPTOMS, termsIn } from '../terms';
 import { asSentence, withoutStop } from '../words';
 import { isClinician, linesIn, only } from './passage';
+import { whose } from './whose';
 
 const LONGEST = 26;
-const SHORTEST = 3;
+const SHORTEST = 4;
 
 const FILLERS: [RegExp, string][] = [
   [
@@ -84,6 +85,18 @@ export function inOwnWords(
     .sort((a, b) => b.share - a.share);
   const text = source?.share ? asCharted(source.text, byClinician) : undefined;
   if (!source || !text) return undefined;
+  const [subject] = termsIn(
+    source.text,
+    ...SYMPTOMS,
+    ...CONDITIONS,
+    'sign',
+    'site',
+  );
+  const isOfPatient =
+    subject && !whose(lines, source.index, subject.start, subject.end);
+  const isFluent =
+    /^[A-Z].*[.!]$/.test(source.text) && !/\w- /.test(source.text);
+  if (!byClinician && !(isOfPatient && isFluent)) return undefined;
   const kind = finding.kind === 'negative' ? 'story' : finding.kind;
   return { ...finding, ...only(source.index), kind, text, confidence: 1 };
 }

@@ -44,7 +44,13 @@ export function retractionOf(
   const isDenied = ({ start }: Quantity) =>
     /\b(?:not|forget|instead of)(?: the)? $/i.test(talk.slice(0, start));
 
-  const at = values.findLastIndex(({ value }) => value === slip.value);
+  // "The 100 is the losartan" explains a slip, and does not stand by it.
+  const at = values.findLastIndex(
+    ({ value, unitEnd }, place) =>
+      value === slip.value &&
+      (place === 0 ||
+        !/^(?: is| was|'s) (?:the|my|for|what)\b/.test(talk.slice(unitEnd))),
+  );
   const [before, last, after] = [values[at - 1], values[at], values[at + 1]];
   if (!last) return undefined;
   const gap = talk.slice(last.unitEnd, after?.start);

@@ -100,7 +100,7 @@ const AFTER = cues(
   (words) => `^,? (?:${words})\\b`,
 );
 const POSSIBILITY =
-  /\b(?:(?:we|i) (?:could|might|may)|(?:we|you)(?:'d| would) be|consider\w*|think(?:ing)? about|talk(?:ing)? about|down the (?:road|line)|someday|next step|eventually)\b/i;
+  /\b(?:(?:we|i) (?:could|might|may)|(?:we|you)(?:'d| would) be|consider\w*|think(?:ing)? about|talk(?:ing)? about|down the (?:road|line)|someday|next step|eventually|hope\w*|goal)\b/i;
 const POLITE_IF =
   /\b(?:see|out|check|know|wonder\w*|ask\w*) if\b|\bif (?:that's|it's|that is|you're|you are) (?:okay|ok|alright|all right|fine|willing|up for|agreeable)|\bif you(?:'d)? (?:don't mind|want|like|need|can|could|would)\b/gi;
 
@@ -109,7 +109,9 @@ export function isOnlyPossible(text: string, start: number): boolean {
   const lead = text.slice(0, start).replace(POLITE_IF, '');
   const clause =
     lead
-      .split(/\b(?:but|so|for now|in the meantime|meanwhile|today)\b/i)
+      .split(
+        /\b(?:but|so|okay|and (?:then |also )?(?:i|we)|for now|in the meantime|meanwhile|today)\b/i,
+      )
       .at(-1) ?? '';
   const near = clause.split(' ').slice(-20).join(' ');
   return (

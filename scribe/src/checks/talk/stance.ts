@@ -116,7 +116,8 @@ function answered(
       ? ['absent', 'unclear']
       : ['unanswered'];
   }
-  const takesAnother = asked.some((other) => echoed(other.term).length > 0);
+  const takesAnother =
+    asked.length > 1 && asked.some((other) => echoed(other.term).length > 0);
   const isPlain =
     answer.split(/\s/).length <= LONGEST_PLAIN_ANSWER &&
     (takesAnother ||

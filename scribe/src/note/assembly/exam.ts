@@ -32,7 +32,7 @@ const GENERAL =
 
 function isVital({ text }: CheckedFact): boolean {
   const [first] = termsIn(text, 'vital');
-  if (/^(?:vital|afebrile)/i.test(text)) return true;
+  if (/^(?:(?:other )?vital|afebrile|no fever)/i.test(text)) return true;
   return first?.start === 0 && !/^(?:pulses|weight[- ]?bearing)/i.test(text);
 }
 

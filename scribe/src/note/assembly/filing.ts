@@ -2,13 +2,15 @@ import { ASSESSMENT_PLAN_KINDS, topicsOf } from '@chartwren/core';
 import { findSides, sidesOf } from '../../checks/sides';
 import {
   CONDITIONS,
+  findTerms,
   ideasOf,
+  isSupported,
   otherWords,
   shareWithin,
   SYMPTOMS,
   termsIn,
 } from '../../checks/terms';
-import { capitalised, withoutStop } from '../../checks/words';
+import { capitalised, stemsOf, withoutStop } from '../../checks/words';
 import { items, lazy, readTable } from '../../tables';
 import { namesProblem } from './byProblem';
 import { lowered } from './grammar';
@@ -93,7 +95,9 @@ function withSide(name: string, facts: CheckedFact[]): string {
   );
   const [side] = sides;
   return side && sides.size === 1
-    ? capitalised(`${side} ${lowered(name)}`)
+    ? capitalised(
+        `${side} ${name.includes(' ') || termsIn(name, 'site').length > 0 ? '' : `${sites[0]} `}${lowered(name)}`,
+      )
     : name;
 }
 
@@ -148,7 +152,22 @@ function homeOf(
     return mentioned[0] ?? null;
   if (names.length > 1 && isLast && /^Follow up (?:in|as) /.test(fact.text))
     return null;
+  const isOfLimb = (words: string) =>
+    sitesOf(words).some((site) => PAIRED.test(site));
+  const limbs = names.filter(isOfLimb);
+  const isAdvice =
+    /^(?:Advised|Avoid)\b/.test(fact.text) &&
+    !/diabet|heart|edema/i.test(fact.problem ?? '');
+  if (limbs.length === 1 && isAdvice && isOfLimb(fact.text))
+    return limbs[0] ?? null;
   if (fact.problem) return fact.problem;
+  const said = new Set(stemsOf(fact.text));
+  const related = names.filter((name) =>
+    findTerms(name).some(
+      ({ term }) => term.group !== 'word' && isSupported(term, said),
+    ),
+  );
+  if (related.length === 1) return related[0] ?? null;
   const isUpkeep =
     topics.includes('immunizations') || topics.includes('screening');
   return names.length === 1 && !isUpkeep ? (names[0] ?? null) : null;

@@ -20,7 +20,7 @@ const EPONYM =
 const ADVERBS =
   /^(?:(?:sometimes|still|usually|previously|currently|recently|occasionally|often|always|never|normally|also|now|only|first|initially|then|rarely|no longer|last(?= (?:saw|took|had|ate|used)))\s)+/;
 const STATE =
-  /^(?:(?:not|very|more|less|pretty|a (?:bit|little)) )?(?:able|unable|unsure|worried|concerned|scared|afraid|interested|short of breath|(?:right|left)-hand(?:ed| dominant)|doing|taking|feeling|trying|using|struggling|tolerating|staying|(?:eating|sleeping|drinking) (?:well|normally|poorly|less|more|and))\b/;
+  /^(?:(?:not|very|more|less|pretty|a (?:bit|little)) )?(?:able|unable|unsure|worried|concerned|scared|afraid|interested|short of breath|(?:right|left)-hand(?:ed| dominant)|\d+ weeks pregnant|pregnant|doing|taking|feeling|trying|using|struggling|tolerating|staying|(?:eating|sleeping|drinking) (?:well|like|normally|poorly|less|more|and))\b/;
 /** After a helping verb these are said of the symptom, not of the patient. */
 const OF_SYMPTOM =
   /^(?:(?:has|had|does|did|is|was|can|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang|grow|hurt|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|move|help|reliev|wake|bother|interfer|affect|increas|locat)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;

@@ -1,4 +1,5 @@
 import type { Sentence } from '@chartwren/core';
+import { ideasOf, shareWithin } from '../../checks/terms';
 import { capitalised, listed, withoutStop } from '../../checks/words';
 import { lowered, shapeOf, type Pronoun } from './grammar';
 import { sentence, type CheckedFact } from './pieces';
@@ -28,11 +29,34 @@ export function pronounOf(facts: CheckedFact[]): Pronoun {
 
 /** A reason that can follow "presents with" or "presents for". */
 export function isPlainReason({ kind, text, doubt }: CheckedFact): boolean {
-  return kind === 'reason' && !doubt && shapeOf(text) === 'noun';
+  return (
+    kind === 'reason' &&
+    !doubt &&
+    (shapeOf(text) === 'noun' || /^(?:\w+ ){1,2}aches?\.$/.test(text))
+  );
 }
 
-function presenting(reasons: CheckedFact[]): string {
-  const texts = reasons.map(({ text }) => lowered(withoutStop(text)));
+/** "Cough" and "Cough for 3 days" open the history as one phrase. */
+export function withItsTelling(
+  reason: CheckedFact,
+  facts: CheckedFact[],
+): CheckedFact[] {
+  const telling = facts
+    .filter((fact) => fact.kind === 'story' && !isWho(fact))
+    .slice(0, 3)
+    .find(
+      ({ text, doubt }) =>
+        !doubt &&
+        !text.includes(';') &&
+        shapeOf(text) === 'noun' &&
+        shareWithin(ideasOf(reason.text), ideasOf(text)) === 1,
+    );
+  return telling ? [reason, telling] : [reason];
+}
+
+function presenting(reasons: CheckedFact[][]): string {
+  const fullest = new Set(reasons.map((told) => told.at(-1)?.text ?? ''));
+  const texts = [...fullest].map((text) => lowered(withoutStop(text)));
   const complaints = texts.filter((text) => !AN_ERRAND.test(text));
   const errands = texts.filter((text) => AN_ERRAND.test(text));
   return [
@@ -47,11 +71,11 @@ function presenting(reasons: CheckedFact[]): string {
 export function openingSentence(
   who: CheckedFact | undefined,
   conditions: CheckedFact[],
-  reasons: CheckedFact[],
+  reasons: CheckedFact[][],
 ): Sentence[] {
   if (!who && reasons.length === 0) return [];
   const why = reasons.length > 0 ? `presents ${presenting(reasons)}` : '';
-  if (!who) return [sentence(`The patient ${why}.`, reasons)];
+  if (!who) return [sentence(`The patient ${why}.`, reasons.flat())];
   const names = conditions.map(({ text }) =>
     withoutStop(text).replace(/^History of /, ''),
   );
@@ -62,5 +86,5 @@ export function openingSentence(
     why && `who ${why}`,
   ];
   const whole = `${capitalised(text.filter(Boolean).join(' '))}.`;
-  return [sentence(whole, [who, ...conditions, ...reasons])];
+  return [sentence(whole, [who, ...conditions, ...reasons.flat()])];
 }

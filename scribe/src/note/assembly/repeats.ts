@@ -1,5 +1,6 @@
 import type { FactKind } from '@chartwren/core';
-import { ideasOf, shareWithin } from '../../checks/terms';
+import { findTerms, ideasOf, shareWithin } from '../../checks/terms';
+import { findDrugs } from '../../drugs/lexicon';
 import { evidenceOf } from '../reading/problems';
 import type { CheckedFact } from './pieces';
 
@@ -7,9 +8,13 @@ import type { CheckedFact } from './pieces';
 const STANCE =
   /\b(?:no|not|never|without|denies|declined|if|consider|avoid|unlikely|twice|once|daily|before|after|former|possible)\b/gi;
 
+const NEARLY_ALL = 0.75;
+
 interface Entry {
   fact: CheckedFact;
   ideas: Set<string>;
+  /** The ideas that no paraphrase may lose: terms, drugs, numbers and sides. */
+  essentials: Set<string>;
   stance: Set<string>;
 }
 
@@ -18,7 +23,19 @@ function entryOf(fact: CheckedFact): Entry {
   const stance = words.map((word) =>
     word.replace(/^(?:not|never|without|denies)$/, 'no'),
   );
-  return { fact, ideas: ideasOf(fact.text), stance: new Set(stance) };
+  const text = fact.text.replace(/\ba (?:little|bit)(?: bit)?\b/g, 'mild');
+  const essentials = new Set([
+    ...findTerms(text).map(({ term }) => term.name),
+    ...findDrugs(text).flatMap(({ spoken }) => [...ideasOf(spoken)]),
+    ...ideasOf(
+      text
+        .match(
+          /[\d.]+|\b(?:left|right|bilateral|stop|hold|increase|decrease|refill)\b/gi,
+        )
+        ?.join(' ') ?? '',
+    ),
+  ]);
+  return { fact, ideas: ideasOf(text), essentials, stance: new Set(stance) };
 }
 
 function family(kind: FactKind): FactKind {
@@ -47,7 +64,17 @@ function contains(fuller: Entry, part: Entry): boolean {
   const sameVerb =
     verb(a.text) === verb(b.text) ||
     (!verb(b.text) && verb(a.text) !== 'Discussed');
-  return sameStance && sameVerb && shareWithin(part.ideas, fuller.ideas) === 1;
+  if (!sameStance || !sameVerb) return false;
+  const shared = shareWithin(part.ideas, fuller.ideas);
+  const enough =
+    /^(?:Refer|Order)\b/.test(b.text) && b.text.includes(' to ')
+      ? 0.5
+      : NEARLY_ALL;
+  const isParaphrase =
+    shared >= enough &&
+    fuller.ideas.size >= part.ideas.size &&
+    shareWithin(part.essentials, fuller.ideas) === 1;
+  return shared === 1 || isParaphrase;
 }
 
 /** A recap merges into the first telling, which keeps the evidence of both. */

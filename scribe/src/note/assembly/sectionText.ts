@@ -19,7 +19,13 @@ import {
 import { problemPieces, problemSentences } from './byProblem';
 import { denialSentences } from './denials';
 import { examPieces } from './exam';
-import { isPlainReason, isWho, openingSentence, pronounOf } from './opening';
+import {
+  isPlainReason,
+  isWho,
+  openingSentence,
+  pronounOf,
+  withItsTelling,
+} from './opening';
 import {
   asWritten,
   joined,
@@ -46,9 +52,10 @@ function introduce(facts: CheckedFact[], tellsStory: boolean) {
       isPlainHistory(fact) && who?.evidence.includes(fact.evidence[0] ?? -1),
   );
   const reasons = tellsStory ? facts.filter(isPlainReason) : [];
-  const used = new Set([who, ...conditions, ...reasons]);
+  const told = reasons.map((reason) => withItsTelling(reason, facts));
+  const used = new Set([who, ...conditions, ...told.flat()]);
   return {
-    opening: openingSentence(who, conditions, reasons),
+    opening: openingSentence(who, conditions, told),
     reasons,
     ofKind: (...kinds: FactKind[]) =>
       facts.filter((fact) => kinds.includes(fact.kind) && !used.has(fact)),

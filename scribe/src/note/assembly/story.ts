@@ -1,6 +1,6 @@
 import type { Sentence } from '@chartwren/core';
 import { ideasOf, shareWithin, SYMPTOMS, termsIn } from '../../checks/terms';
-import { withoutStop } from '../../checks/words';
+import { asSentence, withoutStop } from '../../checks/words';
 import { isVerb, lowered, said, shapeOf, type Pronoun } from './grammar';
 import {
   joined,
@@ -89,7 +89,7 @@ function canJoin(first: Clause, second: Clause): boolean {
     first.facts.length === 1 &&
     [...first.facts, ...second.facts].every(({ doubt }) => !doubt) &&
     both.length <= LONGEST_JOINED &&
-    !/;|\b(?:and|but)\b/.test(both) &&
+    !/[;"]|\b(?:and|but)\b/.test(both) &&
     // A denial or an aside in the first half would seem to reach the second.
     !/,|\b(?:no|not|never|without|denies|which|that|when|if|thinks)\b/.test(
       first.predicate,
@@ -116,17 +116,24 @@ function joinedClauses(clauses: Clause[]): Clause[] {
 /** Findings as running prose: each gets a subject, and short ones pair up. */
 export function prose(facts: CheckedFact[], pronoun: Pronoun): Sentence[] {
   let reports = 0;
+  let mentions = 0;
   return joinedClauses(facts.map(toClause)).map((clause) => {
     const { subject, facts: stated } = clause;
     if (subject !== PATIENT) {
-      return sentence(`${`${subject} ${clause.predicate}`.trim()}.`, stated);
+      return sentence(
+        asSentence(`${subject} ${clause.predicate}`.trim()),
+        stated,
+      );
     }
     const predicate = clause.predicate.replace(
       /^reports\b/,
       () => REPORTING[reports++ % REPORTING.length] ?? '',
     );
-    const bare = pronoun ? predicate : predicate.replace(/^is /, '');
-    return sentence(`${said(pronoun, bare)}.`, stated);
+    // With no pronoun to use, "The patient" in every sentence would drone.
+    if (!pronoun && (mentions++ % 2 === 1 || /^(?:is|was) /.test(predicate))) {
+      return sentence(asSentence(`${PATIENT} ${predicate}`), stated);
+    }
+    return sentence(asSentence(said(pronoun, predicate)), stated);
   });
 }
 

@@ -82,7 +82,7 @@ const REPLACED =
 const ONLY_IF =
   /\b(?:(?<!see )if(?! (?:needed|necessary|tolerated))|pending)\b/i;
 const UNNAMED =
-  /^(?:(?:an?|the|this|that|all|any|no|other|current|same|usual|home|\d+|of) )*(?:medic(?:ation|ine)s?|meds|pills?|tablets?|doses?|nothing|it|them)?$|^no\b/i;
+  /^(?:(?:an?|the|this|that|all|any|no|other|current|same|usual|home|\d+|of) )*(?:medic(?:ation|ine)s?|meds|pills?|tablets?|inhalers|doses?|nothing|it|them)?$|^no\b/i;
 const NAME_END =
   /[,;(]|\.$| (?=\d|(?:at|to|for|as|in|on|with|from|every|each|once|twice|daily|nightly|weekly|but|because|almost|most|about|when|maybe|after|\w+ly)\b)/i;
 const DOSE_FORM =
@@ -158,6 +158,10 @@ function verbFor(
 /** "From 10 mg to 20 mg daily" is "20 mg daily" from now on. */
 function directionsIn(after: string): string {
   return withoutStop(after)
+    .replace(
+      /, (?!\d|(?:then|half|one|once|twice|daily|every|as|at|with|up to|no more|about|maybe|usually)\b).*/,
+      '',
+    )
     .replace(
       /^(?:(?:dose|dosage) )?(?:from )?\d[^,;]*?(?<=[a-z]) to (?=\d)/,
       (old) => (/^(?:dos|from)/.test(old) ? '' : old),

@@ -1,0 +1,84 @@
+import type { Claim } from '../../checks/claim';
+import { isClinician, lineTerms } from '../../checks/talk/passage';
+import { CONDITIONS, ideasOf, shareWithin, termsIn } from '../../checks/terms';
+import type { Line } from '../../findings/finding';
+import { lowered } from './grammar';
+
+const TURNS_TO =
+  /\b(?:how|about|terms of|far as|regarding|for|with)\b.*\b(?:your|the) (?:\w+ )?$/i;
+const TURNS_AWAY =
+  /\b(?:any other|anything else|review of systems|exam|how about|what about|otherwise)\b/i;
+const LONGEST_TOPIC = 14;
+
+/** For each line, the chronic problem that the clinician has turned to. */
+function topics(lines: Line[], complaint: Set<string>): (string | null)[] {
+  let topic: string | null = null;
+  let since = 0;
+  return lines.map((line, index) => {
+    if (isClinician(lines, index)) {
+      const chronic = lineTerms(line).filter(
+        ({ term }) => term.group === 'chronic condition',
+      );
+      const [named] = chronic;
+      if (
+        named &&
+        chronic.length === 1 &&
+        TURNS_TO.test(line.text.slice(0, named.start))
+      ) {
+        const said = line.text.slice(named.start, named.end);
+        topic = complaint.has(named.term.name)
+          ? null
+          : /^high /.test(said)
+            ? named.term.name
+            : said;
+        since = index;
+      } else if (TURNS_AWAY.test(line.text) && index > since + 1) topic = null;
+    }
+    return index - since <= LONGEST_TOPIC ? topic : null;
+  });
+}
+
+/** Files the story of each chronic problem under it, apart from the complaint's. */
+export function withSubjects(claims: Claim[], lines: Line[]): Claim[] {
+  const complaint = ideasOf(
+    claims.find(({ kind }) => kind === 'reason')?.text ?? '',
+  );
+  const topicAt = topics(lines, complaint);
+  return claims.map((claim) => {
+    if (claim.kind !== 'story' || /-old\b/.test(claim.text)) return claim;
+    const isOfComplaint = shareWithin(complaint, ideasOf(claim.text)) >= 0.5;
+    return {
+      ...claim,
+      problem: isOfComplaint ? null : (topicAt[claim.last] ?? null),
+    };
+  });
+}
+
+/** A disease that brought the patient in, but that nobody says they have. */
+export function withWorriesNamed(claims: Claim[]): Claim[] {
+  return claims.map((claim) => {
+    const [disease] =
+      claim.kind === 'reason' ? termsIn(claim.text, ...CONDITIONS) : [];
+    if (
+      !disease ||
+      /\b(?:of|for|about|possible|screen\w*|follow)\b/i.test(claim.text)
+    )
+      return claim;
+    const kinds = claims
+      .filter(
+        (other) =>
+          other !== claim &&
+          ideasOf(
+            `${other.kind === 'diagnosis' ? other.problem : ''} ${other.text}`,
+          ).has(disease.term.name),
+      )
+      .map(({ kind }) => kind);
+    const isOwn = kinds.includes('diagnosis') || kinds.includes('history');
+    const isDoubted = kinds.some((kind) =>
+      ['family', 'reasoning', 'result', 'suspected'].includes(kind),
+    );
+    return isDoubted && !isOwn
+      ? { ...claim, text: `Concern about ${lowered(claim.text)}` }
+      : claim;
+  });
+}
