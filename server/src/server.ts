@@ -47,6 +47,7 @@ export async function startServer({
     undo.push(() => storage.db.close());
     const services = createServices({ ...given, storage, address: () => url });
     services.audioFiles.removeStrays();
+    void services.visits.search.prepareAll(storage);
     for (const part of services.background) {
       part.start();
       undo.push(() => part.stop());

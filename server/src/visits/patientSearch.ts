@@ -1,6 +1,7 @@
 import type { Patient } from '@chartwren/core';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Owner } from '../storage/owner';
+import type { Storage } from '../storage/storage';
 import type { Subject } from './visitRows';
 
 /** Labels decrypted between one turn of the event loop and the next. */
@@ -34,6 +35,17 @@ export class PatientSearch {
       this.#byUser.set(owner.userId, labels);
     }
     return labels;
+  }
+
+  /** After a start, loads the labels of each clinician who is signed in. */
+  async prepareAll({ db, owners }: Storage): Promise<void> {
+    const sql = 'SELECT DISTINCT user_id AS id FROM tokens';
+    for (const owner of db
+      .all<{ id: string }>(sql)
+      .map(({ id }) => owners.of(id))) {
+      // A load that fails is made again, and reported, by the first search.
+      await this.prepare(owner).loaded.catch(() => undefined);
+    }
   }
 
   /** A byte for each visit number, which is 1 if its label has all the words. */

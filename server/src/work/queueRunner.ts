@@ -1,4 +1,5 @@
-import { Queue, QueueEvents } from 'bullmq';
+import { Queue } from 'bullmq';
+import type { Redis } from 'ioredis';
 import { randomUUID } from 'node:crypto';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
@@ -14,7 +15,7 @@ import {
   type Urgency,
 } from './steps';
 
-/** In case an event was missed, or the queue restarted without its jobs. */
+/** In case a notice was missed, or the queue restarted without its jobs. */
 const LOOK_AGAIN_MS = 2000;
 
 const INTERRUPTED: Outcome = { interrupted: true };
@@ -24,7 +25,8 @@ export class QueueRunner implements StepRunner {
   readonly slots = 32;
   readonly #link: QueueLink;
   readonly #queue: Queue<JobData>;
-  readonly #events: QueueEvents;
+  /** Told of each finished job. QueueEvents cannot be closed in an outage. */
+  readonly #notices: Redis;
   /** For each job that is out, how to end the wait for it. */
   readonly #waiting = new Map<string, (outcome: Outcome) => void>();
   #cleared: Promise<unknown> = Promise.resolve();
@@ -37,13 +39,13 @@ export class QueueRunner implements StepRunner {
     this.#link = new QueueLink(settings, log);
     const { name, connection } = this.#link;
     this.#queue = new Queue(name, { connection });
-    this.#events = new QueueEvents(name, { connection });
-    for (const emitter of [this.#queue, this.#events]) {
-      // The link logs an outage; these would only repeat it.
-      emitter.addListener('error', (err) => log.debug({ err }, 'Queue error'));
-    }
-    this.#events.on('completed', ({ jobId }) => this.#lookAt(jobId));
-    this.#events.on('failed', ({ jobId }) => this.#lookAt(jobId));
+    this.#notices = connection.duplicate();
+    // The link logs an outage; these would only repeat it.
+    const note = (err: unknown): void => log.debug({ err }, 'Queue error');
+    this.#queue.on('error', note);
+    this.#notices.on('error', note);
+    this.#notices.on('message', (_channel, jobId) => this.#lookAt(jobId));
+    this.#notices.subscribe(name).catch(note);
   }
 
   /** Jobs from before a restart are void: the database says what is due. */
@@ -92,7 +94,8 @@ export class QueueRunner implements StepRunner {
   async stop(): Promise<void> {
     this.#stopped = true;
     for (const settle of this.#waiting.values()) settle(INTERRUPTED);
-    await Promise.all([this.#events.close(), this.#queue.close()]);
+    await this.#queue.close();
+    this.#notices.disconnect();
     this.#link.connection.disconnect();
   }
 

@@ -35,7 +35,11 @@ export function startQueueWorker(
     lockDuration: 5000,
     stalledInterval: 2000,
   });
-  worker.on('error', (err) => log.debug({ err }, 'Queue error'));
+  const note = (err: unknown): void => log.debug({ err }, 'Queue error');
+  worker.on('error', note);
+  worker.on('completed', ({ id = '' }) => {
+    link.connection.publish(link.name, id).catch(note);
+  });
 
   return {
     queueName: link.name,
