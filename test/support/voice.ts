@@ -17,7 +17,7 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 const FOLDER = join(cacheFolder(), 'test-speech');
 const HUB = 'https://huggingface.co/rhasspy/piper-voices/resolve/main/en/en_US';
 /** Piper's noise, pace and rhythm. With no noise, a script always sounds alike. */
-const SCALES = [0, 1.22, 0];
+const SCALES = [0, 1.15, 0];
 
 export interface Turn {
   voice: 'clinician' | 'patient';
@@ -35,6 +35,7 @@ async function loadVoice(name: string, hashes: Record<string, string>) {
   const path = join(FOLDER, `${file}.onnx`);
   const config = JSON.parse(await readFile(`${path}.json`, 'utf8')) as {
     audio: { sample_rate: number };
+    espeak: { voice: string };
     phoneme_id_map: Record<string, number[]>;
   };
   const model = await InferenceSession.create(path, { intraOpNumThreads: 2 });
@@ -46,10 +47,8 @@ async function loadVoice(name: string, hashes: Record<string, string>) {
     for (const [, words = '', mark] of sentence.matchAll(
       /(.+?)([,.?!] |[.?!]?$)/g,
     )) {
-      sounds += (await phonemize(words, 'en-us')).join(' ') + mark;
+      sounds += (await phonemize(words, config.espeak.voice)).join(' ') + mark;
     }
-    // The voices learned "four" with the vowel of "for".
-    sounds = sounds.replaceAll('oːɹ', 'ɔːɹ');
     const ids = [...[...`^${sounds}$`].join('_')].flatMap(
       (sound) => config.phoneme_id_map[sound] ?? [],
     );
