@@ -34,7 +34,7 @@ export const VISIT_SCRIPT = turnsOf(`
   D You have pneumonia. I am going to start doxycycline, one hundred milligrams twice daily, for seven days.
   D I will also order a chest x-ray today.
   P All right. Should I keep taking my other medicine?
-  D Yes. For your hypertension, continue lisinopril, twenty milligrams daily.
+  D Yes. For your high blood pressure, continue lisinopril twenty milligrams daily.
   D Follow up with me in two weeks. Go to the emergency room if you have trouble breathing.
   P Thank you, doctor. I will do that.
 `);

@@ -75,9 +75,11 @@ export function findRoles<T extends Spoken>(
   const [patient = [], ...others] = rest.sort(
     (a, b) => count(b, OF_ONESELF) - count(a, OF_ONESELF),
   );
+  // A further voice that leads the talk is a colleague, not a companion.
+  const isColleague = (voice: T[]) => leading(voice) > voice.length / 2;
   return new Map([
-    ['clinician', clinician],
+    ['clinician', [clinician, ...others.filter(isColleague)].flat()],
     ['patient', patient],
-    ['other', others.flat()],
+    ['other', others.filter((voice) => !isColleague(voice)).flat()],
   ]);
 }
