@@ -3,9 +3,13 @@ import { createLog } from '../log';
 import { startServer, type RunningServer } from '../server';
 import { readSettings, settingName, type Settings } from '../settings';
 import { ChildRunner, type ChildOptions } from '../work/childRunner';
+import { rehearsal } from '../work/rehearsal';
 import type { StepRunner } from '../work/steps';
 import { logCrashes, untilStopped } from './lifetime';
 import { showModelNews } from './modelNews';
+
+/** Late enough not to hold up the first answers. */
+const WARM_UP_AFTER_MS = 1500;
 
 export interface RunOptions extends Pick<ChildOptions, 'program'> {
   settings?: Settings;
@@ -37,7 +41,12 @@ export async function runServer({
   ];
   console.error(lines.join('\n'));
 
+  const warmUp = setTimeout(
+    () => server.services.links.review(rehearsal()),
+    WARM_UP_AFTER_MS,
+  );
   await stopped;
+  clearTimeout(warmUp);
   log.info('Stopping');
   await server.stop();
 }

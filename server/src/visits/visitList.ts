@@ -48,8 +48,11 @@ export async function listVisits(
     patientKey && 'patient_match = @match',
   );
 
+  // Left alone, SQLite would count one patient's visits by reading them all.
+  const table = patientKey ? 'visits INDEXED BY visits_by_patient' : 'visits';
+
   const rows = owner.all<VisitRow>(
-    `SELECT ${VISIT_COLUMNS} FROM visits
+    `SELECT ${VISIT_COLUMNS} FROM ${table}
      WHERE ${allOf(
        wanted,
        status && 'status = @status',
@@ -62,7 +65,7 @@ export async function listVisits(
     visitStatusSchema.options.map((each) => [each, 0]),
   ) as Record<VisitStatus, number>;
   for (const group of owner.all<{ status: VisitStatus; count: number }>(
-    `SELECT status, count(*) AS count FROM visits WHERE ${wanted} GROUP BY status`,
+    `SELECT status, count(*) AS count FROM ${table} WHERE ${wanted} GROUP BY status`,
     values,
   )) {
     counts[group.status] = group.count;
