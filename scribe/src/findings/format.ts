@@ -1,7 +1,7 @@
 // The text that the built-in writer reads and writes. Its adapter was trained
 // on exactly this, so a change here needs training to go with it.
 
-import type { FactKind } from '@chartwren/core';
+import { factKindSchema, type FactKind } from '@chartwren/core';
 import type { Finding } from './finding';
 import { speakersOf } from './speakers';
 import type { Stretch } from './writer';
@@ -18,6 +18,22 @@ export const MARKS = `und der von mit ist auf für eine auch sich nicht werden
 
 export const NOTHING = 'none';
 export const NO_PROBLEM = '-';
+export const START = '<pad>';
+export const END = '</s>';
+
+/** A token that the model offers. A leading space begins a word. */
+export interface Choice {
+  piece: string;
+  chance: number;
+}
+
+export const markOf = (line: number) => ` ${MARKS[line]}`;
+
+const LINES = new Map(MARKS.map((_, line) => [markOf(line), line]));
+const KINDS = new Map(factKindSchema.options.map((kind) => [` ${kind}`, kind]));
+
+export const lineOf = (piece = '') => LINES.get(piece);
+export const kindOf = (piece = '') => KINDS.get(piece);
 
 export function namesProblem(kind: FactKind): boolean {
   return kind === 'diagnosis' || kind === 'suspected';

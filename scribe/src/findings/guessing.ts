@@ -3,8 +3,7 @@
 // fast an answer comes; each token is still the model's choice.
 
 import { lazy, readTable } from '../tables';
-import { kindOf, lineOf, type Choice } from './answer';
-import { MARKS } from './format';
+import { kindOf, lineOf, markOf, type Choice } from './format';
 import type { Stretch } from './writer';
 
 /** A further token adds about this share to the cost of a pass. */
@@ -59,7 +58,6 @@ function guessOne(
   source: string[],
   { lines, start }: Stretch,
 ): Choice | undefined {
-  const mark = (line: number) => ` ${MARKS[line]}`;
   const head = pieces.findLastIndex(
     (piece, i) => kindOf(piece) && lineOf(pieces[i - 1]) !== undefined,
   );
@@ -70,18 +68,20 @@ function guessOne(
     }
     const asks = lines[line]?.text.endsWith('?');
     return {
-      piece: mark(Math.max(start, asks ? line + 1 : line)),
+      piece: markOf(Math.max(start, asks ? line + 1 : line)),
       chance: 0.75,
     };
   }
   const first = lineOf(pieces[head - 2]) ?? start;
   const next = (lineOf(pieces[head - 1]) ?? start - 1) + 1;
   if (head < 0 || /^\)?\.$/.test(pieces.at(-1) ?? '')) {
-    return next < lines.length ? { piece: mark(next), chance: 0.4 } : undefined;
+    return next < lines.length
+      ? { piece: markOf(next), chance: 0.4 }
+      : undefined;
   }
   const cited = source.slice(
-    source.indexOf(mark(first)),
-    source.lastIndexOf(mark(next)),
+    source.indexOf(markOf(first)),
+    source.lastIndexOf(markOf(next)),
   );
   const [copied, usual] = [fromTalk(pieces, cited), fromPhrases(pieces)];
   return (copied?.chance ?? 0) > (usual?.chance ?? 0) ? copied : usual;

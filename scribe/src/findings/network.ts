@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Tokenizer } from '@huggingface/tokenizers';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import type { Choice } from './answer';
+import type { Choice } from './format';
 
 const WIDTH = 1024;
 const UNKNOWN = 2;
@@ -17,7 +17,7 @@ export interface Decoding {
 }
 
 export interface Network {
-  split(text: string): string[];
+  split: Vocabulary['split'];
   /** `room` is the most pieces that will be fed. */
   begin(source: string[], room: number): Promise<Decoding>;
 }

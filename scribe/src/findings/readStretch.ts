@@ -1,5 +1,6 @@
 import type { Finding } from './finding';
 import { problemAfter } from './format';
+import { withLastDrug } from './lastDrug';
 import { contextStart } from './stretches';
 import type { Stretch, Writer } from './writer';
 
@@ -53,10 +54,11 @@ async function readPart(
   return shifted(await readWhole(writer, part), first);
 }
 
-/** Everything that a stretch holds, with lines counted within it. */
+/** A stretch's findings. `drug` is the last one named before its lines. */
 export async function readStretch(
   writer: Writer,
   stretch: Stretch,
+  drug: string | null,
 ): Promise<{ findings: Finding[]; fellBack: boolean }> {
   let fellBack = false;
   const watched: Writer = {
@@ -67,6 +69,13 @@ export async function readStretch(
       return written;
     },
   };
-  const findings = await readWhole(watched, stretch);
+  const findings = [];
+  for (const finding of await readWhole(watched, stretch)) {
+    findings.push(
+      drug
+        ? await withLastDrug(watched, finding, stretch.lines, drug)
+        : finding,
+    );
+  }
   return { findings, fellBack };
 }

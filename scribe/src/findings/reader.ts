@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Utterance } from '@chartwren/core';
 import type { Line } from './finding';
 import { problemAfter } from './format';
+import { lastDrug } from './lastDrug';
 import { toLines } from './lines';
 import { readStretch, shifted } from './readStretch';
 import {
@@ -13,11 +14,13 @@ import {
   type Reader,
   type Reading,
 } from './step';
-import { contextStart, MAX_CONTEXT_LINES, stretchEnd } from './stretches';
+import { contextStart, stretchEnd } from './stretches';
 import type { Stretch, Writer } from './writer';
 
 /** Keeps a step to a few seconds, so that a finished visit can go ahead. */
 const STRETCHES_PER_STEP = 3;
+/** How far back the last drug is looked for. */
+const REMEMBERED_LINES = 24;
 
 export function stretchKey(writerId: string, stretch: Stretch): string {
   const talk = stretch.lines.map(({ role, text }) => [role, text]);
@@ -27,10 +30,11 @@ export function stretchKey(writerId: string, stretch: Stretch): string {
 }
 
 interface Cut {
-  /** The lines shown, of which those from `start` on are to be charted. */
-  first: number;
+  /** The lines to chart. */
   start: number;
   end: number;
+  /** The lines before them that are still remembered. */
+  earlier: Line[];
   lastUtterance: number;
   /** The first utterance that later stretches can need. */
   keepFrom: number;
@@ -46,31 +50,53 @@ function* cutsOf(
 ): Generator<Cut> {
   const gaps = utterances.flatMap(({ gap }, index) => (gap ? [index] : []));
   let start = checkpoint.unread - checkpoint.line;
-  let floor = 0;
+  let afterGap = 0;
+  const before = (line: number) =>
+    lines.slice(Math.max(afterGap, line - REMEMBERED_LINES), line);
+  const cutAt = (end: number) => ({ start, end, earlier: before(start) });
+
   for (const limit of [...gaps, utterances.length]) {
     const heard = lines.filter(({ utterance }) => utterance < limit);
-    for (;;) {
-      const first = floor + contextStart(heard.slice(floor), start - floor);
-      const end = stretchEnd(heard, start) ?? heard.length;
-      const next = heard[end];
-      if (!next) {
-        if (limit === utterances.length && !final) return;
-        const keepFrom = Math.min(limit + 1, utterances.length);
-        yield { first, start, end, lastUtterance: limit, keepFrom };
-        break;
-      }
-      const kept = heard[Math.max(floor, end - MAX_CONTEXT_LINES)] ?? next;
+    for (let end; (end = stretchEnd(heard, start)); start = end) {
+      const lastUtterance = heard[end]?.utterance ?? limit;
       yield {
-        first,
-        start,
-        end,
-        lastUtterance: next.utterance,
-        keepFrom: kept.utterance,
+        ...cutAt(end),
+        lastUtterance,
+        keepFrom: before(end)[0]?.utterance ?? 0,
       };
-      start = end;
     }
-    start = floor = heard.length;
+    if (limit === utterances.length && !final) return;
+    const keepFrom = Math.min(limit + 1, utterances.length);
+    yield { ...cutAt(heard.length), lastUtterance: limit, keepFrom };
+    start = afterGap = heard.length;
   }
+}
+
+async function readCut(
+  writer: Writer,
+  { start, end, earlier }: Cut,
+  lines: Line[],
+  problem: string | null,
+  known: Map<string, Reading>,
+): Promise<Pick<Reading, 'key' | 'line' | 'findings' | 'fellBack'>> {
+  const unseen = contextStart(earlier, earlier.length);
+  const line = start - earlier.length + unseen;
+  const stretch = {
+    lines: lines.slice(line, end),
+    start: start - line,
+    problem,
+  };
+  const drug = lastDrug(earlier.slice(0, unseen));
+  const key = stretchKey(`${writer.id} ${drug}`, stretch);
+  const old = known.get(key);
+  const { findings, fellBack } =
+    old ?? (await readStretch(writer, stretch, drug));
+  return {
+    key,
+    line,
+    findings: shifted(findings, line - (old?.line ?? 0)),
+    fellBack,
+  };
 }
 
 async function step(
@@ -80,8 +106,11 @@ async function step(
   const base = input.checkpoint;
   const lines = toLines(input.utterances);
   const readings: Reading[] = [];
+  // A stretch that the model server failed on is offered to it again.
+  const usable = input.known?.filter(({ fellBack }) => !fellBack);
+  const known = new Map(usable?.map((reading) => [reading.key, reading]));
+  const isFresh = ({ key }: Reading) => !known.has(key);
   let checkpoint = base;
-  let written = 0;
   for (const cut of cutsOf(input, lines)) {
     const after: FindingsCheckpoint = {
       utterance: base.utterance + cut.keepFrom,
@@ -92,28 +121,16 @@ async function step(
       problem: checkpoint.problem,
     };
     if (cut.end > cut.start) {
-      const stretch = {
-        lines: lines.slice(cut.first, cut.end),
-        start: cut.start - cut.first,
-        problem: checkpoint.problem,
-      };
-      const key = stretchKey(writer.id, stretch);
-      const known = input.known?.find(
-        (old) => old.key === key && !old.fellBack,
-      );
-      if (!known && written++ === STRETCHES_PER_STEP) {
+      if (readings.filter(isFresh).length === STRETCHES_PER_STEP) {
         return { checkpoint, readings, more: true };
       }
-      const { findings, fellBack } =
-        known ?? (await readStretch(writer, stretch));
-      const line = base.line + cut.first;
-      after.problem = problemAfter(findings, checkpoint.problem);
+      const read = await readCut(writer, cut, lines, after.problem, known);
+      after.problem = problemAfter(read.findings, after.problem);
       readings.push({
-        key,
-        line,
+        ...read,
+        line: base.line + read.line,
+        findings: shifted(read.findings, base.line),
         lastUtterance: base.utterance + cut.lastUtterance,
-        findings: shifted(findings, line - (known?.line ?? 0)),
-        fellBack,
         after,
       });
     }

@@ -1,8 +1,7 @@
 import type { Line } from './finding';
 
-export const STRETCH_WORDS = 60;
+const STRETCH_WORDS = 60;
 export const MAX_STRETCH_LINES = 28;
-export const MAX_CONTEXT_LINES = 8;
 
 const CONTEXT_WORDS = 18;
 const CONTEXT_LINES = 4;
