@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { seededRandom } from '../test/support/mutations';
+import { examplesOf, trainingPass } from './examples';
+import { parseVisit, writtenVisits } from './labelledVisits';
+import { withOtherDrugs, withOtherSides } from './variations';
+
+test('an example has digits and marks, as the product gives them to the writer', () => {
+  const visit = parseVisit([
+    'D This is gout.',
+    '> 1 DX [Gout]',
+    'D Colchicine, point six milligrams.',
+    '1-2 PLAN! [Gout] Start colchicine 0.6 mg.',
+  ]);
+  expect(examplesOf(visit)).toEqual([
+    {
+      source:
+        'Problem: - Earlier: Chart: und doctor This is gout. der doctor Colchicine, 0.6 mg.',
+      target: 'und und diagnosis [Gout] und der plan! Start colchicine 0.6 mg.',
+    },
+  ]);
+});
+
+test.each([
+  '> 2 HPI Cough.',
+  '> 1 PLAN Rest.',
+  '> 1 HPI [Cough] Cough.',
+  '> 1 NOTE Cough.',
+])('the label "%s" is refused by name', (label) => {
+  expect(() => parseVisit(['P I cough.', label])).toThrow(label);
+});
+
+test('every written visit gives examples whose marks are in their talk', () => {
+  const random = seededRandom(1);
+  const examples = trainingPass(writtenVisits(), () => random(1000) / 1000);
+  const astray = examples.filter(({ source, target }) => {
+    const marks = target === 'none' ? [] : target.split(' ', 2);
+    return (
+      source.includes('undefined') ||
+      marks.some((mark) => !source.includes(` ${mark} `))
+    );
+  });
+  expect(examples.length).toBeGreaterThan(1000);
+  expect(astray).toEqual([]);
+});
+
+test('drugs and sides change in talk and findings together', () => {
+  const example = {
+    source: 'Keep the naproxen for the left knee.',
+    target: 'Continue naproxen for the left knee.',
+  };
+  expect(withOtherDrugs(example, ['celecoxib'], () => 0)).toEqual({
+    source: 'Keep the celecoxib for the left knee.',
+    target: 'Continue celecoxib for the left knee.',
+  });
+  expect(
+    withOtherSides(
+      withOtherDrugs(example, [], () => 0.9),
+      () => 0.9,
+    ),
+  ).toEqual({
+    source: 'Keep that one for the right knee.',
+    target: 'Continue the medication for the right knee.',
+  });
+});

@@ -1,0 +1,90 @@
+import { findDrugs } from '@chartwren/scribe/drugs/lexicon';
+import {
+  NOTHING,
+  problemAfter,
+  sourceText,
+  targetText,
+} from '@chartwren/scribe/findings/format';
+import { shifted } from '@chartwren/scribe/findings/readStretch';
+import {
+  contextStart,
+  MAX_STRETCH_LINES,
+  stretchEnd,
+} from '@chartwren/scribe/findings/stretches';
+import { toDigits } from '@chartwren/scribe/text/numbers';
+import type { LabelledVisit } from './labelledVisits';
+import {
+  misheard,
+  withOtherDrugs,
+  withOtherSides,
+  type Example,
+  type Random,
+} from './variations';
+
+/** Most stretches with nothing to chart teach nothing new. */
+const EMPTY_KEPT = 0.5;
+
+/** A visit's stretches as the product cuts them, but never inside a finding. */
+export function examplesOf(
+  visit: LabelledVisit,
+  goal?: () => number,
+): Example[] {
+  const { findings } = visit;
+  const lines = visit.lines.map((line) => ({
+    ...line,
+    text: toDigits(line.text),
+  }));
+  const examples: Example[] = [];
+  let problem: string | null = null;
+  for (let start = 0; start < lines.length;) {
+    let end = stretchEnd(lines, start, goal?.()) ?? lines.length;
+    const isInside = () =>
+      findings.some(({ first, last }) => first < end && end <= last);
+    while (isInside() && end - start < MAX_STRETCH_LINES) end++;
+    const own = findings.filter(({ last }) => start <= last && last < end);
+    const first = Math.min(
+      contextStart(lines, start),
+      ...own.map((finding) => finding.first),
+    );
+    examples.push({
+      source: sourceText({
+        lines: lines.slice(first, end),
+        start: start - first,
+        problem,
+      }),
+      target: targetText(shifted(own, -first), problem),
+    });
+    problem = problemAfter(own, problem);
+    start = end;
+  }
+  return examples;
+}
+
+/** One pass over the visits, varied and shuffled. */
+export function trainingPass(
+  visits: LabelledVisit[],
+  random: Random,
+): Example[] {
+  const drugs = visits
+    .flatMap(({ findings }) => findings.flatMap(({ text }) => findDrugs(text)))
+    .flatMap(({ kind, spoken }) =>
+      kind === 'class' ? [] : [spoken.toLowerCase()],
+    );
+  const distinct = [...new Set(drugs)];
+  // Short stretches are what a second reading looks like.
+  const goal = () => (random() < 0.15 ? 8 : 40 + 50 * random());
+  return visits
+    .flatMap((visit) =>
+      examplesOf({ ...visit, lines: misheard(visit.lines, random) }, goal),
+    )
+    .filter(({ target }) => target !== NOTHING || random() < EMPTY_KEPT)
+    .map((example) => ({
+      example: withOtherSides(
+        withOtherDrugs(example, distinct, random),
+        random,
+      ),
+      place: random(),
+    }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ example }) => example);
+}
