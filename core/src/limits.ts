@@ -6,6 +6,8 @@ export const LIMITS = {
   recordingBytes: 250 * MB,
   recordingWarningSeconds: 10 * 60,
   dictationSeconds: 30 * 60,
+  /** How often a dictation's audio is sent, for text to follow each pause. */
+  dictationSendMs: 200,
   minSpeechSeconds: 10,
   chunkSeconds: 30,
   chunkBytes: 8 * MB,

@@ -1,4 +1,3 @@
-import { SOAP_TEMPLATE } from '@chartwren/core';
 import { openTerminology } from '@chartwren/scribe/codes/terminology';
 import { assertCodesValid } from '@chartwren/scribe/codes/validity';
 import { reviewNote } from '@chartwren/scribe/review';
@@ -13,10 +12,16 @@ import { findBrief } from './briefs/briefRows';
 import { patientHistory } from './briefs/patientHistory';
 import { codeHandlers } from './codes/codeHandlers';
 import { TableUpdates } from './codes/tableUpdates';
+import { dictationHandlers } from './dictations/dictationHandlers';
+import { findDictation } from './dictations/dictationRows';
+import { takeHeard } from './dictations/dictationText';
+import { takeHandlers } from './dictations/takeHandlers';
+import { documentHandlers } from './documents/documentHandlers';
 import { createEmr, syncLinks } from './emr/emr';
 import type { Handlers } from './http/handler';
 import type { Log } from './log';
 import { MailQueue } from './mail/mailQueue';
+import { phraseHandlers } from './phrases/phraseHandlers';
 import { AudioFiles } from './recordings/audioFiles';
 import { Recordings } from './recordings/recordings';
 import { SpeechWork } from './recordings/speechWork';
@@ -25,6 +30,8 @@ import { Changes } from './storage/changes';
 import { expiredRowSweeper } from './storage/expiry';
 import type { Owner } from './storage/owner';
 import type { Storage } from './storage/storage';
+import { templateHandlers } from './templates/templateHandlers';
+import { templateOrDefault } from './templates/templateRows';
 import { HistoryWork } from './visits/historyWork';
 import type { VisitLinks } from './visits/links';
 import { noteHandlers } from './visits/noteHandlers';
@@ -71,11 +78,12 @@ export function createServices(foundation: Foundation) {
   const terminology = openTerminology(settings.codesFolder);
 
   const links: Links = {
-    template: () => ({ ...SOAP_TEMPLATE, id: 'soap', isDefault: true }),
-    dictationHeard: () => undefined,
+    template: templateOrDefault,
+    dictationHeard: (owner, id) => takeHeard(owner, changes, id),
     patientLabel: (owner, id) =>
       findVisit(owner, id)?.patient.displayLabel ??
       findBrief(owner, id)?.patientLabel ??
+      findDictation(owner, id)?.dictation.patient?.displayLabel ??
       null,
     review: (input) => reviewNote({ ...input, terminology }),
     requireValidCodes: (codes, date) =>
@@ -126,6 +134,11 @@ export function createServices(foundation: Foundation) {
     ...recordingHandlers(shared),
     ...visitHandlers(shared),
     ...noteHandlers(shared),
+    ...templateHandlers,
+    ...phraseHandlers,
+    ...dictationHandlers(shared),
+    ...takeHandlers(shared),
+    ...documentHandlers(shared),
     ...codeHandlers(visits, terminology),
   };
 

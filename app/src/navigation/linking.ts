@@ -25,6 +25,7 @@ export const linking: LinkingOptions<StackParams> = {
         },
       },
       NoteReview: 'notes/:visitId',
+      Templates: 'templates',
       Account: 'account',
       Devices: 'devices',
       AccessLog: 'access-log',

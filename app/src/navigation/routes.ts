@@ -1,4 +1,10 @@
-import type { Appointment, Patient } from '@chartwren/core';
+import type {
+  Appointment,
+  DocumentKind,
+  LetterDetails,
+  Patient,
+  Template,
+} from '@chartwren/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -20,6 +26,9 @@ export type StackParams = {
   NoteReview: { visitId: string };
   Brief: { patient: Patient; appointment?: Appointment };
   TypedVisit: undefined;
+  Document: { visitId: string; kind: DocumentKind; details?: LetterDetails };
+  Templates: undefined;
+  TemplateEditor: { template: Template; isNew?: boolean };
   Account: undefined;
   Devices: undefined;
   AccessLog: undefined;

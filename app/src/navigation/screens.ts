@@ -2,6 +2,9 @@ import type { ComponentType } from 'react';
 import { PreVisitBrief } from '../screens/emr/brief/preVisitBrief';
 import { TypedVisit } from '../screens/emr/schedule/typedVisit';
 import { AccessLog } from '../screens/settings/accessLog';
+import { DocumentScreen } from '../screens/documents/documentScreen';
+import { TemplateEditor } from '../screens/templates/templateEditor';
+import { Templates } from '../screens/templates/templates';
 import { Account } from '../screens/settings/account';
 import { DeleteAccount } from '../screens/settings/deleteAccount';
 import { Devices } from '../screens/settings/devices';
@@ -19,6 +22,9 @@ export const SCREENS: {
   NoteReview,
   Brief: PreVisitBrief,
   TypedVisit,
+  Document: DocumentScreen,
+  Templates,
+  TemplateEditor,
   Account,
   Devices,
   AccessLog,

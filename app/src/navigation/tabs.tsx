@@ -9,6 +9,8 @@ import { Content } from '../components/layout';
 import { LiveStrip } from '../components/liveStrip';
 import { SPACE } from '../constants/tokens';
 import { useTheme } from '../constants/useTheme';
+import { usePhrases } from '../queries/phrases';
+import { useTemplates } from '../queries/templates';
 import {
   RecordingAlerts,
   useHasRecordingAlerts,
@@ -54,6 +56,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function Tabs() {
+  // Read at once, so that they are on the device before it goes offline.
+  usePhrases();
+  useTemplates();
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -8,6 +8,7 @@ import { recreateVisit } from '../queries/visitActions';
 import { forgetVisit } from '../queries/visitCache';
 import { ChunkStore } from '../recording/chunkStore';
 import { Recorder } from '../recording/recorder';
+import '../recording/dictationRecording';
 import '../recording/visitRecording';
 import { Vault } from '../storage/vault';
 import { isOnline } from '../store/connectionStore';

@@ -3,12 +3,20 @@ import { accountRoutes } from './accounts';
 import { codeRoutes } from './codes';
 import { emrRoutes } from './emr';
 import { noteRoutes } from './notes';
+import { dictationRoutes } from './dictations';
+import { documentRoutes } from './documents';
+import { phraseRoutes } from './phrases';
+import { templateRoutes } from './templates';
 import { visitRoutes } from './visits';
 
 export const ROUTES = {
   ...accountRoutes,
   ...visitRoutes,
   ...noteRoutes,
+  ...templateRoutes,
+  ...phraseRoutes,
+  ...dictationRoutes,
+  ...documentRoutes,
   ...emrRoutes,
   ...codeRoutes,
 };

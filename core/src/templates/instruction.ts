@@ -42,7 +42,7 @@ const LAYOUTS: [Layout, RegExp][] = [
 ];
 
 const REFUSED_LIST =
-  /\b(?:no|not|never|without|avoid|(?:do not|don['’]t) use|rather than|instead of) (?:as |in )?(?:an? )?(?:bullet\w*(?: points?| lists?)?|lists?|numbering)\b/gi;
+  /\b(?:no|(?<!do )not|without|avoid|(?:do not|don['’]t|never) use|rather than|instead of) (?:as |in )?(?:an? )?(?:bullet\w*(?: points?| lists?)?|lists?|numbering)\b/gi;
 const REFUSED_PROSE =
   /\b(?:no|not|never|without|avoid|(?:do not|don['’]t) use|rather than|instead of) (?:as |in )?(?:an? )?(?:paragraphs?|prose|narrative|full sentences)\b/gi;
 

@@ -1,5 +1,18 @@
 import { isBroadTopic, topicKinds, type Topic } from './topics';
-import { WORDINGS, type Wording } from './wordings';
+import { THE_BACKGROUND } from './wordings/background';
+import { THE_DECISIONS } from './wordings/decisions';
+import { THE_FINDINGS } from './wordings/findings';
+import { THE_STORY } from './wordings/story';
+import { WHOLE_PARTS } from './wordings/wholeParts';
+import type { Wording } from './wordings/wording';
+
+const WORDINGS = [
+  ...WHOLE_PARTS,
+  ...THE_STORY,
+  ...THE_BACKGROUND,
+  ...THE_FINDINGS,
+  ...THE_DECISIONS,
+];
 
 const SAME_WORD = new Map(
   Object.entries({

@@ -5,7 +5,13 @@ import {
   type NoteTemplate,
   type TemplateSection,
 } from './template';
-import { isBroadTopic, topicKinds, topicsOf, type Topic } from './topics';
+import {
+  ALL_TOPICS,
+  isBroadTopic,
+  topicKinds,
+  topicsOf,
+  type Topic,
+} from './topics';
 import { understandSection, type SectionReading } from './understandSection';
 
 type Placeable = Pick<Fact, 'kind' | 'text' | 'problem'>;
@@ -23,11 +29,6 @@ export interface Placement<F> {
   unplaced: { fact: F; sectionKey: string }[];
 }
 
-interface Candidate<F> extends PlacedSection<F> {
-  /** The topics that its title alone names. */
-  titled: Topic[];
-}
-
 const KINDS = factKindSchema.options;
 const DECISIONS: FactKind[] = ['diagnosis', 'suspected', 'reasoning', 'plan'];
 
@@ -35,7 +36,8 @@ const DECISIONS: FactKind[] = ['diagnosis', 'suspected', 'reasoning', 'plan'];
 const CLAIM = { topicAndWord: 0, word: 1, topic: 2, leftOver: 3 };
 
 /** "Diabetic" mentions diabetes; "heart" does not mention "ear". */
-function mentions(words: string[], keyword: string): boolean {
+function mentions(words: string[], written: string): boolean {
+  const [keyword = written] = plainWords(written);
   if (keyword.length < 6) return words.includes(keyword);
   const stem = keyword.slice(0, Math.max(5, keyword.length - 3));
   return words.some((word) => word.startsWith(stem));
@@ -49,9 +51,8 @@ function breadth(topics: Topic[]): number {
 function claimOn(
   fact: Placeable,
   about: Topic[],
-  { reading, titled }: Candidate<unknown>,
+  { topics, without, mentioning }: SectionReading,
 ): number[] | undefined {
-  const { topics, without, mentioning } = reading;
   if (about.some((topic) => without.includes(topic))) return undefined;
   const words =
     mentioning.length > 0
@@ -69,9 +70,7 @@ function claimOn(
   return [
     mentioned > 0 ? CLAIM.topicAndWord : CLAIM.topic,
     -mentioned,
-    about.some((candidate) => titled.includes(candidate)) || titled.length === 0
-      ? 0
-      : 1,
+
     about.indexOf(topic),
     breadth(topics),
     mentioning.length,
@@ -121,10 +120,10 @@ export function placeFacts<F extends Placeable>(
   facts: readonly F[],
 ): Placement<F> {
   const candidates = sectionsInOrder(template.sections).map(
-    (section): Candidate<F> => ({
+    (section): PlacedSection<F> => ({
       section,
       reading: understandSection(section),
-      titled: understandSection({ ...section, instruction: '' }).topics,
+
       facts: [],
     }),
   );
@@ -134,7 +133,9 @@ export function placeFacts<F extends Placeable>(
   const unplaced: Placement<F>['unplaced'] = [];
   for (const fact of facts) {
     const about = topicsOf(fact);
-    const home = lowest(candidates, (each) => claimOn(fact, about, each));
+    const home = lowest(candidates, (each) =>
+      claimOn(fact, about, each.reading),
+    );
     if (home) {
       const repeats = about.includes('summary') ? summaries : [];
       for (const holder of new Set([home, ...repeats])) holder.facts.push(fact);
@@ -146,7 +147,21 @@ export function placeFacts<F extends Placeable>(
     if (near) unplaced.push({ fact, sectionKey: near.section.key });
   }
   return {
-    sections: candidates.map(({ titled, ...placed }) => placed),
+    sections: candidates,
     unplaced,
   };
+}
+
+/** The broad topics whose facts can be left with no section. */
+export function uncollectedTopics(sections: TemplateSection[]): Topic[] {
+  const collected = sections.flatMap(
+    (section) => understandSection(section).topics,
+  );
+  const kinds = collected.filter(isBroadTopic).flatMap(topicKinds);
+  return ALL_TOPICS.filter(
+    (topic) =>
+      topic !== 'summary' &&
+      isBroadTopic(topic) &&
+      !topicKinds(topic).every((kind) => kinds.includes(kind)),
+  );
 }

@@ -70,3 +70,10 @@ export function sectionsInOrder<S extends { order: number }>(
 ): S[] {
   return [...sections].sort((a, b) => a.order - b.order);
 }
+
+/** Each section with its place in the list as its order. */
+export function renumbered<S extends { order: number }>(
+  sections: readonly S[],
+): S[] {
+  return sections.map((section, order) => ({ ...section, order }));
+}

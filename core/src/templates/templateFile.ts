@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ChartwrenError } from '../errors';
 import {
   noteTemplateSchema,
+  renumbered,
   sectionsInOrder,
   type NoteTemplate,
 } from './template';
@@ -104,10 +105,7 @@ export function parseTemplateFile(text: string): NoteTemplate {
   }));
   return {
     name,
-    sections: sectionsInOrder(placed).map((section, order) => ({
-      ...section,
-      order,
-    })),
+    sections: renumbered(sectionsInOrder(placed)),
   };
 }
 

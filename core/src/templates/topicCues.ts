@@ -85,6 +85,7 @@ export const CUES = {
   injury: holding(`injur~, fell, fall, slipped, tripped, twist~, landed, struck,
     hit, accident, collision, crash~, rear-ended, trauma, pop, tackled, rolled,
     while lifting, bitten`),
+  pain: holding('pain~, ach(?:e|es|ing|y), sore~, hurts?, throbbing, \\d+/10'),
   worries: holding(`worr~, concerned, afraid, fears?, scared, hop(?:es|ing),
     wants?, would like, wonders?, expects?, goals?, prefers?`),
   development: holding(`milestones?, development~, crawl~, babbl~, coos, words,

@@ -41,6 +41,7 @@ const TOPICS = {
   },
   treatmentsTried: { kinds: ['story'], cue: CUES.treatmentsTried },
   injury: { kinds: ['story'], cue: CUES.injury },
+  pain: { kinds: ['story'], cue: CUES.pain },
   worries: { kinds: ['story'], cue: CUES.worries },
   development: { kinds: [...TOLD, 'exam'], cue: CUES.development },
   function: { kinds: DAILY_LIFE, cue: CUES.function },

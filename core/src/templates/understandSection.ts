@@ -8,7 +8,7 @@ import {
 import { findNamings, isWithin, plainWords, topicsNamed } from './namedTopics';
 import type { Layout, TemplateSection } from './template';
 import { topicKinds, type Topic } from './topics';
-import type { Wording } from './wordings';
+import type { Wording } from './wordings/wording';
 
 export type SectionWording = Pick<
   TemplateSection,
@@ -40,7 +40,8 @@ const SAYS_NOTHING = new Set(
     main full complete focused detailed clinical initial final additional visit
     section detail information info status use list include mention mentioned
     record document describe write summarize summarise capture put keep give
-    state said say discussed related only just here please care item check up`),
+    state said say discussed related only just here please care item check up
+    thing working program now made given done about`),
 );
 
 const LISTED: Topic[] = [
@@ -58,15 +59,23 @@ const ALREADY_SO =
 const NARROWS =
   /\b(?:only|just|nothing (?:else|but)|limit(?:ed)? to|solely)\b/i;
 const WIDENS = /\b(?:also|too|as well|plus|add|includ\w+)\b/i;
+const SUBJECT =
+  /\b(?:about|regarding|concerning|mention(?:s|ing)?(?: of)?|relat\w+ to|to do with)\b(.*)/i;
 const STANDARD_TEXT =
   /\b(?:attest\w*|disclaimer|signature|signed|sign[- ]off|footer|boilerplate|disclosure)\b/i;
 
 const unique = <T>(values: T[]) => [...new Set(values)];
 const isClear = (item: Wording[]) => item.some(({ weak }) => !weak);
-const keywords = (text: string) =>
-  findNamings(text).unknown.filter(
-    (word) => !SAYS_NOTHING.has(word) && /\p{L}{2}/u.test(word),
+
+/** The words of a text that name no topic and yet say something. */
+function keywords(text: string): string[] {
+  const { unknown } = findNamings(text);
+  return (text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).filter((written) =>
+    plainWords(written).every(
+      (word) => unknown.includes(word) && !SAYS_NOTHING.has(word),
+    ),
   );
+}
 
 function readTitle(title: string) {
   const { items } = findNamings(title);
@@ -95,26 +104,30 @@ function readTitle(title: string) {
 }
 type Title = ReturnType<typeof readTitle>;
 
+/** An everyday word may pick a sense of the title, but adds nothing to it. */
+function allowedBy(title: Title, topics: Topic[]): Topic[] {
+  if (!title.open) return [];
+  const isUnbounded = title.topics.every((topic) => topic === 'summary');
+  return topics.filter(
+    (topic) => isUnbounded || overlaps([topic], title.senses),
+  );
+}
+
 function topicsAskedFor({ wanted }: Clause, title: Title): Topic[] {
-  const { items } = findNamings(wanted);
+  const found = findNamings(wanted).items;
+  // "Note any allergies" asks for allergies, and not for a whole note.
+  const specific = found.filter(
+    (item) => isClear(item) || !item.every(({ open }) => open),
+  );
+  const items = specific.length > 0 ? specific : found;
   const named = (context: Topic[]) =>
     items.flatMap((item) => {
       const topics = topicsNamed(item, context);
-      if (isClear(item)) return topics;
-      // An everyday word may pick a sense of the title, but adds nothing to it.
-      if (
-        !title.open ||
-        (item.every(({ open }) => open) &&
-          items.some(isClear) &&
-          topics.length > 3)
-      )
-        return [];
-      return title.topics.length === 0 || title.topics.includes('summary')
-        ? topics
-        : topics.filter((topic) => overlaps([topic], title.senses));
+      return isClear(item) ? topics : allowedBy(title, topics);
     });
   if (!title.open || !DECIDED.test(wanted)) {
-    return named(title.vague ? [] : title.topics);
+    const isPlan = title.topics.every((topic) => isWithin(topic, 'plan'));
+    return named(title.vague && !isPlan ? [] : title.topics);
   }
   const decided = items.length > 0 ? named(['plan']) : title.asDecided;
   return ALREADY_SO.test(wanted)
@@ -123,24 +136,37 @@ function topicsAskedFor({ wanted }: Clause, title: Title): Topic[] {
 }
 
 function overlaps(some: Topic[], others: Topic[]): boolean {
-  return some.some((a) => others.some((b) => isWithin(a, b) || isWithin(b, a)));
+  const isAssessment = (topic: Topic) =>
+    topic === 'diagnoses' || topic === 'reasoning';
+  return some.some((a) =>
+    others.some(
+      (b) =>
+        isWithin(a, b) ||
+        isWithin(b, a) ||
+        (isAssessment(a) && isAssessment(b)),
+    ),
+  );
 }
 
 function collected(title: Title, clauses: Clause[]): Topic[] {
-  const asked = clauses.flatMap((clause) => topicsAskedFor(clause, title));
+  const asking = clauses.filter(
+    (clause) => topicsAskedFor(clause, title).length > 0,
+  );
+  const asked = unique(
+    asking.flatMap((clause) => topicsAskedFor(clause, title)),
+  );
   const says = (words: RegExp) =>
-    clauses.some(
-      (clause) =>
-        words.test(clause.wanted) && topicsAskedFor(clause, title).length > 0,
-    );
+    asking.some(({ wanted }) => words.test(wanted));
   const picksSense =
     title.open &&
     !says(WIDENS) &&
-    (title.vague ||
-      (overlaps(asked, title.senses) && !overlaps(asked, title.topics)));
-  if (asked.length === 0) return title.topics;
-  const replaces = picksSense || says(NARROWS);
-  const kept = title.topics.filter((topic) => !replaces || topic === 'summary');
+    asked.length > 0 &&
+    (title.vague || overlaps(asked, title.senses));
+  const kept = title.topics.filter((topic) => {
+    if (topic === 'summary') return true;
+    if (says(NARROWS)) return false;
+    return !picksSense || (!title.vague && overlaps([topic], asked));
+  });
   return unique([...kept, ...asked]);
 }
 
@@ -224,9 +250,6 @@ export function understandSection(section: SectionWording): SectionReading {
       .map(({ text }) => text),
   };
 }
-
-const SUBJECT =
-  /\b(?:about|regarding|concerning|mention(?:s|ing)?(?: of)?|relat\w+ to|to do with)\b(.*)/i;
 
 /** The kinds of fact that a section is meant for. */
 export function sectionKinds(section: SectionWording): FactKind[] {

@@ -4,6 +4,7 @@ import { Avatar } from '../../components/avatar';
 import { ErrorNotice } from '../../components/errorNotice';
 import {
   AudioLines,
+  LayoutList,
   Lock,
   MonitorSmartphone,
   ScrollText,
@@ -18,6 +19,7 @@ import { SettingRow } from '../../components/settingRow';
 import { SwitchRow } from '../../components/switchRow';
 import { useAction } from '../../components/useAction';
 import { useAccount } from '../../queries/account';
+import { useTemplates } from '../../queries/templates';
 import { lockNow } from '../../store/lockStore';
 import {
   LOCK_MINUTES,
@@ -34,6 +36,7 @@ export function Settings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useAccount();
+  const templates = useTemplates().data;
   const preferences = usePreferenceStore();
   const prefer = useAction(setPreference);
 
@@ -51,6 +54,12 @@ export function Settings() {
       )}
       <EmrSettings />
       <RowGroup title={t('settings.preferences')}>
+        <SettingRow
+          icon={LayoutList}
+          title={t('settings.templates')}
+          value={templates?.find(({ isDefault }) => isDefault)?.name}
+          onPress={() => navigation.navigate('Templates')}
+        />
         <ChoiceRow
           icon={SunMoon}
           label={t('settings.appearance.title')}

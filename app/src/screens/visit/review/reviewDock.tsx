@@ -26,6 +26,7 @@ import { useOnline } from '../../../store/connectionStore';
 import { joinCaption } from '../../../utils/format';
 import { AddendumButton } from '../../emr/sync/addendumButton';
 import { SyncButton } from '../../emr/sync/syncButton';
+import { useBlankCheck } from '../../dictate/useBlankCheck';
 import { DockStrip } from './dockStrip';
 import { NextToSign } from './nextToSign';
 import { RegenerateSheet } from './regenerateSheet';
@@ -64,6 +65,8 @@ function DraftDock({
   const count = markedSentences(note).length;
   const disputed = useNoteConflicts(visit).length > 0;
 
+  const blanks = useBlankCheck(review, finalise);
+
   async function finalise() {
     // Closing an editor saves its last keystrokes as one more revision.
     await finaliseVisit((review.editor && shownVisit(visit.id)) ?? visit);
@@ -81,6 +84,7 @@ function DraftDock({
           onPress={onCheckMarked}
         />
       )}
+      {blanks.pointer}
       {disputed && (
         <Hint center icon={TriangleAlert} text={t('review.conflict.first')} />
       )}
@@ -99,7 +103,7 @@ function DraftDock({
           icon={Check}
           text={t('review.finalise')}
           disabled={count > 0 || disputed || visit.regenerating}
-          onPress={() => review.closeEditor(finalise)}
+          onPress={() => review.closeEditor(blanks.finaliseOrAsk)}
         />
       </Row>
       {regenerating && (

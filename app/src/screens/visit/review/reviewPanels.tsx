@@ -9,6 +9,7 @@ import { SPACE } from '../../../constants/tokens';
 import { useTheme } from '../../../constants/useTheme';
 import { CodesPanel } from '../../codes/codesPanel';
 import { InsightsPanel } from '../../codes/insightsPanel';
+import { DocumentsPanel } from '../../documents/documentsPanel';
 import { SyncNotice } from '../../emr/sync/syncNotice';
 import { SyncPanel } from '../../emr/sync/syncPanel';
 import { ChartLists } from './chartLists';
@@ -63,7 +64,9 @@ export function ReviewPanels({ review, scroll, children }: Props) {
       <Content {...block('insights')}>
         <InsightsPanel visit={visit} />
       </Content>
-      <Content {...block('rest')}></Content>
+      <Content {...block('rest')}>
+        <DocumentsPanel visit={visit} />
+      </Content>
       {!twoPanes && (
         <Content style={styles.block}>
           <SectionHeading

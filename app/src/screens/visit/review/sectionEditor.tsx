@@ -6,7 +6,7 @@ import { Check, CircleAlert, LoaderCircle } from '../../../components/icons';
 import { Row } from '../../../components/layout';
 import { LinkButton } from '../../../components/linkButton';
 import { Panel } from '../../../components/panel';
-import { TextField } from '../../../components/textField';
+import { PhraseField } from '../../../components/phraseField';
 import { SPACE } from '../../../constants/tokens';
 import { useSectionDraft } from '../../../queries/notes';
 import { describeError } from '../../../utils/describeError';
@@ -49,10 +49,9 @@ export function SectionEditor({ visitId, section, span, onDone }: Props) {
           <LinkButton text={t('common.done')} onPress={onDone} />
         </Row>
       }>
-      <TextField
+      <PhraseField
         label={section.title}
         hideLabel
-        multiline
         autoFocus
         value={draft.text}
         onChangeText={(text) => {

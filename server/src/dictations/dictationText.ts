@@ -1,0 +1,71 @@
+import type { Dictation } from '@chartwren/core';
+import { dictatedText } from '@chartwren/scribe/dictation/dictatedText';
+import { SpokenTriggers } from '@chartwren/scribe/dictation/spokenTriggers';
+import { listPhrases } from '../phrases/phraseRows';
+import { findRecording } from '../recordings/recordingRows';
+import { countUtterances, readUtterances } from '../recordings/utterances';
+import type { Changes } from '../storage/changes';
+import type { Owner } from '../storage/owner';
+import {
+  requireDictation,
+  requireDictationIdOfTake,
+  takeIds,
+  writeDictation,
+  type StoredDictation,
+} from './dictationRows';
+
+function takeOf(owner: Owner, id: string): Dictation['takes'][number] {
+  const { state = 'heard', error } = findRecording(owner, id) ?? {};
+  return { id, state, errorMessage: error?.message ?? null };
+}
+
+/** Stores a dictation, with all that has been heard since its last edit. */
+export function composeDictation(
+  owner: Owner,
+  changes: Changes,
+  { dictation: before, written }: StoredDictation,
+): Dictation {
+  const ids = takeIds(owner, before.id);
+  const spoken = ids.flatMap((id) =>
+    readUtterances(
+      owner,
+      id,
+      Object.hasOwn(written.heard, id) ? written.heard[id] : 0,
+    ),
+  );
+  const triggers = new SpokenTriggers(
+    spoken.length > 0 ? listPhrases(owner) : [],
+  );
+  const dictation = {
+    ...before,
+    ...dictatedText(written.text, spoken, triggers),
+    revision: before.revision + 1,
+    heard: Object.fromEntries(
+      ids.map((id) => [id, countUtterances(owner, id)]),
+    ),
+    takes: ids.map((id) => takeOf(owner, id)),
+  };
+  writeDictation(owner, { dictation, written });
+  changes.announce(owner, dictation.id);
+  return dictation;
+}
+
+/** Follows each speech step of a take. Most steps end before a pause does. */
+export function takeHeard(
+  owner: Owner,
+  changes: Changes,
+  takeId: string,
+): void {
+  const stored = requireDictation(
+    owner,
+    requireDictationIdOfTake(owner, takeId),
+  );
+  const { heard, takes } = stored.dictation;
+  const known = takes.find(({ id }) => id === takeId);
+  const { state, errorMessage } = takeOf(owner, takeId);
+  const isSame =
+    heard[takeId] === countUtterances(owner, takeId) &&
+    known?.state === state &&
+    known.errorMessage === errorMessage;
+  if (!isSame) composeDictation(owner, changes, stored);
+}
