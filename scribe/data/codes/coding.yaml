@@ -4,8 +4,8 @@
 # What may be coded while the diagnosis is only suspected.
 symptoms: R M25.4 M25.5 M25.6 M54.2 M54.5 M54.6 M54.9 M79.1 M79.6 M62.8 H53 H54.7 H57.1 H91.9 H92 H93.1 J02.9 J34.89 K59.00 K62.5 K92.0 K92.1 K08.89 N50.81 N63 N64.4 N64.5 N89.8 N91.2 N92.0 N92.6 N93.9 N94.6 N95.0 L29.9 L65.9 L98.9 G47.00 G47.9 S09.90 S49.9 S69.9 S89.9 S99.9
 
-# Encounters that the reason for the visit names.
-encounters: Z00 Z01 Z02 Z23 Z30 Z31 Z34 Z39 Z48 Z71.84
+# Encounters, and wounds in plain view, that the reason for the visit names.
+encounters: L89 L97 Z00 Z01 Z02 Z23 Z30 Z31 Z34 Z39 Z48 Z71.84
 
 # A symptom, and the diagnoses of which it is a routine part. Pain, swelling and
 # unnamed injury are also dropped beside a diagnosis of the same region.

@@ -21,12 +21,15 @@ qualifiers: >-
 
 # By themselves they are too vague to code.
 vague: >-
-  pain disease disorder syndrome condition problem symptom infection injury
+  pain condition problem symptom infection injury
   fracture tear sprain strain mass lesion cyst swelling deficiency failure
   abnormal dysfunction reaction change difficulty loss test exam visit check
   care screening bleeding allergy drug level finding sign state use blood body
   inflammation pressure discharge weight health work concern issue counseling
   treatment therapy complication effect risk diet exercise
+
+# As vague, and a name means the same with or without them.
+fillers: disease disorder syndrome
 
 # Parts of the body that share a side, and whose pain one diagnosis explains.
 regions:

@@ -13,7 +13,7 @@ redFlags:
     step: consider an ECG and cardiac work-up
   - name: Black stools
     words: melena|(?:black|tarry|tar-like),? (?:\w+,? ){0,3}(?:stools?|poop|poo|bowel movements?)|(?:stools?|poop|poo|bowel movements?)(?:.s)? (?:\w+,? ){0,6}(?:black|tarry|like tar)
-    addressed: &gut occult|FIT|guaiac|\w+scopy|EGD|scope|CBC|blood count|hemoglobin|GI|gastro\w+|bleed\w*|rectal exam|h[ae]+morrhoids?|fissure|pepto|bismuth|from the iron|stool (?:test|stud|sampl|cultur)\w+
+    addressed: &gut occult|FIT|guaiac|\w+scopy|EGD|scope|CBC|blood count|hemoglobin|GI|gastro\w+|bleed\w*|rectal exam|h[ae]+morrhoids?|fissure|colitis|crohn.s|pepto|bismuth|from the iron|stool (?:test|stud|sampl|cultur)\w+
     step: evaluate for GI bleeding with a blood count
   - name: Blood in the stool
     words: hematochezia|rectal bleeding|bloody (?:stools?|diarrh\w+)|blood (?:\w+ ){0,2}(?:in|on|with) (?:my |the )?(?:stools?|poop|toilet|bowel movements?)|blood when I wipe
@@ -161,3 +161,6 @@ abnormalResults:
   alt: ALT|liver|hepat\w+|LFTs?
   psa: PSA|prostat\w+|urolog\w+
   phq9: depress\w+|mood|therapy|counseling|psych\w+
+
+# Values that are only a little high are too common to mention.
+worthNotingFrom: { bp: [160, 100], a1c: [6.5], ldl: [160] }

@@ -32,10 +32,16 @@ const WORD = /[\p{L}\d]+(?:['’]\p{L}+)*/gu;
 const MIN_LETTERS = 5;
 const MAX_LETTERS = 30;
 const NEARBY_CHARACTERS = 80;
-const LEAST_SCORE = { amidDrugTalk: 0.93, elsewhere: 0.99, joined: 1 };
+const LEAST_SCORE = {
+  beforeDose: 0.93,
+  amidDrugTalk: 0.99,
+  elsewhere: 1.06,
+  joined: 1.06,
+};
 
 const DRUG_TALK =
   /\b(?:tak(?:e[sn]?|ing)|took|tr(?:y|ied|ying)|us(?:e[ds]?|ing)|(?:am|is|was|been|[a-z]+['’](?:m|s|re)|me|you|also|still) on|start\w*|stop\w*|continu\w+|giv\w+|gave|prescri\w+|refill\w*|medic\w+|meds?|pills?|tablets?|inhalers?|puffers?|cream|dos\w+|allerg\w+|mg|milligrams?)\b/i;
+const DOSE = /^,? [\d.]+ ?(?:mg|mcg|units|m[a-z]+grams?)\b/i;
 const BEFORE_A_NAME =
   /\b(?:dr|doctor|mr|mrs|ms|miss|nurse|name is|name['’]s|named|hi|hello|hey|thanks|thank you|morning|bye|wife|husband|son|daughter|friend|call me)[.,]? $/i;
 
@@ -59,6 +65,12 @@ function amidDrugTalk(text: string, { start, end }: Word): boolean {
   return DRUG_TALK.test(nearby) || findDrugs(nearby).length > 0;
 }
 
+function leastScore(text: string, word: Word): number {
+  if (DOSE.test(text.slice(word.end, word.end + 30)))
+    return LEAST_SCORE.beforeDose;
+  return LEAST_SCORE[amidDrugTalk(text, word) ? 'amidDrugTalk' : 'elsewhere'];
+}
+
 /** After a title or greeting, with or without a first name between. */
 function isPersonsName(text: string, { start }: Word): boolean {
   const before = text.slice(Math.max(0, start - 40), start);
@@ -75,10 +87,7 @@ function mendWord(
 ): Mend | undefined {
   if (word.isReal || word.text.length < MIN_LETTERS) return undefined;
   const match = closestDrug(word.text, chart);
-  const least = amidDrugTalk(text, word)
-    ? LEAST_SCORE.amidDrugTalk
-    : LEAST_SCORE.elsewhere;
-  if (!match || match.score < least) return undefined;
+  if (!match || match.score < leastScore(text, word)) return undefined;
   return { ...word, written: match.drug.name, score: match.score };
 }
 

@@ -47,12 +47,9 @@ function wordsIn(file: string): string[] {
 
 const clinicalWords = lazy(() => wordSet(wordsIn('drugs/clinicalWords.txt')));
 
-const drugWords = lazy(() =>
-  wordSet([
-    ...drugNames().map(({ name }) => name),
-    ...wordsIn('drugs/otherDrugs.txt'),
-  ]),
-);
+const otherDrugs = lazy(() => wordSet(wordsIn('drugs/otherDrugs.txt')));
+
+const drugWords = lazy(() => wordSet(drugNames().map(({ name }) => name)));
 
 /** Whether a lower-case word is English, clinical, or somebody's name. */
 export function isOrdinaryWord(word: string): boolean {
@@ -61,5 +58,14 @@ export function isOrdinaryWord(word: string): boolean {
 
 /** Whether a lower-case word is, or is part of, the name of a real drug. */
 export function isDrugWord(word: string): boolean {
-  return drugWords().has(word) || drugWords().has(word.replace(/s$/, ''));
+  return (
+    isOtherDrug(word) ||
+    drugWords().has(word) ||
+    drugWords().has(word.replace(/s$/, ''))
+  );
+}
+
+/** Whether a lower-case word is a real drug that the drug table leaves out. */
+export function isOtherDrug(word: string): boolean {
+  return otherDrugs().has(word);
 }

@@ -18,27 +18,38 @@ const RESPELLINGS: [RegExp, string][] = [
   [/e$/, ''],
 ];
 
+/** Unstressed vowels go wrong first, and a closing "l" is heard as "o". */
+const CONFUSIONS: [RegExp, string][] = [
+  [/ow?$/, 'al'],
+  [/[aeiou]+/g, 'a'],
+  [/b/g, 'v'],
+  [/d/g, 't'],
+];
+
+/** A word's opening is heard best, so each letter of it that agrees counts. */
+const OPENING = { letters: 6, bonus: 0.022 };
 /** A rare drug must be heard almost exactly; a common one may be further off. */
-const TIER_BONUS = [0, 0.15, 0.08, 0];
+const TIER_BONUS = [0, 0.15, 0.06, -0.06];
 const CHART_BONUS = 0.06;
 /** Two different drugs this close in score cannot be told apart. */
 const MARGIN = 0.04;
 
 interface Shape {
   spelling: string;
-  /** With every vowel alike, since unstressed ones are the first to go wrong. */
+  /** With the sounds that are most often confused made alike. */
   rhythm: string;
   sound: string;
 }
 
+function respelled(word: string, changes: [RegExp, string][]): string {
+  return changes.reduce((text, [from, to]) => text.replace(from, to), word);
+}
+
 function shapeOf(name: string): Shape {
-  const spelling = RESPELLINGS.reduce(
-    (text, [from, to]) => text.replace(from, to),
-    name.toLowerCase(),
-  );
+  const spelling = respelled(name.toLowerCase(), RESPELLINGS);
   return {
     spelling,
-    rhythm: spelling.replace(/[aeiou]+/g, 'a'),
+    rhythm: respelled(spelling, CONFUSIONS),
     sound: doubleMetaphone(spelling)[0],
   };
 }
@@ -55,6 +66,12 @@ function likenessOf(a: Shape, b: Shape): number {
   return total / 4;
 }
 
+function sharedOpening(a: Shape, b: Shape): number {
+  const opening = [...a.rhythm.slice(0, OPENING.letters)];
+  const differs = opening.findIndex((letter, at) => b.rhythm[at] !== letter);
+  return differs < 0 ? opening.length : differs;
+}
+
 const targets = lazy(() =>
   drugNames()
     .filter(({ name }) => /^[a-z]{5,}$/i.test(name))
@@ -69,7 +86,7 @@ export interface SoundAlike {
   drug: DrugName;
   /** 1 when it is spelled as it sounds. */
   likeness: number;
-  /** Likeness, raised for a common drug and for one in the chart. */
+  /** Likeness, raised for a like opening, for a common drug and for one in the chart. */
   score: number;
 }
 
@@ -87,7 +104,10 @@ export function closestDrug(
     .map(({ drug, shape }) => {
       const likeness = likenessOf(heardShape, shape);
       const charted = drug.ingredients.some((part) => chart.has(part));
-      const bonus = (TIER_BONUS[drug.tier] ?? 0) + (charted ? CHART_BONUS : 0);
+      const bonus =
+        sharedOpening(heardShape, shape) * OPENING.bonus +
+        (TIER_BONUS[drug.tier] ?? 0) +
+        (charted ? CHART_BONUS : 0);
       return { drug, likeness, score: likeness + bonus };
     })
     .sort((a, b) => b.score - a.score);

@@ -4,7 +4,7 @@ import { findDrugs } from '../drugs/lexicon';
 import type { Allergy } from '../note/reading/allergies';
 import { covers, drugKey } from '../note/reading/currentDrugs';
 import { passagesOn } from './discussed';
-import { withSource, type Flag } from './insight';
+import { withSource, type Flag, type Sourced } from './insight';
 import { drugRules } from './insightRules';
 import type { Patient } from './patient';
 import type { Taken } from './takenDrugs';
@@ -28,9 +28,21 @@ function culprit(allergen: DrugName): DrugName {
 }
 
 /** How the drug is tied to the allergen, and what shows that it was weighed. */
-function linkOf(allergy: Allergy, allergen: DrugName, { drug }: Taken) {
+function linkOf(
+  allergy: Allergy & Sourced,
+  allergen: DrugName,
+  { drug }: Taken,
+) {
   const { allergyClasses, crossReactions, severeReactions } = drugRules();
-  if (isSameDrug(allergen, drug)) return { link: '', weighed: OVERRULED };
+  if (isSameDrug(allergen, drug)) {
+    const isAllergy = allergy.status === 'allergy';
+    // A side effect that was reported today is known to the clinician.
+    return isAllergy || allergy.item
+      ? { link: '', weighed: OVERRULED }
+      : undefined;
+  }
+  // A side effect of one drug says little about the rest of its class.
+  if (allergy.status === 'intolerance') return undefined;
   const shared = Object.entries(allergyClasses).find(
     ([id]) => allergen.classes.includes(id) && drug.classes.includes(id),
   );
@@ -56,9 +68,10 @@ export function allergyCautions(patient: Patient): Flag[] {
     .flatMap(({ substance }) => findDrugs(substance));
   return patient.allergies.flatMap((allergy) => {
     const [allergen] = findDrugs(allergy.substance);
-    if (!allergen || allergy.status !== 'allergy') return [];
+    const { status } = allergy;
+    if (!allergen || status === 'denied' || status === 'noneKnown') return [];
     const reaction = allergy.reaction ? ` (${allergy.reaction})` : '';
-    const stated = withSource(`${allergen.name} allergy${reaction}`, allergy);
+    const stated = withSource(`${allergen.name} ${status}${reaction}`, allergy);
     return patient.drugs.flatMap((taken): Flag | [] => {
       const tie = linkOf(allergy, culprit(allergen), taken);
       const isCleared = () =>
@@ -70,7 +83,7 @@ export function allergyCautions(patient: Patient): Flag[] {
         kind: 'allergy',
         severity: 'caution',
         subject: `${drugKey(taken.drug)} ${drugKey(allergen)}`,
-        text: `${name}${tie.link} conflicts with the ${stated}; confirm the allergy or choose another drug.`,
+        text: `${name}${tie.link} conflicts with the ${stated}; confirm the reaction or choose another drug.`,
         sources: [allergy, taken],
       };
     });

@@ -3,7 +3,7 @@ import { isQuestion } from '../checks/context';
 import { isClinician } from '../codes/diagnoses/asserted';
 import { findDrugs } from '../drugs/lexicon';
 import { covers } from '../note/reading/currentDrugs';
-import type { Patient } from './patient';
+import type { Patient, Statement } from './patient';
 import type { Taken } from './takenDrugs';
 
 /** Talk that weighs a risk, as against talk that only names both things. */
@@ -60,4 +60,22 @@ export function wasWeighed(
   return passagesOn(patient, taken)
     .flatMap(splitSentences)
     .some((sentence) => WEIGHING.test(sentence) && namesOther(sentence));
+}
+
+/** Whether the plan, or the clinician's talk from then on, has the words. */
+export function wasAddressed(
+  patient: Patient,
+  { evidence: [from = Infinity] }: Statement,
+  words: RegExp,
+): boolean {
+  return (
+    words.test(decisions(patient)) || words.test(clinicianTalk(patient, from))
+  );
+}
+
+/** What the patient, or a companion, said. */
+export function patientTalk({ utterances }: Patient): Statement[] {
+  return utterances.flatMap(({ role, text }, index) =>
+    role === 'clinician' ? [] : { text, evidence: [index] },
+  );
 }

@@ -28,6 +28,8 @@ function doubtOn({ drug, dose, frequency, directions }: Taken) {
   }
   const [once, daily] = mostMilligrams[ingredient] ?? [];
   if (other || !once || !daily) return undefined;
+  // "3000 mg a day" may be the day's total.
+  if (times === 1 && mg <= daily) return undefined;
   if (mg > once) return `is above the usual maximum dose of ${once} mg`;
   // "Every 4 hours as needed" is seldom taken around the clock.
   const isCapped = /needed|prn|max|no more than|up to/i.test(directions);

@@ -65,18 +65,27 @@ function overlapOf([a, b]: Pair): string | undefined {
     ([id]) => a.drug.classes.includes(id) && b.drug.classes.includes(id),
   );
   if (shared && a.isLocal === b.isLocal) return `are both ${shared[1]}`;
-  const part = a.drug.ingredients.find((it) => b.drug.ingredients.includes(it));
+  // Naloxone in a buprenorphine film is not absorbed.
+  const part = a.drug.ingredients.find(
+    (it) => it !== 'naloxone' && b.drug.ingredients.includes(it),
+  );
   return part && !a.isLocal && !b.isLocal ? `both contain ${part}` : undefined;
 }
 
 /** "Ibuprofen or naproxen" in one breath is a choice, and a shot is given once. */
 function areAlternatives([a, b]: Pair): boolean {
-  const isOffered = a.isNew && b.isNew && a.evidence[0] === b.evidence[0];
   const isOnce = [a, b].some(({ fact }) =>
     /^(?:administered|performed)/i.test(fact?.text ?? ''),
   );
-  const isEither = a.fact === b.fact && / or /.test(a.fact?.text ?? '');
-  return (isOffered && !(a.dose && b.dose)) || isOnce || isEither;
+  const isEither =
+    a.evidence.some((index) => b.evidence.includes(index)) &&
+    !(a.dose && b.dose);
+  return (
+    isOnce ||
+    (isEither &&
+      a.isNew === b.isNew &&
+      a.drug.ingredients.length + b.drug.ingredients.length === 2)
+  );
 }
 
 function duplicate(patient: Patient, pair: Pair): Flag | undefined {

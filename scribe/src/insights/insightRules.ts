@@ -101,5 +101,6 @@ export const findingRules = ruleFile(
     questions: z.strictObject({ words, answers: words }),
     anyTest: words,
     abnormalResults: z.record(z.string(), words),
+    worthNotingFrom: z.record(z.string(), z.array(z.number())),
   }),
 );

@@ -1,13 +1,19 @@
+import { splitSentences } from '@chartwren/core';
 import { CONDITIONS, ideasOf, termsIn } from '../checks/terms';
 import { capitalised } from '../checks/words';
 import { isAmong } from '../drugs/drugTable';
 import { findDrugs } from '../drugs/lexicon';
 import { drugKey } from '../note/reading/currentDrugs';
-import { clinicianTalk, passagesOn } from './discussed';
+import {
+  clinicianTalk,
+  names,
+  passagesOn,
+  patientTalk,
+  wasAddressed,
+} from './discussed';
 import { withSource, type Flag } from './insight';
 import { drugRules, findingRules } from './insightRules';
 import { findStated, type Patient } from './patient';
-import { patientSentences, wasAddressed } from './redFlags';
 
 const BLAMED =
   /\b(?:side effects?|caus\w+|from (?:the|your)|due to|culprit|blame|related|contribut\w+)\b/i;
@@ -40,7 +46,15 @@ export function sideEffects(patient: Patient): Flag[] {
             /heart failure/i.test(name)),
       );
       const isBlamed = passagesOn(patient, taken).some((it) => BLAMED.test(it));
-      if (isExplained || isBlamed) return [];
+      // A clinician who asks after the symptom already has the drug in mind.
+      const wasAsked = patient.utterances.some(
+        ({ role, text }, at) =>
+          role === 'clinician' &&
+          at < (found.evidence.at(-1) ?? 0) &&
+          (words.test(text) || /side effect/i.test(text)),
+      );
+      if (isExplained || isBlamed || wasAsked || names(found.text, taken))
+        return [];
       return {
         kind: 'sideEffect',
         severity: 'info',
@@ -54,10 +68,7 @@ export function sideEffects(patient: Patient): Flag[] {
 
 export function skippedOverCost(patient: Patient): Flag[] {
   const { words, skipping, addressed } = findingRules().cost;
-  const spoken = patient.utterances.flatMap(({ role, text }, index) =>
-    role === 'clinician' ? [] : { text, evidence: [index] },
-  );
-  const found = [...patient.reading.facts, ...spoken].find(
+  const found = [...patient.reading.facts, ...patientTalk(patient)].find(
     ({ text }) =>
       words.test(text) &&
       skipping.test(text) &&
@@ -78,7 +89,10 @@ export function skippedOverCost(patient: Patient): Flag[] {
 
 export function unansweredQuestions(patient: Patient): Flag[] {
   const { words, answers } = findingRules().questions;
-  return patientSentences(patient).flatMap((asked): Flag | [] => {
+  const sentences = patientTalk(patient).flatMap(({ text, evidence }) =>
+    splitSentences(text).map((sentence) => ({ text: sentence, evidence })),
+  );
+  return sentences.flatMap((asked): Flag | [] => {
     const {
       text,
       evidence: [index = 0],

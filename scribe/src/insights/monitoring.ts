@@ -52,6 +52,10 @@ export function unplannedResults(patient: Patient): Flag[] {
     const planned = findingRules().abnormalResults[known.test];
     const [concern] = findConcerns([known.result], [], age ?? null);
     if (!planned || !concern || planned.test(decisions(patient))) return [];
+    const isSlight = findingRules().worthNotingFrom[known.test]?.every(
+      (from, at) => (known.result.values[at] ?? 0) < from,
+    );
+    if (isSlight && !concern.urgent) return [];
     return {
       kind: 'result',
       severity: 'info',

@@ -1,6 +1,6 @@
 import type { Terminology } from '../codes/terminology';
 import type { DrugName } from '../drugs/drugTable';
-import { isDrugWord, isOrdinaryWord } from '../drugs/realWords';
+import { isDrugWord, isOrdinaryWord, isOtherDrug } from '../drugs/realWords';
 import type { DrugAction } from '../note/reading/drugActions';
 import type { Flag } from './insight';
 import { productNamed } from './takenDrugs';
@@ -30,11 +30,11 @@ export function unlistedDrugs(
     const word = name
       .toLowerCase()
       .match(/[a-z]{5,}/g)
-      ?.find((it) =>
-        isDrugWord(it) ? it === name.toLowerCase() : !isOrdinaryWord(it),
+      ?.find(
+        (it) => isOtherDrug(it) || !(isOrdinaryWord(it) || isDrugWord(it)),
       );
     if (!word) return [];
-    const isReal = isDrugWord(word) || terminology.knowsWord(word);
+    const isReal = isOtherDrug(word) || terminology.knowsWord(word);
     return {
       kind: 'unknownDrug',
       severity: 'info',

@@ -4,8 +4,15 @@ import { tokensOf, type Token } from './vocabulary';
 
 /** The words of a text that are stated of the patient, as fact. */
 export function assertedTokens(text: string, tokens = tokensOf(text)): Token[] {
+  // In "dog bite" and "cat allergy" the animal is the cause, not the sufferer.
+  // A doubt reaches past "due to", though it opens a new clause.
+  const plain = text
+    .replace(/\b(?:dog|cat)\b/gi, 'pet')
+    .replace(/\b(?:due to|secondary to|because of)\b/gi, (link) =>
+      'from'.padEnd(link.length),
+    );
   return tokens.filter(({ start, end }) => {
-    const { past, ...doubts } = contextAt(text, start, end);
+    const { past, ...doubts } = contextAt(plain, start, end);
     return !Object.values(doubts).includes(true);
   });
 }

@@ -3,9 +3,16 @@ import type { DiagnosisTable } from '../tables/diagnosisTable';
 import { assertedTokens } from './asserted';
 import { isStatus, isSymptom } from './codingRules';
 import { distinctMatches, matchesIn, type Match } from './matchTerms';
+import { narrowed } from './narrow';
 import type { Details } from './pickCode';
 import { statedSide } from './statedSide';
-import { isQualifier, tokensOf, type Token } from './vocabulary';
+import {
+  isQualifier,
+  isTelling,
+  tokensOf,
+  wordsOf,
+  type Token,
+} from './vocabulary';
 
 /** A condition as the note names it, with all that may add detail. */
 export interface Named {
@@ -14,7 +21,7 @@ export interface Named {
   assessed?: string[];
   /** The sentences of talk that the note cites for it. */
   spoken?: string[];
-  /** The whole note, in which a side may be stated. */
+  /** The whole note, in which its side or site may be stated. */
   facts?: Fact[];
 }
 
@@ -23,11 +30,16 @@ const REACH = { sameCategory: 7, otherCategory: 4 };
 /** Longer text is no name for a condition, and would be slow to match. */
 const MOST_TOKENS = 80;
 
+/** The index has entries for everyday words too, such as "bends" and "crisis". */
+const LEAST_LETTERS = 8;
+
+const DESCRIBING: Fact['kind'][] = ['reason', 'history', 'exam', 'result'];
+
 const TURNS_TO_PLAN =
   /\b(?:let['’]?s|(?:i|we)(?:['’](?:ll|d)| will| want| wan na| wanna| need| should| can| recommend| would)|going to|gon ?na|go ahead)\b/i;
 /** Such a name mentions a disease that the patient does not have. */
 const STATUS_ONLY =
-  /\b(?:(?:family|personal) history|screening|exposure|risk|prevention|prophylaxis|vaccin\w+|counseling)\b/i;
+  /\b(?:(?:family|personal) history|screening|exposure|risk|prevention|prophylaxis|vaccin\w+|counseling|status post|repair|release|removal)\b/i;
 const SEVERAL = /\b(?:and|with|due to|secondary to|from)\b|[,/&;+]/i;
 
 function wordsIn(tokens: Token[]): string[] {
@@ -60,6 +72,21 @@ function stretchesAbout(name: Token[], spoken: string[]) {
     });
 }
 
+/** Where else the note names the condition, as a result or the history may. */
+function clausesNaming(name: Token[], facts: Fact[]): string[] {
+  const own = wordsIn(name).filter((word) => !isQualifier(word));
+  const needed = own.some(isTelling) ? own.filter(isTelling) : own;
+  return facts
+    .filter(({ kind }) => DESCRIBING.includes(kind))
+    .flatMap(({ text }) =>
+      text.split(/;|,(?! or )(?<!\b(?:no|not|without)\b.*)| and /i),
+    )
+    .filter((clause) => {
+      const words = wordsOf(clause);
+      return needed.every((word) => words.includes(word));
+    });
+}
+
 /** Whether `fuller` is the same condition as `base`, told in more detail. */
 function refines(fuller: Match, base: Match, near: string[]): boolean {
   const [from, to] = [base.rows[0], fuller.rows[0]];
@@ -79,15 +106,23 @@ export function codeName(named: Named, table: DiagnosisTable): Match[] {
   const isStatusOnly = STATUS_ONLY.test(name);
   const tokens = tokensOf(name).slice(0, MOST_TOKENS);
   const own = isStatusOnly ? tokens : assertedTokens(name, tokens);
-  const stretches = stretchesAbout(own, [...assessed, ...spoken]);
+  const direct = stretchesAbout(own, [...assessed, ...spoken]);
+  const stretches = [
+    ...direct,
+    ...stretchesAbout(own, clausesNaming(own, facts)),
+  ];
   const described = assessed.flatMap((text) => assertedTokens(text));
   const all = [
     ...own,
     ...stretches.flatMap(({ wide }) => wide),
     ...described,
   ].slice(0, MOST_TOKENS);
-  const near = wordsIn([...own, ...stretches.flatMap((it) => it.near)]);
-  const about = [...assessed, ...stretches.map(({ text }) => text)];
+  const near = wordsIn([
+    ...own,
+    ...stretches.flatMap((it) => it.near),
+    ...described.slice(0, REACH.otherCategory),
+  ]);
+  const about = [...assessed, ...direct.map(({ text }) => text)];
   const details: Details = {
     words: new Set(wordsIn(all)),
     text: [name, ...about].join('. '),
@@ -101,11 +136,12 @@ export function codeName(named: Named, table: DiagnosisTable): Match[] {
     ),
   );
   const bases = SEVERAL.test(name) ? plain : plain.slice(0, 1);
-  if (all.length === own.length) return bases;
-  const fuller = matchesIn(all, details, table, anyOrder);
-  return bases.map(
-    (base) => fuller.find((match) => refines(match, base, near)) ?? base,
-  );
+  const fuller =
+    all.length > own.length ? matchesIn(all, details, table, anyOrder) : [];
+  const closeBy = { ...details, words: new Set(near) };
+  return bases
+    .map((base) => fuller.find((match) => refines(match, base, near)) ?? base)
+    .map((match) => narrowed(match, closeBy, table));
 }
 
 /** The conditions that a sentence states as fact, best match first. */
@@ -120,5 +156,13 @@ export function codeSentence(
     text,
     sideOf: (words) => statedSide(words, { name: '', about: [text], facts }),
   };
-  return distinctMatches(matchesIn(tokens, details, table));
+  const matches = matchesIn(tokens, details, table).filter(
+    ({ term, tokens: own }) =>
+      term.isOurs ||
+      term.words.length > 1 ||
+      own.some(({ start, end }) => end - start >= LEAST_LETTERS),
+  );
+  return distinctMatches(matches).map((match) =>
+    narrowed(match, details, table),
+  );
 }

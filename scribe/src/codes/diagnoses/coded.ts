@@ -1,6 +1,14 @@
-import type { CodeQuestion } from '@chartwren/core';
-import type { Row } from '../tables/diagnosisTable';
+import type { CodeQuestion, Utterance } from '@chartwren/core';
+import type { NoteReading } from '../noteReading';
+import type { DiagnosisTable, Row } from '../tables/diagnosisTable';
 import type { Match } from './matchTerms';
+
+/** What a visit is coded from. */
+export interface Visit {
+  reading: NoteReading;
+  utterances: Utterance[];
+  table: DiagnosisTable;
+}
 
 /** A diagnosis code on its way to being suggested. */
 export interface Coded extends Row {

@@ -51,3 +51,7 @@ export function isSymptom(row: { code: string }): boolean {
 export function isStatus({ code }: { code: string }): boolean {
   return code >= 'V';
 }
+
+export function isDisease(row: { code: string }): boolean {
+  return !isSymptom(row) && !isStatus(row);
+}

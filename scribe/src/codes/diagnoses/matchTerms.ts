@@ -79,13 +79,20 @@ export function matchesIn(
     .sort((a, b) => b.score - a.score);
 }
 
+/** An external cause, such as a dog's bite, follows the injury's own code. */
+function isCause({ rows }: Match): boolean {
+  return /^[V-Y]/.test(rows[0].code);
+}
+
 /** The best match, then each that names something the earlier ones did not. */
 export function distinctMatches(matches: Match[]): Match[] {
   const kept: Match[] = [];
   for (const match of matches) {
-    const told = kept.flatMap(({ tokens }) => tokens.map(({ word }) => word));
+    const told = kept
+      .filter((other) => isCause(other) === isCause(match))
+      .flatMap(({ tokens }) => tokens.map(({ word }) => word));
     const own = match.term.words.filter((word) => !isQualifier(word));
     if (!own.some((word) => told.includes(word))) kept.push(match);
   }
-  return kept;
+  return kept.sort((a, b) => Number(isCause(a)) - Number(isCause(b)));
 }

@@ -35,7 +35,7 @@ const PHASES: [RegExp, string][] = [
 
 const PAIRED_ORGAN = /\b(?:ears?|eyes?|limbs?|arm|leg)\b/gi;
 
-function inPhase(rows: Row[], text: string): Row[] {
+export function inPhase(rows: Row[], text: string): Row[] {
   const wanted = PHASES.find(([wording]) => wording.test(text))?.[1] ?? 'A';
   const isPhased = ({ label }: Row) => /encounter\b|, sequela$/.test(label);
   for (const seventh of wanted) {

@@ -1,22 +1,15 @@
-import type { Fact, Utterance } from '@chartwren/core';
-import { withoutStop } from '../../checks/words';
+import type { Fact } from '@chartwren/core';
+import { closest, distance } from 'fastest-levenshtein';
 import { evidenceOf, type Problem } from '../../note/reading/problems';
-import type { NoteReading } from '../noteReading';
-import type { DiagnosisTable } from '../tables/diagnosisTable';
 import { citedSentences } from './asserted';
-import { codedFrom, type Coded } from './coded';
+import { codedFrom, type Coded, type Visit } from './coded';
 import { codeName, codeSentence } from './codeName';
-import { isStatus, isSymptom } from './codingRules';
+import { isDisease, isSymptom } from './codingRules';
 import type { Match } from './matchTerms';
 import { isQualifier, isTelling, wordsOf } from './vocabulary';
 
-export interface Visit {
-  reading: NoteReading;
-  utterances: Utterance[];
-  table: DiagnosisTable;
-}
-
-const isDisease = ({ rows: [row] }: Match) => !isSymptom(row) && !isStatus(row);
+/** Longer sentences are unpunctuated talk, which runs on to other subjects. */
+const LONGEST_SENTENCE = 160;
 
 function partialWarning(name: string, matches: Match[]): string | undefined {
   const told = matches.flatMap(({ tokens }) => tokens.map(({ word }) => word));
@@ -27,28 +20,59 @@ function partialWarning(name: string, matches: Match[]): string | undefined {
     : undefined;
 }
 
+/** The writer misspells rare words, so the spelling that was heard is used. */
+function asSpoken(name: string, spoken: string[]): string {
+  const heard = spoken
+    .join(' ')
+    .toLowerCase()
+    .match(/[a-z]{7,}/g);
+  return name.replace(/[a-z]{8,}/gi, (word) => {
+    const near = closest(word.toLowerCase(), heard ?? [word]);
+    const isSame = near.slice(0, 5) === word.slice(0, 5).toLowerCase();
+    return isSame && distance(near, word.toLowerCase()) === 1 ? near : word;
+  });
+}
+
+/** In "That blister is a cold sore", the heading may be only the blister. */
+function explanation(
+  named: Match[],
+  sentences: string[],
+  { reading, table }: Visit,
+): Match | undefined {
+  const isSettled = named.some(
+    ({ rows: [row], term }) => !isSymptom(row) && term.isOurs,
+  );
+  if (isSettled) return undefined;
+  const own = named.flatMap(({ term }) => term.words);
+  return sentences
+    .filter((text) => text.length <= LONGEST_SENTENCE)
+    .flatMap((text) => codeSentence(text, reading.facts, table))
+    .find(
+      ({ rows: [row], term }) =>
+        isDisease(row) &&
+        (term.isOurs || named.every(({ rows }) => isSymptom(rows[0]))) &&
+        !term.words.every((word) => own.includes(word)),
+    );
+}
+
 /** A heading is often shorter than what was said, so its sources are read too. */
 export function establishedCodes(problem: Problem, visit: Visit): Coded[] {
-  const { name, evidence } = problem;
-  const { table, reading } = visit;
+  const { name: basis, evidence } = problem;
+  const { facts } = visit.reading;
   const assessment = problem.facts.filter(({ kind }) => kind !== 'plan');
-  const isRewritten = assessment.some((fact) => fact.evidence.length === 0);
-  const spoken = isRewritten ? [] : citedSentences(evidence, visit.utterances);
+  const isTyped = (fact: Fact) => fact.evidence.length === 0;
+  const cited = assessment.some(isTyped)
+    ? []
+    : citedSentences(evidence, visit.utterances);
   const assessed = assessment
-    .filter(({ kind, evidence }) => kind === 'diagnosis' || !evidence.length)
-    .map(({ text }) => text)
-    .filter(Boolean);
-  const { facts } = reading;
-  const named = codeName({ name, assessed, spoken, facts }, table);
-  if (!named.some((match) => !isSymptom(match.rows[0]))) {
-    const sentences = spoken.length === 1 ? [...assessed, ...spoken] : assessed;
-    const stated = sentences
-      .flatMap((text) => codeSentence(text, facts, table))
-      .find(isDisease);
-    if (stated) return codedFrom([stated], { basis: name, evidence });
-  }
+    .filter((fact) => fact.text && (fact.kind === 'diagnosis' || isTyped(fact)))
+    .map(({ text }) => text);
+  const name = asSpoken(basis, cited);
+  const named = codeName({ name, assessed, spoken: cited, facts }, visit.table);
+  const explained = explanation(named, [...cited, ...assessed], visit);
+  if (explained) return codedFrom([explained], { basis, evidence });
   const warning = partialWarning(name, named);
-  return codedFrom(named, { basis: name, evidence, warning });
+  return codedFrom(named, { basis, evidence, warning });
 }
 
 /** What is over takes a history code, or none. */
@@ -59,7 +83,7 @@ export function resolvedCodes(problem: Problem, { table }: Visit): Coded[] {
   return codedFrom(matches, { basis, evidence: problem.evidence });
 }
 
-export function historyCodes(problem: Problem, { table }: Visit): Coded[] {
+export function nameCodes(problem: Problem, { table }: Visit): Coded[] {
   const { name, evidence } = problem;
   return codedFrom(codeName({ name }, table), { basis: name, evidence });
 }
@@ -97,13 +121,4 @@ export function headingCodes({ reading, table }: Visit): Coded[] {
       return codedFrom(matches, { basis: name, evidence: evidenceOf(own) });
     })
     .filter(isSymptom);
-}
-
-export function factCodes(fact: Fact, { reading, table }: Visit): Coded[] {
-  if (reading.isStruckOff(fact.text)) return [];
-  const matches = codeSentence(fact.text, reading.facts, table).sort(
-    (a, b) => (a.tokens[0]?.start ?? 0) - (b.tokens[0]?.start ?? 0),
-  );
-  const basis = withoutStop(fact.text);
-  return codedFrom(matches, { basis, evidence: fact.evidence });
 }

@@ -1,10 +1,9 @@
 import { capitalised } from '../../checks/words';
 import { isAmong } from '../../drugs/drugTable';
 import { findDrugs } from '../../drugs/lexicon';
-import { codedFrom, type Coded } from './coded';
+import { codedFrom, type Coded, type Visit } from './coded';
 import { codeName } from './codeName';
 import { codingRules, isUnder } from './codingRules';
-import type { Visit } from './problemCodes';
 
 const OTHER_DRUG_ALLERGY = 'Z88.8';
 const SHORT_COURSE = /\bfor \d+ (?:more )?(?:day|week)s?\b|taper|burst|pack/i;

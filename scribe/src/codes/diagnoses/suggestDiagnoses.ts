@@ -7,19 +7,20 @@ import {
 import { termsIn } from '../../checks/terms';
 import type { Problem } from '../../note/reading/problems';
 import type { DiagnosisTable } from '../tables/diagnosisTable';
-import type { Coded } from './coded';
+import type { Coded, Visit } from './coded';
 import { codingRules, isSymptom, isUnder } from './codingRules';
 import { combine } from './combine';
+import { factCodes, takenUpCodes, unassessedCodes } from './mentionCodes';
 import {
   establishedCodes,
-  factCodes,
   headingCodes,
-  historyCodes,
+  nameCodes,
   plansFor,
   resolvedCodes,
-  type Visit,
 } from './problemCodes';
 import { statusCodes } from './statusCodes';
+import { spokenPart } from './titles';
+import { isTelling, wordsOf } from './vocabulary';
 
 const FOLLOW_UP = /^(?:follow[- ]?up|recheck|management) (?:of|for|on) /i;
 
@@ -71,8 +72,31 @@ function addressedCodes(problem: Problem, visit: Visit): Coded[] {
     plansFor(problem, visit.reading.facts).length > 0;
   if (!affectsCare) return [];
   return problem.status === 'history'
-    ? historyCodes(problem, visit)
+    ? nameCodes(problem, visit)
     : resolvedCodes(problem, visit);
+}
+
+/** A heading has the last word on its category, and so has a doubt about it. */
+function unheadedCodes(visit: Visit, headed: Coded[]): Coded[] {
+  const { problems } = visit.reading;
+  if (!problems.some(isAssessed)) return unassessedCodes(visit);
+  const doubted = problems
+    .filter(({ status }) => status === 'suspected')
+    .flatMap((problem) => nameCodes(problem, visit));
+  const spokenFor = [...headed, ...doubted];
+  return takenUpCodes(visit).filter(
+    (coded) => !spokenFor.some((other) => isSameCondition(coded, other)),
+  );
+}
+
+function isSameCondition(a: Coded, b: Coded): boolean {
+  const telling = wordsOf(spokenPart(a.label)).filter(isTelling);
+  return (
+    a.code.slice(0, 3) === b.code.slice(0, 3) ||
+    wordsOf(`${spokenPart(b.label)} ${b.basis}`).some((word) =>
+      telling.includes(word),
+    )
+  );
 }
 
 function listedQuestion(
@@ -98,9 +122,10 @@ export function suggestDiagnoses(visit: Visit): CodeSuggestion[] {
   const ordered = isReasonFirst ? [reasons, addressed] : [addressed, reasons];
   const known = problems
     .filter(({ status }) => status === 'history')
-    .flatMap((problem) => historyCodes(problem, visit));
+    .flatMap((problem) => nameCodes(problem, visit));
+  const headed = [...ordered.flat(), ...headingCodes(visit)];
   const codes = combine(
-    [...ordered.flat(), ...headingCodes(visit)],
+    [...headed, ...unheadedCodes(visit, headed)],
     known,
     table,
   );

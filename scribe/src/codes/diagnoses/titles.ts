@@ -7,6 +7,7 @@ const UNSPOKEN = new RegExp(
     String.raw`\([^)]*\)|\[[^\]]*\]`,
     '\\bwithout (?!aura|loss of consciousness)[^,]*',
     '\\bnot (?:intractable|elsewhere classified|specified as[^,]*)',
+    '\\bunspecified (?:as|whether)[^,]*',
     '\\b(?:stage unspecified|unspecified (?:stage|severity|trimester|cause|organism))',
     '\\b(?:uncomplicated|displaced)\\b',
   ].join('|'),

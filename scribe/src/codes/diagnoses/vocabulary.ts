@@ -21,12 +21,14 @@ const wordLists = ruleFile(
     ignored: z.string(),
     qualifiers: z.string(),
     vague: z.string(),
+    fillers: z.string(),
     regions: z.array(z.string()),
   }),
 );
 
-/** Stemming would make "hepatitis" and "hepatic", or "burning" and "burn", one. */
-const KEPT_WHOLE = /itis$|^(?:burning|ringing|generali[sz]ed|lower|colonic)$/;
+/** Stemming would make "hepatitis" and "hepatic", "burning" and "burn", or CTS and CT, one. */
+const KEPT_WHOLE =
+  /itis$|^(?:burning|ringing|generali[sz]ed|severe|alcoholism|[^aeiouy]+)$/;
 
 function stemmed(text: string): (Token & { written: string })[] {
   const words = text.matchAll(/([\p{L}\d]+)(?:['’]\p{L}*)?/gu);
@@ -88,11 +90,12 @@ export function wordsOf(text: string): string[] {
 }
 
 const kinds = lazy(() => {
-  const { qualifiers, vague, regions } = wordLists();
+  const { qualifiers, vague, fillers, regions } = wordLists();
   const listed = (list: string) => list.split(' ').flatMap(wordsOf);
   return {
     qualifiers: new Set(listed(qualifiers)),
-    general: new Set([...listed(vague), ...regions.flatMap(listed)]),
+    fillers: new Set(listed(fillers)),
+    general: new Set([vague, fillers, ...regions].flatMap(listed)),
     regions: regions.map(listed),
   };
 });
@@ -109,7 +112,7 @@ export function isTelling(word: string): boolean {
 export function weightOf(words: Iterable<string>): number {
   let weight = 0;
   for (const word of words) {
-    if (isQualifier(word)) weight += 1;
+    if (isQualifier(word) || kinds().fillers.has(word)) weight += 1;
     else weight += isTelling(word) ? 4 : 3;
   }
   return weight;

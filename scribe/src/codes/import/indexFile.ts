@@ -6,9 +6,12 @@ const CODE = /^[A-Z][\dA-Z]{2}(?:\.[\dA-Z]{1,4})?/;
 
 /** "Abdomen, abdominal" and "hip or thigh" offer a choice of words. */
 function wordingsOf(title: string): string[] {
-  const parts = title.split(/,? or |, /);
-  const isChoice = parts.every((part) => !part.trim().includes(' '));
-  return isChoice ? parts : [title];
+  const opening = title.slice(0, 3).toLowerCase();
+  const forms = title.split(', ');
+  if (forms.every((form) => form.toLowerCase().startsWith(opening))) {
+    return forms;
+  }
+  return /^\S+ or \S+$/.test(title) ? title.split(' or ') : [title];
 }
 
 function pathKey(titles: string[]): string {
