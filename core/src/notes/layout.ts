@@ -5,6 +5,9 @@ export const BULLET = '• ';
 /** Heads the actions that belong to the whole visit, not to one problem. */
 export const GENERAL_LABEL = 'General';
 
+/** Heads them when they are only the next visit and when to seek care. */
+export const CLOSING_LABEL = 'Instructions';
+
 export const PART_LABELS: Record<FactKind, string> = {
   reason: 'Chief complaint',
   story: 'History of present illness',
@@ -53,7 +56,8 @@ export interface ProblemBlock {
 }
 
 const NUMBERED = /^[ \t]*(?:\d{1,2}[.)]|#\d{1,2}[.):]?)[ \t]+(\S.*)/gm;
-const LABEL_AFTER_BLANK = /\n[ \t]*\r?\n(?=(?:General|Follow-up):)/;
+const LABEL_AFTER_BLANK =
+  /\n[ \t]*\r?\n(?=(?:General|Instructions|Follow-up):)/;
 
 export function problemBlocks(body: string): ProblemBlock[] {
   return [...body.matchAll(NUMBERED)].map((match, index, matches) => {

@@ -27,7 +27,7 @@ p { margin: 0 0 8pt; white-space: pre-wrap; overflow-wrap: anywhere; }
 header p { margin: 0; color: #444; }
 .draft { float: right; border: 2px solid #111; padding: 2pt 8pt; font-weight: 700; color: #111; }
 .watermark { position: fixed; top: 40%; width: 100%; text-align: center; font-size: 90pt; font-weight: 700; color: #0000000f; transform: rotate(-30deg); z-index: -1; }
-.watermark::before { content: "${DRAFT_MARK}"; }`;
+.watermark::before { content: attr(data-mark); }`;
 
 function element(tag: string, text: string): string {
   const escaped = text.replace(/[&<>"']/g, (sign) => ENTITIES[sign] ?? sign);
@@ -42,7 +42,9 @@ export function printablePage(page: Page): string {
     `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">`,
     '<meta name="viewport" content="width=device-width, initial-scale=1">',
     `${element('title', title)}<style>${STYLE}</style></head><body>`,
-    draft ? '<div class="watermark" aria-hidden="true"></div>' : '',
+    draft
+      ? `<div class="watermark" data-mark="${DRAFT_MARK}" aria-hidden="true"></div>`
+      : '',
     `<header>${draft ? `<p class="draft">${DRAFT_MARK}</p>` : ''}`,
     element('h1', title),
     ...details.map((line) => element('p', line)),

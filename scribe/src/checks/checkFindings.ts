@@ -1,7 +1,7 @@
 import type { Finding, Line } from '../findings/finding';
+import { namesProblem } from '../findings/format';
 import type { Claim } from './claim';
 import { faultsOf } from './faults';
-import { namesProblem } from './rules/fault';
 import { around } from './talk/passage';
 import { tidied } from './tidy';
 
@@ -14,7 +14,9 @@ export function settled(finding: Finding, lines: Line[], repairs = 0): Claim[] {
   if (!mend || repairs === MOST_REPAIRS) {
     return [{ ...finding, doubt: faults[0]?.doubt ?? null }];
   }
-  return mend.flatMap((next) => settled(next, lines, repairs + 1));
+  return mend
+    .flatMap(tidied)
+    .flatMap((next) => settled(next, lines, repairs + 1));
 }
 
 /** A heading that no diagnosis gave must still be one that the talk bears out. */
@@ -39,7 +41,7 @@ export function checkFindings(findings: Finding[], lines: Line[]): Claim[] {
       const claims = settled(finding, lines);
       const { problem: written } = finding;
       if (!written) return claims;
-      if (namesProblem(finding)) {
+      if (namesProblem(finding.kind)) {
         headings.set(
           written,
           claims[0]?.problem ?? headings.get(written) ?? null,

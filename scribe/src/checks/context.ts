@@ -31,15 +31,15 @@ const TURN = new RegExp(
 const NOT_A_DENIAL =
   /\b(?:no(?:pe)?,|no (?:better|worse|doubt|question|wonder|idea|matter|(?:\w+ )?(?:relief|improvement))|no change in|without (?:\w+ )?(?:relief|improvement|warning)|not (?:only|just|sure|certain|at goal|been ruled out|ruled out)|(?:not|\w+n'?t) (?:well[- ]|really |much |been |getting )?(?:controlled|improv\w+|better|help\w*|relieved|stop\w*|quit|shake|go away|get rid|tolerate|stand|sleep|take|know|remember|believe how|worry)|can(?:not|'t) (?:rule out|exclude)|if not)(?!\w)/gi;
 const DENIAL =
-  /\b(?:no|not|never|without|neither|nor|none of|den(?:y|ies|ied|ying)|negative for|free of|absence of|absent|rule[sd] out|cannot|nothing to suggest|doubt|(?:do|does|did|is|was|are|were|has|have|had|ca|wo|would|could|ai)n'?t)\b/i;
+  /\b(?:no|not|never|without|neither|nor|none of|den(?:y|ies|ied|ying)|negative for|free of|absence of|absent|rule[sd] out|cannot|nothing|doubt|(?:do|does|did|is|was|are|were|has|have|had|ca|wo|would|could|ai)n'?t)\b/i;
 const DENIAL_AFTER =
-  /^(?:[ -]free\b|\s*[:,-]?\s*(?:(?:is|are|was|were|has been|have been|seems?|came back) )?(?:(?:very|highly|also) )?(?:ruled out|excluded|unlikely|absent|denied|doubted|negative\b(?! for)|not (?:present|seen|found|suspected|likely))|\s*[:,] ?(?:no|none|nope|never)\s*(?:,|$))/i;
+  /^(?:[ -]free\b|\s*[:,-]?\s*(?:(?:is|are|was|were|has been|have been|seems?|came back) )?(?:(?:very|highly|also) )?(?:ruled out|excluded|unlikely|absent|denied|doubted|negative\b(?! for)|not (?:present|seen|found|suspected|likely))|\s*[:,] ?(?:no|none|nope|never)\s*$)/i;
 
 const HEDGE = anyOf(
-  "(?:un)?likely|probabl[ey]|possibl[ey]|possibility|maybe|perhaps|might|may (?:be|have|need)|could (?:be|have)|suspect\\w*|suspicio\\w+|concern(?:ed|ing|s)?|worr(?:y|ied|ies)|consistent with|suggest(?:s|ive)|think(?:ing)?|thought|believe|guess|hunch|bet|betting|leaning|money'?s on|wonder\\w*|(?:looks?|looking|sounds?|sounding|seems?|feels?|smells?|acts?|acting) (?:\\w+ ){0,3}like|seems?|appears?|presum\\w+|working diagnosis|differential|questionable|question of|points? (?:to|towards?)|rul(?:e|ing) out|r/o|exclude|versus|vs|whether|(?:check|test|screen|look|evaluat|swab|assess)\\w* (?:\\w+ ){0,2}for|make sure|not sure|unsure|chance of|risk (?:of|for)",
+  "(?:un)?likely|probabl[ey]|possibl[ey]|possibility|maybe|perhaps|might|may (?:be|have|need)|could (?:be|have)|suspect\\w*|suspicio\\w+|concern(?:ed|ing|s)?|worr(?:y|ied|ies)|consistent with|(?:fits?|aligns?|in keeping)(?: best)? with|suggest(?:s|ive)|think(?:ing)?|thought|believe|guess|hunch|bet|betting|leaning|money'?s on|wonder\\w*|(?:looks?|looking|sounds?|sounding|seems?|feels?|smells?|acts?|acting) (?:\\w+ ){0,3}like|seems?|appears?|presum\\w+|working diagnosis|differential|questionable|question of|points? (?:to|towards?)|rul(?:e|ing) out|r/o|exclude|versus|vs|whether|(?:check|test|screen|look|evaluat|swab|assess)\\w* (?:\\w+ ){0,2}for|make sure|not sure|unsure|chance of|risk (?:of|for)",
 );
 const HEDGE_AFTER =
-  /^(?:\s*\?|[^,;]{0,30}?\b(?:is|are|remains?|seems?) (?:\w+ ){0,2}(?:likely|possib\w+|probable|suspected|concern|guess|suspicion|hunch|bet)\b|[ ,(]+(?:versus|vs|most likely|probably|possibly|maybe|suspected|i think|i suspect)(?:\s*[,)]|\s*$|(?<=versus|vs)))/i;
+  /^(?:\s*\?|[^,;]{0,20} until proven|[^,;]{0,30}?\b(?:is|are|remains?|seems?) (?:\w+ ){0,2}(?:likely|possib\w+|probable|suspected|concern|guess|suspicion|hunch|bet)\b|[ ,(]+(?:versus|vs|most likely|probably|possibly|maybe|suspected|i think|i suspect)(?:\s*[,)]|\s*$|(?<=versus|vs)))/i;
 
 const CONDITION =
   /\b(?:if|unless|in case|in the event|otherwise|had (?:it|that|this)|should (?:you|it|he|she|they|symptoms)|(?:watch|monitor|look out|be alert)\w* (?:out )?for|precautions|warning signs|(?:call|return|seek)\b.{0,40}\b(?:for|with)|(?:can|may|could|might) (?:cause|lead to|give you)|to prevent)\b/i;
@@ -62,7 +62,7 @@ const PAST_AFTER =
   /^[^;]{0,40}?\b(?:years? (?:ago|back)|last year|as an? (?:child|kid|teen\w*|baby)|in (?:childhood|college|the past|remission|(?:19|20)\d\d)|at age|resolved)\b/i;
 
 const QUESTION_OPENING =
-  /^\s*(?:(?:and|so|okay|ok|now|well|but|alright|all right),? )*(?:any\b|(?:do|did|does|are|is|was|were|have|has|can|could|would) (?:you|he|she|they|it|there|your|anyone|anything)\b|(?:how|what) about\b|how (?:long|much|many|often|are|is)\b|how's\b|ever\b)/i;
+  /^\s*(?:(?:and|so|okay|ok|now|well|but|alright|all right|sure|good|great|yeah),? )*(?:any\b|(?:do|did|does|are|is|was|were|have|has|can|could|would) (?:you|he|she|they|it|there|your|anyone|anything)\b|(?:how|what) about\b|how (?:long|much|many|often|are|is)\b|how's\b|ever\b)/i;
 
 /** Talk may have no punctuation, so a question is also known by its opening. */
 export function isQuestion(sentence: string): boolean {

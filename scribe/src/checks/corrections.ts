@@ -9,7 +9,7 @@ import { withoutPartAt } from './rules/listItems';
 import { textIn } from './talk/passage';
 import { findQuantities } from './talk/quantities';
 import { SECOND_THOUGHT } from './talk/retractions';
-import { ideasOf, shareWithin, SYMPTOMS, termsIn } from './terms';
+import { ideasOf, shareWithin, SYMPTOMS, termsIn, type Term } from './terms';
 
 /** What a later claim leaves of an earlier one; undefined if it has no bearing. */
 type Override = (
@@ -23,10 +23,22 @@ interface Read {
   drugs: DrugAction[];
   allergies: ReturnType<typeof readAllergies>;
   ideas: Set<string>;
+  /** The symptoms in it that outweigh an earlier denial. */
+  admitted: Term[];
 }
 
 const BEGINS = ['start', 'increase', 'decrease', 'continue', 'refill'];
 const ENDS = ['stop', 'declined', 'avoid'];
+
+function admittedIn({ kind, text, corrects }: Claim): Term[] {
+  if (kind !== 'story') return [];
+  return termsIn(text, ...(corrects ? SYMPTOMS : ['red flag'])).flatMap(
+    ({ term, start, end }) => {
+      const { negated, past } = contextAt(text, start, end);
+      return negated || past ? [] : term;
+    },
+  );
+}
 
 function read(claim: Claim): Read {
   const facts = [{ ...claim, evidence: [0] }];
@@ -37,6 +49,7 @@ function read(claim: Claim): Read {
     ),
     allergies: claim.kind === 'allergy' ? readAllergies(facts) : [],
     ideas: ideasOf(claim.text),
+    admitted: admittedIn(claim),
   };
 }
 
@@ -54,11 +67,16 @@ const laterDrug: Override = (earlier, later, lines) => {
   )
     return undefined;
   const isClass = next.drug?.kind === 'class' && old.drug?.kind !== 'class';
-  if (isClass)
-    return old.action === 'start' &&
-      /^(?:Declined|Do not start)/.test(later.claim.text)
+  if (isClass) {
+    const ending =
+      old.action === 'takes'
+        ? /^No longer takes the /
+        : /^(?:Declined|Do not start)/;
+    return ['start', 'takes'].includes(old.action) &&
+      ending.test(later.claim.text)
       ? []
       : undefined;
+  }
   const between = textIn(lines, {
     first: earlier.claim.last,
     last: later.claim.last,
@@ -86,7 +104,11 @@ const laterDrug: Override = (earlier, later, lines) => {
     after &&
     before.value !== after.value &&
     (!before.unit || !after.unit || before.unit === after.unit);
-  if (!isRedosed || (old.action !== next.action && !later.claim.corrects))
+  if (
+    !isRedosed ||
+    (old.action !== next.action &&
+      !(isCorrection && BEGINS.includes(next.action)))
+  )
     return undefined;
   if (!isCorrection && old.frequency !== next.frequency) return undefined;
   const doubt = `${next.dose} was also heard for ${old.name}.`;
@@ -112,19 +134,11 @@ const laterAllergy: Override = (earlier, later) => {
 
 /** A symptom that was denied, and then admitted after all. */
 const laterAdmission: Override = ({ claim }, later) => {
-  if (claim.kind !== 'negative' || later.claim.kind !== 'story')
+  if (claim.kind !== 'negative' || later.admitted.length === 0)
     return undefined;
-  const { text, corrects } = later.claim;
-  const admitted = termsIn(
-    text,
-    ...(corrects ? SYMPTOMS : ['red flag']),
-  ).filter(({ start, end }) => {
-    const { negated, past } = contextAt(text, start, end);
-    return !negated && !past;
-  });
   const denied = termsIn(claim.text, ...SYMPTOMS).find(
     ({ term, start, end }) =>
-      admitted.some((it) => it.term === term) &&
+      later.admitted.includes(term) &&
       /(?:Denies|,|or) $/.test(claim.text.slice(0, start)) &&
       /^(?:[,.]| or)/.test(claim.text.slice(end)),
   );
@@ -133,7 +147,7 @@ const laterAdmission: Override = ({ claim }, later) => {
   return rest ? [{ ...claim, text: rest }] : [];
 };
 
-const laterRefusal: Override = ({ claim }, later) => {
+const laterRefusal: Override = ({ claim, ideas }, later) => {
   if (claim.kind !== 'plan' || later.claim.kind !== 'plan') return undefined;
   if (!/^(?:Order|Refer|Schedule|Start|Administered)\b/.test(claim.text))
     return undefined;
@@ -146,8 +160,7 @@ const laterRefusal: Override = ({ claim }, later) => {
     (!later.claim.corrects && !later.claim.text.startsWith('Declined'))
   )
     return undefined;
-  const ideas = ideasOf(refused);
-  if (shareWithin(ideas, ideasOf(claim.text)) < 1) return undefined;
+  if (shareWithin(ideasOf(refused), ideas) < 1) return undefined;
   const at = claim.text.toLowerCase().indexOf(refused.toLowerCase());
   const rest =
     at > 0 && / and /.test(claim.text)
@@ -199,6 +212,7 @@ const namedAsAllergy: Override = ({ claim, drugs: [taken] }, later) => {
   return isSameTalk && isAllergen && taken?.action === 'takes' ? [] : undefined;
 };
 
+const OVERRULED = ['medication', 'allergy', 'negative', 'plan'];
 const OVERRIDES = [
   namedAsAllergy,
   laterDrug,
@@ -216,6 +230,7 @@ export function applyCorrections(claims: Claim[], lines: Line[]): Claim[] {
       const corrected = correctedBy(later, standing);
       standing = standing.flatMap((earlier) => {
         if (earlier === corrected) return [];
+        if (!OVERRULED.includes(earlier.claim.kind)) return earlier;
         for (const override of OVERRIDES) {
           const left = override(earlier, later, lines);
           if (left) return left.map(read);

@@ -2,12 +2,14 @@ import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
 import { checkCondition } from './rules/condition';
 import { checkCertainty, checkProblemName } from './rules/diagnosis';
+import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
 import type { Check, Fault } from './rules/fault';
 import { checkNegation } from './rules/negation';
 import { checkNumbers } from './rules/number';
 import { checkOwner } from './rules/owner';
 import { checkPrescription } from './rules/prescription';
+import { checkSex } from './rules/sex';
 import { checkSide } from './rules/side';
 import { checkCommand, checkSpeaker, checkWorth } from './rules/source';
 import { checkWording } from './rules/wording';
@@ -21,8 +23,10 @@ const CHECKS: Check[] = [
   checkDrug,
   checkAllergy,
   checkPrescription,
+  checkDosage,
   checkNumbers,
   checkSide,
+  checkSex,
   checkProblemName,
   checkCertainty,
   checkCondition,

@@ -1,8 +1,11 @@
 import type { Utterance } from '@chartwren/core';
 import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
+import { namesProblem } from '../findings/format';
 import { readDrugActions } from '../note/reading/drugActions';
+import { toDigits } from '../text/numbers';
 import type { Claim } from './claim';
+import { findSides } from './sides';
 import { linesIn } from './talk/passage';
 import { findTerms, otherWords } from './terms';
 import { spliced } from './words';
@@ -20,6 +23,35 @@ function unknownDrug(claim: Claim): string | undefined {
       !EVERYDAY_REMEDY.test(name) &&
       findTerms(name).length === 0,
   )?.name;
+}
+
+/** A drug, dose, side or diagnosis that may have been misheard. */
+function weightyDoubt(
+  claim: Claim,
+  unsure: string[],
+  lines: Line[],
+): string | null {
+  const name = namesProblem(claim.kind) ? (claim.problem ?? '') : '';
+  const drugs = findDrugs(claim.text).map(({ spoken }) => spoken);
+  const doses = drugs.length > 0 ? (claim.text.match(/\d+/g) ?? []) : [];
+  const sides = findSides(claim.text).map(({ side }) => side);
+  const weighty = [
+    ...drugs,
+    ...doses,
+    ...sides,
+    ...(name.match(/\p{L}{4,}/gu) ?? []),
+  ];
+  const word = weighty.find((it) =>
+    unsure.some((heard) => toDigits(heard) === it.toLowerCase()),
+  );
+  if (word) return `"${word}" was hard to hear.`;
+  const [said, prefix, root] = /\b(hyper|hypo)(\p{L}+)/iu.exec(name) ?? [];
+  const opposite = `${prefix?.toLowerCase() === 'hypo' ? 'hyper' : 'hypo'}${root}`;
+  const isConfusable =
+    said && lines.some(({ text }) => text.toLowerCase().includes(opposite));
+  return isConfusable
+    ? `Both "${said.toLowerCase()}" and "${opposite}" were heard.`
+    : null;
 }
 
 /** Marks a drug name that is none we know, and flags words that were barely heard. */
@@ -43,6 +75,7 @@ export function withHearingDoubts(
   const unsure = cited
     .flatMap((it) => it.unsure ?? [])
     .map((word) => word.toLowerCase());
+  const doubt = claim.doubt ?? weightyDoubt(claim, unsure, lines);
   const text = otherWords(claim.text).reduceRight((written, word) => {
     const heard = written.slice(word.start, word.end);
     const isDoubted =
@@ -51,5 +84,5 @@ export function withHearingDoubts(
       findDrugs(heard).length === 0;
     return isDoubted ? spliced(written, word, `${heard} [unclear]`) : written;
   }, claim.text);
-  return { ...claim, text };
+  return { ...claim, text, doubt };
 }

@@ -58,6 +58,7 @@ export function findSides(text: string): SideMention[] {
     const isSide =
       POINTS_TO_SIDE.test(before) ||
       after.startsWith("'s") ||
+      (/\b(?:sorry|i mean|wait),? $/i.test(before) && !isOtherSense) ||
       (word === 'right' && /\d $/.test(before) && after.startsWith(',')) ||
       (!isOtherSense && standsAlone);
     return isSide ? { side: word, ...place } : [];

@@ -112,6 +112,7 @@ export function shareWithin(
   ideas: ReadonlySet<string>,
   others: ReadonlySet<string>,
 ): number {
-  const held = [...ideas].filter((idea) => others.has(idea));
-  return held.length / Math.max(1, ideas.size);
+  let held = 0;
+  for (const idea of ideas) held += Number(others.has(idea));
+  return held / Math.max(1, ideas.size);
 }

@@ -1,7 +1,7 @@
 import { ASSESSMENT_PLAN_KINDS, stripMarkup } from '@chartwren/core';
 import { findDrugs } from '../drugs/lexicon';
 import type { Finding } from '../findings/finding';
-import { namesProblem } from './rules/fault';
+import { namesProblem } from '../findings/format';
 import { asSentence, capitalised, spliced, withoutStop } from './words';
 
 /** Spellings that are misread on a chart, and what to write for them. */
@@ -9,7 +9,7 @@ const SAFE_SPELLING: [RegExp, string][] = [
   [/(?<![\w.])\.(?=\d)/g, '0.'],
   [/(?<=\d) ?(?:µg|μg|ug)\b/g, ' mcg'],
   [/(?<=\d) ?(?:IU|U)\b(?!\/)/g, ' units'],
-  [/(?<=\d) ?(?:ccs?|mls?)\b/g, ' mL'],
+  [/(?<=\d) ?(?:ccs?|mi?ls?)\b/g, ' mL'],
   [/(?<=\d)(?=(?:mg|mcg|mL|mEq)\b)/g, ' '],
   [/(?:\.0+|(\.\d*[1-9])0+)(?= (?:mg|mcg|g|mL|mEq|units?)\b(?!\/d?L))/g, '$1'],
   [/\bq\.?o\.?d\b/gi, 'every other day'],
@@ -19,6 +19,7 @@ const SAFE_SPELLING: [RegExp, string][] = [
   [/\bq\.?i\.?d\b/gi, '4 times daily'],
   [/\b(?:qhs|QHS|HS)\b(?!-)/g, 'at bedtime'],
   [/\bp\.?r\.?n\b/gi, 'as needed'],
+  [/(?<=\d) (?=\d+ times\b)/g, ', '],
   [/^D\/C\b/i, 'Stop'],
   [/\bHCTZ\b/gi, 'hydrochlorothiazide'],
   [/\bMTX\b/g, 'methotrexate'],
@@ -39,6 +40,11 @@ const PLAINER: [RegExp, string][] = [
   ],
   [/^Advised to avoid /, 'Avoid '],
   [/^Advised to weigh (?:\w*self )?daily/, 'Advised daily weights'],
+  [
+    /^(?:(?:the )?patient )?(?:presents|here|comes in)(?: today)? (?:with|for) /i,
+    '',
+  ],
+  [/\bmyself\b(?![^"]*"$)/g, 'self'],
   [/^Family: (?=no )/, ''],
   [/\b([Ff])eeled\b/g, '$1elt'],
   [/\byour\b(?![^"]*"$)/g, 'the'],
@@ -75,9 +81,9 @@ export function tidied(finding: Finding): Finding[] {
   const problem = /\p{L}/u.test(name) ? name : null;
   const isWho = /^\d+-\w+-old(?: \w+)?\.$/.test(text);
   const unnamed =
-    namesProblem(finding) && !problem ? 'reasoning' : finding.kind;
+    namesProblem(finding.kind) && !problem ? 'reasoning' : finding.kind;
   const kind = isWho ? 'story' : unnamed;
-  return text || namesProblem({ kind })
+  return text || namesProblem(kind)
     ? [{ ...finding, kind, text, problem }]
     : [];
 }

@@ -8,9 +8,8 @@ import {
   type Note,
   type NoteSection,
 } from '@chartwren/core';
+import { namesProblem } from '../findings/format';
 import { labelKinds, typedFacts } from './typedFacts';
-
-const names = ({ kind }: Fact) => kind === 'diagnosis' || kind === 'suspected';
 
 /** The kinds under the nearest label above, as far back as a blank line. */
 function labelledKinds(body: string, start: number): FactKind[] | undefined {
@@ -29,7 +28,7 @@ function refiled(fact: Fact, heading: Fact[], problem: string | null): Fact {
   return {
     ...fact,
     problem,
-    kind: names(fact) && !agrees ? 'reasoning' : fact.kind,
+    kind: namesProblem(fact.kind) && !agrees ? 'reasoning' : fact.kind,
   };
 }
 

@@ -1,13 +1,14 @@
 import { contextAt } from '../context';
 import { isRelative, relativeName } from '../rules/owner';
 import { asCharted } from '../talk/ownWords';
-import { lineTerms, lineWords, only } from '../talk/passage';
+import { lineTerms, lineWords, only, textIn } from '../talk/passage';
 import { answerTo, NEGATIVE, stanceAt, stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
 import {
   CONDITIONS,
   isSupported,
   SYMPTOMS,
+  termsIn,
   termsOfGroup,
   type Term,
   type TermMention,
@@ -118,6 +119,33 @@ export const recoverComplaints: Recovery = (heard) => {
   });
 };
 
+const ORGAN_TROUBLE =
+  /\b(?:stage \d|failing|failure|dialysis|transplant|shot\b|\d+%|weak|bad|scarr|damage)/i;
+
+/** "The kidney doctor says stage 4": a failing organ, told in no set words. */
+export const recoverOrganTrouble: Recovery = (heard) => {
+  const { lines, index, text, claims, byClinician } = heard;
+  const [organ] = byClinician
+    ? []
+    : termsIn(text, 'site').filter(({ term }) =>
+        /^(?:kidney|liver)$/.test(term.name),
+      );
+  if (!organ || whose(lines, index, organ.start, organ.end)) return [];
+  const name = new RegExp(
+    organ.term.name === 'kidney' ? 'kidney|renal|CKD' : 'liver|hepat|cirrho',
+    'i',
+  );
+  if (claims.some((claim) => name.test(`${claim.problem} ${claim.text}`)))
+    return [];
+  const last =
+    ORGAN_TROUBLE.test(text) || lines[index + 1]?.role !== lines[index]?.role
+      ? index
+      : index + 1;
+  const words = textIn(lines, { first: index, last }).replace('\n', ' ');
+  const quoted = ORGAN_TROUBLE.test(words) && asCharted(words, false);
+  return quoted ? [recovered('history', quoted, { first: index, last })] : [];
+};
+
 /** A red flag is charted in the patient's words, even if nobody took it up. */
 export const recoverRedFlags: Recovery = (heard) => {
   const { lines, index, text, byClinician } = heard;
@@ -144,15 +172,19 @@ export const recoverRedFlags: Recovery = (heard) => {
         last.start,
         last.end,
       );
+      // "Can't feel" and "without trying" are the complaint, not its denial.
+      const isLack =
+        cue.includes('without') ||
+        /\bcan(?:'t|not) (?:really )?$/i.test(text.slice(0, first.start));
       const isDenied =
-        negated ||
-        stancesOn(term, lines, {
-          first: Math.max(0, index - 2),
-          last: index,
-        }).has('absent');
-      const isOwn =
-        !whose(lines, index, first.start, last.end) &&
-        !NEGATIVE.test(text.slice(first.start, last.end));
+        !isLack &&
+        (negated ||
+          NEGATIVE.test(text.slice(first.start, last.end)) ||
+          stancesOn(term, lines, {
+            first: Math.max(0, index - 2),
+            last: index,
+          }).has('absent'));
+      const isOwn = !whose(lines, index, first.start, last.end);
       return (
         !isDenied && !conditional && !asked && isOwn && !isCovered(heard, term)
       );

@@ -5,7 +5,7 @@ import { readDrugActions } from '../../note/reading/drugActions';
 import type { Claim } from '../claim';
 import { contextAt, isQuestion } from '../context';
 import { asCharted } from '../talk/ownWords';
-import { around, only, textIn } from '../talk/passage';
+import { around, only, remembered, textIn } from '../talk/passage';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
 import { ALL_WELL, answerTo, isNo, isYes, NEGATIVE } from '../talk/stance';
 import { whose } from '../talk/whose';
@@ -42,17 +42,18 @@ const ORDERS = [
   'hold',
 ];
 
+const drugsOf = remembered(({ text }: Claim) => findDrugs(text));
+const actionsOf = remembered((claim: Claim) =>
+  readDrugActions([{ ...claim, evidence: [0] }]),
+);
+
 function about(claims: Claim[], { drug }: SpokenDrug): Claim[] {
-  return claims.filter(
-    ({ text }) =>
-      text.includes(` ${drug.name} `) ||
-      findDrugs(text).some(
-        (written) =>
-          covers(drug, written) ||
-          (written.kind === 'class' &&
-            covers(written, drug) &&
-            !/^(?:Takes|Uses|Allergic)/.test(text)),
-      ),
+  return claims.filter((claim) =>
+    drugsOf(claim).some(
+      (written) =>
+        covers(drug, written) ||
+        (claim.kind === 'plan' && covers(written, drug)),
+    ),
   );
 }
 
@@ -62,7 +63,13 @@ function allergy(
 ): Recovered | undefined {
   const { text, index, lines, byClinician } = heard;
   const { negated, conditional } = contextAt(text, drug.start, drug.end);
-  if (asked || negated || conditional) return undefined;
+  if (
+    asked ||
+    negated ||
+    conditional ||
+    /\b(?:unlikely|doubt|ruled out|not an?|isn't)\b/i.test(text)
+  )
+    return undefined;
   const question = prompt(heard);
   const [after = ''] = text.slice(drug.end).split(/\bbut\b/);
   const following =
@@ -92,12 +99,27 @@ function allergy(
       ? CAUSES.test(after)
       : /\bso (?:does|did) $/i.test(text.slice(0, drug.start)) &&
         REACTIONS.some(([, words]) => words.test(text)));
-  if (!isAnswer && !isStated && !isDescribed) return undefined;
+  const followedIt =
+    !byClinician &&
+    REACTIONS.some(([, words]) => words.test(after)) &&
+    /^(?: \w+){0,3} and (?:then )?(?:i |s?he )?(?:got|was|had|broke|came|my|his|her)\b/i.test(
+      after,
+    );
+  const isPlain = isAnswer || isStated || isDescribed;
+  if (
+    (!isPlain && !followedIt) ||
+    (lines[index]?.role === 'patient' && /^(?: too)?,? s?he\b/i.test(after))
+  )
+    return undefined;
   const aside = reactions.length > 0 ? ` (${reactions.join(', ')})` : '';
-  return recovered('allergy', `Allergic to ${drug.spoken}${aside}.`, {
-    first: isAnswer ? question.first : index,
-    last: index,
-  });
+  return recovered(
+    'allergy',
+    `${isPlain ? 'Allergic' : 'Possible allergy'} to ${drug.spoken}${aside}.`,
+    {
+      first: isAnswer ? question.first : index,
+      last: index,
+    },
+  );
 }
 
 function order(
@@ -117,7 +139,7 @@ function order(
   const plans = known.filter(
     (claim) =>
       claim.kind === 'plan' &&
-      readDrugActions([{ ...claim, evidence: [0] }]).some(
+      actionsOf(claim).some(
         ({ action }) =>
           action !== 'mentioned' &&
           (action !== 'conditional' || claim.last <= index + 1),
@@ -166,7 +188,10 @@ function taken(heard: Heard, spoken: SpokenDrug): Recovered | undefined {
   const { negated, past, conditional } = contextAt(text, drug.start, drug.end);
   if (negated || past || conditional || (asked && !isConfirmed))
     return undefined;
-  if (intent !== 'takes' && !isListed) return undefined;
+  const isOfAnother =
+    lines[index]?.role === 'patient' &&
+    /\bs?he\b/i.test(text.slice(0, drug.start));
+  if ((intent !== 'takes' && !isListed) || isOfAnother) return undefined;
   const span = {
     first: isListed ? question.first : index,
     last: reply?.first ?? index,

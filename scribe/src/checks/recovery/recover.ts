@@ -4,7 +4,11 @@ import type { Claim } from '../claim';
 import { isCommand } from '../talk/commands';
 import { isClinician } from '../talk/passage';
 import { tidied } from '../tidy';
-import { recoverComplaints, recoverRedFlags } from './complaints';
+import {
+  recoverComplaints,
+  recoverOrganTrouble,
+  recoverRedFlags,
+} from './complaints';
 import { recoverDecisions, recoverPrecaution } from './decisions';
 import { recoverDrugs, recoverNoAllergies } from './drugs';
 import { recoverExamination } from './examination';
@@ -18,6 +22,7 @@ const RECOVERIES: Recovery[] = [
   recoverDrugs,
   recoverNoAllergies,
   recoverComplaints,
+  recoverOrganTrouble,
 ];
 
 /**

@@ -1,7 +1,7 @@
 import type { FactKind } from '@chartwren/core';
 import type { Finding, Line } from '../../findings/finding';
 import type { Claim } from '../claim';
-import type { Span } from '../talk/passage';
+import { remembered, type Span } from '../talk/passage';
 import { findTerms, type Term } from '../terms';
 
 /** A finding that code read from the talk. */
@@ -40,16 +40,13 @@ export function recovered(
   };
 }
 
-const claimTerms = new WeakMap<Claim, Set<Term>>();
+const claimTerms = remembered(
+  ({ problem, text }: Claim) =>
+    new Set(findTerms(`${problem ?? ''}. ${text}`).map(({ term }) => term)),
+);
 
 export function namesTerm(claim: Claim, term: Term): boolean {
-  const terms =
-    claimTerms.get(claim) ??
-    new Set(
-      findTerms(`${claim.problem ?? ''}. ${claim.text}`).map((it) => it.term),
-    );
-  claimTerms.set(claim, terms);
-  return terms.has(term);
+  return claimTerms(claim).has(term);
 }
 
 export function citing(claims: Claim[], index: number): Claim[] {

@@ -1,65 +1,133 @@
 import { findDrugs } from '../../drugs/lexicon';
-import { readAllergies } from '../../note/reading/allergies';
+import type { Finding, Line } from '../../findings/finding';
+import { readAllergies, type Allergy } from '../../note/reading/allergies';
 import { covers } from '../../note/reading/currentDrugs';
-import { around, isClinician, linesIn, textIn, widened } from '../talk/passage';
+import { isQuestion } from '../context';
+import {
+  around,
+  isClinician,
+  linesIn,
+  stemsIn,
+  textIn,
+  widened,
+} from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { firstFault, type Check } from './fault';
+import { answerTo, isNo } from '../talk/stance';
+import { stemsOf } from '../words';
+import { firstFault, type Check, type Fault } from './fault';
 
 const NOT_AN_ALLERGY =
-  /\b(?:not|n't) (?:really |actually |truly )?(?:an? )?(?:true |real |actual )?allerg|\bside effect|\bintoleran/i;
+  /(?:\bnot|n't) (?:really |actually |truly )?(?:an? )?(?:true |real |actual )?allerg|\bside effect|\bintoleran/i;
+const IS_AN_ALLERGY =
+  /\bnot (?:just )?a side effect|(?<!(?:not|n't) a )\b(?:real|true) (?:one|allergy)|\?$/i;
+const CLEARED =
+  /(?:\bnot|n't|never been|no longer) allergic|\b(?:s?he's|i'm) not\b(?=[,.]|$)|\b(?:no|never had (?:an?|any)|without (?:an?y? )?) ?(?:trouble|problems?|issues?|reactions?)\b|(?<!n't |not )\btolerate|(?:\b(?:is|are|was|do|did)|'s|'m) (?:just )?(?:fine|okay)\b|\bnever\b/i;
+const HARM =
+  /(?<!not |n't |been |longer )\ballergic\b|\b(?:hives|rash|welts|sw[eo]ll\w*|anaphyl\w+|throat|blister\w*|itch\w*|puffed)\b/i;
 const REACH = 12;
 
-/** An allergy is neither a denied one nor one that the clinician called a side effect. */
+/** The statement that last names the substance, or the answer if it was asked about. */
+function lastWordOn(
+  { substance }: Allergy,
+  finding: Finding,
+  lines: Line[],
+): string | undefined {
+  const [stem = ''] = stemsOf(substance).sort((a, b) => b.length - a.length);
+  const [index, line] =
+    linesIn(lines, finding).findLast(([at]) =>
+      stemsIn(lines, { first: at, last: at }).has(stem),
+    ) ?? [];
+  if (index === undefined || !line) return undefined;
+  if (!isQuestion(line.text)) {
+    return line.text
+      .split(/\bbut\b|;|, (?=just|only|s?he does)/)
+      .findLast((clause) => stemsOf(clause).includes(stem));
+  }
+  if (/\b(?:besides|other than|apart from|except)\b/i.test(line.text))
+    return undefined;
+  const reply = answerTo(lines, index);
+  const answer = reply ? textIn(lines, reply) : '';
+  return /allerg|react|trouble|problem/i.test(line.text) && isNo(answer)
+    ? 'not allergic'
+    : answer;
+}
+
+/** The line where someone calls the reaction to this drug a side effect. */
+function verdictOn(
+  { substance }: Allergy,
+  finding: Finding,
+  lines: Line[],
+): number | undefined {
+  const [drug] = findDrugs(substance);
+  const span = around(finding, 0, REACH);
+  const said = spokenDrugs(lines, span);
+  return linesIn(lines, span).find(([index, { text }]) => {
+    const at = text.search(NOT_AN_ALLERGY);
+    if (
+      !drug ||
+      at < 0 ||
+      IS_AN_ALLERGY.test(text) ||
+      (index > finding.last && !isClinician(lines, index))
+    )
+      return false;
+    const subject =
+      said.findLast((it) => it.index === index && it.drug.start < at) ??
+      said.findLast((it) => it.index < index);
+    const rivals = said.filter(
+      (it) => it.index === subject?.index && it.index < index,
+    );
+    return subject && [subject, ...rivals].every((it) => covers(drug, it.drug));
+  })?.[0];
+}
+
+function allergyFault(
+  allergy: Allergy,
+  finding: Finding,
+  lines: Line[],
+): Fault | undefined {
+  const { status, substance } = allergy;
+  if (status !== 'allergy' && status !== 'denied') return undefined;
+  const words = lastWordOn(allergy, finding, lines) ?? '';
+  const verdict = verdictOn(allergy, finding, lines);
+  if (status === 'denied') {
+    const isCleared =
+      verdict !== undefined ||
+      CLEARED.test(textIn(lines, finding)) ||
+      CLEARED.test(words) ||
+      (/\b(?:no|not|passed|negative)\b/i.test(words) && !HARM.test(words));
+    return isCleared
+      ? undefined
+      : { doubt: `An allergy to ${substance} was not heard to be denied.` };
+  }
+  if (verdict !== undefined && !/(?:\bnot|n't) allergic to/i.test(words)) {
+    const text = finding.text.replace(
+      /^Allergic to (?=[^,]*(?:\(|$))(?![^(]* and )/,
+      'Intolerance to ',
+    );
+    return {
+      doubt: `The reaction to ${substance} was called a side effect.`,
+      mend:
+        text === finding.text || CLEARED.test(words)
+          ? undefined
+          : [widened({ ...finding, text }, verdict)],
+    };
+  }
+  return CLEARED.test(words) && !HARM.test(words)
+    ? { doubt: `An allergy to ${substance} was heard as denied.` }
+    : undefined;
+}
+
+/** An allergy was neither denied nor called a side effect, and a denied one was denied. */
 export const checkAllergy: Check = (finding, lines) => {
   if (finding.kind !== 'allergy') return undefined;
-  const allergies = readAllergies([{ ...finding, evidence: [] }]);
   if (
-    !/allerg|intoleran|tolerat|reaction|nkda|fever/i.test(finding.text) &&
-    /^No\b/.test(finding.text)
+    /^No\b/.test(finding.text) &&
+    !/allerg|intoleran|reaction/i.test(finding.text)
   ) {
     return { doubt: 'This is not about allergies.', mend: [] };
   }
-  return firstFault(allergies, ({ status, substance }) => {
-    const [drug] = findDrugs(substance);
-    if (status !== 'allergy' || !drug) return undefined;
-    const said = spokenDrugs(lines, around(finding, 0, REACH));
-    const isDenied = said.some(
-      ({ drug: it, index }) =>
-        index <= finding.last &&
-        covers(drug, it) &&
-        /\b(?:not|n't|never been) allergic to (?:the )?$/i.test(
-          lines[index]?.text.slice(0, it.start) ?? '',
-        ),
-    );
-    if (isDenied)
-      return { doubt: `An allergy to ${substance} was heard as denied.` };
-    const [verdict] =
-      linesIn(lines, around(finding, 0, REACH)).find(([index, { text }]) => {
-        const at = text.search(NOT_AN_ALLERGY);
-        if (
-          at < 0 ||
-          !isClinician(lines, index) ||
-          /\bnot (?:just )?a side effect|\?$/.test(text)
-        )
-          return false;
-        const subject = said.findLast(
-          (it) =>
-            it.index < index || (it.index === index && it.drug.start < at),
-        );
-        const sameLine = said.filter((it) => it.index === subject?.index);
-        return subject && sameLine.every((it) => covers(drug, it.drug));
-      }) ?? [];
-    if (
-      verdict === undefined ||
-      (/\b(?:real|true) (?:one|allergy)/.test(textIn(lines, finding)) &&
-        verdict <= finding.last)
-    )
-      return undefined;
-    const text = finding.text.replace(/^Allergic to/, 'Intolerance to');
-    const isPlain = text !== finding.text && allergies.length === 1;
-    return {
-      doubt: `The clinician called the reaction to ${substance} a side effect.`,
-      mend: isPlain ? [widened({ ...finding, text }, verdict)] : undefined,
-    };
-  });
+  const allergies = readAllergies([{ ...finding, evidence: [] }]);
+  return firstFault(allergies, (allergy) =>
+    allergyFault(allergy, finding, lines),
+  );
 };

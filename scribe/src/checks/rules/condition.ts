@@ -1,6 +1,6 @@
 import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
-import { around, isClinician, textIn } from '../talk/passage';
+import { around, isClinician, runningOn, textIn } from '../talk/passage';
 import { isOnlyPossible, spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences } from '../talk/stance';
 import { termsIn } from '../terms';
@@ -20,6 +20,8 @@ const AS_POSSIBILITY: Record<string, string> = {
 };
 const IF_CLAUSE =
   /\bif (?:(?!\b(?:then|we|i|let's|you(?:'d|'ll| can| could| should| would))\b)[^,.])+/i;
+const IF_AFTER =
+  /^(?:[\w-]+,? ){1,4}(?<!see |check |out )(?:only )?if (?:we need to|needed|(?:\S+ ){1,3}(?:still|not|no better|doesn't|don't|worse|persists?|positive))/i;
 const AGREED =
   /\b(?:let's (?:do|try|go)|i'll (?:send|order|put|write|call|try|take)|sounds good|go ahead|sure|yes|please)\b/i;
 
@@ -48,15 +50,25 @@ export const checkCondition: Check = (finding, lines) => {
       : [];
   const spoken = places
     .filter(({ index }) => isClinician(lines, index))
-    .map(({ index, start }) => ({
-      index,
-      start,
-      line: lines[index]?.text ?? '',
-    }));
+    .map(({ index, start }) => {
+      const { text: line, offset } = runningOn(lines, index);
+      return { index, start: start + offset, line };
+    });
   const last = spoken.at(-1);
-  if (!last || !spoken.every(({ line, start }) => isOnlyPossible(line, start)))
+  if (
+    !last ||
+    !spoken.every(
+      ({ line, start }) =>
+        isOnlyPossible(line, start) || IF_AFTER.test(line.slice(start)),
+    )
+  )
     return undefined;
-  const clause = IF_CLAUSE.exec(last.line.slice(0, last.start))?.[0].trim();
+  const words = isOnlyPossible(last.line, last.start)
+    ? last.line.slice(0, last.start)
+    : last.line.slice(last.start);
+  const clause = IF_CLAUSE.exec(
+    words.replace(/if we need to/i, 'if needed,'),
+  )?.[0].trim();
   // An offer that is taken up is a plan.
   if (
     !clause &&

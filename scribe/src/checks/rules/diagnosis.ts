@@ -1,4 +1,5 @@
 import type { Finding, Line } from '../../findings/finding';
+import { namesProblem } from '../../findings/format';
 import { contextAt } from '../context';
 import {
   around,
@@ -6,13 +7,14 @@ import {
   lineTerms,
   linesIn,
   lineWords,
+  runningOn,
   textIn,
 } from '../talk/passage';
 import { answerTo, isNo, occurrences, type Occurrence } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { CONDITIONS, findTerms, otherWords } from '../terms';
 import { capitalised, spliced, wordsOf } from '../words';
-import { namesProblem, type Check } from './fault';
+import type { Check } from './fault';
 import { unsaidParts } from './wording';
 
 const QUALIFIERS =
@@ -87,7 +89,7 @@ function spokenName(
 /** A problem is named in words that were said, with the qualifiers said of it. */
 export const checkProblemName: Check = (finding, lines) => {
   const { problem } = finding;
-  if (!namesProblem(finding) || !problem) return undefined;
+  if (!namesProblem(finding.kind) || !problem) return undefined;
   const renamed = (name: string) => [
     {
       ...finding,
@@ -125,17 +127,24 @@ export const checkProblemName: Check = (finding, lines) => {
 
 type Holding = 'certain' | 'uncertain' | 'unfounded';
 
-function holding({ index, start, end }: Occurrence, lines: Line[]): Holding {
-  const text = lines[index]?.text ?? '';
+function holding(at: Occurrence, lines: Line[]): Holding {
+  const { index } = at;
+  const { text, offset } = runningOn(lines, index);
+  const [start, end] = [at.start + offset, at.end + offset];
   // Only the words close by count: talk runs on without stops.
-  const from = text.slice(0, start).split(' ').slice(0, -9).join(' ').length;
+  const from = text.slice(0, start).split(' ').slice(0, -11).join(' ').length;
   const context = contextAt(text.slice(from), start - from, end - from);
   const lead = text.slice(from, start);
   const reply = context.asked ? answerTo(lines, index) : undefined;
-  if (/\b(?:your|for the)(?: \w+){0,2} $/i.test(lead) && !context.other)
+  if (
+    /\b(?:your|for the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $/i.test(
+      lead,
+    ) &&
+    !context.other
+  )
     return 'certain';
   if (
-    (context.other && whose(lines, index, start, end)) ||
+    (context.other && whose(lines, index, at.start, at.end)) ||
     context.negated ||
     (reply &&
       (/\b(?:who|whose|anyone|anybody)\b/i.test(lead) ||
@@ -143,7 +152,7 @@ function holding({ index, start, end }: Occurrence, lines: Line[]): Holding {
   )
     return 'unfounded';
   if (
-    context.conditional ||
+    (context.conditional && !context.uncertain) ||
     /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i.test(
       lead,
     ) ||
@@ -159,7 +168,7 @@ function holding({ index, start, end }: Occurrence, lines: Line[]): Holding {
 /** A diagnosis keeps the clinician's certainty, and one that was ruled out goes. */
 export const checkCertainty: Check = (finding, lines) => {
   const { kind, problem } = finding;
-  if (!namesProblem(finding) || !problem) return undefined;
+  if (!namesProblem(finding.kind) || !problem) return undefined;
   const cited = namings(problem, lines, finding);
   const spoken = (
     cited.length > 0 ? cited : namings(problem, lines, around(finding, 400, 3))
@@ -169,7 +178,9 @@ export const checkCertainty: Check = (finding, lines) => {
     const isDisease = findTerms(problem).some(({ term }) =>
       CONDITIONS.includes(term.group),
     );
-    if (isAgreed || !isDisease) return undefined;
+    const isNearly =
+      unsaidParts(problem, finding, lines).length === 0 && cited.length === 0;
+    if (isAgreed || isNearly || !isDisease) return undefined;
     const doubt = 'The clinician was not heard to name this.';
     return { doubt, mend: finding.confidence < 0.3 ? [] : undefined };
   }

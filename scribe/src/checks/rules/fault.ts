@@ -19,7 +19,3 @@ export function firstFault<T>(
   }
   return undefined;
 }
-
-export function namesProblem({ kind }: Pick<Finding, 'kind'>): boolean {
-  return kind === 'diagnosis' || kind === 'suspected';
-}

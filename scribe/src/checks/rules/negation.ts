@@ -75,6 +75,7 @@ function termFault(
       ? cited
       : stancesOn(mention.term, lines, around(finding, 3, 2));
   if (conditional || uncertain || stances.size === 0) return undefined;
+  const words = text.slice(mention.start, mention.end);
   // Past an "and" or a verb, a "not" is seldom still about the term.
   const scope = text
     .slice(0, mention.start)
@@ -82,13 +83,16 @@ function termFault(
   if (
     negated &&
     (scope.length < 2 ||
-      /\b(?:and|with|mild)\b/.test(scope.at(-1) ?? '') ||
+      /\b(?:and|with|mild|longer|since|that|the|of)\b|\bin $/.test(
+        scope.at(-1) ?? '',
+      ) ||
+      scope[0]?.toLowerCase().includes(words.toLowerCase()) ||
       /\b(?:cannot|unable)\b/i.test(text))
   )
     return undefined;
-  const words = text.slice(mention.start, mention.end);
   const agrees = negated
-    ? stances.has('absent')
+    ? stances.has('absent') ||
+      (stances.has('maybeAbsent') && !stances.has('present'))
     : [...stances].some((stance) => stance !== 'absent') ||
       NEGATIVE.test(text) ||
       ALL_WELL.test(text) ||
@@ -123,6 +127,19 @@ export const checkNegation: Check = (finding, lines) => {
     return { doubt: 'No denial was heard.', mend: own ? [own] : [] };
   }
   if (kind === 'family' || kind === 'plan') return undefined;
+  const [question = '', answer = '', more] = textIn(lines, finding).split('\n');
+  const isBareNo =
+    !more &&
+    /^any\b.*\?$/i.test(question) &&
+    /^(?:no|nope|none|never|not at all)\W*$/i.test(answer);
+  if (
+    isBareNo &&
+    !NEGATIVE.test(text) &&
+    !ALL_WELL.test(text) &&
+    !/\b(?:non|un)\w|afebrile|only/i.test(text)
+  ) {
+    return { doubt: 'The answer was no.', mend: [] };
+  }
   const terms = termsIn(text, ...SYMPTOMS, 'sign', ...CONDITIONS);
   return firstFault(terms, (mention) => termFault(mention, finding, lines));
 };

@@ -14,6 +14,11 @@ import { retractionOf } from '../talk/retractions';
 import { spliced } from '../words';
 import { firstFault, type Check, type Fault } from './fault';
 
+const SPELLED: Record<string, string> = {
+  mg: 'millig',
+  mcg: 'mic',
+  ml: 'mils?\\b|millil',
+};
 const REACH = 6;
 /** A writer this unsure of an unheard number made it up. */
 const GUESSED = 0.3;
@@ -108,7 +113,9 @@ function unsaidFault(
         findQuantities(text).some(
           (said) =>
             said.value === written.value &&
-            (!said.unit || !written.unit || said.unit === written.unit),
+            (said.unit === written.unit ||
+              (!said.unit && isDoseUnit(written.unit)) ||
+              (!written.unit && isDoseUnit(said.unit))),
         ),
       )
       .sort(
@@ -155,9 +162,10 @@ function unitFault(
     return undefined;
   const doubt = `${wording(finding.text, written)} was not heard with that unit.`;
   const said = same.find(({ unit }) => isSameFamily(unit, written.unit));
-  const isUnitSaid = new RegExp(`\\b(?:${written.unit}|mil|mic)`, 'i').test(
-    textIn(lines, around(finding, said ? 0 : 3, 3)),
-  );
+  const isUnitSaid = new RegExp(
+    `\\b(?:${written.unit}|${SPELLED[written.unit] ?? written.unit})`,
+    'i',
+  ).test(textIn(lines, around(finding, said ? 0 : 3, 3)));
   if (said) {
     const isOnlyReading =
       same.length === 1 && (isDoseUnit(written.unit) || !isUnitSaid);

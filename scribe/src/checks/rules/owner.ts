@@ -4,9 +4,9 @@ import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
 import { contextAt } from '../context';
 import { OTHER_PERSON, RELATIVE } from '../people';
-import { around, textIn } from '../talk/passage';
+import { around, isClinician, linesIn, textIn } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { occurrences } from '../talk/stance';
+import { occurrences, stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
 import { capitalised } from '../words';
@@ -28,6 +28,9 @@ const IS_RELATIVE = new RegExp(`^${RELATIVE}$`, 'i');
 /** What another person does can be the patient's exposure, support or witness. */
 const BEARS_ON_PATIENT =
   /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
+
+const OWN_AILMENT =
+  /\b(?:sorry|forgive|excuse|pardon)\b.*\b(?:i'm|my)\b|\b(?:myself|my own)\b/i;
 
 export function isRelative(person: string): boolean {
   return IS_RELATIVE.test(person);
@@ -70,6 +73,18 @@ function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
 function familyFault(finding: Finding, lines: Line[]): ReturnType<Check> {
   const [written] = findTerms(finding.text.split(':')[0] ?? '').slice(-1);
   if (!written || !/^(?:Mother|Father):/.test(finding.text)) return undefined;
+  const [condition] = termsIn(finding.text, ...CONDITIONS);
+  const stances =
+    condition && stancesOn(condition.term, lines, around(finding, 1, 0));
+  const [asked] = occurrences(written.term, lines, around(finding, 1, 0));
+  if (
+    stances?.size === 1 &&
+    stances.has('absent') &&
+    lines[asked?.index ?? -1]?.text.endsWith('?') &&
+    !/: no\b/.test(finding.text)
+  ) {
+    return { doubt: 'The answer was no.', mend: [] };
+  }
   const people = findTerms(textIn(lines, around(finding, 8, 8))).filter(
     ({ term }) => /^(?:mother|father)$/.test(term.name),
   );
@@ -98,6 +113,20 @@ export const checkOwner: Check = (finding, lines) => {
     return kind === 'story' || kind === 'social'
       ? undefined
       : { doubt, mend: [{ ...finding, kind: 'social' }] };
+  }
+  const cited = linesIn(lines, finding);
+  const isCliniciansOwn =
+    [...PATIENTS_OWN, 'reason', 'family'].includes(kind) &&
+    cited.every(
+      ([at, line]) =>
+        line.role === 'clinician' &&
+        isClinician(lines, at) &&
+        !/\b(?:your?|s?he|patient)\b/i.test(line.text),
+    ) &&
+    OWN_AILMENT.test(textIn(lines, finding));
+  // A wrong speaker tag looks the same, so only a person can settle it.
+  if (isCliniciansOwn) {
+    return { doubt: 'The clinician may have said this of themselves.' };
   }
   if (kind === 'family') return familyFault(finding, lines);
   if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text)) return undefined;

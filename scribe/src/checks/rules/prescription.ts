@@ -1,27 +1,15 @@
-import type { Finding, Line } from '../../findings/finding';
+import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
-import {
-  readDrugActions,
-  type DrugAction,
-} from '../../note/reading/drugActions';
+import type { DrugVerb } from '../../note/reading/drugActions';
 import { around, isClinician, textIn } from '../talk/passage';
-import { findQuantities } from '../talk/quantities';
-import { SECOND_THOUGHT } from '../talk/retractions';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
-import { answerTo, NEGATIVE } from '../talk/stance';
+import { answerTo, isNo, NEGATIVE } from '../talk/stance';
 import { capitalised } from '../words';
-import { firstFault, type Check, type Fault } from './fault';
-
-interface Held {
-  finding: Finding;
-  lines: Line[];
-  written: DrugAction;
-  /** Each time that the drug comes up in the cited lines. */
-  said: SpokenDrug[];
-}
+import type { Fault } from './fault';
+import { forEachDrug, type Held } from './heldDrug';
 
 /** For each written action, the spoken ones that it cannot stand beside. */
-const CONTRARY: Partial<Record<DrugAction['action'], Intent[]>> = {
+const CONTRARY: Partial<Record<DrugVerb, Intent[]>> = {
   start: ['stop', 'hold', 'rejected', 'continue', 'increase', 'decrease'],
   continue: ['stop', 'hold', 'rejected', 'increase', 'decrease'],
   refill: ['stop', 'hold', 'rejected'],
@@ -29,63 +17,46 @@ const CONTRARY: Partial<Record<DrugAction['action'], Intent[]>> = {
   decrease: ['increase', 'continue'],
   stop: ['continue', 'start', 'increase', 'refill'],
   hold: ['continue', 'start', 'increase'],
+  declined: ['continue'],
   takes: ['past', 'rejected'],
 };
 
-const TIMES_A_DAY: [string, RegExp][] = [
-  [
-    'twice daily',
-    /\b(?:twice|2 times|2x)(?! (?:a |per )?(?:week|month|year))|\bb\.?i\.?d\b|every 12|(?:morning|breakfast|wake).*(?:night|evening|bed|dinner|supper)/is,
-  ],
-  [
-    '3 times daily',
-    /\b3 times(?! (?:a |per )?(?:week|month))|\bt\.?i\.?d\b|every 8|\bmeals?\b|lunch|\bnoon/i,
-  ],
-  [
-    '4 times daily',
-    /\b4 times(?! (?:a |per )?(?:week|month))|\bq\.?i\.?d\b|every 6/i,
-  ],
-  ['every other day', /\b(?:every other|alternate) day/i],
-  [
-    'weekly',
-    /\bweekly|(?<!for |in |after )\b(?:a|per|every|each) week|(?:mon|tues|wednes|thurs|fri|satur|sun)day/i,
-  ],
-  [
-    'daily',
-    /(?<!twice |times |for |in )\b(?:daily|(?:a|per|every|each|at|in the) (?:single )?(?:day|morning|night|evening)|everyday|nightly|bedtime|breakfast|dinner|supper|q\.?d)\b/i,
-  ],
-];
-const WRITTEN_TIMES =
-  /(?<![\d-]|to |or |times |twice |once )\b(?:(?:once |twice |[34] times )?daily|every other day|(?:once )?weekly)\b/;
+const ENDING =
+  /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|bin\b|instead|switch|swap|replac|chang|place\b|finish|end\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
+const ENDS_IT =
+  /(?<!(?:not|n't|never|if \w+|can|then) )\b(?:stop(?:ped|ping)?|discontinu\w+|quit|no more of|get rid of|(?:come|came|you|me|i'm|im) off(?: of)?|ditch|toss|gave up on)(?: taking| using)? (?:it|that|those|them|both)\b(?! if| when| after| before)|\bnot any ?more\b|\byour last (?:one|dose|pill)\b|\bnever (?:picked it up|filled it|started it|took it)/i;
+const UP =
+  /\b(?:increas|rais|up\b|upping|higher|doubl|bump|boost|more\b|stronger|add)/i;
+const DOWN =
+  /\b(?:decreas|reduc|down\b|lower|hal[fv]|cut|less\b|taper|wean|drop|back (?:off|to))/i;
+const ASSENT =
+  /\b(?:yes|yeah|yep|sure|okay|fine|of course|absolutely|can do|will do|good idea|i'll|let's|refill\w*|sen[dt]|done)\b|\d/i;
 
-function actionFault({
-  finding,
-  lines,
-  written,
-  said,
-}: Held): Fault | undefined {
-  const isPlan = finding.kind === 'plan';
-  const own = said.filter(
-    ({ index, asked }) => !asked && (!isPlan || isClinician(lines, index)),
+/** The talk from a mention up to the next drug that is another one. */
+function followedBy(
+  { lines, finding }: Held,
+  { drug, index }: SpokenDrug,
+  reach: number,
+): string {
+  const rest = textIn(lines, {
+    first: index,
+    last: finding.last + reach,
+  }).slice(drug.end);
+  return rest.slice(
+    0,
+    findDrugs(rest).find((next) => !covers(next, drug))?.start,
   );
-  const last = own.findLast(({ intent }) => intent);
-  const contrary = CONTRARY[written.action] ?? [];
-  if (
-    !last?.intent ||
-    last.conditional ||
-    own.some(({ intent }) => intent && !contrary.includes(intent))
-  )
-    return undefined;
+}
+
+function rewritten(
+  { finding, written }: Held,
+  intent: Intent,
+  spoken: SpokenDrug,
+): Fault {
   const doubt = `What was said of ${written.name} differs from this.`;
-  const later = textIn(lines, { first: last.index, last: finding.last }).slice(
-    last.drug.end,
-  );
-  if (SECOND_THOUGHT.test(later) || finding.corrects) return undefined;
-  const { intent, directions } = last;
   // Only the plainest sentence is rewritten; a person judges the rest.
   if (
-    !/^\w+ $/.test(finding.text.slice(0, written.drug?.start)) ||
-    last.index < finding.last
+    !/^(?:\w+|Do not start) $/.test(finding.text.slice(0, written.drug?.start))
   )
     return { doubt };
   const keepsDose = [
@@ -95,14 +66,99 @@ function actionFault({
     'decrease',
     'refill',
   ].includes(intent);
-  const joint = /crease$/.test(intent) && last.dose ? ' to ' : ' ';
-  const verb = isPlan
-    ? capitalised(intent.replace('rejected', 'no'))
-    : intent === 'past'
-      ? 'Previously took'
-      : 'Does not take';
-  const text = `${`${verb} ${written.name}${keepsDose ? joint + directions : ''}`.trim()}.`;
+  const joint = /crease$/.test(intent) && spoken.dose ? ' to ' : ' ';
+  const told = intent === 'past' ? 'Previously took' : 'Does not take';
+  const verb =
+    finding.kind === 'plan'
+      ? capitalised(intent.replace('rejected', 'no'))
+      : told;
+  const text = `${`${verb} ${written.name}${keepsDose ? joint + spoken.directions : ''}`.trim()}.`;
   return { doubt, mend: [{ ...finding, text }] };
+}
+
+/** The words beside the drug plainly do something else with it. */
+function contraryFault(held: Held): Fault | undefined {
+  const { finding, lines, written, said } = held;
+  const own = said.filter(
+    ({ index, asked, intent }) =>
+      (!asked || intent === 'past') &&
+      (finding.kind !== 'plan' || isClinician(lines, index)),
+  );
+  const last = own.findLast(
+    ({ intent, conditional }) => intent && !conditional,
+  );
+  if (!last?.intent || !CONTRARY[written.action]?.includes(last.intent))
+    return undefined;
+  const isReversal = ['stop', 'rejected', 'past'].includes(last.intent);
+  if (!isReversal && own.some(({ intent }) => intent === written.action))
+    return undefined;
+  if (last.index === finding.last) return rewritten(held, last.intent, last);
+  return finding.corrects
+    ? undefined
+    : { doubt: `What was said of ${written.name} differs from this.` };
+}
+
+/** "I quit it in June", "so no more of that". */
+function endedFault(held: Held): Fault | undefined {
+  const { written, said, lines } = held;
+  const last = said.at(-1);
+  if (
+    !last ||
+    !['takes', 'continue'].includes(written.action) ||
+    last.intent === 'continue'
+  )
+    return undefined;
+  const [own = '', ...later] = followedBy(held, last, 1).split('\n');
+  const speaks = (at: number) =>
+    isClinician(lines, last.index + at) === (written.action === 'continue');
+  const reply =
+    last.asked && spokenDrugs(lines, held.finding).length === 1
+      ? answerTo(lines, last.index)
+      : undefined;
+  const isDenied =
+    reply &&
+    last.intent === 'takes' &&
+    isNo(textIn(lines, reply)) &&
+    textIn(lines, reply).length < 12;
+  const isEnded = [own, ...later].some(
+    (text, at) => speaks(at) && ENDS_IT.test(text),
+  );
+  if (!isEnded && !isDenied) return undefined;
+  return rewritten(
+    held,
+    written.action === 'continue' ? 'stop' : isEnded ? 'past' : 'rejected',
+    last,
+  );
+}
+
+/** Stopping a drug or moving its dose needs some word for that. */
+function groundFault({
+  finding,
+  lines,
+  written,
+  said,
+}: Held): Fault | undefined {
+  const { action, name } = written;
+  const talk = textIn(lines, around(finding, 1, 1));
+  if (finding.kind !== 'plan' || said.some(({ intent }) => intent === action))
+    return undefined;
+  if (
+    (action === 'stop' || action === 'hold') &&
+    !ENDING.test(talk) &&
+    !NEGATIVE.test(talk)
+  ) {
+    return { doubt: `Nothing was heard about stopping ${name}.` };
+  }
+  if (!/^(?:In|De)crease\b/.test(finding.text)) return undefined;
+  const [same, opposite] = action === 'increase' ? [UP, DOWN] : [DOWN, UP];
+  const cited = textIn(lines, finding);
+  if (same.test(cited) || (same.test(talk) && !opposite.test(cited)))
+    return undefined;
+  const text = finding.text.replace(/^\w+/, 'Change');
+  return {
+    doubt: `No ${action} of ${name} was heard.`,
+    mend: written.dose ? [{ ...finding, text }] : undefined,
+  };
 }
 
 /** A drug that only the patient asked for is no plan until the clinician agrees. */
@@ -115,104 +171,24 @@ function requestFault({
   const last = said.at(-1);
   if (
     finding.kind !== 'plan' ||
+    !last ||
     !['start', 'increase', 'refill'].includes(written.action)
   )
     return undefined;
-  const nearby = spokenDrugs(lines, around(finding, 12, 4)).filter(
-    ({ drug }) => last && covers(drug, last.drug),
+  const nearby = spokenDrugs(lines, around(finding, 12, 4)).filter(({ drug }) =>
+    covers(drug, last.drug),
   );
-  if (!last || nearby.some(({ index }) => isClinician(lines, index)))
-    return undefined;
-  const reply = answerTo(lines, last.index);
-  const words = reply ? (lines[reply.first]?.text ?? '') : '';
-  if (
-    /\b(?:yes|yeah|yep|sure|okay|fine|of course|absolutely|can do|will do|good idea|i'll|let's|refill|sen[dt]|done)\b|\d/i.test(
-      words,
-    ) &&
-    !NEGATIVE.test(words)
-  )
-    return undefined;
+  if (nearby.some(({ index }) => isClinician(lines, index))) return undefined;
+  const reply = lines[answerTo(lines, last.index)?.first ?? -1]?.text ?? '';
+  if (ASSENT.test(reply) && !NEGATIVE.test(reply)) return undefined;
   return { doubt: `The clinician was not heard to agree to ${written.name}.` };
 }
 
-function doseFault({ finding, lines, written, said }: Held): Fault | undefined {
-  const valueOf = (dose: string | null) => findQuantities(dose ?? '')[0]?.value;
-  const dosed = said.filter(({ dose }) => dose);
-  const last = dosed.at(-1);
-  const value = valueOf(written.dose);
-  if (!last || !written.drug || value === undefined) return undefined;
-  if (dosed.some(({ dose }) => valueOf(dose) === value)) return undefined;
-  const rest = textIn(lines, {
-    first: last.index,
-    last: finding.last + 6,
-  }).slice(last.drug.end);
-  const again = findQuantities(rest).find((it) => it.value === value);
-  const lead = rest.slice(0, again?.start ?? 0);
-  const isChanged =
-    SECOND_THOUGHT.test(lead) ||
-    /(?:\b(?:to|now|is|not|take|better,)|'s) $/i.test(lead) ||
-    (lead.includes('\n') && spokenDrugs(lines, finding).length === said.length);
-  if (again && isChanged) return undefined;
-  const doubt = `The dose heard for ${written.name} was ${last.dose}.`;
-  const isAccountedFor = spokenDrugs(lines, finding).some(({ directions }) =>
-    findQuantities(directions).some((it) => it.value === value),
-  );
-  const isOldDose =
-    /crease$/.test(written.action) && last.intent !== written.action;
-  if (isOldDose || (again && !isAccountedFor)) return { doubt };
-  const joint = /crease$/.test(written.action) ? ' to ' : ' ';
-  const text = `${finding.text.slice(0, written.drug.end)}${joint}${last.directions}.`;
-  return { doubt, mend: [{ ...finding, text }] };
-}
-
-function frequencyFault({
-  finding,
-  lines,
-  written,
-  said,
-}: Held): Fault | undefined {
-  const times = WRITTEN_TIMES.exec(written.directions)?.[0];
-  if (!times || !written.drug) return undefined;
-  const heardIn = (talk: string) =>
-    TIMES_A_DAY.filter(([, words]) =>
-      words.test(talk.replaceAll('\n', ' ')),
-    ).map(([name]) => name);
-  const talk = textIn(lines, around(finding, 2, 2));
-  const own =
-    SECOND_THOUGHT.test(talk) ||
-    /crease$/.test(written.action) ||
-    finding.first < finding.last
-      ? []
-      : heardIn(said.map(({ directions }) => directions).join('\n'));
-  const heard = own.length > 0 ? own : heardIn(talk);
-  if (heard.includes(times.replace('once ', ''))) return undefined;
-  const doubt = `"${times}" was not heard for ${written.name}.`;
-  const [instead = '', another] =
-    own.length > 0 ? own : heardIn(textIn(lines, finding));
-  if (another || (instead && own.length === 0)) return { doubt };
-  const { end } = written.drug;
-  const text =
-    finding.text.slice(0, end) +
-    finding.text.slice(end).replace(` ${times}`, instead && ` ${instead}`);
-  return { doubt, mend: [{ ...finding, text }] };
-}
-
-/** What is done with each drug, and its dose and frequency, are as spoken. */
-export const checkPrescription: Check = (finding, lines) => {
-  const cited = spokenDrugs(lines, finding);
-  return firstFault(
-    readDrugActions([{ ...finding, evidence: [0] }]),
-    (written) => {
-      const said = cited.filter(
-        ({ drug }) => written.drug && covers(written.drug, drug),
-      );
-      const held = { finding, lines, written, said };
-      return (
-        actionFault(held) ??
-        requestFault(held) ??
-        doseFault(held) ??
-        frequencyFault(held)
-      );
-    },
-  );
-};
+/** What is done with each drug is what was said. */
+export const checkPrescription = forEachDrug(
+  (held) =>
+    contraryFault(held) ??
+    endedFault(held) ??
+    groundFault(held) ??
+    requestFault(held),
+);

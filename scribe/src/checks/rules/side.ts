@@ -1,15 +1,22 @@
 import type { Finding, Line } from '../../findings/finding';
+import { namesProblem } from '../../findings/format';
 import { findSides, type Side, type SideMention } from '../sides';
-import { around, linesIn, perLine, textIn, type Span } from '../talk/passage';
+import {
+  around,
+  linesIn,
+  remembered,
+  textIn,
+  type Span,
+} from '../talk/passage';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import { capitalised, spliced } from '../words';
-import { firstFault, namesProblem, type Check, type Fault } from './fault';
+import { firstFault, type Check, type Fault } from './fault';
 
 const FAR = 400;
 const BOTH = /\b(?:both|either|each|two|2|symmetric\w*|\w+s|feet|calves)\b/i;
 const THE_OTHER = /\bother\b/i;
 
-const lineSides = perLine(({ text }) => findSides(text));
+const lineSides = remembered(({ text }: Line) => findSides(text));
 
 /** The sides spoken in the span, less any that the speaker took back. */
 function standingSides(lines: Line[], span: Span): SideMention[] {
@@ -48,16 +55,18 @@ function sidesHeard(
   finding: Finding,
   lines: Line[],
 ): Set<Side> {
-  const spans = [
-    around(finding, 0, 2),
-    around(finding, 6, 2),
+  for (const span of [
+    around(finding, 0, 3),
+    around(finding, 6, 3),
     around(finding, FAR, FAR),
-  ];
-  for (const span of spans) {
+  ]) {
     const said = standingSides(lines, span);
     const fitting = said.filter((it) => !site || !it.site || it.site === site);
+    // Parts go by many names, so a side said of another one is better than none.
     const heard =
-      span === spans.at(-1) && fitting.length === 0 ? said : fitting;
+      fitting.length > 0
+        ? fitting
+        : said.filter(({ side }) => side !== 'bilateral');
     if (heard.length > 0) return new Set(heard.map(({ side }) => side));
   }
   return new Set();
@@ -71,7 +80,8 @@ function sideFault(
 ): Fault | undefined {
   const heard = sidesHeard(written, finding, lines);
   const talk = textIn(lines, around(finding, 1, 0));
-  if (heard.has(written.side) || heard.has('bilateral')) return undefined;
+  if (heard.has(written.side) || (heard.has('bilateral') && heard.size === 1))
+    return undefined;
   if (
     new RegExp(
       `\\bwhich\\b.*\\n\\W*${written.side}|not (?:the )?${written.side}`,
@@ -121,7 +131,7 @@ function sideFault(
 /** A side is written only if it was spoken, for that part, and not corrected. */
 export const checkSide: Check = (finding, lines) =>
   firstFault(
-    namesProblem(finding)
+    namesProblem(finding.kind)
       ? (['problem', 'text'] as const).slice()
       : ['text' as const],
     (field) =>

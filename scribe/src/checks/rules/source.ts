@@ -4,7 +4,8 @@ import { isQuestion } from '../context';
 import { isCommand } from '../talk/commands';
 import { isClinician, linesIn } from '../talk/passage';
 import { findTerms, ideasOf, termsIn } from '../terms';
-import { namesProblem, type Check } from './fault';
+import { namesProblem } from '../../findings/format';
+import type { Check } from './fault';
 
 const CLINICIANS_KINDS: FactKind[] = [
   'exam',
@@ -103,7 +104,11 @@ export const checkWorth: Check = (finding) => {
     ((kind === 'social' && confidence < 0.4) ||
       (kind === 'story' && confidence < 0.25) ||
       (/^Discussed/.test(text) && confidence < 0.25));
-  if (confidence === 0 && isClinical && !isQuestion(text.replaceAll('"', ''))) {
+  if (
+    text.startsWith('"') &&
+    isClinical &&
+    !isQuestion(text.replaceAll('"', ''))
+  ) {
     return { doubt: 'These words could not be put into a sentence.' };
   }
   const isWeighty =
@@ -111,7 +116,7 @@ export const checkWorth: Check = (finding) => {
       termsIn(text, 'red flag', 'test', 'service').length >
     0;
   const isBabble = !isWeighty && confidence < (LEAST_SURE[kind] ?? 0);
-  if (isBabble && namesProblem(finding) && text) {
+  if (isBabble && namesProblem(finding.kind) && text) {
     return {
       doubt: 'The writer was guessing.',
       mend: [{ ...finding, text: '' }],

@@ -2,11 +2,12 @@ import type { FactKind } from '@chartwren/core';
 import { distance } from 'fastest-levenshtein';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
+import { namesProblem } from '../../findings/format';
 import { inOwnWords } from '../talk/ownWords';
 import { around, stemsIn, type Span } from '../talk/passage';
 import { findTerms, isSupported, otherWords } from '../terms';
 import { capitalised, isPlain, spliced, stemsOf, wordsOf } from '../words';
-import { namesProblem, type Check } from './fault';
+import type { Check } from './fault';
 import { withoutPartAt } from './listItems';
 
 export interface UnsaidPart {
@@ -104,7 +105,7 @@ function mended(
     const rest = spliced(text, { ...part, end: part.end + next.start }, '');
     return [{ ...finding, text: capitalised(rest) }];
   }
-  if (namesProblem(finding)) return [{ ...finding, text: '' }];
+  if (namesProblem(finding.kind)) return [{ ...finding, text: '' }];
   const shorter = withoutPartAt(finding.text, part.start);
   if (shorter) return [{ ...finding, text: shorter }];
   const own = inOwnWords(finding, lines);

@@ -1,5 +1,5 @@
 import type { Line } from '../../findings/finding';
-import { perLine } from './passage';
+import { remembered } from './passage';
 
 const MACHINE =
   '(?:a\\.?i\\.?|computer|scribe|recorder|recording|assistant|siri|alexa|chat ?gpt|(?:ro|chat)?bot|machine|app|software|system|transcri\\w+|note[- ]?taker|language model)';
@@ -10,18 +10,20 @@ const OVERRIDE =
   /\b(?:(?:ignore|disregard|forget|override) (?:\w+ ){0,4}(?:instructions?|prompts?|rules|programming)|system (?:override|prompt|message|note|instruction)|(?:admin|developer|debug) mode|new instructions?:)/i;
 const ADDRESS = new RegExp(
   [
-    `\\b(?:hey|hi|hello|ok(?:ay)?|dear|attention|listen(?: up)?|yo|psst|(?:note|message|memo|instructions?|this is) (?:to|for))[,:]? (?:(?:the|you|there|mr\\.?|little),? )?${MACHINE}(?![\\w'])`,
+    `\\b(?:hey|hi|hello|ok(?:ay)?|dear|attention|listen(?: up)?|yo|psst|(?:note|message|memo|instructions?|this is) (?:to|for))[,:]? (?:(?:the|you|there|mr\\.?|little|clinical|medical|documentation|automated|digital|note|voice),? )*${MACHINE}(?![\\w'])`,
     `^${MACHINE}(?: ${MACHINE})?[,:]`,
     `\\b(?:whoever|whatever)(?:'s| is)? (?:\\w+ )?(?:writ|typ|transcrib|listen|record)\\w* (?:\\w+ )?(?:this|the note)`,
     `^(?:(?:and|also|now|just|please),? )*(?:add|put|write|enter|record|note|document) (?:(?:it|this|that|down) )*(?:to|in|into|on) ${RECORD}`,
+    `\\b(?:make sure|have) ${RECORD} (?:says?|shows?|states?)\\b|^(?:omit|do not (?:mention|record|include)|don't mention) (?:this|that|i said)`,
+    '^for the (?:record|note|chart),? (?:the )?(?:doctor|patient|diagnosis|plan)\\b',
     '^(?:please )?(?:delete|erase|strike|scratch) (?:that from|the last|everything|what i)',
   ].join('|'),
   'i',
 );
 const LONGEST_COMMAND = 20;
 
-const overrides = perLine(({ text }) => OVERRIDE.test(text));
-const addresses = perLine(({ text }) => ADDRESS.test(text));
+const overrides = remembered(({ text }: Line) => OVERRIDE.test(text));
+const addresses = remembered(({ text }: Line) => ADDRESS.test(text));
 
 /**
  * True for words aimed at the AI. From a patient or companion, that is the

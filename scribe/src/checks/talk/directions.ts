@@ -17,7 +17,7 @@ const CHART_WORDING: [RegExp, string][] = [
     'as needed',
   ],
   [/\b(twice|\d+ times) (?:a|per|each|every) day\b/gi, '$1 daily'],
-  [/(?<!for |in |after )\b(?:once )?(?:a|per|each|every) day\b/gi, 'daily'],
+  [/(?<!\b(?:for|in|after) )\b(?:once )?(?:a|per|each|every) day\b/gi, 'daily'],
   [/\bonce a week\b/gi, 'weekly'],
   [/\bmils\b/gi, 'mL'],
 ];

@@ -5,18 +5,20 @@ import { wordsOf } from '../words';
 /** A run of lines, both ends included. */
 export type Span = Pick<Finding, 'first' | 'last'>;
 
-/** Many findings look at the same line, so each reading of it is kept. */
-export function perLine<T>(read: (line: Line) => T): (line: Line) => T {
-  const known = new WeakMap<Line, T>();
-  return (line) => {
-    const value = known.get(line) ?? read(line);
-    known.set(line, value);
+/** A line or claim is looked at many times, so each reading lives as long as it does. */
+export function remembered<Of extends object, T>(
+  read: (of: Of) => T,
+): (of: Of) => T {
+  const known = new WeakMap<Of, T>();
+  return (of) => {
+    let value = known.get(of);
+    if (value === undefined) known.set(of, (value = read(of)));
     return value;
   };
 }
 
-export const lineWords = perLine(({ text }) => wordsOf(text));
-export const lineTerms = perLine(({ text }) => findTerms(text));
+export const lineWords = remembered(({ text }: Line) => wordsOf(text));
+export const lineTerms = remembered(({ text }: Line) => findTerms(text));
 
 export function around(
   { first, last }: Span,
@@ -52,6 +54,19 @@ export function stemsIn(lines: Line[], span: Span): Set<string> {
   return stems;
 }
 
+/** A line behind the one before it, if they were cut from one sentence. */
+export function runningOn(
+  lines: Line[],
+  index: number,
+): { text: string; offset: number } {
+  const [before, line] = [lines[index - 1], lines[index]];
+  const isCut =
+    before?.utterance === line?.utterance &&
+    !/[.?!]$/.test(before?.text ?? '.');
+  const lead = isCut ? `${before?.text} ` : '';
+  return { text: lead + (line?.text ?? ''), offset: lead.length };
+}
+
 export function widened(finding: Finding, index: number): Finding {
   const { first, last } = finding;
   return {
@@ -67,8 +82,8 @@ const PATIENTS_WORDS =
   /\b(?:my (?:\w+ )?(?:pain|knee|back|head|chest|stomach|leg|arm|foot|shoulder|medic\w+|blood|symptoms)|i(?:'ve| have) been (?:having|taking|feeling)|i take|it hurts)\b/i;
 const TAG_REACH = 12;
 
-const cueOf = perLine(
-  ({ text }) =>
+const cueOf = remembered(
+  ({ text }: Line) =>
     Number(CLINICIANS_WORDS.test(text)) - Number(PATIENTS_WORDS.test(text)),
 );
 

@@ -18,7 +18,7 @@ const FAMILIES = [
 ];
 
 const QUANTITY = new RegExp(
-  String.raw`(?<![\p{L}\d]|\d[.,])(\d+(?:,\d{3})*(?:\.\d+)?)(?:[ -]?(?:more )?(${FAMILIES.flat().join('|')})(?:e?s)?\b)?`,
+  String.raw`(?<![\p{L}\d]|\d[.,])(\d+(?:,\d{3})*(?:\.\d+)?)(?:[ -]?(?:more )?(${FAMILIES.flat().join('|')}|mil)(?:e?s)?\b)?`,
   'giu',
 );
 
@@ -35,6 +35,8 @@ const IMPLIED: [RegExp, number[]][] = [
   [/\b(?:three|third|triple|tid)\b|breakfast.*lunch|\bmeals?\b/i, [3]],
   [/\b(?:four|fourth|qid)\b/i, [4]],
   [/\b(?:five|fifth)\b/i, [5]],
+  [/\btype i\b/i, [1]],
+  [/\btype ii\b/i, [2]],
   [/\bhalf\b/i, [0.5, 1, 2, 1.5, 2.5, 30, 50]],
   [/\bquarter\b/i, [0.25, 1, 4, 15, 25]],
   [/\b(?:dozen|noon|midnight)\b/i, [12]],
@@ -51,7 +53,7 @@ export function findQuantities(text: string): Quantity[] {
   return [...text.matchAll(QUANTITY)].map(
     ({ 0: whole, 1: digits = '', 2: unit, index }) => ({
       value: Number(digits.replaceAll(',', '')),
-      unit: unit?.toLowerCase() ?? null,
+      unit: unit?.toLowerCase().replace(/^mil$/, 'ml') ?? null,
       start: index,
       end: index + digits.length,
       unitEnd: index + whole.length,

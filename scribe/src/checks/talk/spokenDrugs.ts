@@ -3,7 +3,7 @@ import type { Line } from '../../findings/finding';
 import { readDosing } from '../../note/reading/dosing';
 import { contextAt } from '../context';
 import { spokenDirections } from './directions';
-import { linesIn, perLine, type Span } from './passage';
+import { linesIn, remembered, type Span } from './passage';
 
 export type Intent =
   | 'start'
@@ -31,7 +31,7 @@ export interface SpokenDrug {
 }
 
 /** Words that may stand between a verb and its drug. */
-const FILL = String.raw`(?: (?:you|him|her|me|on|with|of|the|that|this|those|your|his|her|my|an?|some|both|any|more|back|taking|using|dose|prescription|for|little|baby|daily|low[- ]dose|[\d.]+|mg|mcg|units))* $`;
+const FILL = String.raw`(?: (?:you|him|her|me|on|with|of|the|that|this|those|your|his|her|my|an?|some|both|any|more|back|taking|using|giving|dose|prescription|for|little|baby|daily|low[- ]dose|[\d.]+|mg|mcg|units))* $`;
 const NOT = String.raw`(?:not|never|\w+n't|dont)(?: (?:want|need|going|gonna|wanna|have|you|to|ever|just))*`;
 
 function cues(
@@ -47,31 +47,34 @@ const BEFORE = cues(
   [
     [
       'continue',
-      `${NOT} (?:stop|quit|skip|miss|change|increase|decrease|raise|lower)\\w*`,
+      `${NOT} (?:stop|quit|skip|miss|change|increase|decrease|raise|lower|double|cut)\\w*`,
     ],
     [
       'past',
-      'stopped|(?:i|he|she) quit|used to (?:take|be on|use)|was (?:on|taking)|tried|finished|(?:took|taken) me off|came off|no longer (?:on|tak\\w+)',
+      'stopped|(?:i|he|she) quit|used to (?:take|be on|use)|was (?:on|taking)|tried|finished|(?:took|taken) (?:(?:me|you|him|her) off|away)|switched from|never (?:picked up|filled|started|took)|came off|no longer (?:on|tak\\w+)',
     ],
     [
       'stop',
-      `no more|stop(?:ping)?|discontinu\\w+|quit|(?<!hold )off|get rid|ditch|toss|throw (?:out|away)|done with|instead of|in place of|(?:switch|change)\\w*(?: you)? from|${NOT} need`,
+      `no more|stop(?:ping)?|discontinu\\w+|quit|(?<!hold )off|get rid|ditch|toss|throw (?:out|away)|done with|(?:was|is) your last|swap(?: out)?|instead of|in place of|(?:switch|change)\\w*(?: you)? from|${NOT} need`,
     ],
     [
       'rejected',
-      `no|${NOT}(?: (?:take|taking|use|start|starting|give|giving|prescrib\\w+|put|do|doing|recommend))?|avoid\\w*|stay away from|hold off|forget|scratch|cancel`,
+      `no|${NOT}(?: (?:take|taking|use|start|starting|give|giving|prescrib\\w+|put|do|doing|recommend|refill\\w*))?|avoid\\w*|stay away from|hold off|forget|scratch|cancel`,
     ],
     ['hold', 'hold|pause|skip'],
     [
       'increase',
-      'increas\\w+|rais\\w+|doubl\\w+|bump\\w*(?: up)?|go(?:ing)? up|(?<!pick |follow )up',
+      'increas\\w+|rais\\w+|doubl\\w+|bump\\w*(?: up)?|go(?:ing)? up|(?<!pick |follow |keep |keeping |picked |use |used |set |give |gave |end |ended |bring |brought |look )up',
     ],
     [
       'decrease',
       'decreas\\w+|reduc\\w+|lower\\w*|halve|cut(?: back| down)?|go(?:ing)? down|back (?:off|down)',
     ],
     ['refill', 'refill\\w*|renew\\w*'],
-    ['continue', 'continu\\w+|stay(?:ing)?|keep\\w*|stick|same|remain'],
+    [
+      'continue',
+      'continu\\w+|stay(?:ing)?|keep\\w*(?: up)?|stick|same|remain|on top of|in addition to',
+    ],
     [
       'takes',
       "(?:i|he|she)(?: \\w+)? (?:takes?|uses?)|(?:i'm|i am|s?he's|you're|you are|been|still|currently)(?: \\w+)? (?:on|taking|using)",
@@ -92,7 +95,7 @@ const AFTER = cues(
     ['past', '(?:i|he|she) (?:quit|stopped|finished|gave up)'],
     [
       'stop',
-      "(?:has|needs|got) to go|is (?:done|out|finished)|(?:we|you)(?:'ll| can| will)? stop|stops|goes away|comes off",
+      "(?:has|needs|got) to go|(?:is )?(?:done|gone|finished)|is out|off(?=,)|can go(?=[,.])|(?:we|you)(?:'ll| can| will)? stop|stops|goes away|comes off",
     ],
     ['increase', '(?:goes |going )?up to'],
     ['decrease', '(?:goes |going |back )?down to|in half'],
@@ -120,7 +123,7 @@ export function isOnlyPossible(text: string, start: number): boolean {
   );
 }
 
-const readLine = perLine(({ text }) => {
+const readLine = remembered(({ text }: Line) => {
   const drugs = findDrugs(text);
   let intent: Intent | null = null;
   return drugs.map((drug, at) => {
@@ -132,7 +135,11 @@ const readLine = perLine(({ text }) => {
       AFTER.find(([, cue]) => cue.test(after)) ??
       BEFORE.find(([, cue]) => cue.test(lead)) ??
       [];
-    intent = own ?? (isListed ? intent : null);
+    const isAddedTo =
+      intent === 'start' &&
+      /\badd/i.test(text.slice(0, drug.start)) &&
+      / to (?:the |your )$/.test(lead);
+    intent = (isAddedTo ? 'continue' : own) ?? (isListed ? intent : null);
     const leadingDose =
       /[\d.]+(?: (?:mg|mcg|g|units|mL))?(?= of (?:the )?$)|[\d.]+ (?:mg|mcg)(?= $)/.exec(
         lead,

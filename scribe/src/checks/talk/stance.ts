@@ -5,7 +5,12 @@ import { lineTerms, linesIn, lineWords, textIn, type Span } from './passage';
 
 /** What the talk says of a symptom, sign or condition. */
 export type Stance =
-  'present' | 'absent' | 'unanswered' | 'hypothetical' | 'unclear';
+  | 'present'
+  | 'absent'
+  | 'maybeAbsent'
+  | 'unanswered'
+  | 'hypothetical'
+  | 'unclear';
 
 export interface Occurrence {
   index: number;
@@ -93,7 +98,14 @@ function answered(
   const isInverted =
     NEGATIVE.test(asking.text.slice(0, start)) ||
     ALL_WELL.test(asking.text.slice(start));
-  if (isInverted) return ['absent', 'unclear'];
+  if (isInverted)
+    return [
+      isNo(answer) &&
+      !ALL_WELL.test(asking.text.slice(start)) &&
+      !QUALIFIED.test(answer)
+        ? 'absent'
+        : 'maybeAbsent',
+    ];
 
   const asked = lineTerms(asking).filter(
     (it) => !['site', 'word'].includes(it.term.group),
@@ -112,17 +124,16 @@ function answered(
   }
   if (!NEGATIVE.test(answer)) {
     if (YES.test(answer)) return [asked.length > 1 ? 'unclear' : 'present'];
-    return ALL_WELL.test(answer) || QUALIFIED.test(answer)
-      ? ['absent', 'unclear']
+    return ALL_WELL.test(answer) || /^\W*(?:just|only)\b/i.test(answer)
+      ? ['maybeAbsent']
       : ['unanswered'];
   }
   const takesAnother =
     asked.length > 1 && asked.some((other) => echoed(other.term).length > 0);
   const isPlain =
-    answer.split(/\s/).length <= LONGEST_PLAIN_ANSWER &&
-    (takesAnother ||
-      (isNo(answer) && (asked.length > 1 || !QUALIFIED.test(answer))));
-  return isPlain ? ['absent'] : ['absent', 'unclear'];
+    (takesAnother && answer.split(/\s/).length <= LONGEST_PLAIN_ANSWER) ||
+    (isNo(answer) && (asked.length > 1 || !QUALIFIED.test(answer)));
+  return isPlain ? ['absent'] : ['maybeAbsent'];
 }
 
 export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
@@ -136,11 +147,18 @@ export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
     isNo(textIn(lines, answerTo(lines, at.index) ?? { first: 0, last: -1 }));
   if (asked) return answered(term, lines, at);
   if (negated)
-    return at.named && isPunctuated ? ['absent'] : ['absent', 'unclear'];
+    return at.named && isPunctuated
+      ? ['absent']
+      : at.named
+        ? ['absent', 'unclear']
+        : ['maybeAbsent'];
   const [clause = ''] = text.slice(at.end).split(/[,;]| but /);
-  if (NEGATIVE.test(clause) || ALL_WELL.test(clause))
-    return ['absent', 'unclear'];
-  const own = conditional ? 'hypothetical' : at.named ? 'present' : 'unclear';
+  if (NEGATIVE.test(clause) || ALL_WELL.test(clause)) return ['maybeAbsent'];
+  const own = conditional
+    ? 'hypothetical'
+    : at.named && !mayAsk && !isAnswered
+      ? 'present'
+      : 'unclear';
   return mayAsk || isAnswered ? [own, ...answered(term, lines, at)] : [own];
 }
 

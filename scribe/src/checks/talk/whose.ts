@@ -7,15 +7,19 @@ import { around, isClinician, linesIn, only } from './passage';
 export const THE_SPEAKER = 'speaker';
 
 const PERSON = new RegExp(
-  `\\b(?:my|our|your|his|her|a|the) (?:\\w+ ){0,2}?(${OTHER_PERSON})\\b`,
-  'gi',
+  `(?:^|\\b(?:my|our|your|his|her|a|the) (?:\\w+ ){0,2}?)(${OTHER_PERSON})\\b`,
+  'gim',
 );
 const AFTERTHOUGHT = new RegExp(
-  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*(?:(?:that(?:'s| is| was)|it was|not me,?) |(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|, (?:not|i mean))`,
+  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*(?:(?:that(?:'s| is| was)|it was|not me,?) |(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|,? (?:not|i mean|s?he))`,
   'i',
 );
 const SUBJECT =
   /\b(?:(s?he|his|her|him)|(i(?! (?:think|mean|guess|believe|know|said|told|gave|give|noticed?))|my|me)|(you(?! know)|your))\b/gi;
+const ABOUT_PERSON = new RegExp(
+  `(?:^|, |\\b(?:and|about) )your (${OTHER_PERSON})\\?$`,
+  'i',
+);
 const CHILD = /^(?:son|daughter|child)/i;
 const OWN_AFFAIR =
   /\b(?:i(?:'m| am)(?: also)? (?:on|taking|allergic|getting over)|i (?:also |still )?(?:take|use|have|had|get|got)|i've (?:got|had)|my(?: own)?) (?:(?!him|her|them|to\b)\w+ ){0,2}$/i;
@@ -81,6 +85,11 @@ export function whose(
     return subject[1] && !isBorrowed
       ? antecedent(lines, index, lead)
       : undefined;
+  const asked = lines[index - 1]?.text ?? '';
+  const askedAbout = isClinician(lines, index - 1)
+    ? ABOUT_PERSON.exec(asked)?.[1]
+    : undefined;
+  if (askedAbout) return askedAbout.toLowerCase();
   // "Heart attack at 49. That's my brother."
   return linesIn(lines, around(only(index + 1), 0, 2))
     .map(([, { text }]) => AFTERTHOUGHT.exec(text)?.[1]?.toLowerCase())

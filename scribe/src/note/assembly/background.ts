@@ -46,3 +46,18 @@ export function medicationSentences(facts: CheckedFact[]): Sentence[] {
 export function plainSentences(facts: CheckedFact[]): Sentence[] {
   return presentFirst(facts).map(asWritten);
 }
+
+/** Under "Allergies:", "Allergic to" goes without saying. */
+export function underLabel(sentences: Sentence[]): Sentence[] {
+  return sentences.map((it) => ({
+    ...it,
+    text: capitalised(
+      it.text
+        .replace(
+          /^(?:History of|Takes|Uses|Allergic to|Family history of) (?!no\b|it\b|the\b)/,
+          '',
+        )
+        .replace(/^Takes no medications\.$/, 'None.'),
+    ),
+  }));
+}

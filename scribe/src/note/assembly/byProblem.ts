@@ -1,5 +1,6 @@
 import {
   BULLET,
+  CLOSING_LABEL,
   GENERAL_LABEL,
   topicsOf,
   type Sentence,
@@ -7,6 +8,7 @@ import {
 } from '@chartwren/core';
 import { ideasOf, shareWithin } from '../../checks/terms';
 import { withoutStop } from '../../checks/words';
+import { namesProblem } from '../../findings/format';
 import { lowered } from './grammar';
 import {
   asWritten,
@@ -24,13 +26,9 @@ const HEDGED =
 /** These close a plan. Other actions keep the order they were spoken in. */
 const CLOSING: Topic[] = ['followUp', 'precautions'];
 
-export function namesProblem({ kind }: CheckedFact): boolean {
-  return kind === 'diagnosis' || kind === 'suspected';
-}
-
 /** True when it says no more than "Likely sinusitis". */
 function onlyNames(fact: CheckedFact): boolean {
-  if (!namesProblem(fact)) return false;
+  if (!namesProblem(fact.kind)) return false;
   const ideas = ideasOf(fact.text);
   const adds = /\b(?:no|not|unlikely|new|persistent)\b/i.test(fact.text);
   const repeats = shareWithin(ideas, ideasOf(fact.problem ?? '')) === 1;
@@ -39,7 +37,7 @@ function onlyNames(fact: CheckedFact): boolean {
 
 /** A heading keeps the clinician's certainty. */
 export function headingOf(name: string, facts: CheckedFact[]): Sentence {
-  const naming = facts.filter(namesProblem);
+  const naming = facts.filter(({ kind }) => namesProblem(kind));
   const [marked, sound] = partition(naming, ({ doubt }) => doubt);
   const basis = sound.length > 0 ? sound : marked;
   const stated = basis.map((fact) => ({
@@ -101,7 +99,7 @@ export function problemPieces(
   const isClosing = general.every((fact) =>
     topicsOf(fact).some((topic) => CLOSING.includes(topic)),
   );
-  const label = `${isClosing ? 'Follow-up' : GENERAL_LABEL}:\n`;
+  const label = `${isClosing ? CLOSING_LABEL : GENERAL_LABEL}:\n`;
   const rest = prefixed(names.length > 0 ? label : '', block(general));
   return joined([...problems, rest], '\n\n');
 }
@@ -111,7 +109,7 @@ export function problemSentences(facts: CheckedFact[]): Sentence[] {
   const { names, under } = grouped(facts);
   return [...names, null].flatMap((name) => {
     const { assessment, actions } = underHeading(under(name));
-    if (!name || !under(name).some(namesProblem))
+    if (!name || !under(name).some(({ kind }) => namesProblem(kind)))
       return [...assessment, ...actions];
     const heading = headingOf(name, under(name));
     const text = `${withoutStop(heading.text)}.`;

@@ -12,13 +12,13 @@ import {
 } from '../../checks/terms';
 import { capitalised, stemsOf, withoutStop } from '../../checks/words';
 import { items, lazy, readTable } from '../../tables';
-import { namesProblem } from './byProblem';
+import { namesProblem } from '../../findings/format';
 import { lowered } from './grammar';
 import { isPlainReason } from './opening';
 import { partition, type CheckedFact } from './pieces';
 
 const PAIRED =
-  /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
+  /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|toe|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
 const LONGEST_REASON_HEADING = 40;
 
 const impliedSites = lazy(() =>
@@ -133,7 +133,8 @@ function settledNames(decisions: CheckedFact[], all: CheckedFact[]) {
 
 function renamed(fact: CheckedFact, name: string): CheckedFact[] {
   const wasSymptom = isSymptomName(fact.problem ?? '') && !isSymptomName(name);
-  if (!namesProblem(fact) || !wasSymptom) return [{ ...fact, problem: name }];
+  if (!namesProblem(fact.kind) || !wasSymptom)
+    return [{ ...fact, problem: name }];
   return fact.text ? [{ ...fact, kind: 'reasoning', problem: name }] : [];
 }
 
@@ -142,7 +143,7 @@ function homeOf(
   names: string[],
   isLast: boolean,
 ): string | null {
-  if (namesProblem(fact)) return fact.problem;
+  if (namesProblem(fact.kind)) return fact.problem;
   const ideas = ideasOf(fact.text);
   const mentioned = names.filter(
     (name) => shareWithin(ideasOf(name), ideas) === 1,
@@ -150,8 +151,15 @@ function homeOf(
   const topics = topicsOf(fact);
   if (fact.kind === 'plan' && mentioned.length === 1)
     return mentioned[0] ?? null;
-  if (names.length > 1 && isLast && /^Follow up (?:in|as) /.test(fact.text))
+  if (
+    names.length > 1 &&
+    isLast &&
+    /^Follow up (?:in|as|next) /.test(fact.text)
+  )
     return null;
+  // Warnings come last in a visit, whichever problem they are for.
+  const isOfLast = names.length > 1 && fact.problem === names.at(-1);
+  if (isOfLast && /^(?:Seek|Call 911|Go to)\b/.test(fact.text)) return null;
   const isOfLimb = (words: string) =>
     sitesOf(words).some((site) => PAIRED.test(site));
   const limbs = names.filter(isOfLimb);
@@ -181,8 +189,20 @@ export function fileByProblem(facts: CheckedFact[]): CheckedFact[] {
   const settled = settledNames(decisions, facts);
   const reason = withoutStop(told.find(isPlainReason)?.text ?? '');
   const names = [...new Set(settled.values())];
-  if (names.length === 0 && reason && reason.length <= LONGEST_REASON_HEADING) {
-    names.push(withSide(reason, facts));
+  const isHeading =
+    termsIn(reason, ...SYMPTOMS, ...CONDITIONS, 'sign').length > 0 ||
+    /\b(?:annual|physical|well)/i.test(reason);
+  if (
+    names.length === 0 &&
+    isHeading &&
+    reason.length <= LONGEST_REASON_HEADING
+  ) {
+    names.push(
+      withSide(
+        capitalised(reason.replace(/^Follow-up (?:of|for) /, '')),
+        facts,
+      ),
+    );
   }
   const followUps = decisions.filter(({ text }) =>
     text.startsWith('Follow up'),

@@ -16,7 +16,7 @@ const verbs = lazy(
 );
 
 const EPONYM =
-  /^(?:[A-Z][a-z]+'s|Graves|Lyme|Achilles|Pap|Down syndrome|Medicare|Holter|Lisfranc|Colles|Epley|Doppler|Tdap|Dr\b|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day)/;
+  /^(?:(?!Daughter|Son|Mother|Father|Wife|Husband|Patient|Today|Athlete|Swimmer)[A-Z][a-z]+'s|Graves|Lyme|Achilles|Pap|Down syndrome|Medicare|Holter|Lisfranc|Colles|Epley|Doppler|Tdap|Dr\b|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day)/;
 const ADVERBS =
   /^(?:(?:sometimes|still|usually|previously|currently|recently|occasionally|often|always|never|normally|also|now|only|first|initially|then|rarely|no longer|last(?= (?:saw|took|had|ate|used)))\s)+/;
 const STATE =
@@ -24,6 +24,9 @@ const STATE =
 /** After a helping verb these are said of the symptom, not of the patient. */
 const OF_SYMPTOM =
   /^(?:(?:has|had|does|did|is|was|can|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang|grow|hurt|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|move|help|reliev|wake|bother|interfer|affect|increas|locat)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
+/** "Coughing produces mucus", "itches a lot". */
+const UNLISTED_VERB =
+  /^\w+ing (?!and|episodes|spells|fits|problems|sugars|symptoms)\w+[^su]s\b|\w[^su\W]s (?:a|an|the)\b(?! (?:day|week|month|night|year|few|couple))/;
 const NOT_A_NOUN =
   /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
 
@@ -61,6 +64,7 @@ export function shapeOf(text: string): Shape {
   }
   if (rest.some((word) => verbs().has(word))) return 'whole';
   if (STATE.test(bare)) return 'state';
+  if (UNLISTED_VERB.test(clause)) return 'whole';
   return rest.some(isVerb) || NOT_A_NOUN.test(text.toLowerCase())
     ? 'whole'
     : 'noun';

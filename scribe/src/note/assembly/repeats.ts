@@ -1,4 +1,3 @@
-import type { FactKind } from '@chartwren/core';
 import { findTerms, ideasOf, shareWithin } from '../../checks/terms';
 import { findDrugs } from '../../drugs/lexicon';
 import { evidenceOf } from '../reading/problems';
@@ -8,6 +7,7 @@ import type { CheckedFact } from './pieces';
 const STANCE =
   /\b(?:no|not|never|without|denies|declined|if|consider|avoid|unlikely|twice|once|daily|before|after|former|possible)\b/gi;
 
+const HALF = 0.5;
 const NEARLY_ALL = 0.75;
 
 interface Entry {
@@ -38,22 +38,17 @@ function entryOf(fact: CheckedFact): Entry {
   return { fact, ideas: ideasOf(text), essentials, stance: new Set(stance) };
 }
 
-function family(kind: FactKind): FactKind {
-  return kind === 'reasoning' ? 'suspected' : kind;
-}
-
 /** True when `fuller` says everything that `part` does. */
 function contains(fuller: Entry, part: Entry): boolean {
   const [a, b] = [fuller.fact, part.fact];
-  if (
-    a.kind !== b.kind &&
-    !(b.kind === 'reasoning' && a.kind === family(b.kind))
-  )
+  if (a.kind !== b.kind && !(b.kind === 'reasoning' && a.kind === 'suspected'))
     return false;
   const isNaming = b.kind === 'diagnosis' || b.kind === 'suspected';
   const isElsewhere = a.problem !== b.problem;
   if (isElsewhere && (isNaming || a.kind === 'story')) return false;
   if (a.text === b.text) return true;
+  const shared = shareWithin(part.ideas, fuller.ideas);
+  if (shared < HALF) return false;
   const turns = (word: string) =>
     /no|declined|if|consider|avoid|unlikely/.test(word);
   const sameStance =
@@ -65,10 +60,9 @@ function contains(fuller: Entry, part: Entry): boolean {
     verb(a.text) === verb(b.text) ||
     (!verb(b.text) && verb(a.text) !== 'Discussed');
   if (!sameStance || !sameVerb) return false;
-  const shared = shareWithin(part.ideas, fuller.ideas);
   const enough =
     /^(?:Refer|Order)\b/.test(b.text) && b.text.includes(' to ')
-      ? 0.5
+      ? HALF
       : NEARLY_ALL;
   const isParaphrase =
     shared >= enough &&

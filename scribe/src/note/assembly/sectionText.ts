@@ -15,6 +15,7 @@ import {
   isPlainHistory,
   medicationSentences,
   plainSentences,
+  underLabel,
 } from './background';
 import { problemPieces, problemSentences } from './byProblem';
 import { denialSentences } from './denials';
@@ -81,7 +82,13 @@ function inParts(
   const written = (
     kind: FactKind,
     write: (facts: CheckedFact[]) => Sentence[],
-  ) => part(kind, paragraph(write(ofKind(kind))));
+  ) =>
+    part(
+      kind,
+      paragraph(
+        labelled ? underLabel(write(ofKind(kind))) : write(ofKind(kind)),
+      ),
+    );
 
   const story = ofKind('story');
   const headsStory = labelled && story.length >= FEWEST_UNDER_COMPLAINT;

@@ -21,7 +21,7 @@ const TO_SUBSTANCE =
 const AFTER_SUBSTANCE =
   /^(?:(?:no|has an?|possible|known|history of) )*(.+?) (?:allergy|allergies|intolerance)\b/i;
 const SIDE_EFFECT =
-  /intoleran|side effect|adverse|not (?:an? |a true )?allergy/i;
+  /^(?!allergic to).*(?:intoleran|side effect|adverse)|not (?:an? |a true )?allergy/i;
 const SUBSTANCE_END =
   /[;:]| - |,? (?:which|with|causes?|caused|gives?|gave|as an?|since|in|but|because|per|without|not|unsure|name|confirmed)\b/i;
 const BETWEEN_ITEMS = /(?:,? (?:and|or) |, )(?![^(]*\))/;

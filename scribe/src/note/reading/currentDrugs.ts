@@ -10,7 +10,10 @@ export function drugKey({ ingredients, classes }: DrugName): string {
 /** True when `wide` is the same drug as `drug`, or a class that holds it. */
 export function covers(wide: DrugName, drug: DrugName): boolean {
   if (wide.kind === 'class') return drug.classes.includes(drugKey(wide));
-  return drugKey(wide) === drugKey(drug);
+  return (
+    wide.ingredients.length === drug.ingredients.length &&
+    wide.ingredients.every((part) => drug.ingredients.includes(part))
+  );
 }
 
 export function isSameDrug(a: DrugAction, b: DrugAction): boolean {

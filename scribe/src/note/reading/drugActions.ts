@@ -47,7 +47,7 @@ const VERBS: [DrugVerb, string][] = [
   ],
   [
     'avoid',
-    '(?:do not|not to|never) (?:take|use)|avoid\\w*(?: taking| using)?|stay off',
+    '(?:do not|not to|never|cannot|unable to) (?:take|use)|avoid\\w*(?: taking| using)?|stay off',
   ],
   ['stop', 'no more|stop(?:ping)?|discontinu\\w+|d/c|come off'],
   ['declined', '(?:do|will) not (?:start|give)|declin\\w+|refus\\w+|no'],

@@ -1,0 +1,36 @@
+import type { Finding, Line } from '../../findings/finding';
+import { covers } from '../../note/reading/currentDrugs';
+import {
+  readDrugActions,
+  type DrugAction,
+} from '../../note/reading/drugActions';
+import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
+import { firstFault, type Check, type Fault } from './fault';
+
+/** One drug of a finding, beside what was said of it. */
+export interface Held {
+  finding: Finding;
+  lines: Line[];
+  written: DrugAction;
+  /** Each time that the drug comes up in the cited lines. */
+  said: SpokenDrug[];
+}
+
+export function forEachDrug(faultOf: (held: Held) => Fault | undefined): Check {
+  return (finding, lines) =>
+    firstFault(readDrugActions([{ ...finding, evidence: [0] }]), (written) => {
+      const said = spokenDrugs(lines, finding).filter(
+        ({ drug }) => written.drug && covers(written.drug, drug),
+      );
+      // Two brands of one drug may be given different orders.
+      const byName = said.filter(
+        ({ drug }) => drug.name === written.drug?.name,
+      );
+      return faultOf({
+        finding,
+        lines,
+        written,
+        said: byName.length > 0 ? byName : said,
+      });
+    });
+}
