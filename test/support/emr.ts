@@ -1,7 +1,11 @@
 import { EMR_FINISH_MARK, type EmrReturn } from '@chartwren/core';
 import { EMR_LOGINS, PRACTICE_ID } from '@chartwren/dev/emr/logins';
 import { startEmr } from '@chartwren/dev/emr/standIn';
-import { startTestServer, type TestUser } from './server';
+import {
+  startTestServer,
+  type TestServerOptions,
+  type TestUser,
+} from './server';
 
 type Form = Record<string, string>;
 
@@ -59,9 +63,9 @@ export async function connect(user: TestUser, form?: Form) {
 export type EmrSite = Awaited<ReturnType<typeof startEmrSite>>;
 
 /** The real server, set up for the EMR stand-in. */
-export async function startEmrSite(env: Record<string, string> = {}) {
+export async function startEmrSite(options: TestServerOptions = {}) {
   const emr = await startEmr();
-  const server = await startTestServer({ env: { ...emr.env, ...env } });
+  const server = await startTestServer({ ...options, env: emr.env });
   emr.register(server.services.address());
   return {
     emr,

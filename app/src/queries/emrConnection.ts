@@ -2,6 +2,7 @@ import { NOT_CONNECTED, type EmrConnection } from '@chartwren/core';
 import { api } from '../services/api';
 import { hasCode } from '../services/apiError';
 import { emrBrowser } from '../services/emrBrowser';
+import { retryOperation, useOutboxStore } from '../store/outboxStore';
 import { queryClient } from './queryClient';
 import {
   invalidateRoute,
@@ -9,9 +10,6 @@ import {
   setRouteData,
   useRouteQuery,
 } from './routeQuery';
-
-/** Any call tells of a change sooner, so each screen need not ask again. */
-const FRESH_MS = 60_000;
 
 const READ_FROM_EMR = [
   'getSchedule',
@@ -40,7 +38,7 @@ for (const cache of [
 }
 
 export function useEmrConnection(): EmrConnection {
-  const options = { persist: true, staleTime: FRESH_MS };
+  const options = { persist: true };
   return useRouteQuery('getEmrConnection', {}, options).data ?? NOT_CONNECTED;
 }
 
@@ -48,6 +46,10 @@ export async function finishConnecting(code: string): Promise<void> {
   const connection = await api.call('finishEmrSignIn', { body: { code } });
   setRouteData('getEmrConnection', {}, connection);
   for (const route of READ_FROM_EMR) invalidateRoute(route);
+  const heldUp = useOutboxStore
+    .getState()
+    .operations.filter(({ refusal }) => refusal?.code === 'emr_expired');
+  await Promise.all(heldUp.map(retryOperation));
 }
 
 /** False if the sign-in was closed, or goes on in place of this page. */
