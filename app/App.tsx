@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { ToastHost } from './src/components/toast';
 import { ThemeProvider, useTheme } from './src/constants/useTheme';
 import { Navigator } from './src/navigation/navigator';
 import { AppLock } from './src/screens/entry/appLock';
+import { Crashed } from './src/screens/entry/crashed';
 import { DeviceProvider } from './src/services/deviceProvider';
 import { usePreferenceStore } from './src/store/preferenceStore';
 import { useSignInStore } from './src/store/signInStore';
@@ -47,11 +49,13 @@ export function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <DeviceProvider>
-            <ThemeProvider appearance={appearance}>
-              <Screens />
-            </ThemeProvider>
-          </DeviceProvider>
+          <ThemeProvider appearance={appearance}>
+            <ErrorBoundary FallbackComponent={Crashed}>
+              <DeviceProvider>
+                <Screens />
+              </DeviceProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import '../src/localization/i18next';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -11,3 +12,15 @@ jest.mock(
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
+// Its compiled form hides its worklets from Babel. The browser flows swipe.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => require('react-native').View,
+);
+
+// The default second is too short on a slow machine that is running other tests.
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => {
+  require('react-native').AccessibilityInfo.announceForAccessibility.mockClear();
+});

@@ -13,6 +13,8 @@ export function CheckRow({
 }: Omit<CheckLabelProps, 'children'> & { trailing?: ReactNode }) {
   const { colours } = useTheme();
   const { text, caption, value, onChange, disabled } = toggle;
+  // The tick is always white, which the dark theme's own fill would drown.
+  const colour = value ? BRAND.ground : colours.edge;
   return (
     <CheckLabel {...toggle}>
       <Row gap={SPACE.md} style={styles.row}>
@@ -22,9 +24,8 @@ export function CheckRow({
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          // Its tick is always white, which the dark theme's fill would drown.
-          color={value ? BRAND.ground : colours.edge}
-          style={styles.box}
+          color={colour}
+          style={[styles.box, { outlineColor: colour }]}
         />
         <Column fill>
           <AppText>{text}</AppText>
@@ -42,5 +43,14 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.control, paddingVertical: SPACE.sm },
-  box: { width: 24, height: 24, borderRadius: RADIUS.tag },
+  // In a browser the box is square inside, so it is clipped and outlined.
+  box: {
+    width: 24,
+    height: 24,
+    borderRadius: RADIUS.tag,
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -2,
+  },
 });

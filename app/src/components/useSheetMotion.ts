@@ -7,6 +7,7 @@ import {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION } from '../constants/tokens';
 
 const RISE = 320;
@@ -23,11 +24,10 @@ export function useSheetMotion(enabled: boolean, onClose: () => void) {
 
   const drag = Gesture.Pan()
     .enabled(enabled)
-    .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       offset.set(withSpring(0, MOTION.spring));
-      if (translationY > CLOSING_DRAG) onClose();
+      if (translationY > CLOSING_DRAG) scheduleOnRN(onClose);
     });
 
   const motion = useAnimatedStyle(() => ({

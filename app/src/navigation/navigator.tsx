@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useTheme } from '../constants/useTheme';
 import { Microphone } from '../screens/entry/microphone';
@@ -24,7 +24,7 @@ import type { StackParams } from './routes';
 import { SCREENS } from './screens';
 
 // Off by default in a browser, where the keyboard would then reach hidden tabs.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<StackParams>();
 

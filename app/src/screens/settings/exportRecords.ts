@@ -1,25 +1,36 @@
+import type { VisitDetail } from '@chartwren/core';
 import dayjs from 'dayjs';
 import { api } from '../../services/api';
 import { saveFile } from '../../services/saveFile';
 
-async function allPages<Page extends { nextCursor: string | null }>(
-  load: (query: { cursor?: string }) => Promise<Page>,
-): Promise<Page[]> {
-  const pages = [await load({})];
-  for (let cursor; (cursor = pages.at(-1)?.nextCursor);) {
-    pages.push(await load({ cursor }));
-  }
-  return pages;
+async function withDocuments(visit: VisitDetail) {
+  if (!visit.note) return visit;
+  const params = { id: visit.id };
+  const { documents } = await api.call('listDocuments', { params });
+  return { ...visit, documents };
+}
+
+async function visitsFrom(cursor?: string): Promise<unknown[]> {
+  const page = await api.call('exportVisits', { query: { cursor } });
+  const visits = await Promise.all(page.visits.map(withDocuments));
+  if (page.nextCursor === null) return visits;
+  return [...visits, ...(await visitsFrom(page.nextCursor))];
+}
+
+async function dictationsFrom(cursor?: number): Promise<unknown[]> {
+  const page = await api.call('listDictations', { query: { cursor } });
+  if (page.nextCursor === null) return page.dictations;
+  return [...page.dictations, ...(await dictationsFrom(page.nextCursor))];
 }
 
 /** Hands the clinician all of their records as one JSON file. */
 export async function exportRecords(): Promise<void> {
-  const visitPages = await allPages((query) =>
-    api.call('exportVisits', { query }),
-  );
   const records = {
     account: await api.call('getAccount', {}),
-    visits: visitPages.flatMap(({ visits }) => visits),
+    ...(await api.call('listTemplates', {})),
+    ...(await api.call('listPhrases', {})),
+    dictations: await dictationsFrom(),
+    visits: await visitsFrom(),
   };
   await saveFile({
     name: `chartwren-${dayjs().format('YYYY-MM-DD')}.json`,

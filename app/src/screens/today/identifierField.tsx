@@ -24,7 +24,6 @@ export function IdentifierField(props: Props) {
       autoCapitalize="characters"
       autoCorrect={false}
       enterKeyHint="go"
-      selectTextOnFocus
     />
   );
 }

@@ -59,6 +59,7 @@ export function NewVisitCard() {
       <SelectedPatient />
       <IdentifierField
         control={control}
+        selectTextOnFocus={remembered !== ''}
         onChangeText={remember}
         onSubmitEditing={() => start.run('microphone')}
       />

@@ -33,7 +33,6 @@ export function visitCaption(visit: VisitRow): string {
   const isToday = dayjs().isSame(startedAt, 'day');
   return joinCaption(
     isToday ? formatTime(startedAt) : formatMoment(startedAt),
-    durationSec > 0 && formatLength(durationSec),
-    blocker(visit),
+    blocker(visit) ?? (durationSec > 0 && formatLength(durationSec)),
   );
 }

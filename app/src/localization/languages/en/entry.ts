@@ -42,6 +42,11 @@ export const entry = {
       'The microphone is on only while you record. Audio is encrypted on this device and goes only to your practice’s own server.',
     allow: 'Allow microphone',
   },
+  crashed: {
+    title: 'Something went wrong',
+    message:
+      'Your recordings and notes are kept. In a browser, check that this site is allowed to store data.',
+  },
   lock: {
     title: 'Chartwren is locked',
     message: 'Unlock to see your visits.',

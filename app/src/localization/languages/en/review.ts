@@ -29,8 +29,6 @@ export const review = {
     cautions_other: '{{count}} open cautions',
     codes_one: '{{count}} code undecided',
     codes_other: '{{count}} codes undecided',
-    blanks_one: '{{count}} blank (***) to fill',
-    blanks_other: '{{count}} blanks (***) to fill',
   },
   progress: {
     title: 'Your note is on its way',
@@ -126,6 +124,9 @@ export const review = {
   transcript: {
     hint: 'Select a line to correct it',
     source: 'Source',
+    closest: 'Closest',
+    supporting_one: '{{count}} line supports what you selected',
+    supporting_other: '{{count}} lines support what you selected',
     previousSource: 'Previous source',
     nextSource: 'Next source',
     end: 'End of transcript',

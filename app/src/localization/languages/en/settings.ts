@@ -57,7 +57,7 @@ export const settings = {
   export: {
     title: 'Your records',
     message:
-      'One file with all your visits, transcripts and notes. It holds patient data and is not encrypted, so keep it somewhere safe.',
+      'One file with all your visits, notes, documents, dictations, templates and phrases. It holds patient data and is not encrypted, so keep it somewhere safe.',
     action: 'Export my records',
   },
   delete: {

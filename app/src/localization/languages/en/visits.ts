@@ -13,7 +13,7 @@ export const visits = {
   noneInStatus: 'No visit has this status at the moment.',
   clearSearch: 'Clear the search',
   clearFilter: 'Show every visit',
-  elsewhere: 'Recorded on another device',
+  elsewhere: 'On another device',
   refused: 'A change wasn’t accepted',
   dropChange: 'Drop this change',
   gone: 'This visit is no longer here',

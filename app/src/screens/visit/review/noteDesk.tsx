@@ -1,6 +1,6 @@
 import { markedSentences, type Note, type Utterance } from '@chartwren/core';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionDock } from '../../../components/actionDock';
@@ -32,27 +32,28 @@ export function NoteDesk({ visit, note }: { visit: VisitView; note: Note }) {
   const review = useReview(visit, note);
   const scroll = useReviewScroll();
   const bar = useReviewBar(visit, review.exporter.pdf);
-  const [checkingAll, setCheckingAll] = useState(false);
 
-  const { selection, select } = review;
+  const { selection, select, deselect, checkingAll, setCheckingAll } = review;
   const evidence = useMemo(() => ({ show: select }), [select]);
   const lines = visit.transcript?.utterances ?? NO_LINES;
   const [firstMarked] = markedSentences(note);
-  if (checkingAll && (!firstMarked || review.editor)) setCheckingAll(false);
+  if (checkingAll && !firstMarked) setCheckingAll(false);
   const selectedMark =
     selection?.sentence?.supported === false && selection.place;
   const inSheet = checkingAll ? firstMarked : selectedMark;
+
+  // Each of these puts a notice above the note, which must not go unseen.
+  const toTop = useEffectEvent(() => scroll.jumpTo('note'));
+  useEffect(() => {
+    if (visit.regenerating || visit.refused) toTop();
+  }, [visit.regenerating, visit.refused]);
 
   function checkMarked() {
     if (!twoPanes) setCheckingAll(true);
     else if (firstMarked) review.selectSentence(firstMarked);
   }
-  function closeSheet() {
-    setCheckingAll(false);
-    select(undefined);
-  }
   function showLine(index: number | undefined) {
-    closeSheet();
+    deselect();
     if (index === undefined) scroll.jumpTo('transcript');
     else void scroll.list.current?.scrollToIndex({ index, animated: false });
   }
@@ -114,7 +115,7 @@ export function NoteDesk({ visit, note }: { visit: VisitView; note: Note }) {
           review={review}
           place={inSheet}
           lines={lines}
-          onClose={closeSheet}
+          onClose={deselect}
         />
       )}
       {!twoPanes && !inSheet && selection && (
@@ -123,7 +124,7 @@ export function NoteDesk({ visit, note }: { visit: VisitView; note: Note }) {
           selection={selection}
           lines={lines}
           onShowLine={showLine}
-          onClose={closeSheet}
+          onClose={deselect}
         />
       )}
     </EvidenceContext>

@@ -34,6 +34,8 @@ interface Props {
   index: number;
   /** It supports what is selected. */
   source?: boolean;
+  /** It was cited for a marked sentence, but does not bear it out. */
+  doubted?: boolean;
   onCorrect?: (index: number) => void;
 }
 
@@ -41,6 +43,7 @@ export const TranscriptLine = memo(function TranscriptLine({
   line,
   index,
   source,
+  doubted,
   onCorrect,
 }: Props) {
   const { colours } = useTheme();
@@ -65,7 +68,8 @@ export const TranscriptLine = memo(function TranscriptLine({
 
   const speaker = speakerName(line);
   const remarks = joinCaption(...remarksOn(line));
-  const sourceWord = source && t('review.transcript.source');
+  const sourceWord =
+    source && t(`review.transcript.${doubted ? 'closest' : 'source'}`);
   const tone = source ? 'link' : 'inkSoft';
   const style = [
     styles.line,

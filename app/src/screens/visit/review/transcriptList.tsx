@@ -35,6 +35,7 @@ export function TranscriptList({ review, lines, header, ...list }: Props) {
               line={item}
               index={index}
               source={review.selection?.evidence.includes(index)}
+              doubted={review.selection?.sentence?.supported === false}
               onCorrect={review.editable ? setCorrecting : undefined}
             />
           </Content>

@@ -63,10 +63,15 @@ export function TranscriptPane({ review, lines }: Props) {
   const { selection } = review;
 
   function caption(): string {
-    if (selection?.sentence) return provenance(selection.sentence);
-    if (!selection && review.editable) return t('review.transcript.hint');
-    const count = (selection?.evidence ?? lines).length;
-    return t('review.evidence.lines', { count });
+    if (!selection) {
+      return review.editable
+        ? t('review.transcript.hint')
+        : t('review.evidence.lines', { count: lines.length });
+    }
+    const { sentence, evidence } = selection;
+    return sentence && !(sentence.supported && sentence.origin === 'generated')
+      ? provenance(sentence)
+      : t('review.transcript.supporting', { count: evidence.length });
   }
 
   return (

@@ -47,6 +47,7 @@ export function sectionOf(note: Note, key: string): NoteSection | undefined {
 export function useReview(visit: VisitView, note: Note) {
   const [selection, select] = useState<Selection>();
   const [editor, setEditor] = useState<{ sectionKey: string; span?: Span }>();
+  const [checkingAll, setCheckingAll] = useState(false);
   const exporter = useNoteExport(visit.id);
   const editable = visit.status === 'draft' && !visit.regenerating;
 
@@ -57,12 +58,20 @@ export function useReview(visit: VisitView, note: Note) {
   const change = (made: NoteChange) =>
     afterTyping.run(() => changeNote(visit.id, made));
 
+  function deselect() {
+    select(undefined);
+    setCheckingAll(false);
+  }
+
   function edit(sectionKey: string, index?: number) {
     const section = sectionOf(note, sectionKey);
     const span =
       section && locateSentences(section).find((at) => at.index === index);
-    select(undefined);
-    afterTyping.run(() => setEditor({ sectionKey, span }));
+    deselect();
+    // A frame later, since a closing sheet hands the focus back to its opener.
+    afterTyping.run(() =>
+      requestAnimationFrame(() => setEditor({ sectionKey, span })),
+    );
   }
 
   function selectSentence(place: SentencePlace) {
@@ -91,6 +100,10 @@ export function useReview(visit: VisitView, note: Note) {
     selection: current(note, selection),
     select,
     selectSentence,
+    deselect,
+    /** The marked sentences are being gone through, one after another. */
+    checkingAll,
+    setCheckingAll,
     editor: editable ? editor : undefined,
     edit,
     /** `then` runs once what was typed is saved. */

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SPACE } from '../../../constants/tokens';
+import { useTheme } from '../../../constants/useTheme';
 
 export type Part = 'note' | 'codes' | 'insights' | 'transcript';
 
@@ -23,7 +24,7 @@ const BLOCKS = [
 export type Block = (typeof BLOCKS)[number][0];
 
 /** Shares of the window's height that stay clear of the bars and of a sheet. */
-const IN_VIEW = { from: 0.15, best: 0.3, to: 0.42 };
+const IN_VIEW = { from: 0.15, best: 0.3, toSheet: 0.42, toDock: 0.75 };
 
 /** Ties Note review's segments to its one scroll, in both directions. */
 export function useReviewScroll() {
@@ -33,6 +34,7 @@ export function useReviewScroll() {
   const offset = useRef(0);
   const jumped = useRef(false);
   const [part, setPart] = useState<Part>('note');
+  const { twoPanes } = useTheme();
   const animated = !useReducedMotion();
 
   function topOf(block: Block): number {
@@ -70,7 +72,8 @@ export function useReviewScroll() {
     /** Brings what is now at `pageY` in the window into the clear. */
     reveal: (pageY: number) => {
       const { height } = Dimensions.get('window');
-      if (pageY > height * IN_VIEW.from && pageY < height * IN_VIEW.to) return;
+      const to = twoPanes ? IN_VIEW.toDock : IN_VIEW.toSheet;
+      if (pageY > height * IN_VIEW.from && pageY < height * to) return;
       const wanted = offset.current + pageY - height * IN_VIEW.best;
       list.current?.scrollToOffset({ offset: Math.max(0, wanted), animated });
     },
