@@ -183,7 +183,7 @@ export const CUES = {
   restrictions: holding(`${BACK_TO_ACTIVITY}, light duty, restrict(?:ed|ions),
     (?:off|from|out of|miss|for|at|no) (?:work|school|day ?care), stay~ home,
     (?:work|school|sick|fit) (?:note|excuse), weight[- ]?bearing,
-    (?:avoid|no|not|limit|refrain)~ .*(?:lift|driv|sport|run|bend|activit|gym)~`),
+    (?:avoid|no|not|limit|refrain)~(?: \\S+){0,4} (?:lift|driv|sport|run|bend|activit|gym)~`),
   prescriptions: pattern(`(?!${SELF_CARE_STEP})${DRUG_VERB}`),
   advice: pattern(
     `${SELF_CARE_STEP}|` +

@@ -52,6 +52,7 @@ const LISTED: Topic[] = [
   'results',
   'plan',
 ];
+const FEW_TOPICS = 3;
 const DECIDED =
   /\b(?:order(?:ed|ing)?|request(?:ed)?|arranged?|planned|recommended|prescribed|(?<!(?:it|when|they|symptoms) )(?:start|stopp?|chang|adjust)(?:e|ed|es|s)?|to be done)\b/i;
 const ALREADY_SO =
@@ -117,7 +118,8 @@ function topicsAskedFor({ wanted }: Clause, title: Title): Topic[] {
   const found = findNamings(wanted).items;
   // "Note any allergies" asks for allergies, and not for a whole note.
   const specific = found.filter(
-    (item) => isClear(item) || !item.every(({ open }) => open),
+    (item) =>
+      isClear(item) || item.some(({ means }) => means.length <= FEW_TOPICS),
   );
   const items = specific.length > 0 ? specific : found;
   const named = (context: Topic[]) =>

@@ -32,6 +32,7 @@ describe('spoken commands', () => {
     ['She has a cough. | Comma. | Fever. | Period.', 'She has a cough, fever.'],
     ['Is it safe? Question mark.', 'Is it safe?'],
     ['Rest. New line. | fluids full stop', 'Rest.\nFluids.'],
+    ['Sincerely come a new line. | Doctor Jones', 'Sincerely,\nDr. Jones'],
     ['Plan, colon, rest.', 'Plan: rest.'],
     [
       'Aspirin, open paren, low dose, close paren, daily.',
@@ -56,6 +57,7 @@ describe('spoken commands', () => {
     'A polyp was found in the sigmoid colon.',
     'Family history: colon cancer.',
     'A new line was placed.',
+    'He was in a coma.',
     'We will try a new line of treatment.',
     'I told her not to scratch that.',
     'The car came to a full stop.',

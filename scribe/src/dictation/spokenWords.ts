@@ -13,9 +13,25 @@ export type Spoken = Pick<Utterance, 'text' | 'gap'>;
 
 const ABBREVIATION = /^(?:Dr|Mr|Mrs|Ms|St|Prof|vs|(?:[a-z]\.)+[a-z])\.$/i;
 
+/** Mends how the recogniser spells the opening and the close of a letter. */
+function asWritten(text: string): string {
+  return text
+    .replace(
+      /(?<!\b(?:a|the|her|his|my|your|family) )\b[Dd]octor (?=\p{Lu}\p{L})/gu,
+      'Dr. ',
+    )
+    .replace(/\bcome a(?= new (?:line|paragraph)\b(?! of))/gi, 'comma')
+    .replace(
+      /(?<=\b(?:sincerely|regards|dear(?: \S+){1,3}),? )coma\b/gi,
+      'comma',
+    );
+}
+
 export function spokenWords(utterances: Spoken[]): SpokenWord[] {
   return utterances.flatMap(({ text, gap }) => {
-    const written = (gap === 'call' ? '' : text).split(/\s+/).filter(Boolean);
+    const written = (gap === 'call' ? '' : asWritten(text))
+      .split(/\s+/)
+      .filter(Boolean);
     return written.map((word, at) => {
       const bare = ABBREVIATION.test(word)
         ? word

@@ -8,7 +8,8 @@ import { planSteps } from './planSteps';
 
 const REASON =
   /,? (?:because|due to|given the|to (?:prevent|protect|avoid|let|allow|help)|so that)\b[^;]*/i;
-const UNDECIDED = /^(?:consider|discussed|declined)|^no .*\b(?:note|excuse)\b/i;
+const NO_LIMIT =
+  /^(?:consider|discussed|declined|refer|order|schedule)|^no .*\b(?:note|excuse)\b/i;
 
 /** An employer or a school is told the limits, and not what they are for. */
 function discreet(text: string): string {
@@ -36,7 +37,7 @@ export function absenceNote(
   const limits = planSteps(facts)
     .filter(
       ({ topics, fact }) =>
-        topics.includes('restrictions') && !UNDECIDED.test(fact.text),
+        topics.includes('restrictions') && !NO_LIMIT.test(fact.text),
     )
     .map(({ fact }) => discreet(fact.text));
   return paragraphs(

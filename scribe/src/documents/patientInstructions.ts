@@ -2,7 +2,7 @@ import type { Fact, Topic } from '@chartwren/core';
 import { asSentence } from '../checks/words';
 import { readProblems } from '../note/reading/problems';
 import { headedList, paragraphs } from './layout';
-import { inPlainTerms } from './plainTerms';
+import { explainedOnce, inPlainTerms } from './plainTerms';
 import { doesAny, isPromised, planSteps, type PlanStep } from './planSteps';
 import { toPatient } from './toPatient';
 
@@ -13,7 +13,7 @@ export const INSTRUCTION_HEADINGS = {
   change: 'Medicines to change',
   keep: 'Medicines to keep taking',
   done: 'What we did today',
-  home: 'What to do at home',
+  home: 'What to do',
   orders: 'Tests and care we ordered',
   referrals: 'Who else you will see',
   talk: 'What we talked about',
@@ -82,8 +82,8 @@ export function patientInstructions(facts: Fact[]): string {
       steps.filter(({ part }) => part === name).map(({ line }) => line),
     ),
   );
-  return paragraphs(
-    headedList('What we saw you for', findings(facts)),
-    ...(steps.length > 0 ? lists : [NO_PLAN]),
+  const seenFor = headedList('What we saw you for', findings(facts));
+  return explainedOnce(
+    paragraphs(seenFor, ...(steps.length > 0 ? lists : [NO_PLAN])),
   );
 }

@@ -25,6 +25,17 @@ function withArticle(article: string, words: string): string {
   return `${/^(?!ur)[aeiou]/i.test(bare) ? 'an' : 'a'} ${bare}`;
 }
 
+/** Keeps only the first of each explanation: "echo (a heart scan)". */
+export function explainedOnce(document: string): string {
+  const known = [...table().plain.values()];
+  return document.replace(/ \(an? [^()]+\)/g, (explanation, at: number) =>
+    document.indexOf(explanation) < at &&
+    known.some((words) => words.endsWith(explanation))
+      ? ''
+      : explanation,
+  );
+}
+
 /** Puts everyday words for clinical ones. Drug names and numbers stay as they are. */
 export function inPlainTerms(text: string): string {
   const { plain, pattern } = table();

@@ -32,12 +32,19 @@ function referralsMeant(
   return meant.length > 0 ? meant : all;
 }
 
-function reasonOf({ text, problem }: Fact): string {
+function withCertainty(name: string, facts: Fact[]): string {
+  const problem = readProblems(facts).find((each) => each.name === name);
+  return problem?.status === 'suspected' ? `${name} (suspected)` : name;
+}
+
+function reasonOf({ text, problem }: Fact, facts: Fact[]): string {
   const referred = text.replace(
     /^refer(?:ral)? (?=to|for|back)/i,
     'I am referring ',
   );
-  return problem ? `${asSentence(problem)} ${referred}` : referred;
+  return problem
+    ? `${asSentence(withCertainty(problem, facts))} ${referred}`
+    : referred;
 }
 
 /** The note's own sentences for these facts, which read better than the facts. */
@@ -60,20 +67,14 @@ function assessment(facts: Fact[], referrals: Fact[]): string[] {
   const decided = facts.filter(({ kind }) =>
     ASSESSMENT_PLAN_KINDS.includes(kind),
   );
-  const suspected = readProblems(decided).filter(
-    ({ status }) => status === 'suspected',
-  );
   const problems = new Set(
     [...referrals, ...decided].map(({ problem }) => problem),
   );
   return [...problems].map((name) => {
-    const doubt = suspected.some((problem) => problem.name === name)
-      ? ' (suspected)'
-      : '';
     const texts = decided
       .filter(({ problem }) => problem === name)
       .map(({ text }) => text);
-    const sentences = [name ? name + doubt : '', ...texts]
+    const sentences = [name ? withCertainty(name, decided) : '', ...texts]
       .filter(Boolean)
       .map(asSentence);
     return [...new Set(sentences)].join(' ');
@@ -89,7 +90,10 @@ export function referralLetter(
     facts.filter(({ kind }) => kinds.includes(kind));
   const lines = (some: Fact[]) => some.map(({ text }) => asSentence(text));
   const referrals = referralsMeant(facts, details);
-  const reason = details.reason || referrals.map(reasonOf).join(' ') || '***';
+  const reason =
+    details.reason ||
+    referrals.map((fact) => reasonOf(fact, facts)).join(' ') ||
+    '***';
   const habits = of('social').filter((fact) =>
     topicsOf(fact).some((topic) => HABITS.includes(topic)),
   );

@@ -1,7 +1,7 @@
 import { asSentence } from '../checks/words';
 import { inPlainTerms } from './plainTerms';
 
-type Rewording = [opening: RegExp, words: string];
+type Rewording = [from: RegExp, to: string];
 
 const ABOUT_DRUGS: Rewording[] = [
   [/^(?:prescribed?|rx:?|begin) /i, 'Start '],
@@ -36,7 +36,8 @@ const OPENINGS: Rewording[] = [
     'Come back ',
   ],
   [/^seek /i, 'Get '],
-  [/^continue (?=\w+ing )/i, 'Keep '],
+  [/^continue (?=\w+ing\b)/i, 'Keep '],
+  [/^continue (?!to |on )(?:with )?/i, 'Keep on with '],
 ];
 
 /** After "If…,", a patient must not take the clinician's next step as theirs. */
@@ -55,15 +56,39 @@ const AFTER_IF: Rewording[] = [
   [/, seek /i, ', get '],
 ];
 
+/** Where a long sentence can end and a new one begin. */
+const BREAKS: Rewording[] = [
+  [/(?<!&\w+); /g, '. '],
+  [/\. Will need /, '. You will need '],
+  [/, (?:and )?then /g, '. Then '],
+  [/, which (?=can|may|will|should|is)/, '. This '],
+  [
+    /(?<=^(?:\S+ ){3,}\S*\w) to (?=help |look for |find out |rule out |prevent )/,
+    '. This is to ',
+  ],
+];
+
+function reworded(text: string, rewordings: Rewording[]): string {
+  return rewordings.reduce(
+    (words, [from, to]) => words.replace(from, to),
+    text,
+  );
+}
+
+/** A condition or a "not" governs its whole sentence, which so stays whole. */
+function inShortSentences(text: string): string {
+  if (/\b(?:if|unless|not|no)\b|\([^)]*[;,]/i.test(text)) return text;
+  return reworded(
+    text.replace(/(?<=; )\p{Ll}(?!\p{Lu})/gu, (first) => first.toUpperCase()),
+    BREAKS,
+  );
+}
+
 /** One sentence of the plan, in words for the patient. It adds no fact. */
 export function toPatient(text: string, isAboutDrugs: boolean): string {
   const rewordings = isAboutDrugs ? [...ABOUT_DRUGS, ...OPENINGS] : OPENINGS;
   const applied = /^if\b/i.test(text)
     ? AFTER_IF
     : rewordings.filter(([opening]) => opening.test(text)).slice(0, 1);
-  const turned = applied.reduce(
-    (words, [from, to]) => words.replace(from, to),
-    text,
-  );
-  return asSentence(inPlainTerms(turned));
+  return asSentence(inShortSentences(inPlainTerms(reworded(text, applied))));
 }

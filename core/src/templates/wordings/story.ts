@@ -68,6 +68,7 @@ export const THE_STORY: Wording[] = [
     means: ['injury'],
     weak: true,
   },
+  { says: 'pain, pain assessment, pain score', means: ['pain'], weak: true },
   {
     says: `tried, treatment tried, medication tried, treatment to date,
       prior treatment, previous treatment, past treatment, treatment so far,
