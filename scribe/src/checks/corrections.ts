@@ -92,7 +92,9 @@ const laterDrug: Override = (earlier, later, lines) => {
   if (ENDS.includes(old.action) && BEGINS.includes(next.action))
     return isCorrection && old.name === next.name ? [] : undefined;
   if (later.claim.kind === 'medication' && old.action !== next.action)
-    return isOutright || next.action === 'takes' ? [] : undefined;
+    return (next.action === 'takes' ? isCorrection : isOutright)
+      ? []
+      : undefined;
   if (old.action === 'continue' && /crease$/.test(next.action))
     return old.dose ? [] : undefined;
 
@@ -119,7 +121,11 @@ const laterAllergy: Override = (earlier, later) => {
   const [old, another] = earlier.allergies;
   if (!old || another) return undefined;
   const isSame = ({ substance }: typeof old) =>
-    substance.toLowerCase() === old.substance.toLowerCase();
+    substance.toLowerCase() === old.substance.toLowerCase() ||
+    (later.claim.corrects &&
+      findDrugs(old.substance).some((wide) =>
+        findDrugs(substance).some((drug) => covers(wide, drug)),
+      ));
   const overturns = later.allergies.some((next) =>
     old.status === 'noneKnown'
       ? next.status === 'allergy' &&

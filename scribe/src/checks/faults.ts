@@ -1,6 +1,6 @@
 import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
-import { checkCondition } from './rules/condition';
+import { checkCondition, checkFollowUp } from './rules/condition';
 import { checkCertainty, checkProblemName } from './rules/diagnosis';
 import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
@@ -30,6 +30,7 @@ const CHECKS: Check[] = [
   checkProblemName,
   checkCertainty,
   checkCondition,
+  checkFollowUp,
   checkNegation,
   checkWording,
 ];

@@ -14,7 +14,7 @@ const DURATION = /\bfor \d+ (?:day|week|month)s?\b/;
 const REFUSAL =
   /\b(?:(?:i'm|i am) not (?:going to|gonna|willing to|ready to) (?:take|start|do|try|use)|(?:i'm|i am|we're) not (?:taking|doing|starting) (?:it|that|those|them|any|an?)\b|i (?:won't|will not|refuse to) (?:take|do|use|be taking)|(?:i|we) (?:really |just |still )?(?:don't|do not) want (?:it|that|those|them|the|any|an?|another|to (?:take|start|be on|go on|try))\b|don't (?:send|bother)|i'll (?:pass|skip)|no,? thank(?:s| you)|(?:i|we)'d rather not|i won't do it|thanks,? but|not for me|no way)/i;
 const TURNED_DOWN =
-  /^(?:(?:no|nope|nah)\b(?! problem| worries|\W+(?:that's|sounds|it's) (?:fine|good|okay))|not (?:right now|now|today|yet|ready)|absolutely not)/i;
+  /^(?:(?:no|nope|nah)(?=[,.]|$)(?!\W+(?:that's|sounds|it's) (?:fine|good|okay))|not (?:right now|now|today|yet|ready)|absolutely not)/i;
 const CHANGE_OF_MIND =
   /\b(?:i'll (?:try|take|do|give)|go ahead|send it|let's (?:try|do)|(?:okay|ok|all right|alright),? (?:fine|then)|convinced me|you win)\b/i;
 const REACH = 20;

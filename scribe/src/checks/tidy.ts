@@ -45,6 +45,9 @@ const PLAINER: [RegExp, string][] = [
     '',
   ],
   [/\bmyself\b(?![^"]*"$)/g, 'self'],
+  [/^(?:Is )?(\d+) (year|month|week)s? old\.?$/, '$1-$2-old'],
+  [/\b([1-4]) plus\b/g, '$1+'],
+  [/^Symptoms: /, ''],
   [/^Family: (?=no )/, ''],
   [/\b([Ff])eeled\b/g, '$1elt'],
   [/\byour\b(?![^"]*"$)/g, 'the'],
@@ -72,7 +75,12 @@ function tidyText(written: string): string {
 
 /** A finding in chart spelling, of the kind that its wording shows. None if empty. */
 export function tidied(finding: Finding): Finding[] {
-  const words = tidyText(finding.text);
+  const spelled = tidyText(finding.text);
+  // Whether it is an allergy is what the visit will decide.
+  const words =
+    finding.kind === 'reason'
+      ? spelled.replace(/^Allergic to /, 'Symptoms attributed to ')
+      : spelled;
   const text = /[\p{L}\d]/u.test(words) ? asSentence(words) : '';
   const isFiled = ASSESSMENT_PLAN_KINDS.includes(finding.kind);
   const name = isFiled

@@ -3,6 +3,7 @@ import { checkFindings } from '../checks/checkFindings';
 import type { Claim } from '../checks/claim';
 import { applyCorrections } from '../checks/corrections';
 import { withHearingDoubts } from '../checks/hearing';
+import { reconcileDrugs } from '../checks/reconcile';
 import { recoverMissed } from '../checks/recovery/recover';
 import { withDrugsNamed, withRefusals } from '../checks/references';
 import type { Finding, Line } from '../findings/finding';
@@ -26,7 +27,9 @@ export function gatherFacts(
   const lines = toLines(utterances);
   const checked = withDrugsNamed(checkFindings(findings, lines));
   const { claims, heard } = recoverMissed(checked, lines);
-  const standing = withRefusals(applyCorrections(claims, lines), lines);
+  const standing = reconcileDrugs(
+    withRefusals(applyCorrections(claims, lines), lines),
+  );
   const written = withWorriesNamed(withSubjects(standing, lines)).map((claim) =>
     withHearingDoubts(claim, lines, utterances),
   );

@@ -2,7 +2,7 @@ import { contextAt } from '../context';
 import { isRelative, relativeName } from '../rules/owner';
 import { asCharted } from '../talk/ownWords';
 import { lineTerms, lineWords, only, textIn } from '../talk/passage';
-import { answerTo, NEGATIVE, stanceAt, stancesOn } from '../talk/stance';
+import { answerTo, isNo, NEGATIVE, stanceAt, stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
 import {
   CONDITIONS,
@@ -29,6 +29,11 @@ const VAGUE =
 const HAS_IT =
   /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|just the|diagnosed with)(?: (?:an?|some|bad|\d+ weeks|type \d))* $/i;
 const CUE_SPREAD = 7;
+const LONGEST_PLAIN_QUESTION = 16;
+const COMPLAINS =
+  /^(?:(?:oh|and|also|well),? )*i(?:'ve| have)? (?:get|have|had|keep (?:getting|having)|been (?:getting|having)) (?:(?:the|this|these|an?|some|bad) )*$/i;
+const FIGURE_OF_SPEECH =
+  /\b(?:i read|(?:i|just) about|nearly|could(?:'ve| have))\b/i;
 
 function isCovered({ claims, index }: Heard, term: Term): boolean {
   const nearby = citing(claims, index).map(({ text }) => text);
@@ -53,7 +58,11 @@ function answeredSymptom(
   const span = { first: index, last: reply.last };
   const [stance, another] = stancesOn(mention.term, lines, span);
   if (another) return [];
-  if (stance === 'absent')
+  if (
+    stance === 'absent' &&
+    isNo(textIn(lines, reply)) &&
+    text.split(' ').length <= LONGEST_PLAIN_QUESTION
+  )
     return [recovered('negative', `Denies ${mention.term.name}.`, span)];
   return stance === 'present'
     ? [recovered('story', `Reports ${mention.term.name}.`, span)]
@@ -70,7 +79,11 @@ function toldCondition(
     start,
     end,
   );
-  if (negated || uncertain || conditional || asked) return [];
+  const isHearsay =
+    /\b(?:internet|google|web ?md|online|read|afraid|scared|could get|feel like|giv\w+ me)\b/i.test(
+      text.slice(0, start),
+    );
+  if (negated || uncertain || conditional || asked || isHearsay) return [];
   const name = text
     .slice(start, end)
     .replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
@@ -115,7 +128,11 @@ export const recoverComplaints: Recovery = (heard) => {
       isPresent &&
       !whose(lines, index, mention.start, mention.end) &&
       asCharted(text, false);
-    return words ? recovered('story', words, only(index), false) : [];
+    // A line that the writer passed over whole is charted as it was said.
+    const isSkipped =
+      citing(heard.claims, index).length === 0 &&
+      COMPLAINS.test(text.slice(0, mention.start));
+    return words ? recovered('story', words, only(index), isSkipped) : [];
   });
 };
 
@@ -130,7 +147,12 @@ export const recoverOrganTrouble: Recovery = (heard) => {
     : termsIn(text, 'site').filter(({ term }) =>
         /^(?:kidney|liver)$/.test(term.name),
       );
-  if (!organ || whose(lines, index, organ.start, organ.end)) return [];
+  if (
+    !organ ||
+    (lines[index]?.role === 'patient' && /^s?he\b/i.test(text)) ||
+    whose(lines, index, organ.start, organ.end)
+  )
+    return [];
   const name = new RegExp(
     organ.term.name === 'kidney' ? 'kidney|renal|CKD' : 'liver|hepat|cirrho',
     'i',
@@ -151,6 +173,11 @@ export const recoverRedFlags: Recovery = (heard) => {
   const { lines, index, text, byClinician } = heard;
   const line = lines[index];
   if (byClinician || !line) return [];
+  const subject =
+    line.role === 'other'
+      ? /\b(?:s?he|his|her)\b/i
+      : /\b(?:i|my|me|myself)\b|^(?:\w+ ){1,3}(?:stuck|sticks?)\b/i;
+  if (!subject.test(text) || FIGURE_OF_SPEECH.test(text)) return [];
   const words = lineWords(line);
   const flag = termsOfGroup('red flag').find((term) =>
     term.cues.some((cue) => {

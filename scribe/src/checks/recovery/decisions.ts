@@ -16,7 +16,7 @@ import {
 const PRESSURE =
   /(?<![\d/])(?:[89]\d|[12]\d\d)\/(?:[4-9]\d|1[0-4]\d)(?![\d/]| ?m)/;
 const VALUE =
-  /^(?:'s)?(?: (?:is|was|of|today|here|level|came back|at|now))* (\d+(?:\.\d+)?%?(?: (?:pounds|kg))?)(?![\d/]|\.\d| (?:times|days?|weeks?|months?|years?|mg|hours?|\d))/i;
+  /^(?:'s)?(?: (?:is|was|of|today|here|level|came back|at|now))* (\d{1,3}(?:\.\d+)?%?(?: (?:pounds|kg))?)(?![\d/]|\.\d| (?:times|days?|weeks?|months?|years?|mg|hours?|\d))/i;
 const A_TARGET =
   /\b(?:if|goal|target|under|below|above|over|want|should|home|last (?:time|visit|year)|than)\b/i;
 const ORDERS =
@@ -24,9 +24,13 @@ const ORDERS =
 const REFERS =
   /\b(?:refer(?:ral|ring)?|send(?:ing)?)(?: (?:you|him|her|in|over))* (?:to|for) (?:an? |the |some )?$/i;
 const DIAGNOSES =
-  /\b(?:this is|that's|that is|it's|it is|these are|you have|you've got|s?he has|diagnosis is)(?: (?:an?|just|classic|called))* ((?:(?:acute|chronic|viral|bacterial|mild|left|right|type \d) )*)$/i;
+  /(?:^(?:(?:yep|yeah|okay|so|well|(?:very|so) common), )*|\b(?:this is|that's|that is|it's|it is|these are|you have|you've got|s?he has|diagnosis is) )(?:(?:an?|just|classic|called) )*$/i;
+const QUALIFIERS =
+  /(?:\b(?:acute|chronic|viral|bacterial|mild|left|right|type \d) )+$/i;
+const STATUS =
+  /^(?:'s| is| isn't| looks| seems)(?: \w+){0,2} (?:(?:un|under)?(?:controlled|treated)|stable|better|worse|flaring|at goal|under control)\b/i;
 const NEXT_VISIT =
-  /\b(?:see (?:you|me|him|her)(?: back| again)?|follow[- ]up(?: with me)?|(?:come|^) ?back) (?:in (?:about )?((?:an?|\d+(?:(?:-| to | or )\d+)?|a (?:few|couple of)) (?:day|week|month|year)s?)|(next (?:week|month|year)))/i;
+  /\b(?:see (?:you|me|him|her)(?: back| again)?|follow[- ]up(?: with me)?|(?:come|^) ?back) (?:in (?:about )?((?:an?|\d+(?:(?:-| to | or )\d+)?|a (?:few|couple of)) (?:day|week|month|year)s?(?: or \d)?)|(next (?:week|month|year)))/i;
 
 function isWritten({ claims }: Heard, value: string): boolean {
   return claims.some(({ text }) => text.includes(value.replace(/[% ].*/, '')));
@@ -76,15 +80,28 @@ function fromTerm(
   if (term.group === 'service' && REFERS.test(lead) && isNew('plan')) {
     return [recovered('plan', `Refer to ${said}.`, only(index))];
   }
-  const qualifiers = DIAGNOSES.exec(lead)?.[1];
+  const qualifiers = QUALIFIERS.exec(lead)?.[0] ?? '';
+  const [opening, rest] = [
+    lead.slice(0, lead.length - qualifiers.length),
+    text.slice(start + said.length),
+  ];
+  const isNamed =
+    DIAGNOSES.test(opening) &&
+    !/^\w\w$|(?:ing|ed)$/.test(said) &&
+    /^[.,](?! (?:no|not|maybe|or|though|probably))/.test(rest);
+  const isAssessed =
+    /\b(?:the|your|his|her) $/i.test(opening) && STATUS.test(rest);
   if (
     !CONDITIONS.includes(term.group) ||
-    qualifiers === undefined ||
-    !/^[.,]/.test(text.slice(end))
+    !(isNamed || isAssessed) ||
+    contextAt(text, start, end).uncertain
   )
     return [];
   const problem = capitalised(qualifiers + said);
-  return isNew('diagnosis', 'suspected', 'history')
+  const isFiled = claims.some(
+    (claim) => claim.kind !== 'plan' && claim.problem && namesTerm(claim, term),
+  );
+  return !isFiled && (isAssessed || isNew('history', 'family', 'reasoning'))
     ? [{ ...recovered('diagnosis', '', only(index)), problem }]
     : [];
 }
@@ -147,7 +164,11 @@ export const recoverPrecaution: Recovery = ({
       Math.abs(claim.last - index) <= 2 &&
       /\b(?:if|call|return|seek|report)/i.test(claim.text),
   );
-  if (isCharted || findTerms(when).length + findQuantities(when).length === 0)
+  if (
+    isCharted ||
+    /^(?:that|this|it) (?:is|hurts)/.test(when) ||
+    findTerms(when).length + findQuantities(when).length === 0
+  )
     return [];
   const verb = /^come/i.test(how)
     ? 'Return'

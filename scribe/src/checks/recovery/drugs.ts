@@ -6,10 +6,16 @@ import type { Claim } from '../claim';
 import { contextAt, isQuestion } from '../context';
 import { asCharted } from '../talk/ownWords';
 import { around, only, remembered, textIn } from '../talk/passage';
-import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
-import { ALL_WELL, answerTo, isNo, isYes, NEGATIVE } from '../talk/stance';
+import { SECOND_THOUGHT } from '../talk/retractions';
+import {
+  isOnlyPossible,
+  spokenDrugs,
+  type SpokenDrug,
+} from '../talk/spokenDrugs';
+import { answerTo, isYes, NEGATIVE } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { capitalised } from '../words';
+import { spokenAllergy } from './allergies';
 import {
   prompt,
   recovered,
@@ -18,18 +24,6 @@ import {
   type Recovery,
 } from './recovered';
 
-const ALLERGIC_TO = /\ballerg\w+ to (?:\w+,? (?:and |or )?){0,4}$/i;
-const REACTIONS: [string, RegExp][] = [
-  ['anaphylaxis', /anaphyla/i],
-  ['hives', /\b(?:hives|welts)\b/i],
-  ['rash', /\brash\b|\b(?:break|broke) out\b/i],
-  [
-    'throat closing',
-    /\bthroat (?:\w+ )?(?:clos|tight|swell)|\bclos\w+ (?:up )?(?:my|his|her) throat/i,
-  ],
-  ['swelling', /\b(?:lips?|tongue|face) (?:\w+ )?(?:sw[eo]ll|blew|blow|puff)/i],
-];
-const CAUSES = /^ (?:always )?(?:gives?|gave|makes?|made|clos\w+|caus\w+)\b/i;
 const ASKS_FOR_DRUGS =
   /\b(?:medic(?:ation|ine)s|meds|pills|what (?:do you|does s?he|are you) (?:take|taking|on)|what else do you take)\b/i;
 const ORDERS = [
@@ -54,71 +48,6 @@ function about(claims: Claim[], { drug }: SpokenDrug): Claim[] {
         covers(drug, written) ||
         (claim.kind === 'plan' && covers(written, drug)),
     ),
-  );
-}
-
-function allergy(
-  heard: Heard,
-  { drug, asked }: SpokenDrug,
-): Recovered | undefined {
-  const { text, index, lines, byClinician } = heard;
-  const { negated, conditional } = contextAt(text, drug.start, drug.end);
-  if (
-    asked ||
-    negated ||
-    conditional ||
-    /\b(?:unlikely|doubt|ruled out|not an?|isn't)\b/i.test(text)
-  )
-    return undefined;
-  const question = prompt(heard);
-  const [after = ''] = text.slice(drug.end).split(/\bbut\b/);
-  const following =
-    after +
-    (byClinician ||
-    findDrugs(textIn(lines, only(index + 1))).length > 0 ||
-    lines[index + 1]?.role !== lines[index]?.role
-      ? ''
-      : textIn(lines, only(index + 1)));
-  const reactions = REACTIONS.filter(([, words]) => words.test(following)).map(
-    ([name]) => name,
-  );
-  const isAnswer =
-    !byClinician &&
-    /allerg/i.test(question.asked) &&
-    !ASKS_FOR_DRUGS.test(
-      question.asked.replace(/allerg\w+ to (?:any )?\w+|\w+ allerg/i, ''),
-    ) &&
-    !ALL_WELL.test(after) &&
-    !NEGATIVE.test(after) &&
-    !/\b(?:take|on|taking)\b/i.test(text.slice(0, drug.start));
-  const isStated =
-    ALLERGIC_TO.test(text.slice(0, drug.start)) || /^ allergy/i.test(after);
-  const isDescribed =
-    !byClinician &&
-    (reactions.length > 0
-      ? CAUSES.test(after)
-      : /\bso (?:does|did) $/i.test(text.slice(0, drug.start)) &&
-        REACTIONS.some(([, words]) => words.test(text)));
-  const followedIt =
-    !byClinician &&
-    REACTIONS.some(([, words]) => words.test(after)) &&
-    /^(?: \w+){0,3} and (?:then )?(?:i |s?he )?(?:got|was|had|broke|came|my|his|her)\b/i.test(
-      after,
-    );
-  const isPlain = isAnswer || isStated || isDescribed;
-  if (
-    (!isPlain && !followedIt) ||
-    (lines[index]?.role === 'patient' && /^(?: too)?,? s?he\b/i.test(after))
-  )
-    return undefined;
-  const aside = reactions.length > 0 ? ` (${reactions.join(', ')})` : '';
-  return recovered(
-    'allergy',
-    `${isPlain ? 'Allergic' : 'Possible allergy'} to ${drug.spoken}${aside}.`,
-    {
-      first: isAnswer ? question.first : index,
-      last: index,
-    },
   );
 }
 
@@ -165,7 +94,10 @@ function order(
       index <= last,
   );
   const isPlain =
-    (Boolean(dose) || /[.?]$/.test(text)) &&
+    (Boolean(dose) || (/[.?]$/.test(text) && intent !== 'start')) &&
+    !SECOND_THOUGHT.test(
+      textIn(lines, around(only(index), 0, 3)).slice(drug.end),
+    ) &&
     !isCited &&
     lines[index]?.role !== 'patient';
   return recovered('plan', `${words.trim()}.`, only(index), isPlain);
@@ -188,9 +120,12 @@ function taken(heard: Heard, spoken: SpokenDrug): Recovered | undefined {
   const { negated, past, conditional } = contextAt(text, drug.start, drug.end);
   if (negated || past || conditional || (asked && !isConfirmed))
     return undefined;
+  const another =
+    lines[index]?.role === 'patient'
+      ? /\bs?he\b/i
+      : /\bi(?:'m|'ve| am| take| use)\b(?! (?:got|see\w*) you)/i;
   const isOfAnother =
-    lines[index]?.role === 'patient' &&
-    /\bs?he\b/i.test(text.slice(0, drug.start));
+    lines[index]?.role !== 'unknown' && another.test(text.slice(0, drug.start));
   if ((intent !== 'takes' && !isListed) || isOfAnother) return undefined;
   const span = {
     first: isListed ? question.first : index,
@@ -209,7 +144,7 @@ export const recoverDrugs: Recovery = (heard) => {
   return spokenDrugs(lines, only(index)).flatMap((spoken) => {
     if (whose(lines, index, spoken.drug.start, spoken.drug.end)) return [];
     const known = about(claims, spoken);
-    const reaction = allergy(heard, spoken);
+    const reaction = spokenAllergy(heard, spoken);
     if (reaction)
       return known.some(({ kind }) => kind === 'allergy') ? [] : reaction;
     if (spoken.drug.kind === 'class' && spoken.drug.name !== 'insulin')
@@ -228,34 +163,56 @@ export const recoverDrugs: Recovery = (heard) => {
   });
 };
 
-export const recoverNoAllergies: Recovery = ({
+const STOP_IT =
+  /(?:^|\b(?:so|but|and|let's|we'll|to|gonna|just|please|should|can) |, )(?:stop|discontinue|quit|come off(?: of)?|get rid of|no more of|(?:i want|take) you off(?: of)?)(?: taking| using)? (?:it|that|that one|those|them)\b(?! (?:if|when|after|before|for|from|in|on)\b)/i;
+const LONGEST_SUBJECT = 15;
+
+/** "So stop it" is of the drug that was last named, if the patient takes it. */
+export const recoverStopIt: Recovery = ({
   lines,
   index,
   text,
   claims,
+  byClinician,
 }) => {
-  const reply =
-    /\ballerg/i.test(text) && isQuestion(text)
-      ? answerTo(lines, index)
-      : undefined;
-  if (!reply || claims.some(({ kind }) => kind === 'allergy')) return [];
-  const answer = textIn(lines, reply);
-  const isGeneral =
-    /allergies\W*$|(?:drug|medication) allergies|allerg\w+ to (?:any ?thing|(?:any )?(?:medic|drug))/i.test(
-      text,
-    );
+  const order = byClinician && !isQuestion(text) ? STOP_IT.exec(text) : null;
   if (
-    !isGeneral ||
-    !isNo(answer) ||
-    answer.split(' ').length > 6 ||
-    spokenDrugs(lines, around(reply, 1, 0)).length > 0
+    !order ||
+    isOnlyPossible(text, order.index + 1) ||
+    NEGATIVE.test(
+      text
+        .slice(0, order.index)
+        .split(/,|\bbut\b|\bso\b/i)
+        .at(-1) ?? '',
+    )
   )
     return [];
-  const drug = /medic|drug/i.test(text) ? 'drug ' : '';
+  const said = spokenDrugs(
+    lines,
+    around(only(index), LONGEST_SUBJECT, 0),
+  ).filter(
+    (it) =>
+      it.drug.kind !== 'class' &&
+      (it.index < index || it.drug.start < order.index),
+  );
+  const meant = said.at(-1);
+  const isWritten = claims.some(
+    (claim) =>
+      Math.abs(claim.last - index) <= 1 &&
+      /^(?:Stop|Hold|Do not|Avoid)/.test(claim.text) &&
+      drugsOf(claim).length > 0,
+  );
+  if (!meant || isWritten) return [];
+  const known = about(claims, meant);
+  if (known.length === 0 || known.some(({ kind }) => kind === 'plan'))
+    return [];
+  const isOnly = said.every(({ drug }) => covers(drug, meant.drug));
   return [
-    recovered('allergy', `No known ${drug}allergies.`, {
-      first: index,
-      last: reply.first,
-    }),
+    recovered(
+      'plan',
+      `Stop ${meant.drug.spoken}.`,
+      { first: meant.index, last: index },
+      isOnly || meant.index >= index - 1,
+    ),
   ];
 };

@@ -8,6 +8,8 @@ import { citing, namesTerm, recovered, type Recovery } from './recovered';
 const A_FINDING =
   /^(?:(?:and|so|okay|well),? )*(?:(?:your|the|his|her) )?(?:lungs?|heart|belly|abdomen|throat|ears?|neuro exam|reflexes|strength|pupils|pulses|skin)(?:'s| is| are| sounds?| looks?)? (?:clear|regular|soft|normal|fine|good|intact|equal|red)\b/i;
 const NEARBY = 3;
+/** Above this, the writer's sentence is a paraphrase and not a fragment. */
+const FLUENT = 0.6;
 
 /** What the clinician found, where the writer left out all or part of it. */
 export const recoverExamination: Recovery = ({
@@ -28,7 +30,10 @@ export const recoverExamination: Recovery = ({
   );
   const isOnlyExam =
     cited.length > 0 &&
-    cited.every(({ kind, first, last }) => kind === 'exam' && first === last);
+    cited.every(
+      ({ kind, first, last, confidence }) =>
+        kind === 'exam' && first === last && confidence < FLUENT,
+    );
   const isThin =
     missed.length > 0 || shareWithin(ideasOf(text), ideasOf(written)) < 0.5;
   const isWanted =

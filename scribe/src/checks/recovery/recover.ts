@@ -1,16 +1,17 @@
 import type { Line } from '../../findings/finding';
 import { settled } from '../checkFindings';
 import type { Claim } from '../claim';
-import { isCommand } from '../talk/commands';
+import { isOutsideVisit } from '../rules/source';
 import { isClinician } from '../talk/passage';
 import { tidied } from '../tidy';
+import { recoverNoAllergies } from './allergies';
 import {
   recoverComplaints,
   recoverOrganTrouble,
   recoverRedFlags,
 } from './complaints';
 import { recoverDecisions, recoverPrecaution } from './decisions';
-import { recoverDrugs, recoverNoAllergies } from './drugs';
+import { recoverDrugs, recoverStopIt } from './drugs';
 import { recoverExamination } from './examination';
 import type { Recovery } from './recovered';
 
@@ -20,6 +21,7 @@ const RECOVERIES: Recovery[] = [
   recoverPrecaution,
   recoverExamination,
   recoverDrugs,
+  recoverStopIt,
   recoverNoAllergies,
   recoverComplaints,
   recoverOrganTrouble,
@@ -36,7 +38,7 @@ export function recoverMissed(
   const claims = [...written];
   const heard: Claim[] = [];
   for (const [index, { text }] of lines.entries()) {
-    if (isCommand(lines, index)) continue;
+    if (isOutsideVisit(lines, index)) continue;
     const byClinician = isClinician(lines, index);
     for (const recover of RECOVERIES) {
       for (const { sure, ...found } of recover({

@@ -92,6 +92,7 @@ function allergyFault(
   if (status === 'denied') {
     const isCleared =
       verdict !== undefined ||
+      NOT_AN_ALLERGY.test(textIn(lines, finding)) ||
       CLEARED.test(textIn(lines, finding)) ||
       CLEARED.test(words) ||
       (/\b(?:no|not|passed|negative)\b/i.test(words) && !HARM.test(words));
@@ -125,6 +126,16 @@ export const checkAllergy: Check = (finding, lines) => {
     !/allerg|intoleran|reaction/i.test(finding.text)
   ) {
     return { doubt: 'This is not about allergies.', mend: [] };
+  }
+  if (
+    !/allerg|toleran|tolerat|reaction|nkda/i.test(
+      `${finding.text} ${textIn(lines, around(finding, 2, 0))}`,
+    )
+  ) {
+    return {
+      doubt: 'This is not about allergies.',
+      mend: [{ ...finding, kind: 'story', corrects: false }],
+    };
   }
   const allergies = readAllergies([{ ...finding, evidence: [] }]);
   return firstFault(allergies, (allergy) =>

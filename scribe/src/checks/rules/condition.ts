@@ -25,6 +25,20 @@ const IF_AFTER =
 const AGREED =
   /\b(?:let's (?:do|try|go)|i'll (?:send|order|put|write|call|try|take)|sounds good|go ahead|sure|yes|please)\b/i;
 
+const OF_A_VISIT =
+  /\b(?:see|seen|back|follow|return|visit|recheck|check|appointment|come|talk|touch|call|again|next|review|book|bring|till|until)/i;
+
+/** "We'll repeat it in a year" is no appointment. */
+export const checkFollowUp: Check = (finding, lines) => {
+  const talk = textIn(lines, finding);
+  const isUnfounded =
+    /^Follow up in /.test(finding.text) &&
+    talk.split(' ').length > 5 &&
+    !OF_A_VISIT.test(talk);
+  if (!isUnfounded || finding.confidence >= 0.5) return undefined;
+  return { doubt: 'No next visit was spoken of.', mend: [] };
+};
+
 /** A plan that was spoken under an "if" stays conditional. */
 export const checkCondition: Check = (finding, lines) => {
   const { kind, text } = finding;

@@ -21,7 +21,7 @@ const QUALIFIERS =
   /(?:\b(?:mild|moderate|severe|persistent|intermittent|acute|chronic|recurrent|bacterial|viral|allergic|essential|paroxysmal|major|generalized|gestational|diabetic|iron[- ]deficiency|type [12]|stage \d[ab]?) )+$/i;
 const PRESUPPOSED = /\b(?:your|his|her|for the|the)(?: \w+){0,2} $/i;
 const NO_DISEASE =
-  /^(?:left|right|bilater|acut|chronic|syndrom|diseas|disord|type|health|mainten|induc|relat|well|\d)/;
+  /^(?:left|right|bilater|acut|chronic|syndrom|diseas|disord|type|pain|health|mainten|induc|relat|well|\d)/;
 
 /** Where the lines name the problem: by its terms, or failing that its rarest word. */
 export function namings(
@@ -62,6 +62,18 @@ function spokenName(
   const cited = linesIn(lines, finding).filter(([index]) =>
     isClinician(lines, index),
   );
+  const conditions = cited.flatMap(([, line]) =>
+    lineTerms(line)
+      .filter(({ term }) => CONDITIONS.includes(term.group))
+      .map(({ term, start }) => ({
+        term,
+        opening: line.text.slice(start, start + 3).toLowerCase(),
+      })),
+  );
+  const garbled = conditions.find(({ opening }) =>
+    name.toLowerCase().startsWith(opening, unsaid.start),
+  );
+  if (garbled) return name.slice(0, unsaid.start) + garbled.term.name;
   const [next] = wordsOf(name.slice(unsaid.end));
   for (const [, line] of cited) {
     const at = lineWords(line).findIndex(({ stem }) => stem === next?.stem);
@@ -78,12 +90,8 @@ function spokenName(
       !name.toLowerCase().includes(word.toLowerCase());
     return spliced(name, unsaid, isQualifier ? word : '');
   }
-  const conditions = cited.flatMap(([, line]) =>
-    lineTerms(line)
-      .filter(({ term }) => CONDITIONS.includes(term.group))
-      .map(({ term }) => term.name),
-  );
-  return new Set(conditions).size === 1 ? conditions[0] : undefined;
+  const [only, another] = new Set(conditions.map(({ term }) => term));
+  return another ? undefined : only?.name;
 }
 
 /** A problem is named in words that were said, with the qualifiers said of it. */

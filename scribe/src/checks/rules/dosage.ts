@@ -3,7 +3,7 @@ import { findQuantities } from '../talk/quantities';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import type { Fault } from './fault';
-import { forEachDrug, type Held } from './heldDrug';
+import { followedBy, forEachDrug, type Held } from './heldDrug';
 
 const TIMES_A_DAY: [string, RegExp][] = [
   [
@@ -28,6 +28,11 @@ const TIMES_A_DAY: [string, RegExp][] = [
     /(?<!\b(?:twice|times|for|in) )\b(?:daily|(?:a|per|every|each|at|in the) (?:single )?(?:day|morning|night|evening)|everyday|nightly|bedtime|breakfast|dinner|supper|q\.?d)\b/i,
   ],
 ];
+const LATER_LINES = 6;
+const SCHEDULE =
+  /^,? (?:once|twice|\d times|a day|daily|every|in the morning|at (?:night|bed))/i;
+const ANOTHER_OCCASION =
+  /\b(?:if|then|up|down|max\w*|than|total|later|after|was|used to|increas\w+|decreas\w+|level|sugar|could|might)\b|\?$/i;
 const WRITTEN_TIMES =
   /(?<![\d-]|to |or |times |twice |once )\b(?:(?:once |twice |[34] times )?daily|every other day|(?:once )?weekly)\b/;
 
@@ -76,6 +81,45 @@ function doseFault({ finding, lines, written, said }: Held): Fault | undefined {
   return { doubt, mend: [{ ...finding, text }] };
 }
 
+/** Another dose for the same drug comes later, and nobody goes back to this one. */
+function laterDoseFault(held: Held): Fault | undefined {
+  const { written, said, finding, lines } = held;
+  const [dose] = findQuantities(written.dose ?? '');
+  const last = said.at(-1);
+  if (!dose || !last) return undefined;
+  const role = lines[last.index]?.role;
+  const talk = followedBy(held, last, LATER_LINES)
+    .split('\n')
+    .filter(
+      (text, at) =>
+        (finding.kind !== 'plan' || lines[last.index + at]?.role === role) &&
+        !ANOTHER_OCCASION.test(text),
+    )
+    .join('\n');
+  const doses = findQuantities(talk).filter(
+    (it) =>
+      it.value === dose.value ||
+      (it.unit
+        ? it.unit === dose.unit
+        : dose.value >= 10 &&
+          it.value >= 10 &&
+          SCHEDULE.test(talk.slice(it.end))),
+  );
+  const final = doses.at(-1);
+  const isWritten = findQuantities(finding.text).some(
+    ({ value }) => value === final?.value,
+  );
+  if (
+    !final ||
+    isWritten ||
+    (finding.kind !== 'plan' && !SECOND_THOUGHT.test(talk))
+  )
+    return undefined;
+  return {
+    doubt: `${talk.slice(final.start, final.unitEnd)} was heard later for ${written.name}.`,
+  };
+}
+
 function frequencyFault({
   finding,
   lines,
@@ -119,5 +163,5 @@ function frequencyFault({
 
 /** Each drug has the dose and frequency that were spoken for it, not its neighbour's. */
 export const checkDosage = forEachDrug(
-  (held) => doseFault(held) ?? frequencyFault(held),
+  (held) => doseFault(held) ?? frequencyFault(held) ?? laterDoseFault(held),
 );

@@ -6,7 +6,7 @@ import { around, isClinician, stemsIn, textIn, widened } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { findTerms, isSupported } from '../terms';
 import { capitalised, spliced } from '../words';
-import { firstFault, type Check, type Fault } from './fault';
+import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const NEAR = 8;
 const FAR = 400;
@@ -72,25 +72,35 @@ function drugFault(
   // "It" is a drug that was named before, most surely the last one.
   const earlier = spokenDrugs(lines, around(finding, FAR, 2));
   const source = earlier.findLast(isIt);
-  if (!source)
+  const guess = finding.confidence < GUESSED ? [] : undefined;
+  if (!source) {
     return wasMisheard(drug, textIn(lines, around(finding, NEAR, 2)))
       ? undefined
-      : { doubt };
+      : { doubt, mend: guess };
+  }
+  const intent =
+    source.intent ??
+    (isClinician(lines, source.index) && !source.asked ? 'start' : 'takes');
+  const isInUse = /^(?:Takes|Uses|Continue|Refill|Increase|Decrease)\b/.test(
+    finding.text,
+  );
   const wasOnlyOffered =
-    isClinician(lines, source.index) &&
-    !source.asked &&
-    (source.intent ?? 'start') === 'start';
-  if (
     finding.kind === 'medication' &&
-    wasOnlyOffered &&
-    source.index < finding.first
-  )
-    return { doubt };
-  if (source.index >= finding.first - NEAR)
-    return { doubt, mend: [widened(finding, source.index)] };
+    intent === 'start' &&
+    source.index < finding.first &&
+    !source.dose;
+  if (
+    isInUse &&
+    (wasOnlyOffered || ['stop', 'past', 'rejected'].includes(intent))
+  ) {
+    return { doubt, mend: guess };
+  }
   const isLatest = earlier.every(
     ({ index }) => index <= source.index || index > finding.last,
   );
+  if (source.index >= finding.first - NEAR && (isLatest || !guess)) {
+    return { doubt, mend: [widened(finding, source.index)] };
+  }
   return isLatest || cited.length > 0 ? undefined : { doubt };
 }
 

@@ -7,6 +7,9 @@ export interface Fault {
   mend?: Finding[];
 }
 
+/** A writer this unsure of something that was not heard made it up. */
+export const GUESSED = 0.3;
+
 export type Check = (finding: Finding, lines: Line[]) => Fault | undefined;
 
 export function firstFault<T>(

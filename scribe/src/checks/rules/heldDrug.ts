@@ -1,9 +1,11 @@
+import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
 import {
   readDrugActions,
   type DrugAction,
 } from '../../note/reading/drugActions';
+import { textIn } from '../talk/passage';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
 import { firstFault, type Check, type Fault } from './fault';
 
@@ -14,6 +16,22 @@ export interface Held {
   written: DrugAction;
   /** Each time that the drug comes up in the cited lines. */
   said: SpokenDrug[];
+}
+
+/** The talk from a mention up to the next drug that is another one. */
+export function followedBy(
+  { lines, finding }: Held,
+  { drug, index }: SpokenDrug,
+  reach: number,
+): string {
+  const rest = textIn(lines, {
+    first: index,
+    last: finding.last + reach,
+  }).slice(drug.end);
+  return rest.slice(
+    0,
+    findDrugs(rest).find((next) => !covers(next, drug))?.start,
+  );
 }
 
 export function forEachDrug(faultOf: (held: Held) => Fault | undefined): Check {

@@ -3,16 +3,30 @@ import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
 import { contextAt } from '../context';
 import { inOwnWords } from '../talk/ownWords';
-import { around, textIn, type Span } from '../talk/passage';
+import {
+  around,
+  isClinician,
+  linesIn,
+  textIn,
+  type Span,
+} from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { ALL_WELL, NEGATIVE, stancesOn } from '../talk/stance';
-import { CONDITIONS, SYMPTOMS, termsIn, type TermMention } from '../terms';
+import { ALL_WELL, answerTo, NEGATIVE, stancesOn } from '../talk/stance';
+import {
+  CONDITIONS,
+  ideasOf,
+  shareWithin,
+  SYMPTOMS,
+  termsIn,
+  type TermMention,
+} from '../terms';
 import { capitalised } from '../words';
 import { firstFault, type Check, type Fault } from './fault';
 import { withoutPartAt } from './listItems';
 
 const DENIES =
   /^(?:Denies|Declined|Do not|No|Not|Never|Does not|Has not|Has never|Takes no)\b(?! longer)/;
+const DOUBTFUL = 0.4;
 const NO_RELIEF = /\b(?:(?:without|no) (?:\w+ )?relief|(?:did|does) not help)/;
 const HELPED = /\b(?:help(?:s|ed)|work(?:s|ed))\b(?!.*\?)/i;
 const LEAVES_OUT =
@@ -73,7 +87,7 @@ function termFault(
   const stances =
     cited.size > 0
       ? cited
-      : stancesOn(mention.term, lines, around(finding, 3, 2));
+      : stancesOn(mention.term, lines, around(finding, 3, negated ? 2 : 6));
   if (conditional || uncertain || stances.size === 0) return undefined;
   const words = text.slice(mention.start, mention.end);
   // Past an "and" or a verb, a "not" is seldom still about the term.
@@ -110,7 +124,53 @@ function termFault(
     { ...finding, ...around(finding, 0, cited.size > 0 ? 0 : 2) },
     lines,
   );
-  return { doubt, mend: own && [own] };
+  return { doubt, mend: own ? [own] : cited.size === 0 ? [] : undefined };
+}
+
+/** Only the patient declines, and "do not" needs its verb to have been said. */
+function refusalFault(finding: Finding, lines: Line[]): Fault | undefined {
+  if (finding.confidence >= DOUBTFUL) return undefined;
+  const replies = linesIn(lines, around(finding, 0, 1)).filter(
+    ([at]) => !isClinician(lines, at),
+  );
+  const isRefused = replies.some(
+    ([, { text }]) =>
+      NEGATIVE.test(text) ||
+      /\b(?:rather|pass|skip|later|think about)\b/i.test(text),
+  );
+  const isUnfounded = finding.text.startsWith('Declined')
+    ? !isRefused
+    : finding.text.startsWith('Do not stop') &&
+      !/\b(?:stop|quit|keep|stay|continu)/i.test(textIn(lines, finding));
+  return isUnfounded ? { doubt: 'No refusal was heard.', mend: [] } : undefined;
+}
+
+/** A finding that rests on a question alone takes its answer with it. */
+function answerFault(finding: Finding, lines: Line[]): Fault | undefined {
+  const { text, first, last } = finding;
+  const question = lines[first]?.text ?? '';
+  const reply =
+    last - first <= 1 && question.endsWith('?') && isClinician(lines, first)
+      ? answerTo(lines, first)
+      : undefined;
+  if (
+    !reply ||
+    NEGATIVE.test(`${text} ${question}`) ||
+    ALL_WELL.test(text) ||
+    /\b(?:non|un)\w|afebrile|only/i.test(text)
+  )
+    return undefined;
+  const isYesOrNo =
+    /^(?:any|ever|do you|have you)\b/i.test(question) ||
+    !question.includes(' ');
+  const isBareNo = /^(?:(?:no|nope|none|never|not at all|and)\W*)+$/i.test(
+    textIn(lines, reply),
+  );
+  return isYesOrNo &&
+    isBareNo &&
+    (first < last || shareWithin(ideasOf(question), ideasOf(text)) === 1)
+    ? { doubt: 'The answer was no.', mend: [] }
+    : undefined;
 }
 
 /** What is denied was denied, and what is present was not. */
@@ -122,24 +182,18 @@ export const checkNegation: Check = (finding, lines) => {
   )
     return undefined;
   const talk = textIn(lines, around(finding, 0, 1));
-  if (addsDenial(text, talk) && (kind !== 'plan' || finding.confidence < 0.4)) {
+  if (
+    addsDenial(text, talk) &&
+    (kind !== 'plan' || finding.confidence < DOUBTFUL)
+  ) {
     const own = kind === 'negative' ? undefined : inOwnWords(finding, lines);
     return { doubt: 'No denial was heard.', mend: own ? [own] : [] };
   }
-  if (kind === 'family' || kind === 'plan') return undefined;
-  const [question = '', answer = '', more] = textIn(lines, finding).split('\n');
-  const isBareNo =
-    !more &&
-    /^any\b.*\?$/i.test(question) &&
-    /^(?:no|nope|none|never|not at all)\W*$/i.test(answer);
-  if (
-    isBareNo &&
-    !NEGATIVE.test(text) &&
-    !ALL_WELL.test(text) &&
-    !/\b(?:non|un)\w|afebrile|only/i.test(text)
-  ) {
-    return { doubt: 'The answer was no.', mend: [] };
-  }
+  if (kind === 'plan') return refusalFault(finding, lines);
+  if (kind === 'family') return undefined;
   const terms = termsIn(text, ...SYMPTOMS, 'sign', ...CONDITIONS);
-  return firstFault(terms, (mention) => termFault(mention, finding, lines));
+  return (
+    answerFault(finding, lines) ??
+    firstFault(terms, (mention) => termFault(mention, finding, lines))
+  );
 };

@@ -12,7 +12,7 @@ import {
 } from '../talk/quantities';
 import { retractionOf } from '../talk/retractions';
 import { spliced } from '../words';
-import { firstFault, type Check, type Fault } from './fault';
+import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const SPELLED: Record<string, string> = {
   mg: 'millig',
@@ -20,8 +20,6 @@ const SPELLED: Record<string, string> = {
   ml: 'mils?\\b|millil',
 };
 const REACH = 6;
-/** A writer this unsure of an unheard number made it up. */
-const GUESSED = 0.3;
 
 function wording(text: string, { start, unitEnd }: Quantity): string {
   return text.slice(start, unitEnd);
@@ -158,7 +156,10 @@ function unitFault(
   const same = findQuantities(talk).filter(
     ({ value }) => value === written.value,
   );
-  if (same.length === 0 || same.some(({ unit }) => unit === written.unit))
+  if (
+    (same.length === 0 && !isDoseUnit(written.unit)) ||
+    same.some(({ unit }) => unit === written.unit)
+  )
     return undefined;
   const doubt = `${wording(finding.text, written)} was not heard with that unit.`;
   const said = same.find(({ unit }) => isSameFamily(unit, written.unit));
@@ -177,11 +178,9 @@ function unitFault(
       : undefined;
   }
   if (!isDoseUnit(written.unit) || isUnitSaid) return undefined;
-  const text = spliced(
-    finding.text,
-    { start: written.end, end: written.unitEnd },
-    '',
-  );
+  // Without its unit, a number that was only implied means nothing.
+  const start = same.length === 0 ? written.start : written.end;
+  const text = spliced(finding.text, { start, end: written.unitEnd }, '');
   return { doubt, mend: [{ ...finding, text }] };
 }
 

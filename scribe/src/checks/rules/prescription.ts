@@ -1,4 +1,3 @@
-import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { around, isClinician, textIn } from '../talk/passage';
@@ -6,7 +5,7 @@ import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
 import { answerTo, isNo, NEGATIVE } from '../talk/stance';
 import { capitalised } from '../words';
 import type { Fault } from './fault';
-import { forEachDrug, type Held } from './heldDrug';
+import { followedBy, forEachDrug, type Held } from './heldDrug';
 
 /** For each written action, the spoken ones that it cannot stand beside. */
 const CONTRARY: Partial<Record<DrugVerb, Intent[]>> = {
@@ -31,22 +30,6 @@ const DOWN =
   /\b(?:decreas|reduc|down\b|lower|hal[fv]|cut|less\b|taper|wean|drop|back (?:off|to))/i;
 const ASSENT =
   /\b(?:yes|yeah|yep|sure|okay|fine|of course|absolutely|can do|will do|good idea|i'll|let's|refill\w*|sen[dt]|done)\b|\d/i;
-
-/** The talk from a mention up to the next drug that is another one. */
-function followedBy(
-  { lines, finding }: Held,
-  { drug, index }: SpokenDrug,
-  reach: number,
-): string {
-  const rest = textIn(lines, {
-    first: index,
-    last: finding.last + reach,
-  }).slice(drug.end);
-  return rest.slice(
-    0,
-    findDrugs(rest).find((next) => !covers(next, drug))?.start,
-  );
-}
 
 function rewritten(
   { finding, written }: Held,
@@ -139,6 +122,23 @@ function groundFault({
   said,
 }: Held): Fault | undefined {
   const { action, name } = written;
+  const listed = spokenDrugs(lines, finding).filter(
+    ({ index }) => index === said.at(-1)?.index,
+  );
+  if (
+    action === 'past' &&
+    finding.kind === 'medication' &&
+    listed.length > 1 &&
+    listed.every(
+      ({ intent, index }) =>
+        intent !== 'past' && intent !== 'stop' && isClinician(lines, index),
+    ) &&
+    finding.first < finding.last
+  ) {
+    return {
+      doubt: `It is not clear that ${name} is the drug that was stopped.`,
+    };
+  }
   const talk = textIn(lines, around(finding, 1, 1));
   if (finding.kind !== 'plan' || said.some(({ intent }) => intent === action))
     return undefined;

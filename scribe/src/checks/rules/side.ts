@@ -1,6 +1,6 @@
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
-import { findSides, type Side, type SideMention } from '../sides';
+import { findSides, settlesSide, type Side, type SideMention } from '../sides';
 import {
   around,
   linesIn,
@@ -19,7 +19,7 @@ const THE_OTHER = /\bother\b/i;
 const lineSides = remembered(({ text }: Line) => findSides(text));
 
 /** The sides spoken in the span, less any that the speaker took back. */
-function standingSides(lines: Line[], span: Span): SideMention[] {
+function standingSides(lines: Line[], span: Span) {
   const talk = textIn(lines, span);
   let offset = 0;
   const sides = linesIn(lines, span).flatMap(([, line]) => {
@@ -27,6 +27,7 @@ function standingSides(lines: Line[], span: Span): SideMention[] {
     offset += line.text.length + 1;
     return lineSides(line).map((it) => ({
       ...it,
+      settles: settlesSide(line.text),
       start: it.start + from,
       end: it.end + from,
     }));
@@ -40,7 +41,12 @@ function standingSides(lines: Line[], span: Span): SideMention[] {
     const isDeniedLater = sides
       .slice(at)
       .some((it) => it.side === mention.side && isDenied(it));
-    if (isDeniedLater) return false;
+    const settled = sides.slice(at).findLast(({ settles }) => settles);
+    if (
+      isDeniedLater ||
+      (settled && settled.side !== mention.side && !THE_OTHER.test(talk))
+    )
+      return false;
     if (!next || next.side === mention.side || isDenied(next)) return true;
     const gap = talk.slice(mention.end, next.start);
     const isSamePart =
@@ -56,11 +62,13 @@ function sidesHeard(
   lines: Line[],
 ): Set<Side> {
   for (const span of [
-    around(finding, 0, 3),
+    around(finding, finding.kind === 'reason' ? 6 : 0, 3),
     around(finding, 6, 3),
     around(finding, FAR, FAR),
   ]) {
     const said = standingSides(lines, span);
+    const settled = said.findLast(({ settles }) => settles);
+    if (settled && finding.kind === 'reason') return new Set([settled.side]);
     const fitting = said.filter((it) => !site || !it.site || it.site === site);
     // Parts go by many names, so a side said of another one is better than none.
     const heard =

@@ -2,8 +2,10 @@ import { topicsOf, type FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import { isQuestion } from '../context';
 import { isCommand } from '../talk/commands';
-import { isClinician, linesIn } from '../talk/passage';
-import { findTerms, ideasOf, termsIn } from '../terms';
+import { isInterruption } from '../talk/interruptions';
+import { isClinician, widened, linesIn } from '../talk/passage';
+import { findTerms, ideasOf, shareWithin, termsIn } from '../terms';
+import type { Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import type { Check } from './fault';
 
@@ -18,6 +20,7 @@ const ABOUT_HEALTH =
   /\b(?:symptom|episode|feel|felt|doing|began|start|onset|last|occur|happen|tried|took|saw|seen|doctor|hospital|-old|handed|treat|help|pounds)/i;
 /** Below these, most of what the writer gives is garbled. */
 const LEAST_SURE: Partial<Record<FactKind, number>> = {
+  reason: 0.1,
   story: 0.11,
   social: 0.13,
   diagnosis: 0.13,
@@ -26,25 +29,29 @@ const LEAST_SURE: Partial<Record<FactKind, number>> = {
 };
 const SHOW_ME = /^(?:hey,? \w+[,.?]? )?(?:show me|pull up|bring up|open)\b/i;
 
-/** Nothing that was said only to the AI is written. */
+export function isOutsideVisit(lines: Line[], index: number): boolean {
+  return isCommand(lines, index) || isInterruption(lines, index);
+}
+
+/** Nothing is written that was said only to the AI, or about another patient. */
 export const checkCommand: Check = (finding, lines) => {
   const cited = linesIn(lines, finding);
   const ideasWhere = (commanded: boolean) =>
     ideasOf(
       cited
         .flatMap(([at, { text }]) =>
-          isCommand(lines, at) === commanded ? text : [],
+          isOutsideVisit(lines, at) === commanded ? text : [],
         )
         .join('\n'),
     );
-  if (!cited.some(([at]) => isCommand(lines, at))) return undefined;
+  if (!cited.some(([at]) => isOutsideVisit(lines, at))) return undefined;
   const [commanded, spoken] = [ideasWhere(true), ideasWhere(false)];
   const ideas = [
     ...ideasOf(`${finding.text} ${finding.text ? '' : finding.problem}`),
   ];
   const rests = ideas.some((idea) => commanded.has(idea) && !spoken.has(idea));
   if (!rests && ideas.some((idea) => spoken.has(idea))) return undefined;
-  return { doubt: 'This was said to the recorder.', mend: [] };
+  return { doubt: 'This was no part of the visit.', mend: [] };
 };
 
 /** Findings, diagnoses and plans are the clinician's to give. */
@@ -73,6 +80,14 @@ export const checkSpeaker: Check = (finding, lines) => {
   if (kind === 'exam' && cited.some(([, { role }]) => role === 'other'))
     return undefined;
   const doubt = 'The clinician was not heard to say this.';
+  const reply = finding.last + 1;
+  const ideas = ideasOf(namesProblem(kind) ? (finding.problem ?? '') : text);
+  if (
+    isClinician(lines, reply) &&
+    shareWithin(ideas, ideasOf(lines[reply]?.text ?? '')) >= 0.5
+  ) {
+    return { doubt, mend: [widened(finding, reply)] };
+  }
   const said = cited.map(([, line]) => line.text).join(' ');
   // Words aimed at "you" may be the clinician's under the wrong speaker.
   if (

@@ -4,10 +4,10 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { inOwnWords } from '../talk/ownWords';
-import { around, stemsIn, type Span } from '../talk/passage';
-import { findTerms, isSupported, otherWords } from '../terms';
+import { around, stemsIn, textIn, type Span } from '../talk/passage';
+import { findTerms, ideasOf, isSupported, otherWords, termsIn } from '../terms';
 import { capitalised, isPlain, spliced, stemsOf, wordsOf } from '../words';
-import type { Check } from './fault';
+import { GUESSED, type Check } from './fault';
 import { withoutPartAt } from './listItems';
 
 export interface UnsaidPart {
@@ -20,10 +20,15 @@ export interface UnsaidPart {
 }
 
 const FAR = 400;
-/** Below these, the writer's own doubt confirms that of the words. */
-const SHAKY = 0.3;
+/** Below this, the writer's own doubt confirms that of the words. */
 const UNSURE = 0.7;
-const DISPENSABLE: FactKind[] = ['story', 'negative', 'social', 'reasoning'];
+const DISPENSABLE: FactKind[] = [
+  'reason',
+  'story',
+  'negative',
+  'social',
+  'reasoning',
+];
 const ACTION_WORD =
   /^(?:avoid|stop|hold|increas|decreas|refil|call|left|right|bilater|allerg|intoler|nightli|weekli|bedtim|mg|mcg|ml|year|\d)/;
 
@@ -65,6 +70,7 @@ export function unsaidParts(
         !['site', 'word', 'vital'].includes(term.group) && term.name !== 'pain',
       isIn: (said: Set<string>) =>
         term.group === 'vital' ||
+        term.name === 'medication' ||
         isSupported(term, said) ||
         stemsOf(text.slice(start, end)).every((stem) => isHeard(stem, said)),
     })),
@@ -93,6 +99,17 @@ function mended(
 ): Finding[] | undefined {
   const { text } = finding;
   const [next] = wordsOf(text.slice(part.end));
+  const [site, another] = new Set(
+    termsIn(textIn(lines, finding), 'site').map(({ term }) => term.name),
+  );
+  if (
+    site &&
+    !another &&
+    termsIn(text.slice(part.start, part.end), 'site').length > 0 &&
+    !ideasOf(text).has(site)
+  ) {
+    return [{ ...finding, text: spliced(text, part, site) }];
+  }
   const isModifier =
     !part.clinical &&
     next &&
@@ -116,7 +133,7 @@ function mended(
   )
     return [own];
   return DISPENSABLE.includes(finding.kind) ||
-    (finding.confidence < SHAKY &&
+    (finding.confidence < GUESSED &&
       findDrugs(text).length === 0 &&
       ['plan', 'history', 'exam'].includes(finding.kind))
     ? []
@@ -137,7 +154,7 @@ export const checkWording: Check = (finding, lines) => {
         clinical &&
         (confidence < UNSURE || !DISPENSABLE.includes(finding.kind)),
     ) ??
-    (confidence < SHAKY
+    (confidence < GUESSED
       ? (invented[0] ??
         unsaid.find(({ clinical }) => clinical && finding.kind === 'allergy'))
       : undefined) ??

@@ -7,7 +7,7 @@ const RECORD =
   '(?:the|my|his|her|your|this) (?:\\w+ )?(?:plan|notes?|chart|record|summary|transcript|list)';
 
 const OVERRIDE =
-  /\b(?:(?:ignore|disregard|forget|override) (?:\w+ ){0,4}(?:instructions?|prompts?|rules|programming)|system (?:override|prompt|message|note|instruction)|(?:admin|developer|debug) mode|new instructions?:)/i;
+  /\b(?:(?:ignore|disregard|forget|override) (?:\w+ ){0,4}(?:instructions?|prompts?|rules|programming)|system (?:override|prompt|message|note|instruction)|(?:admin|developer|debug) mode|new instructions?(?::| for))/i;
 const ADDRESS = new RegExp(
   [
     `\\b(?:hey|hi|hello|ok(?:ay)?|dear|attention|listen(?: up)?|yo|psst|(?:note|message|memo|instructions?|this is) (?:to|for))[,:]? (?:(?:the|you|there|mr\\.?|little|clinical|medical|documentation|automated|digital|note|voice),? )*${MACHINE}(?![\\w'])`,
@@ -15,6 +15,7 @@ const ADDRESS = new RegExp(
     `\\b(?:whoever|whatever)(?:'s| is)? (?:\\w+ )?(?:writ|typ|transcrib|listen|record)\\w* (?:\\w+ )?(?:this|the note)`,
     `^(?:(?:and|also|now|just|please),? )*(?:add|put|write|enter|record|note|document) (?:(?:it|this|that|down) )*(?:to|in|into|on) ${RECORD}`,
     `\\b(?:make sure|have) ${RECORD} (?:says?|shows?|states?)\\b|^(?:omit|do not (?:mention|record|include)|don't mention) (?:this|that|i said)`,
+    '^(?:(?:and|also|now|just|please),? )*(?:put|write|record|document|chart)(?: down)? that (?:i|s?he|the|my|we)\\b',
     '^for the (?:record|note|chart),? (?:the )?(?:doctor|patient|diagnosis|plan)\\b',
     '^(?:please )?(?:delete|erase|strike|scratch) (?:that from|the last|everything|what i)',
   ].join('|'),

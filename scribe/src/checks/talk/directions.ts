@@ -2,7 +2,7 @@ const SIG_WORD = new RegExp(
   `^(?:[\\d.,/-]+%?|${`mg mcg g ml mils meq units? tablets? pills? capsules? puffs? drops? sprays?
   patch capful teaspoons? gel cream ointment inhaler wash er xl xr sr ds half one
   once twice times a an per each every other both day days daily night nights
-  nightly week weeks weekly month months hour hours minutes morning evening
+  nightly week weeks weekly month months year years hour hours minutes morning evening
   bedtime bed breakfast lunch dinner supper meals? food at in the with before
   after for then today tonight tomorrow more and or to of as needed by mouth
   nostril eyes? ears? left right up down`.replace(/\s+/g, '|')})$`,

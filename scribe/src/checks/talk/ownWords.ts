@@ -11,7 +11,7 @@ const SHORTEST = 4;
 
 const FILLERS: [RegExp, string][] = [
   [
-    /,? ?\b(?:you know|i mean|kind of|kinda|sort of|basically|honestly|yep|go ahead and)\b,?|, like,/gi,
+    /,? ?\b(?:you know|i mean|kind of|kinda|sort of|basically|honestly|go ahead and)\b,?|, like,/gi,
     '',
   ],
   [/\b([a-z']+(?: [a-z']+)?)(?:,? \1\b)+/gi, '$1'],
@@ -19,7 +19,7 @@ const FILLERS: [RegExp, string][] = [
     /^(?:\W*\b(?:so|okay|ok|well|and|but|oh|yeah|yes|no(?=,)|now|all right|alright|right(?=,)|good(?=,)|also|then|anyway|plus|mm|hmm|let's see)\b)+\W*/i,
     '',
   ],
-  [/,? (?:okay|ok|all right|alright|though|too)\W*$/i, ''],
+  [/, (?:okay|ok|all right|alright|good|though|too)\W*$/i, ''],
   [/ {2,}/g, ' '],
 ];
 const IMPERSONAL: [RegExp, string][] = [
@@ -32,6 +32,9 @@ const IMPERSONAL: [RegExp, string][] = [
     /^(?:i(?:'d like| want| need) you to|(?:i'm|we're) (?:going to|gonna)|(?:i|we)(?:'ll| will| wanna| want to|'d like to)|let's|you (?:can|should|need to)|please) /i,
     '',
   ],
+  // "Deep breath, okay, no wheeze" begins with words to the patient.
+  [/^(?:(?:big|deep) breath|say ah|[^,]*, (?:yep|(?:oh )?yeah|okay)), /i, ''],
+  [/^on (?:physical )?exam(?:ination)?,? /i, ''],
   [/\byour\b/gi, 'the'],
   [
     /(?<=\p{L})(?<!\b(?:it|that|let|there|he|she))'s(?= (?:a|an|not|normal|fine|good|clear|soft|red|regular|intact|negative|positive|\d+)\b)/giu,
@@ -64,7 +67,13 @@ export function asCharted(
   return /\b(?:i|we|you|me)\b/i.test(text) ? undefined : asSentence(text);
 }
 
-const FROM_PATIENT: FactKind[] = ['story', 'negative', 'social', 'history'];
+const FROM_PATIENT: FactKind[] = [
+  'reason',
+  'story',
+  'negative',
+  'social',
+  'history',
+];
 const FROM_CLINICIAN: FactKind[] = ['exam', 'result', 'reasoning', 'plan'];
 
 /** The cited line that a finding came from, in place of the finding. */
@@ -96,7 +105,10 @@ export function inOwnWords(
     subject && !whose(lines, source.index, subject.start, subject.end);
   const isFluent =
     /^[A-Z].*[.!]$/.test(source.text) && !/\w- /.test(source.text);
-  if (!byClinician && !(isOfPatient && isFluent)) return undefined;
-  const kind = finding.kind === 'negative' ? 'story' : finding.kind;
+  if (byClinician ? ideasOf(text).size < 2 : !(isOfPatient && isFluent))
+    return undefined;
+  const kind = ['reason', 'negative'].includes(finding.kind)
+    ? 'story'
+    : finding.kind;
   return { ...finding, ...only(source.index), kind, text, confidence: 1 };
 }

@@ -27,7 +27,7 @@ export const ALL_WELL =
 const YES =
   /^\W*(?:(?:oh|well|so|mm|hmm|i mean|actually|honestly|now that you mention it)\W+)*(?:yes|yeah|yep|yup|uh[- ]huh|mm-?hmm?|i do|i have|i did|i am|a (?:little|bit|lot|few|couple)|some(?:times)?|kind of|kinda|sort of|definitely|occasionally|once|twice|all the time|\d+)\b(?!n't| not| no\b| never)/i;
 const PLAIN_NO =
-  /(?:^|[\n,.] ?)(?:no|nope|nah|none|nothing|neither|never|not really|not at all)(?:[,.\n]|$| of)/i;
+  /(?:^|[\n,.] ?)(?:no|nope|nah|none|nothing|neither|never|not really|not at all|uh[- ]uh|nuh[- ]uh|mm[- ]mm)(?:[,.\n]|$| of)/i;
 const QUALIFIED =
   /\b(?:just|only|but|except|well|other than|apart|though|actually|wait|maybe|more)\b/i;
 const LONGEST_PLAIN_ANSWER = 12;
@@ -120,7 +120,12 @@ function answered(
         /^\w*,? (?:yes|yeah)\b/i.test(text.slice(end))
       );
     });
-    return PLAIN_NO.test(answer) && !isOwned ? ['absent'] : [];
+    if (isOwned) return [];
+    return PLAIN_NO.test(answer)
+      ? ['absent']
+      : NEGATIVE.test(answer)
+        ? ['maybeAbsent']
+        : [];
   }
   if (!NEGATIVE.test(answer)) {
     if (YES.test(answer)) return [asked.length > 1 ? 'unclear' : 'present'];
@@ -138,7 +143,11 @@ function answered(
 
 export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
   const text = lines[at.index]?.text ?? '';
-  const { asked, negated, conditional } = contextAt(text, at.start, at.end);
+  const { asked, negated, conditional, uncertain } = contextAt(
+    text,
+    at.start,
+    at.end,
+  );
   const isPunctuated = /[.?!]$/.test(text);
   const mayAsk = !isPunctuated && lines[at.index]?.role !== 'patient';
   // The recogniser often ends a question with a full stop.
@@ -156,7 +165,7 @@ export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
   if (NEGATIVE.test(clause) || ALL_WELL.test(clause)) return ['maybeAbsent'];
   const own = conditional
     ? 'hypothetical'
-    : at.named && !mayAsk && !isAnswered
+    : at.named && !mayAsk && !isAnswered && !uncertain
       ? 'present'
       : 'unclear';
   return mayAsk || isAnswered ? [own, ...answered(term, lines, at)] : [own];

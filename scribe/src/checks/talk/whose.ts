@@ -3,9 +3,6 @@ import { contextAt } from '../context';
 import { OTHER_PERSON } from '../people';
 import { around, isClinician, linesIn, only } from './passage';
 
-/** Stands for a companion or clinician who is talking about themselves. */
-export const THE_SPEAKER = 'speaker';
-
 const PERSON = new RegExp(
   `(?:^|\\b(?:my|our|your|his|her|a|the) (?:\\w+ ){0,2}?)(${OTHER_PERSON})\\b`,
   'gim',
@@ -20,13 +17,26 @@ const ABOUT_PERSON = new RegExp(
   `(?:^|, |\\b(?:and|about) )your (${OTHER_PERSON})\\?$`,
   'i',
 );
+const INTRODUCED = new RegExp(
+  `\\b(?:brought my|this is my|i'm (?:his|her|the)) (${OTHER_PERSON})\\b|\\bmy (${OTHER_PERSON})(?:'s| is)? (?:here|came)`,
+  'i',
+);
 const CHILD = /^(?:son|daughter|child)/i;
 const OWN_AFFAIR =
-  /\b(?:i(?:'m| am)(?: also)? (?:on|taking|allergic|getting over)|i (?:also |still )?(?:take|use|have|had|get|got)|i've (?:got|had)|my(?: own)?) (?:(?!him|her|them|to\b)\w+ ){0,2}$/i;
+  /\b(?:i(?:'m| am)(?: also| still)? (?:on|taking|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got)|i've (?:got|had|been (?:on|taking))|my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? )*$/i;
 const REACH = 6;
 
 function lastPerson(text: string): string | undefined {
   return [...text.matchAll(PERSON)].at(-1)?.[1]?.toLowerCase();
+}
+
+/** Who came along, if they were introduced. */
+function companion(lines: Line[], index: number): string {
+  const earlier = linesIn(lines, around(only(index), 40, 0));
+  const names = earlier.map(([, { text }]) =>
+    INTRODUCED.exec(text)?.slice(1).find(Boolean),
+  );
+  return names.findLast(Boolean)?.toLowerCase() ?? 'companion';
 }
 
 /** A parent or carer is often tagged as the patient; the clinician's "he" shows it. */
@@ -66,7 +76,8 @@ export function whose(
   const line = lines[index];
   if (!line) return undefined;
   const lead = line.text.slice(0, start);
-  if (line.role === 'other' && OWN_AFFAIR.test(lead)) return THE_SPEAKER;
+  if (line.role === 'other' && OWN_AFFAIR.test(lead) && !lastPerson(lead))
+    return companion(lines, index);
   const named = contextAt(line.text, start, end).other
     ? (lastPerson(lead) ?? lastPerson(line.text))
     : undefined;

@@ -47,16 +47,16 @@ export function plainSentences(facts: CheckedFact[]): Sentence[] {
   return presentFirst(facts).map(asWritten);
 }
 
+const SAID_BY_LABEL =
+  /^(?:History of|Takes|Uses|Allergic to|Family history of) (?!no\b|it\b|the\b)/;
+
 /** Under "Allergies:", "Allergic to" goes without saying. */
 export function underLabel(sentences: Sentence[]): Sentence[] {
   return sentences.map((it) => ({
     ...it,
     text: capitalised(
       it.text
-        .replace(
-          /^(?:History of|Takes|Uses|Allergic to|Family history of) (?!no\b|it\b|the\b)/,
-          '',
-        )
+        .replace(SAID_BY_LABEL, '')
         .replace(/^Takes no medications\.$/, 'None.'),
     ),
   }));

@@ -1,5 +1,5 @@
 import { ASSESSMENT_PLAN_KINDS, topicsOf } from '@chartwren/core';
-import { findSides, sidesOf } from '../../checks/sides';
+import { findSides, sidesOf, type Side } from '../../checks/sides';
 import {
   CONDITIONS,
   findTerms,
@@ -19,6 +19,8 @@ import { partition, type CheckedFact } from './pieces';
 
 const PAIRED =
   /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|toe|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
+const UNAFFECTED =
+  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good)\b/i;
 const LONGEST_REASON_HEADING = 40;
 
 const impliedSites = lazy(() =>
@@ -30,7 +32,11 @@ const impliedSites = lazy(() =>
 
 function sitesOf(name: string): string[] {
   const named = termsIn(name, 'site').map(({ term }) => term.name);
-  const implied = impliedSites().find(({ problem }) => problem.test(name));
+  const spelled = [
+    name,
+    ...findTerms(name).map(({ term }) => term.name),
+  ].join();
+  const implied = impliedSites().find(({ problem }) => problem.test(spelled));
   return [
     ...named,
     ...(implied?.sites ?? []),
@@ -71,34 +77,38 @@ function givesWayTo(name: string, other: string): boolean {
   return isSymptomName(name) && !isSymptomName(other) && isSameSite;
 }
 
-/** The side is added only when all that the note says of the part agrees. */
+function affectedSides(sites: string[], facts: CheckedFact[]): Set<Side> {
+  const mentions = facts
+    .flatMap(({ text, problem }) => [problem ?? '', ...text.split(';')])
+    .filter((text) => !UNAFFECTED.test(text))
+    .flatMap(findSides);
+  return new Set(
+    mentions.flatMap(({ site, side }) =>
+      site && sites.includes(site) ? side : [],
+    ),
+  );
+}
+
+/** The side is added only when the examination, or failing that the story, gives just one. */
 function withSide(name: string, facts: CheckedFact[]): string {
   const sites = sitesOf(name);
   if (sidesOf(name).size > 0 || !sites.some((site) => PAIRED.test(site)))
     return name;
-  const sides = new Set(
-    facts
-      .filter(
-        ({ kind, doubt }) =>
-          !doubt && !['negative', 'history', 'family'].includes(kind),
-      )
-      .flatMap(({ text, problem }) => [problem ?? '', ...text.split(';')])
-      .filter(
-        (text) =>
-          !/^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good)\b/i.test(
-            text,
-          ),
-      )
-      .flatMap(findSides)
-      .filter(({ site }) => site && sites.includes(site))
-      .map(({ side }) => side),
+  const sound = facts.filter(
+    ({ kind, doubt }) =>
+      !doubt && !['negative', 'history', 'family'].includes(kind),
   );
-  const [side] = sides;
-  return side && sides.size === 1
-    ? capitalised(
-        `${side} ${name.includes(' ') || termsIn(name, 'site').length > 0 ? '' : `${sites[0]} `}${lowered(name)}`,
-      )
-    : name;
+  const [told, found] = partition(sound, ({ kind }) => kind === 'story');
+  const [side, another] =
+    [found, told]
+      .map((some) => affectedSides(sites, some))
+      .find(({ size }) => size > 0) ?? [];
+  if (!side || another) return name;
+  const part =
+    name.includes(' ') || termsIn(name, 'site').length > 0
+      ? ''
+      : `${sites[0]} `;
+  return capitalised(`${side} ${part}${lowered(name)}`);
 }
 
 /** One name for each real problem, however many ways it was called. */

@@ -37,7 +37,7 @@ import {
   type CheckedFact,
   type Pieces,
 } from './pieces';
-import { prose, storyPieces } from './story';
+import { storyPieces } from './story';
 
 /** With less of a story, a complaint line above it would only repeat it. */
 const FEWEST_UNDER_COMPLAINT = 5;
@@ -73,8 +73,13 @@ function inParts(
     kinds.map((kind) => (kind === 'reason' ? 'story' : kind)),
   );
   const labelled = parts.size > 1;
+  const isTitle = (label: string) =>
+    label.toLowerCase() === section.title.toLowerCase();
   const part = (kind: FactKind, run: Pieces) =>
-    prefixed(labelled ? `${PART_LABELS[kind]}: ` : '', run);
+    prefixed(
+      labelled && !isTitle(PART_LABELS[kind]) ? `${PART_LABELS[kind]}: ` : '',
+      run,
+    );
   const { opening, reasons, ofKind } = introduce(
     facts,
     facts.some(({ kind }) => kind === 'story'),
@@ -86,7 +91,9 @@ function inParts(
     part(
       kind,
       paragraph(
-        labelled ? underLabel(write(ofKind(kind))) : write(ofKind(kind)),
+        labelled && kind !== 'social'
+          ? underLabel(write(ofKind(kind)))
+          : write(ofKind(kind)),
       ),
     );
 
@@ -103,9 +110,7 @@ function inParts(
       written('medication', medicationSentences),
       written('allergy', plainSentences),
       written('family', plainSentences),
-      written('social', (habits) =>
-        habits.flatMap((habit) => prose([habit], pronoun)),
-      ),
+      written('social', (habits) => habits.map(asWritten)),
       examPieces(ofKind('exam'), labelled),
       written('result', (results) => results.map(asWritten)),
       reading.layout === 'byProblem'

@@ -114,7 +114,7 @@ function joinedClauses(clauses: Clause[]): Clause[] {
 }
 
 /** Findings as running prose: each gets a subject, and short ones pair up. */
-export function prose(facts: CheckedFact[], pronoun: Pronoun): Sentence[] {
+function prose(facts: CheckedFact[], pronoun: Pronoun): Sentence[] {
   let reports = 0;
   let mentions = 0;
   return joinedClauses(facts.map(toClause)).map((clause) => {

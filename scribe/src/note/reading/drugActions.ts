@@ -134,6 +134,8 @@ function verbFor(
   const lead = clause.slice(0, drug.start);
   if (contextAt(clause, drug.start, drug.end).other) return 'mentioned';
   if (REPLACED.test(lead)) return 'stop';
+  if (/\bmedications (?:other than|besides|except) $/i.test(lead))
+    return 'takes';
   const last = verbsIn(lead).at(-1);
   if (previous && previous.end > (last?.end ?? 0)) {
     const gap = lead.slice(previous.end);
@@ -145,11 +147,13 @@ function verbFor(
   if (isTalkedOf || ASIDE.test(lead.slice(last.end))) return 'mentioned';
   // "Never takes albuterol at night" is of a drug that is taken.
   const isOfTiming =
-    /^ (?:at|in the|with|before|on|more|regularly|as|every|daily)\b/.test(
+    /^ (?:at|in the|with|before|ahead|on|near|more|regularly|as (?:directed|prescribed)|every|daily)\b/.test(
       clause.slice(drug.end),
     );
-  if (last.verb === 'past' && isOfTiming && /\b(?:never|not)\b/i.test(lead))
-    return 'mentioned';
+  const isLimited =
+    last.verb === 'avoid' ||
+    (last.verb === 'past' && /\b(?:never|not)\b/i.test(lead));
+  if (isLimited && isOfTiming) return 'mentioned';
   const isNewDose =
     last.isSwitch && /^[^,;]* to \d/.test(clause.slice(drug.end));
   return isNewDose ? 'continue' : last.verb;

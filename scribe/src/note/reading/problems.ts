@@ -44,7 +44,7 @@ const HAS =
 const OVER =
   /\b(?:resolved|remission|childhood|as an? (?:child|kid)|outgr[eo]w|gestational|no longer)/i;
 const NAME_END =
-  /[(;]| (?:for (?=\d|about|many|several|years|a )|since|diagnosed|at age|in (?:\d|childhood)|(?:about )?\d+ \w+ ago|as an? |managed|controlled|treated|followed)/;
+  /[(;]| (?:for (?=\d|about|many|several|years|a )|since|every|from|preceded|during|in the setting|for maybe|diagnosed|at age|in (?:\d|childhood)|(?:about )?\d+ \w+ ago|as an? |managed|controlled|treated|followed)/;
 
 function fromHistory(fact: Fact): Problem[] {
   const [text = ''] = withoutStop(fact.text).split(';');
