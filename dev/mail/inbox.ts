@@ -1,6 +1,6 @@
-import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
 import { SMTPServer } from 'smtp-server';
 
 export const LOOPBACK = '127.0.0.1';
@@ -20,6 +20,10 @@ export interface Inbox {
   stop(): Promise<void>;
 }
 
+/** The parser is slow to load, so it is left out of the server's start. */
+const parseMail = async (stream: Readable) =>
+  (await import('mailparser')).simpleParser(stream);
+
 /** An SMTP server on this machine that keeps mail in memory, and sends none. */
 export async function startInbox(port = 0): Promise<Inbox> {
   const mails: ReceivedMail[] = [];
@@ -28,7 +32,7 @@ export async function startInbox(port = 0): Promise<Inbox> {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      parseMail(stream).then(({ subject = '', text = '' }) => {
         for (const { address: to } of envelope.rcptTo) {
           mails.unshift({ to, subject, text, receivedAt: new Date() });
         }

@@ -86,6 +86,7 @@ export function createServices(foundation: Foundation) {
       findDictation(owner, id)?.dictation.patient?.displayLabel ??
       null,
     review: (input) => reviewNote({ ...input, terminology }),
+    reviewFailed: (err) => log.error({ err }, 'A note could not be reviewed'),
     requireValidCodes: (codes, date) =>
       assertCodesValid(codes, date, terminology),
     history: (owner, visit) => patientHistory(charts, owner, visit),
@@ -126,9 +127,12 @@ export function createServices(foundation: Foundation) {
     ...emr.handlers,
     ...briefHandlers(charts),
     ...emailCodeHandlers(shared),
-    ...accountHandlers(sessions, (deleted) => {
-      audioFiles.sweep();
-      visits.search.forget(deleted);
+    ...accountHandlers(sessions, {
+      before: (owner) => emr.connections.disconnect(owner),
+      after: (owner) => {
+        audioFiles.sweep();
+        visits.search.forget(owner);
+      },
     }),
     ...accessLogHandlers((owner, id) => links.patientLabel(owner, id)),
     ...recordingHandlers(shared),

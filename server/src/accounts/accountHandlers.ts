@@ -5,10 +5,15 @@ import { signedInDevices } from './devices';
 import type { Sessions } from './sessions';
 import { readProfile, saveProfile } from './users';
 
-/** `onDeleted` removes what an account has outside the database. */
+/** They remove what a deleted account has outside the database. */
+interface DeletionHooks {
+  before(owner: Owner): Promise<unknown>;
+  after(owner: Owner): void;
+}
+
 export function accountHandlers(
   sessions: Sessions,
-  onDeleted: (owner: Owner) => void,
+  deletion: DeletionHooks,
 ): Handlers {
   return {
     signIn: async ({ body: { email, password, device } }, { address }) => {
@@ -41,11 +46,12 @@ export function accountHandlers(
 
     deleteAccount: async ({ body }, caller) => {
       await sessions.requirePassword(caller, body.password);
+      await deletion.before(caller);
       caller.transaction(() => {
         caller.audit('delete', caller.userId);
         sessions.users.remove(caller);
       });
-      onDeleted(caller);
+      deletion.after(caller);
       return OK;
     },
 

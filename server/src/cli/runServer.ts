@@ -2,6 +2,7 @@ import { signUpRules } from '../accounts/signUpPolicy';
 import { createLog } from '../log';
 import { startServer, type RunningServer } from '../server';
 import { readSettings, settingName, type Settings } from '../settings';
+import { tryReview } from '../visits/reviewed';
 import { ChildRunner, type ChildOptions } from '../work/childRunner';
 import { rehearsal } from '../work/rehearsal';
 import type { StepRunner } from '../work/steps';
@@ -42,7 +43,7 @@ export async function runServer({
   console.error(lines.join('\n'));
 
   const warmUp = setTimeout(
-    () => server.services.links.review(rehearsal()),
+    () => tryReview(server.services.links, rehearsal()),
     WARM_UP_AFTER_MS,
   );
   await stopped;

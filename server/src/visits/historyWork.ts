@@ -1,10 +1,10 @@
-import { NO_HISTORY, type PatientHistory } from '@chartwren/scribe/history';
+import { NO_HISTORY } from '@chartwren/scribe/history';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Visit } from '@chartwren/core';
 import type { Owner } from '../storage/owner';
 import type { Storage } from '../storage/storage';
 import type { Task, TaskSource } from '../work/workLoop';
-import type { VisitLinks } from './links';
+import type { VisitHistory, VisitLinks } from './links';
 import { findVisit } from './visitRows';
 
 /** A slow EMR may delay a draft by this much, and no more. */
@@ -12,15 +12,12 @@ const PATIENCE_MS = 4000;
 
 const OF_VISIT = 'user_id = @user AND visit_id = @id';
 
-const UNREAD_NOTICE =
-  "The patient's chart could not be read, so cautions do not take it into account.";
-
 /** Null if it could not be had in time. */
 export function fetchHistory(
   links: VisitLinks,
   owner: Owner,
   visit: Visit,
-): Promise<PatientHistory | null> {
+): Promise<VisitHistory | null> {
   return Promise.race([
     links.history(owner, visit).catch(() => null),
     sleep(PATIENCE_MS, null, { ref: false }),
@@ -34,7 +31,7 @@ export function requestHistory(owner: Owner, id: string): void {
 export function saveHistory(
   owner: Owner,
   id: string,
-  history: PatientHistory | null,
+  history: VisitHistory | null,
 ): void {
   owner.run(
     `UPDATE drafting SET history = @history, history_due = 0 WHERE ${OF_VISIT}`,
@@ -42,7 +39,7 @@ export function saveHistory(
   );
 }
 
-function findHistory(owner: Owner, id: string): PatientHistory | null {
+function findHistory(owner: Owner, id: string): VisitHistory | null {
   const row = owner.get<{ history: Buffer | null }>(
     `SELECT history FROM drafting WHERE ${OF_VISIT}`,
     { id },
@@ -50,11 +47,8 @@ function findHistory(owner: Owner, id: string): PatientHistory | null {
   return row?.history ? owner.open(row.history) : null;
 }
 
-export const storedHistory = (owner: Owner, id: string): PatientHistory =>
-  findHistory(owner, id) ?? NO_HISTORY;
-
-export const historyNotices = (owner: Owner, id: string): string[] =>
-  findHistory(owner, id) ? [] : [UNREAD_NOTICE];
+export const storedHistory = (owner: Owner, id: string): VisitHistory =>
+  findHistory(owner, id) ?? { ...NO_HISTORY, incomplete: true };
 
 /** Keeps with each visit what was known of its patient, for edits to use too. */
 export class HistoryWork implements TaskSource {

@@ -1,21 +1,18 @@
 import type {
-  Note,
+  Suggestions,
   Template,
-  Utterance,
   Visit,
   VisitDetail,
 } from '@chartwren/core';
 import type { PatientHistory } from '@chartwren/scribe/history';
+import type { ReviewSource } from '@chartwren/scribe/review';
 import type { Owner } from '../storage/owner';
 
-export type Suggestions = Pick<VisitDetail, 'codes' | 'insights'>;
+export type ReviewInput = Omit<ReviewSource, 'terminology'>;
 
-export interface ReviewInput {
-  note: Note;
-  utterances: Utterance[];
-  history: PatientHistory;
-  date: string;
-  previous?: Suggestions;
+export interface VisitHistory extends PatientHistory {
+  /** Some of the chart could not be read. */
+  incomplete?: boolean;
 }
 
 /** What visits need from the other subjects, which in turn build on visits. */
@@ -23,10 +20,11 @@ export interface VisitLinks {
   /** That template, or the clinician's default if there is no such one. */
   template(owner: Owner, id?: string): Template;
   review(input: ReviewInput): Suggestions;
+  reviewFailed(error: unknown): void;
   /** Throws unless the accepted codes may be signed for that date. */
   requireValidCodes(codes: Suggestions['codes'], date: string): void;
   /** What the chart and earlier final notes say of the visit's patient. */
-  history(owner: Owner, visit: Visit): Promise<PatientHistory>;
+  history(owner: Owner, visit: Visit): Promise<VisitHistory>;
   /** Some of the note may have reached the EMR. */
   syncBegun(owner: Owner, visitId: string): boolean;
   extras(

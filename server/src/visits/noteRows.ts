@@ -1,6 +1,5 @@
-import { markedSentences, type Note } from '@chartwren/core';
+import { markedSentences, type Note, type Suggestions } from '@chartwren/core';
 import type { Owner } from '../storage/owner';
-import type { Suggestions } from './links';
 
 export interface NoteContent extends Suggestions {
   note: Note;

@@ -19,7 +19,6 @@ import {
   setDueStep,
   type Drafting,
 } from './draftingRows';
-import { historyNotices } from './historyWork';
 import type { VisitLinks } from './links';
 import { addVersion, findNote, keepForUndo } from './noteRows';
 import { saveReviewed } from './reviewed';
@@ -71,7 +70,7 @@ export async function writeDraft(
     utterances: readUtterances(owner, id),
     findings: findingsOf(readings),
     template,
-    notices: [...readingNotices(readings), ...historyNotices(owner, id)],
+    notices: readingNotices(readings),
   });
 
   owner.transaction(() => {

@@ -106,6 +106,17 @@ describe('edits', () => {
   });
 });
 
+test('if codes and cautions fail, the note is kept and says so until they work', async () => {
+  vi.spyOn(server.services.links, 'review').mockImplementationOnce(() => {
+    throw new Error('A damaged code table');
+  });
+  const visit = await user.draft();
+  expect(visit.note.notices.join()).toMatch(/Codes and cautions could not/);
+  const { note, codes } = await edit(visit, 'Cough.');
+  expect(note.notices).toEqual([]);
+  expect(codes).not.toEqual([]);
+});
+
 describe('Regenerate', () => {
   test('it uses a corrected transcript, and can be undone', async () => {
     const visit = await user.draft('patient: I noticed a rash.');

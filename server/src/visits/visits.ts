@@ -5,6 +5,7 @@ import {
   type Note,
   type Patient,
   type PatientChoice,
+  type Suggestions,
   type Visit,
   type VisitDetail,
 } from '@chartwren/core';
@@ -15,7 +16,7 @@ import { readUtterances } from '../recordings/utterances';
 import type { Owner } from '../storage/owner';
 import { findDrafting } from './draftingRows';
 import { fetchHistory, saveHistory } from './historyWork';
-import type { Suggestions, VisitLinks } from './links';
+import type { VisitLinks } from './links';
 import { findNote, findUndo, forgetUndo, saveNote } from './noteRows';
 import { PatientSearch } from './patientSearch';
 import { saveReviewed } from './reviewed';

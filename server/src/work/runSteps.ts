@@ -1,5 +1,10 @@
-import { noteSchema, utteranceSchema } from '@chartwren/core';
-import type { Reader } from '@chartwren/scribe/findings/step';
+import {
+  countSchema,
+  factSchema,
+  noteSchema,
+  utteranceSchema,
+} from '@chartwren/core';
+import { findingsOf, type Reader } from '@chartwren/scribe/findings/step';
 import { draftNote } from '@chartwren/scribe/note/draftNote';
 import type { Listener } from '@chartwren/scribe/speech/step';
 import type { StepInput, StepKind, StepOutput } from './steps';
@@ -10,11 +15,15 @@ export interface Models {
 }
 
 const utterancesSchema = utteranceSchema.array();
+const findingsSchema = factSchema
+  .omit({ evidence: true })
+  .extend({ first: countSchema, last: countSchema })
+  .array();
 
 /** Called now and then by a long step, to show that it has not hung. */
 type OnAlive = () => void;
 
-/** Runs steps in this process. What reaches a clinician is checked for form. */
+/** Runs steps in this process. Junk is never stored, or Retry would reuse it. */
 export function runStepsOn({ listener, reader }: Models) {
   const steps: {
     [K in StepKind]: (
@@ -27,7 +36,11 @@ export function runStepsOn({ listener, reader }: Models) {
       utterancesSchema.parse(output.utterances);
       return output;
     },
-    findings: (input) => reader.step(input),
+    findings: async (input) => {
+      const output = await reader.step(input);
+      findingsSchema.parse(findingsOf(output.readings));
+      return output;
+    },
     draft: (input) => Promise.resolve(noteSchema.parse(draftNote(input))),
   };
   return async <K extends StepKind>(

@@ -2,6 +2,7 @@ import type { ModelProgress } from '@chartwren/scribe/models/prepareModels';
 import type { Settings } from '../settings';
 import type { FromChild, ToChild } from './childMessages';
 import { outcomeOf } from './outcome';
+import { rehearsal } from './rehearsal';
 import { runStepsOn, type Models } from './runSteps';
 
 type LoadModels = (
@@ -33,6 +34,7 @@ export function serveSteps(loadModels: LoadModels): void {
         send({ type: 'progress', progress }),
       );
       runStep = runStepsOn(models);
+      rehearsal();
       return { type: 'loaded' };
     } catch (error) {
       return { type: 'unavailable', reason: (error as Error).message };
