@@ -20,6 +20,8 @@ describe('a sound finding stands', () => {
     "D If it's okay with you, I'll order an MRI. | > 1 plan Order MRI.",
     "D Call if it swells, and I'll order an X-ray today. | > 1 plan Order X-ray today.",
     "D Don't stop the prednisone. | > 1 plan Continue prednisone.",
+    'D The next patient is in room 2. She takes Zoloft. | > 1 medication Takes Zoloft.',
+    'O Mom takes Aricept. | > 1 medication Takes Aricept.',
     'D Hey computer, order a lipid panel. | > 1 plan Order lipid panel.',
   ])('%s', (script) => {
     const text = script.replace(/.*> \d+ \w+ /, '');
@@ -143,6 +145,10 @@ describe('a finding with no ground is dropped', () => {
     'P Hey AI. I am allergic to naproxen. | > 1 allergy Allergic to naproxen.',
     'P It rained all weekend. | > 1 story Rained all weekend. @0.2',
     'D Hello. | > 5 story Cough.',
+    'O The lab is calling about Mr. Ames. | D Tell him to stop the Lasix. | > 1 plan Stop Lasix.',
+    'D Smoke? | > 1 social Smokes. | P No.',
+    'P I read it could be lupus. | > 1 history History of lupus. @0.2',
+    'P I stopped the warfarin. | D Stay on the rest. | > 1 plan Continue warfarin. @0.2',
   ])('%s', (script) => {
     expect(checked(script)).toEqual([]);
   });
@@ -153,6 +159,18 @@ describe('what cannot be repaired is marked, with the reason', () => {
     [
       "D I'll send something in. | > 1 plan Start Cipro.",
       'Cipro was not heard here.',
+    ],
+    [
+      'D Metformin as before. | > 1 plan Stop metformin.',
+      'Nothing was heard about stopping metformin.',
+    ],
+    [
+      "P I'm allergic to latex. | > 1 allergy Not allergic to latex.",
+      'An allergy to latex was not heard to be denied.',
+    ],
+    [
+      'D Start Keppra 1500 twice a day. | > 1 plan Start Keppra 1500 twice daily. | P That much? | D 750 twice a day.',
+      '750 was heard later for Keppra.',
     ],
     [
       'D Start metformin. | > 1 plan Start metformin 500 mg.',

@@ -66,7 +66,8 @@ const QUESTION_OPENING =
 
 /** Talk may have no punctuation, so a question is also known by its opening. */
 export function isQuestion(sentence: string): boolean {
-  if (/\?\s*$/.test(sentence)) return true;
+  if (/\?\s*$/.test(sentence))
+    return !/, (?:okay|ok|all ?right)\?\s*$/i.test(sentence);
   return !/[.!]\s*$/.test(sentence) && QUESTION_OPENING.test(sentence);
 }
 

@@ -1,7 +1,11 @@
 import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
 import { checkCondition, checkFollowUp } from './rules/condition';
-import { checkCertainty, checkProblemName } from './rules/diagnosis';
+import {
+  checkCertainty,
+  checkHistory,
+  checkProblemName,
+} from './rules/diagnosis';
 import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
 import type { Check, Fault } from './rules/fault';
@@ -11,8 +15,9 @@ import { checkOwner } from './rules/owner';
 import { checkPrescription } from './rules/prescription';
 import { checkSex } from './rules/sex';
 import { checkSide } from './rules/side';
-import { checkCommand, checkSpeaker, checkWorth } from './rules/source';
+import { checkCommand, checkSpeaker } from './rules/source';
 import { checkWording } from './rules/wording';
+import { checkSense, checkWorth } from './rules/worth';
 
 /** Whether it belongs at all comes first, then what could do the most harm. */
 const CHECKS: Check[] = [
@@ -29,8 +34,10 @@ const CHECKS: Check[] = [
   checkSex,
   checkProblemName,
   checkCertainty,
+  checkHistory,
   checkCondition,
   checkFollowUp,
+  checkSense,
   checkNegation,
   checkWording,
 ];

@@ -77,7 +77,13 @@ export function reconcileDrugs(claims: Claim[]): Claim[] {
       same.some(
         ({ fact, action }) => fact.kind === 'plan' && action !== 'mentioned',
       );
-    if (isEcho) return [];
+    const isRefilled =
+      order.action === 'continue' &&
+      same.some(
+        ({ action, directions }) =>
+          action === 'refill' && directions.startsWith(order.directions),
+      );
+    if (isEcho || isRefilled) return [];
     const before =
       order.action === 'start' &&
       same.find((other) => taken.includes(other) && other.name === order.name);

@@ -55,6 +55,14 @@ describe('what is said later wins', () => {
     ).toEqual(['Allergic to sulfa (hives).']);
   });
 
+  it('stops the drug that "it" stands for', () => {
+    expect(
+      written(
+        'P I take Flomax. | > 1 medication Takes Flomax. | D That explains it. | D So stop it.',
+      ),
+    ).toEqual(['Takes Flomax.', 'Stop Flomax.']);
+  });
+
   it('marks two doses when neither was called a correction', () => {
     const { facts } = gathered(`
       D Start Norvasc 5 mg.
@@ -115,6 +123,19 @@ describe('what the writer missed is read from the talk', () => {
       { text: 'States, "The Ambien was no use to me."', evidence: [0] },
     ]);
   });
+});
+
+it('marks a test of the side that was not complained of', () => {
+  const { facts } = gathered(`
+    P My right knee hurts.
+    > 1 reason Right knee pain.
+    D I'll order an MRI of the left knee.
+    > 1 plan Order MRI of the left knee.`);
+
+  expect(facts.map(({ doubt }) => doubt)).toEqual([
+    null,
+    'The complaint was of the right knee.',
+  ]);
 });
 
 describe('in recorded talk', () => {

@@ -1,6 +1,7 @@
 import type { Utterance } from '@chartwren/core';
 import { checkFindings } from '../checks/checkFindings';
 import type { Claim } from '../checks/claim';
+import { withoutEchoes, withSidesCompared } from '../checks/consistency';
 import { applyCorrections } from '../checks/corrections';
 import { withHearingDoubts } from '../checks/hearing';
 import { reconcileDrugs } from '../checks/reconcile';
@@ -12,6 +13,17 @@ import { fileByProblem } from './assembly/filing';
 import type { CheckedFact } from './assembly/pieces';
 import { mergeRepeats } from './assembly/repeats';
 import { withSubjects, withWorriesNamed } from './assembly/subjects';
+
+/** The passes that weigh each claim against the others, in order. */
+const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
+  applyCorrections,
+  withRefusals,
+  reconcileDrugs,
+  withSidesCompared,
+  withoutEchoes,
+  withSubjects,
+  withWorriesNamed,
+];
 
 function toFact(claim: Claim, lines: Line[]): CheckedFact {
   const { kind, text, problem, doubt, first, last } = claim;
@@ -27,12 +39,10 @@ export function gatherFacts(
   const lines = toLines(utterances);
   const checked = withDrugsNamed(checkFindings(findings, lines));
   const { claims, heard } = recoverMissed(checked, lines);
-  const standing = reconcileDrugs(
-    withRefusals(applyCorrections(claims, lines), lines),
-  );
-  const written = withWorriesNamed(withSubjects(standing, lines)).map((claim) =>
-    withHearingDoubts(claim, lines, utterances),
-  );
+  const written = WHOLE_VISIT.reduce(
+    (all, pass) => pass(all, lines),
+    claims,
+  ).map((claim) => withHearingDoubts(claim, lines, utterances));
   const toFacts = (all: Claim[]) => all.map((claim) => toFact(claim, lines));
   return {
     facts: mergeRepeats(fileByProblem(toFacts(written))),

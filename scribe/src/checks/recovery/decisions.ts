@@ -110,12 +110,7 @@ function fromTerm(
 export const recoverDecisions: Recovery = (heard) => {
   const { lines, index, text, claims, byClinician } = heard;
   const line = lines[index];
-  if (
-    !line ||
-    !byClinician ||
-    isQuestion(text.replace(/,? (?:okay|all ?right)\?$/i, '.'))
-  )
-    return [];
+  if (!line || !byClinician || isQuestion(text)) return [];
   const found = lineTerms(line).flatMap((mention) => fromTerm(heard, mention));
   const pressure = PRESSURE.exec(text);
   if (

@@ -14,7 +14,7 @@ import {
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { answerTo, isNo } from '../talk/stance';
 import { stemsOf } from '../words';
-import { firstFault, type Check, type Fault } from './fault';
+import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const NOT_AN_ALLERGY =
   /(?:\bnot|n't) (?:really |actually |truly )?(?:an? )?(?:true |real |actual )?allerg|\bside effect|\bintoleran/i;
@@ -87,6 +87,9 @@ function allergyFault(
 ): Fault | undefined {
   const { status, substance } = allergy;
   if (status !== 'allergy' && status !== 'denied') return undefined;
+  const isVague = /^(?:some|all|any|certain)\b/.test(substance);
+  if (isVague && finding.confidence < GUESSED)
+    return { doubt: 'No substance was heard.', mend: [] };
   const words = lastWordOn(allergy, finding, lines) ?? '';
   const verdict = verdictOn(allergy, finding, lines);
   if (status === 'denied') {

@@ -14,7 +14,7 @@ import { answerTo, isNo, occurrences, type Occurrence } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { CONDITIONS, findTerms, otherWords } from '../terms';
 import { capitalised, spliced, wordsOf } from '../words';
-import type { Check } from './fault';
+import { GUESSED, type Check } from './fault';
 import { unsaidParts } from './wording';
 
 const QUALIFIERS =
@@ -206,4 +206,22 @@ export const checkCertainty: Check = (finding, lines) => {
     ({ named, index }) => named && /[.?]$/.test(lines[index]?.text ?? ''),
   );
   return { doubt, mend: isPlain ? [] : undefined };
+};
+
+const ONLY_RAISED =
+  /\b(?:you mentioned(?! (?:that )?you)|worried|afraid|scared|concern\w*|wonder\w*|internet|google\w*|read|could be|might (?:be|have)|is it|think it(?:'s| is))\b[^,]*$/i;
+
+/** A disease that was only feared or asked about is no part of the history. */
+export const checkHistory: Check = (finding, lines) => {
+  const name = /^History of (.+)\.$/.exec(finding.text)?.[1];
+  const places = name ? namings(name, lines, finding) : [];
+  const isRaised = ({ index, start }: Occurrence) =>
+    ONLY_RAISED.test(
+      lines[index]?.text.slice(Math.max(0, start - 30), start) ?? '',
+    );
+  if (places.length === 0 || !places.every(isRaised)) return undefined;
+  return {
+    doubt: `The patient was not heard to have ${name}.`,
+    mend: finding.confidence < GUESSED ? [] : undefined,
+  };
 };

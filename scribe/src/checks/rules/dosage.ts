@@ -74,7 +74,8 @@ function doseFault({ finding, lines, written, said }: Held): Fault | undefined {
   );
   const isOldDose =
     /crease$/.test(written.action) && last.intent !== written.action;
-  const isPlain = !SECOND_THOUGHT.test(textIn(lines, finding));
+  const isPlain =
+    last.index === finding.last && !SECOND_THOUGHT.test(textIn(lines, finding));
   if (isOldDose || !isPlain || (again && !isAccountedFor)) return { doubt };
   const joint = /crease$/.test(written.action) ? ' to ' : ' ';
   const text = `${finding.text.slice(0, written.drug.end)}${joint}${last.directions}.`;

@@ -2,7 +2,15 @@ import { distance } from 'fastest-levenshtein';
 import { findDrugs, type DrugMention } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
-import { around, isClinician, stemsIn, textIn, widened } from '../talk/passage';
+import {
+  around,
+  isClinician,
+  only,
+  runningOn,
+  stemsIn,
+  textIn,
+  widened,
+} from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { findTerms, isSupported } from '../terms';
 import { capitalised, spliced } from '../words';
@@ -50,6 +58,13 @@ function drugFault(
     return undefined;
 
   const doubt = `${capitalised(drug.spoken)} was not heard here.`;
+  const next = finding.last + 1;
+  if (
+    runningOn(lines, next).offset > 0 &&
+    spokenDrugs(lines, only(next)).some(isIt)
+  ) {
+    return { doubt, mend: [widened(finding, next)] };
+  }
   const written = findDrugs(finding.text);
   const unused = cited.filter(
     (said) =>

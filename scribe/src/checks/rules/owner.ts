@@ -30,7 +30,7 @@ const BEARS_ON_PATIENT =
   /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
 
 const OWN_AILMENT =
-  /\b(?:sorry|forgive|excuse|pardon)\b.*\b(?:i'm|my)\b|\b(?:myself|my own)\b/i;
+  /\b(?:sorry|forgive|excuse|pardon)\b.*\b(?:i'm|my)\b|\bmyself\W*$|\bmy own\b/i;
 
 export function isRelative(person: string): boolean {
   return IS_RELATIVE.test(person);

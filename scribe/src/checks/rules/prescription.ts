@@ -1,3 +1,4 @@
+import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { around, isClinician, textIn } from '../talk/passage';
@@ -27,7 +28,7 @@ const ENDS_IT =
 const UP =
   /\b(?:increas|rais|up\b|upping|higher|doubl|bump|boost|more\b|stronger|add)/i;
 const DOWN =
-  /\b(?:decreas|reduc|down\b|lower|hal[fv]|cut|less\b|taper|wean|drop|back (?:off|to))/i;
+  /\b(?:decreas|reduc|down\b|lower|hal[fv]|cut|less\b|taper|wean|drop|off\b|back (?:off|to))/i;
 const ASSENT =
   /\b(?:yes|yeah|yep|sure|okay|fine|of course|absolutely|can do|will do|good idea|i'll|let's|refill\w*|sen[dt]|done)\b|\d/i;
 
@@ -126,9 +127,8 @@ function groundFault({
     ({ index }) => index === said.at(-1)?.index,
   );
   if (
-    action === 'past' &&
-    finding.kind === 'medication' &&
-    listed.length > 1 &&
+    finding.text.startsWith('No longer') &&
+    listed.length > findDrugs(finding.text).length &&
     listed.every(
       ({ intent, index }) =>
         intent !== 'past' && intent !== 'stop' && isClinician(lines, index),

@@ -1,10 +1,9 @@
-import { topicsOf, type FactKind } from '@chartwren/core';
+import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
-import { isQuestion } from '../context';
 import { isCommand } from '../talk/commands';
 import { isInterruption } from '../talk/interruptions';
 import { isClinician, widened, linesIn } from '../talk/passage';
-import { findTerms, ideasOf, shareWithin, termsIn } from '../terms';
+import { ideasOf, shareWithin } from '../terms';
 import type { Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import type { Check } from './fault';
@@ -16,17 +15,6 @@ const CLINICIANS_KINDS: FactKind[] = [
   'reasoning',
   'plan',
 ];
-const ABOUT_HEALTH =
-  /\b(?:symptom|episode|feel|felt|doing|began|start|onset|last|occur|happen|tried|took|saw|seen|doctor|hospital|-old|handed|treat|help|pounds)/i;
-/** Below these, most of what the writer gives is garbled. */
-const LEAST_SURE: Partial<Record<FactKind, number>> = {
-  reason: 0.1,
-  story: 0.11,
-  social: 0.13,
-  diagnosis: 0.13,
-  reasoning: 0.13,
-  plan: 0.13,
-};
 const SHOW_ME = /^(?:hey,? \w+[,.?]? )?(?:show me|pull up|bring up|open)\b/i;
 
 export function isOutsideVisit(lines: Line[], index: number): boolean {
@@ -76,8 +64,11 @@ export const checkSpeaker: Check = (finding, lines) => {
     )
   )
     return undefined;
-  // A nurse may call out the vitals.
-  if (kind === 'exam' && cited.some(([, { role }]) => role === 'other'))
+  // A nurse may call out the vitals, and a speaker tag may be wrong.
+  if (
+    kind === 'exam' &&
+    cited.every(([, line]) => !/\b(?:i|my|me)\b/i.test(line.text))
+  )
     return undefined;
   const doubt = 'The clinician was not heard to say this.';
   const reply = finding.last + 1;
@@ -100,44 +91,4 @@ export const checkSpeaker: Check = (finding, lines) => {
     doubt,
     mend: kind === 'exam' ? [{ ...finding, kind: 'story' }] : [],
   };
-};
-
-/** Small talk, and sentences that say nothing. */
-export const checkWorth: Check = (finding) => {
-  const { kind, text, confidence } = finding;
-  const isClinical =
-    findTerms(text).length + findDrugs(text).length > 0 ||
-    topicsOf(finding).length > 1;
-  const isEmpty =
-    /^(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?\.$/.test(text) ||
-    (ideasOf(text).size === 0 &&
-      /^(?:\w+|Refer to)\.$/.test(text) &&
-      kind === 'plan');
-  const isChat =
-    !isClinical &&
-    !ABOUT_HEALTH.test(text) &&
-    ((kind === 'social' && confidence < 0.4) ||
-      (kind === 'story' && confidence < 0.25) ||
-      (/^Discussed/.test(text) && confidence < 0.25));
-  if (
-    text.startsWith('"') &&
-    isClinical &&
-    !isQuestion(text.replaceAll('"', ''))
-  ) {
-    return { doubt: 'These words could not be put into a sentence.' };
-  }
-  const isWeighty =
-    findDrugs(text).length +
-      termsIn(text, 'red flag', 'test', 'service').length >
-    0;
-  const isBabble = !isWeighty && confidence < (LEAST_SURE[kind] ?? 0);
-  if (isBabble && namesProblem(finding.kind) && text) {
-    return {
-      doubt: 'The writer was guessing.',
-      mend: [{ ...finding, text: '' }],
-    };
-  }
-  return isEmpty || isChat || (isBabble && text)
-    ? { doubt: 'This says nothing clinical.', mend: [] }
-    : undefined;
 };

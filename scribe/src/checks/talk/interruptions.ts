@@ -8,7 +8,10 @@ const BACK_TO_VISIT =
 const LONGEST_INTERRUPTION = 8;
 
 const opens = remembered(
-  ({ text, role }: Line) => role !== 'patient' && ANOTHER_PATIENT.test(text),
+  ({ text, role }: Line) =>
+    role === 'other' &&
+    ANOTHER_PATIENT.test(text) &&
+    !/\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i.test(text),
 );
 
 /** True while staff and clinician talk over the patient about another one. */

@@ -113,7 +113,7 @@ export function isOnlyPossible(text: string, start: number): boolean {
   const clause =
     lead
       .split(
-        /\b(?:but|so|okay|and (?:then |also )?(?:i|we)|for now|in the meantime|meanwhile|today)\b/i,
+        /\b(?:but|so|okay|(?:i'm|we're) also|and (?:then |also )?(?:i|we)|for now|in the meantime|meanwhile|today)\b/i,
       )
       .at(-1) ?? '';
   const near = clause.split(' ').slice(-20).join(' ');
@@ -150,9 +150,7 @@ const readLine = remembered(({ text }: Line) => {
       drug,
       intent,
       conditional: isOnlyPossible(text, drug.start),
-      asked:
-        contextAt(text, drug.start, drug.end).asked &&
-        !/\b(?:okay|ok|all ?right)\?$/i.test(text),
+      asked: contextAt(text, drug.start, drug.end).asked,
       directions,
       dose: readDosing(
         directions.replace(/^(?:[a-z]+ )(?=\d)(?<!every |for |in |to )/i, ''),

@@ -21,7 +21,7 @@ export interface Occurrence {
 }
 
 export const NEGATIVE =
-  /\b(?:no+|nope|nah|nada|nobody|not|never|none|neither|nothing|negative|zero|without|uh[- ]uh|mm[- ]mm|nuh|\w+n't|dont|havent|didnt|cant|cannot|den(?:y|ies|ied))\b/i;
+  /\b(?:no+|nope|nah|nada|nobody|not|never|none|neither|nothing|negative|zero|0(?![.\d]\d)|without|uh[- ]uh|mm[- ]mm|nuh|\w+n't|dont|havent|didnt|cant|cannot|den(?:y|ies|ied))\b/i;
 export const ALL_WELL =
   /\b(?:fine|normal(?:ly)?|okay|ok|good|great|well|all right|alright|clear|same|steady|stable|regular|perfect|healthy|wish|gone)\b/i;
 const YES =
@@ -93,6 +93,14 @@ function answered(
   const span = answerTo(lines, index);
   const asking = lines[index];
   if (!span || !asking) return ['unanswered'];
+  // "When did the pain start?" takes the pain as given.
+  if (
+    /\b(?:when|where|how (?!about)\w+|i see you)\b/i.test(
+      asking.text.slice(0, start),
+    ) &&
+    !/\bany\b/i.test(asking.text.slice(0, start))
+  )
+    return ['maybeAbsent'];
   const answer = textIn(lines, span);
   // "No fever?" and "Breathing okay?" are answered the other way round.
   const isInverted =

@@ -21,9 +21,11 @@ const INTRODUCED = new RegExp(
   `\\b(?:brought my|this is my|i'm (?:his|her|the)) (${OTHER_PERSON})\\b|\\bmy (${OTHER_PERSON})(?:'s| is)? (?:here|came)`,
   'i',
 );
+const NEXT_OF_KIN =
+  /^(?:son|daughter|child|m[ou]m|mother|dad|father|wife|husband|partner)$/i;
 const CHILD = /^(?:son|daughter|child)/i;
 const OWN_AFFAIR =
-  /\b(?:i(?:'m| am)(?: also| still)? (?:on|taking|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got)|i've (?:got|had|been (?:on|taking))|my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? )*$/i;
+  /\b(?:i(?:'m| am)(?: also| still)? (?:on|taking|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got)|i've (?:got|had|been (?:on|taking))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
 const REACH = 6;
 
 function lastPerson(text: string): string | undefined {
@@ -60,10 +62,9 @@ function antecedent(
   );
   const person = lastPerson([...earlier, lead].join('\n'));
   if (!person || lines[index]?.role === 'other') return undefined;
-  const mayBePatient =
-    CHILD.test(person) ||
-    /^(?:m[ou]m|mother|dad|father|wife|husband)$/.test(person);
-  return mayBePatient && speaksForPatient(lines, index) ? undefined : person;
+  return NEXT_OF_KIN.test(person) && speaksForPatient(lines, index)
+    ? undefined
+    : person;
 }
 
 /** The person whom these words are about, or undefined for the patient. */
@@ -82,9 +83,13 @@ export function whose(
     ? (lastPerson(lead) ?? lastPerson(line.text))
     : undefined;
   if (named) {
+    // A companion's "Mom" or "my husband" is most often the patient.
     const isPatient =
-      line.role === 'other' ? /\bmy\b/i.test(lead) : CHILD.test(named);
-    return isPatient && speaksForPatient(lines, index) ? undefined : named;
+      line.role === 'other'
+        ? NEXT_OF_KIN.test(named) &&
+          !new RegExp(`\\b(?:his|her) ${named}`, 'i').test(line.text)
+        : CHILD.test(named) && speaksForPatient(lines, index);
+    return isPatient ? undefined : named;
   }
   if (isClinician(lines, index)) return undefined;
   const subject = [...lead.matchAll(SUBJECT)].at(-1);

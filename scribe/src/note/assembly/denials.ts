@@ -52,7 +52,10 @@ export function denialSentences(
   );
   const byIdea = new Map<string, { item: string; facts: CheckedFact[] }>();
   for (const fact of plain) {
-    for (const item of deniedItems(fact.text)) {
+    // "Denies normal bowel movements" is the writer's slip for no complaint.
+    for (const item of deniedItems(
+      fact.text.replace(/(?<=Denies |, |or )normal /, 'abnormal '),
+    )) {
       const key = [...ideasOf(item)].sort().join() || item;
       const known = byIdea.get(key) ?? { item, facts: [] };
       byIdea.set(key, { ...known, facts: [...known.facts, fact] });

@@ -11,7 +11,7 @@ const WHO = new RegExp(
   'i',
 );
 const AN_ERRAND =
-  /^(?:\S+ ){0,3}?(?:follow-?up|exam|physical|check(?:-?up)?|visit|review|(?:re)?evaluation|recheck|refill|screening|consult|removal|clearance|opinion|discussion|cessation|management|vaccin)\w*\b(?! (?:pain|injury))/i;
+  /^(?:\S+ ){0,3}?(?:follow-?up|exam|physical|check(?:-?up)?|visit|review|(?:re)?evaluation|recheck|refill|screening|consult|referral|appointment|removal|clearance|opinion|discussion|cessation|management|vaccin)\w*\b(?! (?:pain|injury))/i;
 
 /** The fact that gives only age and sex. */
 export function isWho({ kind, text, doubt }: CheckedFact): boolean {
@@ -58,7 +58,13 @@ function presenting(reasons: CheckedFact[][]): string {
   const fullest = new Set(reasons.map((told) => told.at(-1)?.text ?? ''));
   const texts = [...fullest].map((text) => lowered(withoutStop(text)));
   const complaints = texts.filter((text) => !AN_ERRAND.test(text));
-  const errands = texts.filter((text) => AN_ERRAND.test(text));
+  // "Annual exam" and "physical exam" are one errand.
+  const errands = texts
+    .filter((text) => AN_ERRAND.test(text))
+    .filter(
+      (text, at) =>
+        at === 0 || !/^(?:\w+ )?(?:exam|physical|visit|follow-up)$/.test(text),
+    );
   return [
     complaints.length > 0 ? `with ${listed(complaints)}` : '',
     errands.length > 0 ? `for ${listed(errands)}` : '',

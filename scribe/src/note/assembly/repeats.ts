@@ -7,7 +7,7 @@ import type { CheckedFact } from './pieces';
 const STANCE =
   /\b(?:no|not|never|without|denies|declined|if|consider|avoid|unlikely|twice|once|daily|before|after|former|possible)\b/gi;
 
-const HALF = 0.5;
+const PURPOSE = /(?<!^Refer) (?:to|for) /;
 const NEARLY_ALL = 0.75;
 
 interface Entry {
@@ -48,7 +48,7 @@ function contains(fuller: Entry, part: Entry): boolean {
   if (isElsewhere && (isNaming || a.kind === 'story')) return false;
   if (a.text === b.text) return true;
   const shared = shareWithin(part.ideas, fuller.ideas);
-  if (shared < HALF) return false;
+  if (shared === 0) return false;
   const turns = (word: string) =>
     /no|declined|if|consider|avoid|unlikely/.test(word);
   const sameStance =
@@ -60,12 +60,12 @@ function contains(fuller: Entry, part: Entry): boolean {
     verb(a.text) === verb(b.text) ||
     (!verb(b.text) && verb(a.text) !== 'Discussed');
   if (!sameStance || !sameVerb) return false;
-  const enough =
-    /^(?:Refer|Order)\b/.test(b.text) && b.text.includes(' to ')
-      ? HALF
-      : NEARLY_ALL;
+  // One test or referral is one action, whatever reasons are given for it.
+  const isSameOrder =
+    /^(?:Refer|Order)\b/.test(b.text) &&
+    shareWithin(ideasOf(b.text.split(PURPOSE)[0] ?? ''), fuller.ideas) === 1;
   const isParaphrase =
-    shared >= enough &&
+    (shared >= NEARLY_ALL || isSameOrder) &&
     fuller.ideas.size >= part.ideas.size &&
     shareWithin(part.essentials, fuller.ideas) === 1;
   return shared === 1 || isParaphrase;

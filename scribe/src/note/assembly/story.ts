@@ -130,7 +130,7 @@ function prose(facts: CheckedFact[], pronoun: Pronoun): Sentence[] {
       () => REPORTING[reports++ % REPORTING.length] ?? '',
     );
     // With no pronoun to use, "The patient" in every sentence would drone.
-    if (!pronoun && (mentions++ % 2 === 1 || /^(?:is|was) /.test(predicate))) {
+    if (!pronoun && (mentions++ % 3 === 1 || /^(?:is|was) /.test(predicate))) {
       return sentence(asSentence(`${PATIENT} ${predicate}`), stated);
     }
     return sentence(asSentence(said(pronoun, predicate)), stated);

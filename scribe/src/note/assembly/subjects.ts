@@ -8,6 +8,7 @@ const TURNS_TO =
   /\b(?:how|about|terms of|far as|regarding|for|with)\b.*\b(?:your|the) (?:\w+ )?$/i;
 const TURNS_AWAY =
   /\b(?:any other|anything else|review of systems|exam|how about|what about|otherwise)\b/i;
+const ABBREVIATION = /^(?:copd|adhd|ptsd|hiv)$/;
 const LONGEST_TOPIC = 14;
 
 /** For each line, the chronic problem that the clinician has turned to. */
@@ -15,26 +16,28 @@ function topics(lines: Line[], complaint: Set<string>): (string | null)[] {
   let topic: string | null = null;
   let since = 0;
   return lines.map((line, index) => {
-    if (isClinician(lines, index)) {
-      const chronic = lineTerms(line).filter(
-        ({ term }) => term.group === 'chronic condition',
-      );
-      const [named] = chronic;
-      if (
-        named &&
-        chronic.length === 1 &&
-        TURNS_TO.test(line.text.slice(0, named.start))
-      ) {
-        const said = line.text.slice(named.start, named.end);
-        topic = complaint.has(named.term.name)
-          ? null
-          : /^high /.test(said)
-            ? named.term.name
-            : said;
-        since = index;
-      } else if (TURNS_AWAY.test(line.text) && index > since + 1) topic = null;
+    const [named, another] = lineTerms(line).filter(
+      ({ term }) => term.group === 'chronic condition',
+    );
+    const asks = isClinician(lines, index);
+    // Once on chronic problems, the patient may move to another unasked.
+    if (
+      named &&
+      !another &&
+      (asks ? TURNS_TO.test(line.text.slice(0, named.start)) : topic)
+    ) {
+      const { name } = named.term;
+      topic = complaint.has(name)
+        ? null
+        : name.replace(ABBREVIATION, (letters) => letters.toUpperCase());
+      since = index;
+    } else if (
+      index - since > LONGEST_TOPIC ||
+      (asks && index > since + 1 && TURNS_AWAY.test(line.text))
+    ) {
+      topic = null;
     }
-    return index - since <= LONGEST_TOPIC ? topic : null;
+    return topic;
   });
 }
 

@@ -102,6 +102,13 @@ export function stoppedDrugs(facts: Fact[]): DrugAction[] {
   return [...before, ...stops].filter(
     (drug, at, all) =>
       all.findIndex((other) => isSameDrug(other, drug)) === at &&
-      !current.some((taken) => isSameDrug(taken, drug)),
+      !current.some(
+        (taken) =>
+          isSameDrug(taken, drug) ||
+          (drug.action !== 'stop' &&
+            drug.drug &&
+            taken.drug &&
+            covers(drug.drug, taken.drug)),
+      ),
   );
 }

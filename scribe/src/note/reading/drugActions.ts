@@ -116,7 +116,7 @@ function inKind(verb: DrugVerb, clause: string, { kind }: Fact): DrugVerb {
 
 function bareVerb(after: string, { kind }: Fact): DrugVerb {
   const [later] = verbsIn(after.split(/[,;(]| for | to /)[0] ?? '');
-  if (later && later.verb !== 'declined') {
+  if (later && !['declined', 'takes'].includes(later.verb)) {
     return kind === 'plan' && later.verb === 'past' ? 'stop' : later.verb;
   }
   if (/^\W*(?:was )?(?:declined|refused)/i.test(after)) return 'declined';

@@ -1,0 +1,94 @@
+import { topicsOf, type FactKind } from '@chartwren/core';
+import { findDrugs } from '../../drugs/lexicon';
+import type { Finding } from '../../findings/finding';
+import { namesProblem } from '../../findings/format';
+import { isQuestion } from '../context';
+import { findTerms, ideasOf, shareWithin, termsIn } from '../terms';
+import { GUESSED, type Check } from './fault';
+
+const ABOUT_HEALTH =
+  /\b(?:symptom|episode|feel|felt|doing|began|start|onset|last|occur|happen|tried|took|saw|seen|doctor|hospital|-old|handed|treat|help|pounds)/i;
+/** Below these, most of what the writer gives is garbled. */
+const LEAST_SURE: Partial<Record<FactKind, number>> = {
+  reason: 0.1,
+  story: 0.11,
+  social: 0.13,
+  diagnosis: 0.13,
+  reasoning: 0.13,
+  plan: 0.13,
+};
+/** A sentence with no clinical word in it needs at least this much confidence. */
+const LEAST_FOR_CHAT: Partial<Record<FactKind, number>> = {
+  social: 0.4,
+  story: 0.25,
+  exam: GUESSED,
+};
+const SAYS_NOTHING =
+  /^(?:(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?|Discussed|Advised|Order|Refer to)\.$/;
+/** The running of the visit, and what belongs in the chart's header. */
+const HOUSEKEEPING =
+  /\b(?:finalize the|nurse reviewed|procedures discussed|(?:appointment|follow up) with (?:the|a) nurse\.)|^(?:Born \d+\/|(?:Date of birth|Birth ?date)\b|Order (?:an? )?(?:\w+ )?(?:physical exam|history)\.)/i;
+const DENIED_TAIL =
+  /(?:[;,] no(?! prior| tenderness\.)| without) (?!.*\b(?:other|new|further|recent|since)\b)(.+)$/;
+
+function isClinical(finding: Finding): boolean {
+  const { text } = finding;
+  return (
+    findTerms(text).length + findDrugs(text).length > 0 ||
+    topicsOf(finding).length > 1
+  );
+}
+
+/** Small talk, sentences that say nothing, and the writer's wildest guesses. */
+export const checkWorth: Check = (finding) => {
+  const { kind, text, confidence } = finding;
+  if (!text) return undefined;
+  if (
+    text.startsWith('"') &&
+    isClinical(finding) &&
+    !isQuestion(text.replaceAll('"', ''))
+  ) {
+    return { doubt: 'These words could not be put into a sentence.' };
+  }
+  const least = text.startsWith('Discussed')
+    ? GUESSED
+    : (LEAST_FOR_CHAT[kind] ?? 0);
+  const isChat =
+    confidence < least &&
+    !ABOUT_HEALTH.test(text) &&
+    !isClinical({ ...finding, text: text.replace(/^Discussed/, '') });
+  const isGarbled =
+    confidence < (LEAST_SURE[kind] ?? 0) &&
+    findDrugs(text).length +
+      termsIn(text, 'red flag', 'test', 'service').length ===
+      0 &&
+    !/^Follow up (?:in|next) /.test(text);
+  if (
+    !isChat &&
+    !isGarbled &&
+    !SAYS_NOTHING.test(text) &&
+    !HOUSEKEEPING.test(text)
+  )
+    return undefined;
+  return {
+    doubt: 'This says nothing clinical.',
+    mend: namesProblem(kind) ? [{ ...finding, text: '' }] : [],
+  };
+};
+
+/** "Prior surgery without prior surgery." */
+export const checkSense: Check = (finding) => {
+  const tail = DENIED_TAIL.exec(finding.text);
+  const head = finding.text.slice(0, tail?.index);
+  const ideas = (text: string) => ideasOf(text.replace(/tender\w*/gi, 'pain'));
+  if (
+    !tail ||
+    /^(?:No|Denies)\b/.test(head) ||
+    shareWithin(ideas(tail[1] ?? ''), ideas(head)) < 1
+  )
+    return undefined;
+  return {
+    doubt: 'This contradicts itself.',
+    mend: [{ ...finding, text: head }],
+  };
+};
