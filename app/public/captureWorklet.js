@@ -7,20 +7,25 @@ class CaptureProcessor extends AudioWorkletProcessor {
   filled = 0;
   peak = 0;
 
+  constructor() {
+    super();
+    // The page asks for what is left when it stops.
+    this.port.onmessage = () => this.post(true);
+  }
+
   process([[channel = []]]) {
     for (const value of channel) {
       const sample = Math.round(Math.max(-1, Math.min(1, value)) * FULL_SCALE);
       this.samples[this.filled++] = sample;
       this.peak = Math.max(this.peak, Math.abs(sample) / FULL_SCALE);
-      if (this.filled === BLOCK_SAMPLES) this.post();
+      if (this.filled === BLOCK_SAMPLES) this.post(false);
     }
     return true;
   }
 
-  post() {
-    const { samples, peak } = this;
-    this.port.postMessage({ samples, peak }, [samples.buffer]);
-    this.samples = new Int16Array(BLOCK_SAMPLES);
+  post(last) {
+    const samples = this.samples.slice(0, this.filled);
+    this.port.postMessage({ samples, peak: this.peak, last }, [samples.buffer]);
     this.filled = 0;
     this.peak = 0;
   }

@@ -13,6 +13,7 @@ import { ApiError, type ApiErrorCode } from '../../app/src/services/apiError';
 import { Accounts } from './accountHandlers';
 import type { Handler, Handlers, Records } from './records';
 import { visitHandlers } from './visitHandlers';
+import { writingHandlers } from './writingHandlers';
 
 /** `lost_reply` does the work, and then fails as a dropped link does. */
 type Fault = ApiErrorCode | 'lost_reply';
@@ -86,6 +87,7 @@ export class MemoryApi implements ApiClient {
     const handlers: Handlers = {
       ...this.accounts.handlers(),
       ...visitHandlers(this.records, this.draftDelayMs),
+      ...writingHandlers(this.records),
       ...this.overrides,
     };
     const handler: Handler<N> | undefined = handlers[name];

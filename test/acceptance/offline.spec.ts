@@ -86,7 +86,7 @@ test('when two devices edit one section, both texts are offered', async ({
   await context.setOffline(false);
   await expect(app.text('Crackles on the left.')).toBeVisible();
   await expect(app.text('Wheezes at both bases.')).toBeVisible();
-  await app.button(/^Keep mine/).click();
+  await app.button(/^Keep this device/).click();
   await expect
     .poll(async () => (await user.settled(id)).note.sections[1].body)
     .toBe('Wheezes at both bases.');

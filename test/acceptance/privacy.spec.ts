@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readBrowserStores } from './support/browserStores';
-import { expect, test, visitsOf } from './support/fixtures';
+import { App, expect, test, visitsOf } from './support/fixtures';
 
 const SAMPLE_BYTES = 32;
 
@@ -99,11 +99,41 @@ test('a revoked sign-in asks for a new one, and loses no audio', async ({
   await expect(app.text('PT-0042')).toBeHidden();
 
   await app.signIn(user);
-  await app.button(/^PT-0042, Recording/).click();
+  await app.button('Recording PT-0042').click();
   await app.recordUntil(13);
   await app.button('Finish').click();
   await expect(app.heading('Subjective')).toBeVisible();
   expect(await visitsOf(user)).toMatchObject([
     { status: 'draft', segments: 1 },
   ]);
+});
+
+test('signing out in one tab parks the recording in another, and clears notes', async ({
+  app,
+  context,
+  page,
+  user,
+}) => {
+  await app.startVisit('PT-0042');
+  await app.recordUntil(1);
+  const second = new App(await context.newPage());
+  await second.page.goto('/');
+  await second.openTab('Settings');
+  await context.setOffline(true);
+  await app.recordUntil((await app.timerSeconds()) + 4);
+  await second.button('Sign out').click();
+  await second.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+
+  await expect(app.button('Sign in')).toBeVisible();
+  const names = async () =>
+    (await readBrowserStores(page)).map(({ name }) => name).join();
+  await expect.poll(names).not.toMatch(/\/cache\/|\/patient|files\/secrets/);
+  await expect(app.text('Still recording')).toBeHidden();
+
+  await context.setOffline(false);
+  await app.signIn(user);
+  await expect.poll(() => visitsOf(user)).toMatchObject([{ status: 'parked' }]);
 });

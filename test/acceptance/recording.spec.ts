@@ -101,15 +101,9 @@ test.describe(() => {
   test.use({ permissions: [] });
 
   test('check 12: with the microphone refused, no visit is made', async ({
-    page,
+    app,
     user,
   }) => {
-    const app = new App(page);
-    await page.goto('/');
-    await Promise.all([
-      app.signIn(user),
-      app.button('Allow microphone').click(),
-    ]);
     await app.field('Patient identifier').fill('PT-0042');
     await app.button('New visit').click();
 
@@ -136,6 +130,7 @@ test('capture outlives its screen, and a second tab leaves it alone', async ({
 
   const second = new App(await context.newPage());
   await second.page.goto('/');
+  await second.openTab('Visits');
   await expect(second.button(/^PT-0042, Recording/)).toBeVisible();
   await app.recordUntil((await app.timerSeconds()) + 12);
   await expect(second.text('Your recording is saved')).toBeHidden();
@@ -147,6 +142,28 @@ test('capture outlives its screen, and a second tab leaves it alone', async ({
   expect(await storedAudioSeconds(page)).toBeGreaterThanOrEqual(
     visit.durationSec,
   );
+});
+
+test('when the headset drops, another microphone takes over', async ({
+  app,
+  page,
+}) => {
+  await page.evaluate(() => {
+    const devices = navigator.mediaDevices;
+    const open = devices.getUserMedia.bind(devices);
+    devices.getUserMedia = async (wanted) =>
+      (window.headset = await open(wanted));
+  });
+  await app.startVisit('PT-0042');
+  await page.evaluate(() => {
+    const [track] = window.headset.getTracks();
+    track.stop();
+    track.dispatchEvent(new Event('ended'));
+  });
+  await expect(app.text('The microphone changed')).toBeVisible();
+  await app.recordUntil(14);
+  await app.button('Finish').click();
+  await expect(app.heading('Subjective')).toBeVisible();
 });
 
 test('a visit started in a second tab parks the first', async ({

@@ -57,9 +57,13 @@ function changeLists(change: VisitChange): void {
       { updatedAt: loadedAt(queryKey) },
     );
   }
-  // Invalidating alone would let a first load, begun earlier, run to its end.
-  void queryClient.cancelQueries({ queryKey: routeKey('listVisits') });
-  invalidateRoute('listVisits');
+  // A load under way would undo the change. And a visit that was not known may
+  // or may not have been counted.
+  const lists = { queryKey: routeKey('listVisits') };
+  if (queryClient.isFetching(lists) || !change.before) {
+    void queryClient.cancelQueries(lists);
+    invalidateRoute('listVisits');
+  }
 }
 
 /** Moves the visit's row at once, so no list waits for its next load. */

@@ -29,6 +29,9 @@ const WAIT_FOR_DRAFT_SECONDS = 20;
 const NEXT_WAIT_MS = 20;
 const POLL_MS = 3_000;
 
+/** How soon a list shows what was done on another device. */
+const IDLE_POLL_MS = 20_000;
+
 /** A slow server must not keep a clinician from starting to record. */
 const LOOK_UP_MS = 1_500;
 
@@ -146,6 +149,11 @@ function shownList(
   return withChanges(list, filter, changes);
 }
 
+/** Each poll loads every page again, so a long list is polled less often. */
+function listPollMs(pages: VisitPage[] = [NO_VISITS]): number {
+  return pages.length * (pages[0]?.counts.processing ? POLL_MS : IDLE_POLL_MS);
+}
+
 export function useVisits(
   { status, q, patientKey, order }: VisitFilter = {},
   { enabled = true } = {},
@@ -166,8 +174,7 @@ export function useVisits(
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     enabled,
-    refetchInterval: ({ state }) =>
-      Boolean(state.data?.pages[0]?.counts.processing) && online && POLL_MS,
+    refetchInterval: ({ state }) => online && listPollMs(state.data?.pages),
     ...(filter.q || patientKey ? undefined : PERSISTED),
   });
   const pages = query.data?.pages;

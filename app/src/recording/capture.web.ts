@@ -11,13 +11,19 @@ const UNFILTERED = {
   autoGainControl: false,
 };
 
-type Block = MessageEvent<{ samples: Int16Array<ArrayBuffer>; peak: number }>;
+type Block = MessageEvent<{
+  samples: Int16Array<ArrayBuffer>;
+  peak: number;
+  last: boolean;
+}>;
 
 /** One run of the microphone. Nothing in it is shared with the next. */
 class BrowserCapture {
   private readonly context = new AudioContext({ sampleRate: SAMPLE_RATE });
   private readonly running = new AbortController();
   private stream?: MediaStream;
+  private port?: MessagePort;
+  private onLastBlock?: () => void;
   private unsaved: Bytes[] = [];
 
   constructor(private readonly listener: (event: CaptureEvent) => void) {}
@@ -29,10 +35,12 @@ class BrowserCapture {
       channelCount: 1,
       channelCountMode: 'explicit',
     });
-    worklet.port.onmessage = ({ data: { samples, peak } }: Block) => {
+    this.port = worklet.port;
+    this.port.onmessage = ({ data: { samples, peak, last } }: Block) => {
       this.unsaved.push(new Uint8Array(samples.buffer));
       const ms = (samples.length * 1000) / SAMPLE_RATE;
       this.listener({ type: 'tick', ms, peak });
+      if (last) this.onLastBlock?.();
     };
     await this.connect(worklet);
     await this.context.resume();
@@ -42,8 +50,11 @@ class BrowserCapture {
 
   async stop(): Promise<void> {
     this.running.abort();
+    const emptied = new Promise<void>((done) => (this.onLastBlock = done));
+    this.port?.postMessage(null);
     this.releaseMicrophone();
-    await this.context.close();
+    await Promise.race([emptied, this.context.close()]);
+    this.port?.close();
   }
 
   spool(place: SegmentPlace): Spool {

@@ -99,9 +99,9 @@ export class LiveRecording {
     await this.checkDisk();
   }
 
+  /** The last chunk stays in parts, since joining them would delay Finish. */
   private async closeSegment(): Promise<void> {
     await this.writer?.save(this.elapsedMs);
-    await this.writer?.seal();
     this.writer = undefined;
   }
 

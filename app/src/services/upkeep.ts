@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { forgetVisit } from '../queries/visitCache';
+import { forgetVisit, knownVisits } from '../queries/visitCache';
 import { discardBrokenImports } from '../recording/importAudio';
 import {
   isOnline,
@@ -19,9 +19,12 @@ const PROBE_MS = 5_000;
 /** A tab that closed may have left work in the outbox. */
 const SWEEP_MS = 30_000;
 
-/** Drops this device's audio of visits that were deleted on another. */
+/** Drops this device's audio and notes of visits that were deleted on another. */
 async function eraseDeleted({ vault, chunks, recorder }: Workspace) {
-  const kept = new Set(await chunks.recordingIds());
+  const kept = new Set([
+    ...(await chunks.recordingIds()),
+    ...knownVisits().keys(),
+  ]);
   if (kept.size === 0) return;
   const { userId } = vault;
   const { ids } = await api.call('listDeletedVisits', {}, { userId });

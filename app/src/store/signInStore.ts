@@ -12,6 +12,7 @@ import { deviceName, loadDeviceId } from '../services/thisDevice';
 import { findWorkspace } from '../services/workspace';
 import { tabs } from '../storage/tabs';
 import { loadLock, openLock } from './lockStore';
+import { checkMicrophone } from './microphoneStore';
 import { loadPreferences } from './preferenceStore';
 import { loadServerAddress } from './serverStore';
 import { useSignInStore } from './signInState';
@@ -58,6 +59,7 @@ export async function restoreSignIn(): Promise<void> {
     loadDeviceId(),
     loadServerAddress(),
     loadPreferences(),
+    checkMicrophone(),
   ]);
   useSignInStore.setState({ deviceId });
   await follow();
