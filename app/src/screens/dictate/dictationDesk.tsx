@@ -1,14 +1,20 @@
 import { emptyDictation, type Dictation } from '@chartwren/core';
 import dayjs from 'dayjs';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
+import {
+  StyleSheet,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 import { ErrorNotice } from '../../components/errorNotice';
+import { Column } from '../../components/layout';
 import { Scroller } from '../../components/scroller';
 import { showToast } from '../../components/toast';
 import { useAction } from '../../components/useAction';
 import { SPACE } from '../../constants/tokens';
 import { newId } from '../../services/ids';
+import { useRecorderStore } from '../../store/recorderStore';
 import { MicrophoneNotice } from '../today/microphoneNotice';
 import { Composer, type ComposerHandle } from './composer';
 import { DictationHistory } from './dictationHistory';
@@ -28,6 +34,7 @@ export function DictationDesk({ hidden }: { hidden: boolean }) {
   const [opened, setOpened] = useState(blank);
   const composer = useRef<ComposerHandle>(null);
   const scroller = useRef<ScrollView>(null);
+  const frameHeight = useRef(0);
 
   const open = useAction(async (next?: Dictation) => {
     scroller.current?.scrollTo({ y: 0 });
@@ -35,30 +42,43 @@ export function DictationDesk({ hidden }: { hidden: boolean }) {
     setOpened(next ?? blank());
     if (!next) showToast(t('dictate.saved'));
   });
-  const onDeleted = useCallback(
-    (id: string) => setOpened((now) => (now.id === id ? blank() : now)),
-    [],
-  );
+
+  /** As a letter grows, its newest words and the Stop button stay in view. */
+  function follow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const y = layout.y + layout.height - frameHeight.current;
+    const isDictating =
+      useRecorderStore.getState().active?.kind === 'dictation';
+    if (isDictating && y > 0)
+      scroller.current?.scrollTo({ y, animated: false });
+  }
 
   return (
-    <Scroller
-      ref={scroller}
+    <Column
+      fill
       style={hidden && styles.hidden}
-      contentContainerStyle={styles.content}>
-      <MicrophoneNotice />
-      <ErrorNotice error={open.error} />
-      <Composer
-        key={opened.id}
-        ref={composer}
-        opened={opened}
-        onSave={() => open.run()}
-      />
-      <DictationHistory
-        openId={opened.id}
-        onOpen={open.run}
-        onDeleted={onDeleted}
-      />
-    </Scroller>
+      onLayout={({ nativeEvent }) =>
+        (frameHeight.current = nativeEvent.layout.height)
+      }>
+      <Scroller ref={scroller} contentContainerStyle={styles.content}>
+        <MicrophoneNotice />
+        <ErrorNotice error={open.error} />
+        <Column onLayout={follow}>
+          <Composer
+            key={opened.id}
+            ref={composer}
+            opened={opened}
+            onSave={() => open.run()}
+          />
+        </Column>
+        <DictationHistory
+          openId={opened.id}
+          onOpen={open.run}
+          onDeleted={(id) =>
+            setOpened((now) => (now.id === id ? blank() : now))
+          }
+        />
+      </Scroller>
+    </Column>
   );
 }
 

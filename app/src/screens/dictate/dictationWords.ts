@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { formatDate } from '../../utils/format';
 import { patientLine } from '../documents/patientLine';
 
-const TITLE_CHARACTERS = 48;
+const TITLE_CHARACTERS = 32;
 
 /** Its opening words. */
 export function dictationTitle({ text }: Dictation): string {

@@ -14,7 +14,7 @@ import { DockButton } from '../../components/dockButton';
 import { ErrorNotice } from '../../components/errorNotice';
 import { FormField } from '../../components/formField';
 import { Hint } from '../../components/hint';
-import { Eye, Info } from '../../components/icons';
+import { Eye, Info, Star } from '../../components/icons';
 import { Row } from '../../components/layout';
 import { PushButton } from '../../components/pushButton';
 import { Screen } from '../../components/screen';
@@ -96,13 +96,15 @@ export function TemplateEditor({
           name="name"
           label={t('templates.editor.name')}
         />
-        <SwitchRow
-          text={t('templates.makeDefault')}
-          caption={template.isDefault ? t('templates.defaultStays') : undefined}
-          disabled={template.isDefault}
-          value={isDefault.value}
-          onChange={isDefault.onChange}
-        />
+        {template.isDefault ? (
+          <Hint icon={Star} text={t('templates.defaultStays')} />
+        ) : (
+          <SwitchRow
+            text={t('templates.makeDefault')}
+            value={isDefault.value}
+            onChange={isDefault.onChange}
+          />
+        )}
         <SectionList
           sections={sections.value}
           errors={formState.errors.sections}

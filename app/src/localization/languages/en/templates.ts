@@ -90,7 +90,7 @@ export const templates = {
   sections_other: '{{count}} sections',
   default: 'Default',
   makeDefault: 'Use as my default',
-  defaultStays: 'To change it, make another template the default.',
+  defaultStays: 'This is your default, until you choose another.',
   madeDefault: 'Default changed',
   duplicate: 'Duplicate',
   copyName: '{{name}} (copy)',
