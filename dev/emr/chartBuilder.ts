@@ -163,10 +163,15 @@ export function chartOf(id: string) {
       occurrenceDateTime: daysAgo(days),
     }),
 
-    relative: (relative: string, text: string): fhir.FamilyMemberHistory => ({
+    relative: (
+      relative: string,
+      text: string,
+      days: number,
+    ): fhir.FamilyMemberHistory => ({
       resourceType: 'FamilyMemberHistory',
       status: 'partial',
       patient: subject,
+      date: daysAgo(days),
       relationship: { text: relative },
       condition: [{ code: { text } }],
     }),

@@ -79,7 +79,7 @@ function quennell(): Resource[] {
     chart.result(LABS.potassium, 4.3, 90),
     chart.result(LABS.creatinine, 1, 90),
     chart.result(LABS.ldl, 96, 90),
-    chart.relative('Father', 'Heart attack'),
+    chart.relative('Father', 'Heart attack', 5 * YEAR),
     chart.procedure('Colonoscopy', 6 * YEAR),
     chart.vaccine('Tdap', 5 * YEAR),
   ];

@@ -1,6 +1,10 @@
 import { EMR_LOGINS } from '@chartwren/dev/emr/logins';
 import { connect, COUGH_VISIT, QUENNELL } from '../support/emr';
-import { expectAccessible } from './support/accessibility';
+import {
+  doubleTextSize,
+  expectAccessible,
+  expectTextFits,
+} from './support/accessibility';
 import { signInAtEmr, startConnecting, test } from './support/emr';
 import { expect, visitsOf } from './support/fixtures';
 
@@ -166,4 +170,24 @@ test('a sync queued offline meets an expired sign-in, and ends after Reconnect',
   await app.button('Disconnect').click();
   await app.button('Disconnect').last().click();
   await expect(app.field('Practice ID')).toBeVisible();
+});
+
+test('the schedule, brief and sync preview fit at 200% text', async ({
+  app,
+  page,
+  user,
+}) => {
+  await connect(user);
+  await user.finalise(await user.draft(COUGH_VISIT, QUENNELL));
+  await doubleTextSize(page);
+  await page.reload();
+  await app.button(/Tobin Ashgrove/).waitFor();
+  await expectTextFits(page, 'schedule');
+  await app.button(/^09:45, .*Final$/).click();
+  await app.heading('Visit checklist').waitFor();
+  await expectTextFits(page, 'brief');
+  await app.button('Visit for this appointment, Final').click();
+  await app.button('Sync to EMR').click();
+  await app.text('Already in chart').waitFor();
+  await expectTextFits(page, 'preview');
 });

@@ -83,7 +83,8 @@ function whyDue(rule: Rule, { chart, today, problems }: Picture) {
 
 /** Monitoring, screening and vaccines that the chart shows to be due. */
 export function dueTasks(picture: Picture): Task[] {
-  if (picture.chart.origin !== 'chart') return [];
+  const { origin, patient } = picture.chart;
+  if (origin !== 'chart' || patient?.deceased) return [];
   const due = firstOfEach(
     rules()
       .filter((rule) => applies(rule, picture))

@@ -36,7 +36,10 @@ export interface Topic {
 
 function phrase({ text, detail, when }: Statement, known?: string): string {
   const aside = [when === known ? '' : when, detail].filter(Boolean).join(', ');
-  return aside ? `${text} (${aside})` : text;
+  if (!aside) return text;
+  return text.endsWith(')')
+    ? `${text.slice(0, -1)}, ${aside})`
+    : `${text} (${aside})`;
 }
 
 /** A date that several statements share is written once. */

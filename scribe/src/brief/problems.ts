@@ -32,12 +32,18 @@ const conditions = lazy(() =>
   })),
 );
 
-function ruleFor({ text, icd10 }: Problem) {
+function ruleFor({ text, icd10 }: Pick<Problem, 'text' | 'icd10'>) {
   const names = [text, shortName(text)];
   return (
     conditions().find((rule) => icd10.some((code) => rule.icd10?.test(code))) ??
     conditions().find((rule) => names.some((name) => rule.pattern.test(name)))
   );
+}
+
+/** The kind of a problem that a patient can have only once, such as diabetes. */
+export function singleKindOf(text: string): string | undefined {
+  const rule = ruleFor({ text, icd10: [] });
+  return rule?.one ? rule.id : undefined;
 }
 
 /** The problems that still matter, weightiest first, each named once. */

@@ -166,7 +166,7 @@ function problemsAndDrugs(picture: Picture, label: keyof DrugLabel): Topic[] {
 function background({ chart, problems }: Picture): Topic[] {
   const family = chart.familyHistory.map((entry) => ({
     ...stated(entry, 'year', RANK.minor),
-    text: clipped(entry.text).replace(': ', ', '),
+    text: clipped(entry.text).replace(/^([^:]+): (.+)/, '$2 ($1)'),
   }));
   const social = problems
     .filter(({ weight }) => weight === 'social')

@@ -182,6 +182,13 @@ describe('what was known before a visit', () => {
     expect(cautions(await user.draft(EARACHE, patient))).toMatch(/penicillin/i);
   });
 
+  test('still raises it when another list cannot be read', async () => {
+    site.emr.faults.add({ on: /FamilyMemberHistory/, status: 403 });
+    const visit = await user.draft(EARACHE, QUENNELL);
+    expect(cautions(visit)).toMatch(/penicillin/i);
+    expect(visit.note.notices.join()).toContain('could not be read in full');
+  });
+
   test('is not needed for a draft, which says that it is missing', async () => {
     site.emr.faults.add({ on: /fhir/, status: 500 });
     const { note } = await user.draft(EARACHE, QUENNELL);

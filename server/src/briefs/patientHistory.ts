@@ -1,12 +1,18 @@
 import { emrPatientIdOf, type Visit } from '@chartwren/core';
+import {
+  EMPTY_CHART,
+  type Chart,
+  type ChartPart,
+} from '@chartwren/scribe/brief/chart';
 import type { EarlierNote } from '@chartwren/scribe/brief/fromNotes';
 import { historyOf } from '@chartwren/scribe/brief/history';
 import { pictureOf } from '@chartwren/scribe/brief/picture';
-import type { PatientHistory } from '@chartwren/scribe/history';
 import { historyFromNotes } from '@chartwren/scribe/insights/noteHistory';
 import { readChart } from '../emr/chart/readChart';
 import type { Connections } from '../emr/connection/connections';
+import { isEmrError } from '../emr/emrErrors';
 import type { Owner } from '../storage/owner';
+import type { VisitHistory } from '../visits/links';
 import type { Visits } from '../visits/visits';
 
 export interface HistorySources {
@@ -16,6 +22,14 @@ export interface HistorySources {
 
 /** An allergy may be in the first note only, so this reaches far back. */
 const MOST_NOTES = 100;
+
+const PARTS: ChartPart[] = [
+  'problems',
+  'allergies',
+  'medications',
+  'familyHistory',
+  'results',
+];
 
 export function earlierNotes(
   { visits }: HistorySources,
@@ -32,24 +46,44 @@ export function earlierNotes(
     }));
 }
 
-/** What was known before a visit. Fails if there is a chart that is unread. */
+async function readWhatWeCan(
+  { connections }: HistorySources,
+  owner: Owner,
+  patientId: string,
+): Promise<Chart | undefined> {
+  try {
+    const emr = connections.client(owner);
+    return (await readChart(emr, patientId, { parts: PARTS })).chart;
+  } catch (error) {
+    if (isEmrError(error)) return undefined;
+    throw error;
+  }
+}
+
+/** Results are read from the newest back, so their end is not missed. */
+function hasGaps({ gaps: { results, ...others } }: Chart): boolean {
+  return results === 'unavailable' || Object.keys(others).length > 0;
+}
+
+/** What was known before a visit. Trouble with the EMR never fails it. */
 export async function patientHistory(
   sources: HistorySources,
   owner: Owner,
   { patientKey, startedAt, localDate }: Visit,
-): Promise<PatientHistory> {
+): Promise<VisitHistory> {
   const notes = earlierNotes(sources, owner, patientKey).filter(
     ({ visit }) => Date.parse(visit.startedAt) < Date.parse(startedAt),
   );
   const emrId = emrPatientIdOf(patientKey);
   if (!emrId) return historyFromNotes(notes, localDate);
 
-  const { chart } = await readChart(sources.connections.client(owner), emrId, {
-    parts: ['problems', 'allergies', 'medications', 'familyHistory', 'results'],
-    strict: true,
-  });
+  const chart = await readWhatWeCan(sources, owner, emrId);
+  const incomplete = !chart || hasGaps(chart);
   // A synced note speaks through the chart, where it may have been corrected.
-  const unsynced = notes.filter(({ visit }) => visit.status !== 'synced');
-  const fromNotes = historyFromNotes(unsynced, localDate);
-  return historyOf(pictureOf(chart, localDate), fromNotes).history;
+  const told = notes.filter(({ visit }) => incomplete || !visit.syncedAt);
+  const { history } = historyOf(
+    pictureOf(chart ?? EMPTY_CHART, localDate),
+    historyFromNotes(told, localDate),
+  );
+  return { ...history, incomplete };
 }

@@ -4,8 +4,7 @@ import type { SyncPlan } from './plan';
 import type { ChartEntry } from './resources';
 
 /** Marks what Chartwren wrote. Changing it would let a retry write twice. */
-export const IDENTIFIER_SYSTEM =
-  'urn:uuid:5d1c0b0e-7f43-4a8e-9c26-c4a27e3b91f6';
+const IDENTIFIER_SYSTEM = 'urn:uuid:5d1c0b0e-7f43-4a8e-9c26-c4a27e3b91f6';
 
 /** Creates an entry unless an earlier try did, and returns its reference. */
 export function createOnce(

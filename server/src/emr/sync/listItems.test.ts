@@ -27,6 +27,12 @@ test.each([
   ],
   ['allergies', 'Peanuts (hives)', 'Peanut (substance)'],
   ['allergies', 'Penicillin', 'Allergy to penicillin V'],
+  ['problems', 'Diabetes', 'Type 2 diabetes'],
+  [
+    'medications',
+    'Synthroid 75 mcg',
+    'Levothyroxine Sodium 0.075 MG Oral Tablet',
+  ],
   ['allergies', 'Keflex', 'cephalexin'],
   ['medications', 'Lisinopril 10 mg daily', 'lisinopril 10 MG Oral Tablet'],
   ['medications', 'Lipitor', 'Atorvastatin 20 mg daily'],
@@ -44,6 +50,9 @@ test.each([
 
 test.each([
   ['problems', 'Type 1 diabetes', 'Type 2 diabetes'],
+  ['problems', 'Diabetes', 'Diabetes insipidus'],
+  ['problems', 'Hypertension', 'Pulmonary hypertension'],
+  ['problems', 'CKD stage 4', 'CKD'],
   ['problems', 'Left knee pain', 'Right knee pain'],
   ['problems', 'Hepatitis A', 'Hepatitis'],
   ['problems', 'Vitamin A deficiency', 'Vitamin deficiency'],

@@ -75,8 +75,11 @@ export function compareLists(
   const ongoing = chart.problems.filter((problem) => problem.ongoing);
   return {
     items: [
-      ...listed('problem', 'problem', note.problems).map(
-        against(ongoing, wordsKey),
+      ...listed('problem', 'problem', note.problems).map((item) =>
+        foundAs(
+          item,
+          ongoing.find(({ text }) => restatesProblem(item.text, text))?.source,
+        ),
       ),
       ...diagnoses,
       ...listed('allergy', 'allergy', note.allergies).map(

@@ -24,8 +24,8 @@ export interface SyncPlan extends SyncPreview {
   period: { start: string; end: string };
   finalisedAt: string;
   noteText: string;
-  /** Keys of the drugs prescribed at this visit, and so not yet taken. */
-  started: string[];
+  /** Keys of the drugs that are on hold, or were only prescribed today. */
+  notTaken: string[];
   /** The note's file, once it is in the EMR. */
   binary: string | null;
 }
@@ -74,8 +74,8 @@ export async function planSync(
   const patient = toPatient(record);
   const date = dayjs(visit.localDate).format('D MMM YYYY');
   const lists = compareLists(note, codes, chart);
-  const starts = currentDrugs(standingFacts(note)).filter(
-    ({ action }) => action === 'start',
+  const waiting = currentDrugs(standingFacts(note)).filter(
+    ({ action }) => action === 'start' || action === 'hold',
   );
   const patientLabel = patient.displayLabel;
   return {
@@ -99,9 +99,9 @@ export async function planSync(
     },
     finalisedAt: visit.finalisedAt,
     noteText: exportText({ note, codes, status, patientLabel, date }),
-    started: lists.items
+    notTaken: lists.items
       .filter(({ text }) =>
-        starts.some(({ name }) => namesSameDrug(name, text)),
+        waiting.some(({ name }) => namesSameDrug(name, text)),
       )
       .map(({ key }) => key),
     binary: null,

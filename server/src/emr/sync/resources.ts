@@ -145,7 +145,7 @@ export function resourceFor(item: SyncItem, plan: SyncPlan): ChartEntry {
     case 'medication':
       return {
         resourceType: 'MedicationStatement',
-        status: plan.started.includes(item.key) ? 'unknown' : 'active',
+        status: plan.notTaken.includes(item.key) ? 'unknown' : 'active',
         medicationCodeableConcept: concept(SYSTEMS.rxnorm),
         subject,
         context: encounter,

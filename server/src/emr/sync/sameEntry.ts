@@ -1,5 +1,6 @@
 import type { Medication } from '@chartwren/scribe/brief/chart';
 import { drugLabel } from '@chartwren/scribe/brief/drugNames';
+import { singleKindOf } from '@chartwren/scribe/brief/problems';
 import { shortName } from '@chartwren/scribe/brief/wording';
 import { findDrugs } from '@chartwren/scribe/drugs/lexicon';
 import { drugKey } from '@chartwren/scribe/note/reading/currentDrugs';
@@ -9,6 +10,11 @@ import { familyEntry } from './relatives';
 // In doubt, two entries differ: a near-duplicate does less harm than an
 // allergy or a new dose that never reaches the chart.
 
+const MICROGRAMS = new Map([
+  ['mcg', 1],
+  ['mg', 1e3],
+  ['g', 1e6],
+]);
 const FILLER = /^(?:of|the|to|s)$/;
 
 /** Equal whatever the case, punctuation, plurals and order of the words. */
@@ -21,6 +27,18 @@ export function wordsKey(text: string): string {
     .map((word) => word.replace(/(?<=...)s$/, ''))
     .sort()
     .join(' ');
+}
+
+/** "Diabetes" adds nothing to "Type 2 diabetes", though the reverse does. */
+export function restatesProblem(ours: string, charted: string): boolean {
+  const [mine, theirs] = [wordsKey(ours), wordsKey(charted)];
+  if (mine === theirs) return true;
+  const kind = singleKindOf(ours);
+  return (
+    kind !== undefined &&
+    kind === singleKindOf(charted) &&
+    mine.split(' ').every((word) => theirs.split(' ').includes(word))
+  );
 }
 
 /** The substance alone: "Penicillin (hives)" is "Allergy to penicillin V". */
@@ -38,13 +56,23 @@ export function familyKey(text: string): string {
   return `${relative?.code ?? wordsKey(relative?.text ?? '')} ${wordsKey(disease)}`;
 }
 
+/** Equal for "75 mcg" and "0.075 MG", and for "20/25 mg" and "25/20 mg". */
+function doseKey(dose: string): string {
+  const unit = /[a-z]+$/i.exec(dose)?.[0].toLowerCase() ?? 'mg';
+  const micrograms = MICROGRAMS.get(unit);
+  const amounts = (dose.replaceAll(',', '').match(/[\d.]+/g) ?? []).map(
+    (amount) => (Number(amount) * (micrograms ?? 1)).toFixed(3),
+  );
+  return amounts.sort().join('/') + (micrograms ? '' : unit);
+}
+
 function regimenOf(text: string) {
   const { name, withDose } = drugLabel(text);
   const drugs = findDrugs(withDose);
   const { dose, frequency } = readDosing(withDose.slice(drugs.at(-1)?.end));
   return {
     drug: drugs.map(drugKey).sort().join('/') || wordsKey(name),
-    dose: dose?.replace(/[\s,]/g, '').toLowerCase(),
+    dose: dose && doseKey(dose),
     frequency: frequency
       ?.toLowerCase()
       .replace(/\b(?:a|per|each|every) day/, 'daily')

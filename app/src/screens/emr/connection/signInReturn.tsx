@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/dialog';
 import { Unlink } from '../../../components/icons';
 import { PushButton } from '../../../components/pushButton';
-import { showToast } from '../../../components/toast';
+import { announce } from '../../../utils/announce';
 import { describeError } from '../../../utils/describeError';
 import { finishConnecting } from '../../../queries/emrConnection';
 import { emrBrowser } from '../../../services/emrBrowser';
@@ -18,7 +18,7 @@ export function SignInReturn() {
     const code = emrBrowser.takeReturnedCode();
     if (!code) return;
     finishConnecting(code).then(
-      () => showToast(t('emr.connection.nowConnected')),
+      () => announce(t('emr.connection.nowConnected')),
       setError,
     );
   }, [t]);

@@ -1,5 +1,6 @@
 import { addendumTextSchema, type VisitDetail } from '@chartwren/core';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ErrorNotice } from '../../../components/errorNotice';
@@ -16,21 +17,21 @@ const addendumForm = z.object({ text: addendumTextSchema });
 
 interface Props {
   visit: VisitDetail;
-  open: boolean;
   onClose: () => void;
-  onSaved: () => void;
 }
 
-/** Stays mounted while closed, so that closing it loses no text. */
-function AddendumSheet({ visit, open, onClose, onSaved }: Props) {
+function AddendumSheet({ visit, onClose }: Props) {
   const { t } = useTranslation();
   const { displayLabel, dob } = visit.patient;
-  const form = useSchemaForm(addendumForm, { text: '' }, (written) =>
-    sendAddendum(visit.id, written).then(onSaved),
-  );
+  const form = useSchemaForm(addendumForm, { text: '' }, async (written) => {
+    await sendAddendum(visit.id, written);
+    onClose();
+    showToast(t('emr.addendum.saved'));
+  });
+  const typed = useWatch({ control: form.control, name: 'text' });
   return (
     <Sheet
-      visible={open}
+      unsaved={typed.trim() !== ''}
       title={t('emr.addendum.add')}
       caption={joinCaption(displayLabel, formatBirth(dob))}
       onClose={onClose}
@@ -60,7 +61,6 @@ function AddendumSheet({ visit, open, onClose, onSaved }: Props) {
 export function AddendumButton({ visit }: { visit: VisitDetail }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const [saved, setSaved] = useState(0);
   return (
     <>
       <PushButton
@@ -69,17 +69,7 @@ export function AddendumButton({ visit }: { visit: VisitDetail }) {
         text={t('emr.addendum.add')}
         onPress={() => setOpen(true)}
       />
-      <AddendumSheet
-        key={saved}
-        visit={visit}
-        open={open}
-        onClose={() => setOpen(false)}
-        onSaved={() => {
-          setOpen(false);
-          setSaved(saved + 1);
-          showToast(t('emr.addendum.saved'));
-        }}
-      />
+      {open && <AddendumSheet visit={visit} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -50,7 +50,7 @@ export function SyncItemList({ items, under }: Props) {
                   numberOfLines={kind === 'assessmentPlan' ? 2 : undefined}>
                   {kind === 'note'
                     ? t('emr.sync.wholeNote', { template: text })
-                    : text}
+                    : text.replace(/\s*\n[\s•]*/g, ' · ')}
                 </AppText>
                 {largeText && tag}
                 {under(item)}
