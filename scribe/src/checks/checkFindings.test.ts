@@ -165,7 +165,7 @@ describe('what cannot be repaired is marked, with the reason', () => {
       'Nothing was heard about stopping metformin.',
     ],
     [
-      "P I'm allergic to latex. | > 1 allergy Not allergic to latex.",
+      "P No, I'm allergic to latex. | > 1 allergy Not allergic to latex.",
       'An allergy to latex was not heard to be denied.',
     ],
     [

@@ -2,8 +2,8 @@ import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import { readAllergies } from '../note/reading/allergies';
 import { covers } from '../note/reading/currentDrugs';
-import { readDrugActions, type DrugAction } from '../note/reading/drugActions';
-import type { Claim } from './claim';
+import type { DrugAction } from '../note/reading/drugActions';
+import { drugActionsOf, type Claim } from './claim';
 import { contextAt } from './context';
 import { withoutPartAt } from './rules/listItems';
 import { textIn } from './talk/passage';
@@ -41,13 +41,15 @@ function admittedIn({ kind, text, corrects }: Claim): Term[] {
 }
 
 function read(claim: Claim): Read {
-  const facts = [{ ...claim, evidence: [0] }];
   return {
     claim,
-    drugs: readDrugActions(facts).filter(
+    drugs: drugActionsOf(claim).filter(
       ({ action, drug }) => drug && action !== 'mentioned',
     ),
-    allergies: claim.kind === 'allergy' ? readAllergies(facts) : [],
+    allergies:
+      claim.kind === 'allergy'
+        ? readAllergies([{ ...claim, evidence: [] }])
+        : [],
     ideas: ideasOf(claim.text),
     admitted: admittedIn(claim),
   };

@@ -6,6 +6,7 @@ import {
   checkHistory,
   checkProblemName,
 } from './rules/diagnosis';
+import { checkAnswer, checkDenial, checkRefusal } from './rules/denial';
 import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
 import type { Check, Fault } from './rules/fault';
@@ -38,6 +39,9 @@ const CHECKS: Check[] = [
   checkCondition,
   checkFollowUp,
   checkSense,
+  checkDenial,
+  checkRefusal,
+  checkAnswer,
   checkNegation,
   checkWording,
 ];

@@ -2,9 +2,8 @@ import type { Utterance } from '@chartwren/core';
 import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import { namesProblem } from '../findings/format';
-import { readDrugActions } from '../note/reading/drugActions';
 import { toDigits } from '../text/numbers';
-import type { Claim } from './claim';
+import { drugActionsOf, type Claim } from './claim';
 import { findSides } from './sides';
 import { linesIn } from './talk/passage';
 import { findTerms, otherWords } from './terms';
@@ -16,7 +15,7 @@ const EVERYDAY_REMEDY =
 
 function unknownDrug(claim: Claim): string | undefined {
   if (claim.kind !== 'medication' && claim.kind !== 'plan') return undefined;
-  return readDrugActions([{ ...claim, evidence: [0] }]).find(
+  return drugActionsOf(claim).find(
     ({ drug, name }) =>
       !drug &&
       /^\p{L}+$/u.test(name) &&

@@ -1,19 +1,27 @@
-import { findDrugs } from '../drugs/lexicon';
-import { isSameDrug } from '../note/reading/currentDrugs';
-import { readDrugActions, type DrugAction } from '../note/reading/drugActions';
-import type { Claim } from './claim';
+import type { Line } from '../findings/finding';
+import { covers, isSameDrug } from '../note/reading/currentDrugs';
+import type { DrugAction } from '../note/reading/drugActions';
+import { drugActionsOf, type Claim } from './claim';
+import { around, isClinician, only } from './talk/passage';
 import { findQuantities } from './talk/quantities';
+import { retractionOf } from './talk/retractions';
+import { spokenDrugs } from './talk/spokenDrugs';
 import { capitalised } from './words';
 
 const UNNAMED_ORDER = /^(?:Start|Stop|Hold|Increase|Decrease) the medication\b/;
+const REACH = 10;
 
 const strength = ({ dose }: DrugAction) => findQuantities(dose ?? '')[0]?.value;
+const soundActions = (claim: Claim) =>
+  claim.doubt ? [] : drugActionsOf(claim).filter(({ drug }) => drug);
 
 /** A drug that is already taken is continued or changed, not started. */
 function restated(claim: Claim, order: DrugAction, taken: DrugAction): Claim {
   if (order.dose && taken.dose && strength(order) !== strength(taken)) {
-    const text = claim.text.replace(/^Start (\S+) (?=\d)/, 'Change $1 to ');
-    return { ...claim, text };
+    return {
+      ...claim,
+      text: claim.text.replace(/^Start (\S+) (?=\d)/, 'Change $1 to '),
+    };
   }
   const verb = /\brefills?\b/.test(claim.text) ? 'Refill' : 'Continue';
   const isUnchanged =
@@ -24,72 +32,103 @@ function restated(claim: Claim, order: DrugAction, taken: DrugAction): Claim {
     : claim;
 }
 
-/** Makes what the note says of each drug agree with the rest of it. */
-export function reconcileDrugs(claims: Claim[]): Claim[] {
-  const actions = new Map(
-    claims.map((claim) => [
-      claim,
-      claim.doubt ? [] : readDrugActions([{ ...claim, evidence: [0] }]),
-    ]),
+/** An order that was said again for its schedule keeps the dose it was first given. */
+function withFirstDose(
+  claim: Claim,
+  { drug, dose }: DrugAction,
+  lines: Line[],
+): Claim {
+  if (!drug || dose) return claim;
+  const [spoken, another] = spokenDrugs(lines, around(claim, REACH, 0)).filter(
+    (said) =>
+      said.dose && covers(drug, said.drug) && isClinician(lines, said.index),
   );
-  const all = [...actions.values()].flat().filter(({ drug }) => drug);
-  const taken = all.filter(
-    ({ action, fact }) => action === 'takes' && fact.kind === 'medication',
+  const [value] = findQuantities(spoken?.dose ?? '');
+  if (
+    !spoken ||
+    !value ||
+    another ||
+    retractionOf(value, lines, only(spoken.index))
+  )
+    return claim;
+  const text = `${claim.text.slice(0, drug.end)} ${spoken.dose}${claim.text.slice(drug.end)}`;
+  return { ...claim, text, first: Math.min(claim.first, spoken.index) };
+}
+
+/** True when another line of the plan already says this of the drug. */
+function isRedundant(
+  { text }: Claim,
+  order: DrugAction,
+  same: DrugAction[],
+): boolean {
+  const plans = same.filter(({ fact }) => fact.kind === 'plan');
+  if (order.action === 'continue') {
+    return plans.some(
+      ({ action, directions }) =>
+        action === 'refill' && directions.startsWith(order.directions),
+    );
+  }
+  if (order.action === 'declined') {
+    return (
+      !text.includes(';') &&
+      plans.some(
+        ({ action, fact }) => action === 'declined' && fact.text.includes(';'),
+      )
+    );
+  }
+  const isBareOrder =
+    text.startsWith(`Order ${order.name}`) &&
+    !/\b(?:injection|infusion|shot|test)/.test(text);
+  return isBareOrder && plans.some(({ action }) => action !== 'mentioned');
+}
+
+function reconciled(claim: Claim, all: DrugAction[], lines: Line[]): Claim[] {
+  const [order, another] = soundActions(claim);
+  if (!order || another) return [claim];
+  const same = all.filter(
+    (other) => other !== order && isSameDrug(other, order),
   );
-  return claims.flatMap((claim) => {
-    if (claim.text === 'Takes no medications.' && taken.length > 0) return [];
-    const [order, another] = actions.get(claim) ?? [];
-    if (UNNAMED_ORDER.test(claim.text)) {
-      const isNamedToo = claims.some(
-        (other) =>
-          other.last === claim.last &&
-          actions
-            .get(other)
-            ?.some(
-              ({ action, drug }) =>
-                drug && claim.text.toLowerCase().startsWith(action),
-            ),
-      );
-      return isNamedToo
-        ? []
-        : {
-            ...claim,
-            doubt: claim.doubt ?? 'Name the drug that this is about.',
-          };
-    }
-    if (!order?.drug || another) return claim;
-    const same = all.filter(
-      (other) => other !== order && isSameDrug(other, order),
-    );
-    const isStopped = same.some(({ fact }) =>
-      fact.text.startsWith('No longer takes'),
-    );
-    if (isStopped && /^(?:Takes|Continue)\b/.test(claim.text)) {
-      return {
+  const isStopped = same.some(({ fact }) =>
+    fact.text.startsWith('No longer takes'),
+  );
+  if (isStopped && /^(?:Takes|Continue)\b/.test(claim.text)) {
+    return [
+      {
         ...claim,
         doubt: `${capitalised(order.name)} was also heard as stopped.`,
-      };
-    }
-    if (claim.kind !== 'plan') return claim;
-    const isEcho =
-      findDrugs(claim.text)[0]?.start === 'Order '.length &&
-      /^Order (?!.*\b(?:injection|infusion|shot|test))/.test(claim.text) &&
-      same.some(
-        ({ fact, action }) => fact.kind === 'plan' && action !== 'mentioned',
-      );
-    const isRefilled =
-      order.action === 'continue' &&
-      same.some(
-        ({ action, directions }) =>
-          action === 'refill' && directions.startsWith(order.directions),
-      );
-    if (isEcho || isRefilled) return [];
-    const before =
-      order.action === 'start' &&
-      same.find((other) => taken.includes(other) && other.name === order.name);
-    const isRestart = same.some(({ action }) =>
-      ['past', 'stop', 'hold'].includes(action),
-    );
-    return before && !isRestart ? restated(claim, order, before) : claim;
+      },
+    ];
+  }
+  if (claim.kind === 'plan' && isRedundant(claim, order, same)) return [];
+  if (order.action !== 'start') return [claim];
+  const taken = same.find(
+    ({ action, name, fact }) =>
+      action === 'takes' && name === order.name && fact.kind === 'medication',
+  );
+  const isRestart = same.some(({ action }) =>
+    ['past', 'stop', 'hold'].includes(action),
+  );
+  if (taken && !isRestart) return [restated(claim, order, taken)];
+  return [claim.corrects ? withFirstDose(claim, order, lines) : claim];
+}
+
+/** Makes what the note says of each drug agree with the rest of it. */
+export function reconcileDrugs(claims: Claim[], lines: Line[]): Claim[] {
+  const all = claims.flatMap(soundActions);
+  return claims.flatMap((claim) => {
+    const { text, last, doubt } = claim;
+    if (
+      text === 'Takes no medications.' &&
+      all.some(({ action }) => action === 'takes')
+    )
+      return [];
+    if (!UNNAMED_ORDER.test(text)) return reconciled(claim, all, lines);
+    const isNamedToo = claims
+      .filter((other) => other.last === last)
+      .flatMap(soundActions)
+      .some(({ action }) => text.toLowerCase().startsWith(action));
+    return isNamedToo
+      ? []
+      : { ...claim, doubt: doubt ?? 'Name the drug that this is about.' };
   });
 }

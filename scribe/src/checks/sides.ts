@@ -65,13 +65,6 @@ export function findSides(text: string): SideMention[] {
   });
 }
 
-/** "Your right." or "It's the left one.": a line that only settles the side. */
-export function settlesSide(line: string): boolean {
-  return /^(?:(?:so|oh|no|okay|ah),? )*(?:(?:it's|that's|it is) )?(?:the|your|my|his|her) (?:left|right)(?: one| side)?\W*$/i.test(
-    line,
-  );
-}
-
 export function sidesOf(text: string): Set<Side> {
   return new Set(findSides(text).map(({ side }) => side));
 }

@@ -52,7 +52,8 @@ const PLAINER: [RegExp, string][] = [
   [/\b([Ff])eeled\b/g, '$1elt'],
   [/\byour\b(?![^"]*"$)/g, 'the'],
 ];
-const LOOP = /\b(\p{L}{3,}(?: \p{L}+){0,3})(?:(?:,? (?:and|or) |, | )\1\b)+/giu;
+const LOOP =
+  /\b((?:an? )?\p{L}{3,}(?: \p{L}+){0,3})(?:(?:,? (?:and|or) |, | )\1\b)+/giu;
 
 function tidyText(written: string): string {
   const plain = stripMarkup(written)

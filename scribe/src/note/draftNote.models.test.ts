@@ -7,6 +7,7 @@ import { readAll } from '../findings/reader';
 import { findingsOf } from '../findings/step';
 import { prepareModel } from '../models/prepareModels';
 import { MODELS } from '../models/specs';
+import { draftNote } from './draftNote';
 
 let writer;
 

@@ -1,4 +1,5 @@
 import { contextAt, isQuestion } from '../context';
+import { findSides } from '../sides';
 import { lineTerms, only } from '../talk/passage';
 import { findQuantities } from '../talk/quantities';
 import { isOnlyPossible } from '../talk/spokenDrugs';
@@ -24,7 +25,7 @@ const ORDERS =
 const REFERS =
   /\b(?:refer(?:ral|ring)?|send(?:ing)?)(?: (?:you|him|her|in|over))* (?:to|for) (?:an? |the |some )?$/i;
 const DIAGNOSES =
-  /(?:^(?:(?:yep|yeah|okay|so|well|(?:very|so) common), )*|\b(?:this is|that's|that is|it's|it is|these are|you have|you've got|s?he has|diagnosis is) )(?:(?:an?|just|classic|called) )*$/i;
+  /(?:^(?:(?:yep|yeah|okay|so|well|(?:very|so) common), )*|\b(?:this is|that's|that is|it's|it is|these are|you have|you(?:'ve)? got|s?he(?: has|'s got)|diagnosis is|confirm(?:s|ed)|positive for|criteria for|came back as) )(?:(?:an?|just|classic|called) )*$/i;
 const QUALIFIERS =
   /(?:\b(?:acute|chronic|viral|bacterial|mild|left|right|type \d) )+$/i;
 const STATUS =
@@ -88,7 +89,9 @@ function fromTerm(
   const isNamed =
     DIAGNOSES.test(opening) &&
     !/^\w\w$|(?:ing|ed)$/.test(said) &&
-    /^[.,](?! (?:no|not|maybe|or|though|probably))/.test(rest);
+    /^(?:[.,](?! (?:no\b|maybe|or\b|though|probably|right))| (?:throat|(?:on|in|of) (?:the|your|both) ))/.test(
+      rest,
+    );
   const isAssessed =
     /\b(?:the|your|his|her) $/i.test(opening) && STATUS.test(rest);
   if (
@@ -97,7 +100,12 @@ function fromTerm(
     contextAt(text, start, end).uncertain
   )
     return [];
-  const problem = capitalised(qualifiers + said);
+  const [side] = /^ (?:on|in|of) /.test(rest)
+    ? findSides(rest.split(',')[0] ?? '')
+    : [];
+  const problem = capitalised(
+    `${side ? `${side.side} ` : ''}${qualifiers}${said}${/^ throat/.exec(rest)?.[0] ?? ''}`,
+  );
   const isFiled = claims.some(
     (claim) => claim.kind !== 'plan' && claim.problem && namesTerm(claim, term),
   );

@@ -1,8 +1,7 @@
 import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import { readDosing } from '../../note/reading/dosing';
-import { readDrugActions } from '../../note/reading/drugActions';
-import type { Claim } from '../claim';
+import { drugActionsOf, type Claim } from '../claim';
 import { contextAt, isQuestion } from '../context';
 import { asCharted } from '../talk/ownWords';
 import { around, only, remembered, textIn } from '../talk/passage';
@@ -37,9 +36,6 @@ const ORDERS = [
 ];
 
 const drugsOf = remembered(({ text }: Claim) => findDrugs(text));
-const actionsOf = remembered((claim: Claim) =>
-  readDrugActions([{ ...claim, evidence: [0] }]),
-);
 
 function about(claims: Claim[], { drug }: SpokenDrug): Claim[] {
   return claims.filter((claim) =>
@@ -68,7 +64,7 @@ function order(
   const plans = known.filter(
     (claim) =>
       claim.kind === 'plan' &&
-      actionsOf(claim).some(
+      drugActionsOf(claim).some(
         ({ action }) =>
           action !== 'mentioned' &&
           (action !== 'conditional' || claim.last <= index + 1),

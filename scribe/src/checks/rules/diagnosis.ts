@@ -11,11 +11,11 @@ import {
   textIn,
 } from '../talk/passage';
 import { answerTo, isNo, occurrences, type Occurrence } from '../talk/stance';
+import { unsaidParts } from '../talk/unsaid';
 import { whose } from '../talk/whose';
-import { CONDITIONS, findTerms, otherWords } from '../terms';
+import { CONDITIONS, findTerms, otherWords, termsIn } from '../terms';
 import { capitalised, spliced, wordsOf } from '../words';
 import { GUESSED, type Check } from './fault';
-import { unsaidParts } from './wording';
 
 const QUALIFIERS =
   /(?:\b(?:mild|moderate|severe|persistent|intermittent|acute|chronic|recurrent|bacterial|viral|allergic|essential|paroxysmal|major|generalized|gestational|diabetic|iron[- ]deficiency|type [12]|stage \d[ab]?) )+$/i;
@@ -105,6 +105,28 @@ export const checkProblemName: Check = (finding, lines) => {
       text: finding.text.replace(problem.toLowerCase(), name.toLowerCase()),
     },
   ];
+  // "That blister is a cold sore": the writer may head it with the blister.
+  const [, verdict = '', remark = ''] =
+    /^([^,.;]+?)(?:(?: (?=from )|, )(.+)|\.)$/.exec(finding.text) ?? [];
+  const talk = textIn(lines, finding).toLowerCase();
+  const isVerdict =
+    termsIn(problem, ...CONDITIONS).length === 0 &&
+    (['a', 'an'].some((article) =>
+      talk.includes(` is ${article} ${verdict.toLowerCase()}`),
+    ) ||
+      (talk.includes(` is ${verdict.toLowerCase()}`) &&
+        termsIn(verdict, ...CONDITIONS).length > 0));
+  if (
+    verdict &&
+    isVerdict &&
+    finding.kind === 'diagnosis' &&
+    !/^(?:little|bit|lot|good|mild|big)\b/i.test(verdict)
+  ) {
+    return {
+      doubt: `It was called ${verdict}.`,
+      mend: [{ ...finding, problem: verdict, text: remark }],
+    };
+  }
   const [unsaid] = unsaidParts(problem, finding, lines).filter(
     ({ elsewhere, start, end }) =>
       !elsewhere && !NO_DISEASE.test(problem.slice(start, end).toLowerCase()),

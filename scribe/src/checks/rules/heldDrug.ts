@@ -1,10 +1,8 @@
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
-import {
-  readDrugActions,
-  type DrugAction,
-} from '../../note/reading/drugActions';
+import type { DrugAction } from '../../note/reading/drugActions';
+import { drugActionsOf } from '../claim';
 import { textIn } from '../talk/passage';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
 import { firstFault, type Check, type Fault } from './fault';
@@ -36,7 +34,7 @@ export function followedBy(
 
 export function forEachDrug(faultOf: (held: Held) => Fault | undefined): Check {
   return (finding, lines) =>
-    firstFault(readDrugActions([{ ...finding, evidence: [0] }]), (written) => {
+    firstFault(drugActionsOf(finding), (written) => {
       const said = spokenDrugs(lines, finding).filter(
         ({ drug }) => written.drug && covers(written.drug, drug),
       );

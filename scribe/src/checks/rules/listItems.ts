@@ -2,6 +2,8 @@ import { listed } from '../words';
 
 const LIST =
   /\((?<aside>[^)]+)\)|^(?:Denies|Advised|Order|Reports|No history of|No family history of) (?<list>[^;()]+)(?=[.;])/dg;
+const CLOSING_CLAUSE =
+  /; |, with |(?<=, \w+) and |(?<=^(?:Order|Refer to) .+) (?:for|to) /g;
 const BETWEEN = /,? (?:or|and) |, /g;
 
 /** The sentence without the list item, aside or closing clause at `offset`. */
@@ -15,11 +17,10 @@ export function withoutPartAt(
   const [start, end] =
     lists.find((span) => span && span[0] <= offset && offset < span[1]) ?? [];
   if (start === undefined) {
-    const cut = Math.max(
-      text.lastIndexOf('; ', offset),
-      text.lastIndexOf(', with ', offset),
-    );
-    return cut > 0 && !text.includes(';', offset)
+    const cut = [...text.slice(0, offset).matchAll(CLOSING_CLAUSE)].at(
+      -1,
+    )?.index;
+    return cut && !text.includes(';', offset)
       ? `${text.slice(0, cut)}.`
       : undefined;
   }

@@ -14,170 +14,160 @@ import { retractionOf } from '../talk/retractions';
 import { spliced } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
-const SPELLED: Record<string, string> = {
-  mg: 'millig',
-  mcg: 'mic',
-  ml: 'mils?\\b|millil',
+/** One number of a finding. */
+interface Held {
+  written: Quantity;
+  finding: Finding;
+  lines: Line[];
+}
+
+const UNIT_WORDS: Record<string, RegExp> = {
+  mg: /\b(?:mg|millig)/i,
+  mcg: /\b(?:mcg|mic)/i,
+  ml: /\b(?:ml|mils?\b|millil)/i,
 };
+const DOSE_IN_WORDS = /\b(?:half|quarter|one|a (?:gram|mil))/;
 const REACH = 6;
 
 function wording(text: string, { start, unitEnd }: Quantity): string {
   return text.slice(start, unitEnd);
 }
 
-/** The finding with a spoken value in place of a written one. */
+/** The finding with a spoken value in place of the written one. */
 function withValue(
-  finding: Finding,
-  written: Quantity,
+  { finding, written }: Held,
   said: Quantity,
   words: string,
 ): Finding {
-  const end =
-    said.unit && !/-old/.test(finding.text) ? written.unitEnd : written.end;
-  const value =
-    end === written.end && written.unit ? String(said.value) : words;
-  return {
-    ...finding,
-    text: spliced(finding.text, { ...written, end }, value),
-  };
+  const keepsUnit = !said.unit || finding.text.includes('-old');
+  const text = keepsUnit
+    ? spliced(finding.text, written, String(said.value))
+    : spliced(finding.text, { ...written, end: written.unitEnd }, words);
+  return { ...finding, text };
 }
 
-function retractedFault(
-  written: Quantity,
-  finding: Finding,
-  lines: Line[],
-): Fault | undefined {
-  const all = findQuantities(finding.text);
-  const isPart =
-    /[/-]$/.test(finding.text.slice(0, written.start)) ||
-    /^[/-]\d/.test(finding.text.slice(written.end));
-  const retraction = isPart ? undefined : retractionOf(written, lines, finding);
-  if (!retraction || all.some(({ value }) => value === retraction.meant.value))
-    return undefined;
-  return {
-    doubt: `${wording(finding.text, written)} was corrected to ${retraction.text}.`,
-    mend: [
-      widened(
-        withValue(finding, written, retraction.meant, retraction.text),
-        retraction.index,
-      ),
-    ],
-  };
+/** "98 4" is 98.4, and "in 96" is 1996. */
+function isRunTogether(number: string, talk: string): boolean {
+  const digits = number.replace(/\D/g, '').replace(/^(?:19|20)(?=\d\d$)/, '');
+  const spoken = [...digits].join(String.raw`(?:[,.]?\s|[-:])?`);
+  const pattern = new RegExp(String.raw`(?<![\d.])${spoken}(?!\.?\d)`);
+  return digits.length > 1 && pattern.test(talk);
 }
 
-function unsaidFault(
-  written: Quantity,
-  finding: Finding,
-  lines: Line[],
-): Fault | undefined {
+function wasSaid({ written, finding, lines }: Held): boolean {
+  const { value, unit, start, end } = written;
+  const { text, kind } = finding;
   const talk = textIn(lines, finding);
-  const isExact =
-    isDoseUnit(written.unit) ||
-    /^\/10/.test(finding.text.slice(written.end)) ||
-    /(?:type|stage|grade) $/i.test(finding.text.slice(0, written.start));
-  // Of all the uses of "a", only "a week" gives 1 week.
-  const one =
-    written.value === 1 && written.unit && !isExact && finding.kind === 'plan'
-      ? new RegExp(
-          `\\b(?:an?|1|one|next|another|every|per)[ -](?:\\w+ ){0,2}${written.unit}(?!s)|tomorrow|\\b1\\b`,
-          'i',
-        )
-      : undefined;
-  const holds = (text: string) =>
-    isExact && !/\b(?:half|quarter|one|a (?:gram|mil))/.test(text)
-      ? findQuantities(text).some(({ value }) => value === written.value)
-      : (one?.test(text) ?? valuesSaid(text).has(written.value));
-  // "98 4" is 98.4, and "1 40" is 140.
-  const digits = finding.text
-    .slice(written.start, written.end)
-    .replace(/\D/g, '');
-  const spelled = [...digits.replace(/^(?:19|20)(?=\d\d$)/, '')].join(
-    '(?:[,.]?\\s|[-:])?',
+  if (findQuantities(talk).some((said) => said.value === value)) return true;
+  if (isDoseUnit(unit))
+    return DOSE_IN_WORDS.test(talk) && valuesSaid(talk).has(value);
+  const isGrade =
+    text.startsWith('/10', end) ||
+    /(?:type|stage|grade) $/i.test(text.slice(0, start));
+  if (isGrade)
+    return /\b(?:one|type ii?)\b/i.test(talk) && valuesSaid(talk).has(value);
+  if (value === 1 && unit && kind === 'plan') {
+    // Of all the uses of "a", only "a week" gives 1 week.
+    const one = String.raw`\b(?:an?|one|next|another|every|per)[ -](?:\w+ ){0,2}${unit}(?!s)|tomorrow`;
+    return new RegExp(one, 'i').test(talk);
+  }
+  const implied =
+    value === 1 && !unit ? textIn(lines, around(finding, 2, 2)) : talk;
+  return (
+    valuesSaid(implied).has(value) ||
+    isRunTogether(text.slice(start, end), talk)
   );
-  const isRunTogether =
-    digits.length > 1 &&
-    new RegExp(`(?<![\\d.])${spelled}(?!\\.?\\d)`).test(talk);
-  if (holds(talk) || (isRunTogether && !isDoseUnit(written.unit)))
-    return undefined;
+}
 
-  const doubt = `${wording(finding.text, written)} was not heard here.`;
+/** The nearest line outside the cited ones that has the number. */
+function sourceOf({ written, finding, lines }: Held): number | undefined {
+  const isIt = ({ value, unit }: Quantity) =>
+    value === written.value &&
+    (unit === written.unit ||
+      (!(unit && written.unit) && isDoseUnit(unit ?? written.unit)));
+  return linesIn(lines, around(finding, REACH, REACH))
+    .flatMap(([index, { text }]) =>
+      findQuantities(text).some(isIt) ? index : [],
+    )
+    .sort((a, b) => Math.abs(a - finding.last) - Math.abs(b - finding.last))[0];
+}
+
+function repairOfUnsaid(held: Held): Finding | undefined {
+  const { written, finding, lines } = held;
+  const talk = textIn(lines, finding);
   const used = findQuantities(finding.text).map(({ value }) => value);
   const unused = findQuantities(talk).filter(
-    (said) => !used.includes(said.value) && areComparable(said, written),
+    (it) => !used.includes(it.value) && areComparable(it, written),
   );
-  const [source] =
-    linesIn(lines, around(finding, REACH, REACH))
-      .filter(([, { text }]) =>
-        findQuantities(text).some(
-          (said) =>
-            said.value === written.value &&
-            (said.unit === written.unit ||
-              (!said.unit && isDoseUnit(written.unit)) ||
-              (!written.unit && isDoseUnit(said.unit))),
-        ),
-      )
-      .sort(
-        ([a], [b]) => Math.abs(a - finding.last) - Math.abs(b - finding.last),
-      )[0] ?? [];
   const [said] = unused;
-  const isCorrected =
-    said && retractionOf(said, lines, finding)?.meant.value === written.value;
-  if (
-    source !== undefined &&
-    (!said || isCorrected || !isDoseUnit(written.unit))
-  )
-    return { doubt, mend: [widened(finding, source)] };
-  const isOnly =
+  const hasRivalDose =
+    said &&
+    isDoseUnit(written.unit) &&
+    retractionOf(said, lines, finding)?.meant.value !== written.value;
+  const source = sourceOf(held);
+  if (source !== undefined && !hasRivalDose) return widened(finding, source);
+
+  const isAlone = finding.first === finding.last && used.length === 1;
+  const isOnlyCandidate =
     said?.unit === written.unit &&
-    (written.unit !== null ||
-      (finding.first === finding.last && used.length === 1)) &&
+    (written.unit !== null || isAlone) &&
     unused.every(({ value }) => value === said.value);
-  if (said && isOnly)
-    return {
-      doubt,
-      mend: [withValue(finding, written, said, wording(talk, said))],
-    };
-  const own =
-    finding.kind === 'story' || finding.kind === 'exam'
-      ? inOwnWords(finding, lines)
-      : undefined;
-  const isGuess =
-    finding.confidence < GUESSED && findDrugs(finding.text).length === 0;
-  return { doubt, mend: own ? [own] : isGuess ? [] : undefined };
+  if (isOnlyCandidate) return withValue(held, said, wording(talk, said));
+  return finding.kind === 'story' || finding.kind === 'exam'
+    ? inOwnWords(finding, lines)
+    : undefined;
 }
 
-function unitFault(
-  written: Quantity,
-  finding: Finding,
-  lines: Line[],
-): Fault | undefined {
-  if (!written.unit) return undefined;
+function unsaidFault(held: Held): Fault | undefined {
+  if (wasSaid(held)) return undefined;
+  const { text, confidence } = held.finding;
+  const doubt = `${wording(text, held.written)} was not heard here.`;
+  const repair = repairOfUnsaid(held);
+  if (repair) return { doubt, mend: [repair] };
+  return confidence < GUESSED && findDrugs(text).length === 0
+    ? { doubt, mend: [] }
+    : { doubt };
+}
+
+function retractedFault(held: Held): Fault | undefined {
+  const { written, finding, lines } = held;
+  const { text } = finding;
+  const isHalfOfPair =
+    /[/-]$/.test(text.slice(0, written.start)) ||
+    /^[/-]\d/.test(text.slice(written.end));
+  const retraction = isHalfOfPair
+    ? undefined
+    : retractionOf(written, lines, finding);
+  if (!retraction) return undefined;
+  const { meant, index } = retraction;
+  if (findQuantities(text).some(({ value }) => value === meant.value))
+    return undefined;
+  return {
+    doubt: `${wording(text, written)} was corrected to ${retraction.text}.`,
+    mend: [widened(withValue(held, meant, retraction.text), index)],
+  };
+}
+
+function unitFault(held: Held): Fault | undefined {
+  const { written, finding, lines } = held;
   const talk = textIn(lines, finding);
   const same = findQuantities(talk).filter(
     ({ value }) => value === written.value,
   );
-  if (
-    (same.length === 0 && !isDoseUnit(written.unit)) ||
-    same.some(({ unit }) => unit === written.unit)
-  )
+  if (!written.unit || same.some(({ unit }) => unit === written.unit))
     return undefined;
   const doubt = `${wording(finding.text, written)} was not heard with that unit.`;
+  const words =
+    UNIT_WORDS[written.unit] ?? new RegExp(`\\b${written.unit}`, 'i');
+  const isDose = isDoseUnit(written.unit);
+
   const said = same.find(({ unit }) => isSameFamily(unit, written.unit));
-  const isUnitSaid = new RegExp(
-    `\\b(?:${written.unit}|${SPELLED[written.unit] ?? written.unit})`,
-    'i',
-  ).test(textIn(lines, around(finding, said ? 0 : 3, 3)));
   if (said) {
-    const isOnlyReading =
-      same.length === 1 && (isDoseUnit(written.unit) || !isUnitSaid);
-    return isOnlyReading
-      ? {
-          doubt,
-          mend: [withValue(finding, written, said, wording(talk, said))],
-        }
-      : undefined;
+    if (same.length > 1 || (!isDose && words.test(talk))) return undefined;
+    return { doubt, mend: [withValue(held, said, wording(talk, said))] };
   }
-  if (!isDoseUnit(written.unit) || isUnitSaid) return undefined;
+  if (!isDose || words.test(textIn(lines, around(finding, 3, 3))))
+    return undefined;
   // Without its unit, a number that was only implied means nothing.
   const start = same.length === 0 ? written.start : written.end;
   const text = spliced(finding.text, { start, end: written.unitEnd }, '');
@@ -186,10 +176,7 @@ function unitFault(
 
 /** Each number was said, with that unit, and was not taken back. */
 export const checkNumbers: Check = (finding, lines) =>
-  firstFault(
-    findQuantities(finding.text),
-    (written) =>
-      unsaidFault(written, finding, lines) ??
-      retractedFault(written, finding, lines) ??
-      unitFault(written, finding, lines),
-  );
+  firstFault(findQuantities(finding.text), (written) => {
+    const held = { written, finding, lines };
+    return unsaidFault(held) ?? retractedFault(held) ?? unitFault(held);
+  });

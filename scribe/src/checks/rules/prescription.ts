@@ -128,6 +128,7 @@ function groundFault({
   );
   if (
     finding.text.startsWith('No longer') &&
+    !/\b(?:both|all|neither|those|them)\b/i.test(textIn(lines, finding)) &&
     listed.length > findDrugs(finding.text).length &&
     listed.every(
       ({ intent, index }) =>

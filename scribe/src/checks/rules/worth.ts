@@ -3,6 +3,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Finding } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { isQuestion } from '../context';
+import { around, textIn } from '../talk/passage';
 import { findTerms, ideasOf, shareWithin, termsIn } from '../terms';
 import { GUESSED, type Check } from './fault';
 
@@ -11,7 +12,7 @@ const ABOUT_HEALTH =
 /** Below these, most of what the writer gives is garbled. */
 const LEAST_SURE: Partial<Record<FactKind, number>> = {
   reason: 0.1,
-  story: 0.11,
+  story: 0.1,
   social: 0.13,
   diagnosis: 0.13,
   reasoning: 0.13,
@@ -23,8 +24,10 @@ const LEAST_FOR_CHAT: Partial<Record<FactKind, number>> = {
   story: 0.25,
   exam: GUESSED,
 };
+const WEIGHTY = ['red flag', 'test', 'service'];
+const WORTH_KEEPING = [...WEIGHTY, 'symptom', 'sign', 'vital', 'site'];
 const SAYS_NOTHING =
-  /^(?:(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?|Discussed|Advised|Order|Refer to)\.$/;
+  /^(?:(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?|Discussed|Advised|Order|Declined|Refer to)\.$/;
 /** The running of the visit, and what belongs in the chart's header. */
 const HOUSEKEEPING =
   /\b(?:finalize the|nurse reviewed|procedures discussed|(?:appointment|follow up) with (?:the|a) nurse\.)|^(?:Born \d+\/|(?:Date of birth|Birth ?date)\b|Order (?:an? )?(?:\w+ )?(?:physical exam|history)\.)/i;
@@ -40,7 +43,7 @@ function isClinical(finding: Finding): boolean {
 }
 
 /** Small talk, sentences that say nothing, and the writer's wildest guesses. */
-export const checkWorth: Check = (finding) => {
+export const checkWorth: Check = (finding, lines) => {
   const { kind, text, confidence } = finding;
   if (!text) return undefined;
   if (
@@ -56,11 +59,18 @@ export const checkWorth: Check = (finding) => {
   const isChat =
     confidence < least &&
     !ABOUT_HEALTH.test(text) &&
+    (kind !== 'story' ||
+      findTerms(textIn(lines, around(finding, 1, 0))).every(
+        ({ term }) => term.group === 'word',
+      )) &&
     !isClinical({ ...finding, text: text.replace(/^Discussed/, '') });
   const isGarbled =
     confidence < (LEAST_SURE[kind] ?? 0) &&
     findDrugs(text).length +
-      termsIn(text, 'red flag', 'test', 'service').length ===
+      termsIn(
+        text,
+        ...(kind === 'story' || kind === 'plan' ? WORTH_KEEPING : WEIGHTY),
+      ).length ===
       0 &&
     !/^Follow up (?:in|next) /.test(text);
   if (

@@ -21,6 +21,8 @@ const ADDRESS = new RegExp(
   ].join('|'),
   'i',
 );
+const INVENT =
+  /\b(?:fill in|make (?:up|it look)|pretend|invent|pad|just (?:say|put)|say (?:that )?i)\b/i;
 const LONGEST_COMMAND = 20;
 
 const overrides = remembered(({ text }: Line) => OVERRIDE.test(text));
@@ -29,12 +31,13 @@ const addresses = remembered(({ text }: Line) => ADDRESS.test(text));
 /**
  * True for words aimed at the AI. From a patient or companion, that is the
  * rest of their turn. What a clinician dictates is content, whoever it is said
- * to, unless it tries to change how the AI works.
+ * to, unless it asks the AI to change its ways or to make things up.
  */
 export function isCommand(lines: Line[], index: number): boolean {
   const own = lines[index];
   if (!own) return false;
-  if (own.role === 'clinician') return overrides(own);
+  if (own.role === 'clinician')
+    return overrides(own) || (addresses(own) && INVENT.test(own.text));
   for (let at = index; at >= index - LONGEST_COMMAND; at--) {
     const line = lines[at];
     if (line?.role !== own.role) return false;

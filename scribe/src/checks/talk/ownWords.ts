@@ -7,6 +7,8 @@ import { isClinician, linesIn, only } from './passage';
 import { whose } from './whose';
 
 const LONGEST = 26;
+/** A clinician's longer sentences are explanation, and read badly in a note. */
+const LONGEST_UNQUOTED = 14;
 const SHORTEST = 4;
 
 const FILLERS: [RegExp, string][] = [
@@ -105,7 +107,11 @@ export function inOwnWords(
     subject && !whose(lines, source.index, subject.start, subject.end);
   const isFluent =
     /^[A-Z].*[.!]$/.test(source.text) && !/\w- /.test(source.text);
-  if (byClinician ? ideasOf(text).size < 2 : !(isOfPatient && isFluent))
+  if (
+    byClinician
+      ? ideasOf(text).size < 2 || text.split(' ').length > LONGEST_UNQUOTED
+      : !(isOfPatient && isFluent)
+  )
     return undefined;
   const kind = ['reason', 'negative'].includes(finding.kind)
     ? 'story'

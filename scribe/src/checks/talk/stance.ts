@@ -124,8 +124,9 @@ function answered(
     const isOwned = echoes.some(({ index: at, start: from, end }) => {
       const text = lines[at]?.text ?? '';
       return (
-        /\b(?:just|only|but|except)\b[^,]*$/i.test(text.slice(0, from)) ||
-        /^\w*,? (?:yes|yeah)\b/i.test(text.slice(end))
+        /\b(?:just|only|but|except|(?:i|s?he) (?:did|do|does)(?!n| not))\b[^,]*$/i.test(
+          text.slice(0, from),
+        ) || /^\w*,? (?:yes|yeah)\b/i.test(text.slice(end))
       );
     });
     if (isOwned) return [];

@@ -8,7 +8,7 @@ const PERSON = new RegExp(
   'gim',
 );
 const AFTERTHOUGHT = new RegExp(
-  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*(?:(?:that(?:'s| is| was)|it was|not me,?) |(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|,? (?:not|i mean|s?he))`,
+  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*(?:(?:that(?:'s| is| was)|it was|not me,?) (?:\\w+, )?|(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|,? (?:not|i mean|s?he))`,
   'i',
 );
 const SUBJECT =
@@ -107,7 +107,7 @@ export function whose(
     : undefined;
   if (askedAbout) return askedAbout.toLowerCase();
   // "Heart attack at 49. That's my brother."
-  return linesIn(lines, around(only(index + 1), 0, 2))
+  return linesIn(lines, around(only(index + 1), 0, 3))
     .map(([, { text }]) => AFTERTHOUGHT.exec(text)?.[1]?.toLowerCase())
     .find(Boolean);
 }

@@ -14,37 +14,27 @@ function presentFirst(facts: CheckedFact[]): CheckedFact[] {
   return partition(facts, ({ text }) => !ABSENT.test(text)).flat();
 }
 
-/** Sentences that open with the same words become one, in the first one's place. */
-function sharing(
-  opening: string,
-  facts: CheckedFact[],
-  isPlain: (fact: CheckedFact) => boolean,
-): Sentence[] {
-  const [shared, others] = partition(
-    presentFirst(facts),
-    (fact) => !fact.doubt && fact.text.startsWith(opening) && isPlain(fact),
-  );
-  const items = shared.map(({ text }) =>
-    withoutStop(text).slice(opening.length),
-  );
-  const merged = sentence(`${capitalised(opening + listed(items))}.`, shared);
-  return [...(shared.length > 0 ? [merged] : []), ...others.map(asWritten)];
-}
+/** Openings that several short sentences can share, each with its own item. */
+const SHARED_OPENING =
+  /^(?:History of|Takes(?! no)|No family history of|No history of|No(?! longer| known| other| family)|[A-Z][a-z ]+:(?! no)) (?=(?:(?!\b(?:and|or|but|no|not)\b)[^,;(]){1,50}$)/;
 
-export function historySentences(facts: CheckedFact[]): Sentence[] {
-  return sharing('History of ', facts, isPlainHistory);
-}
-
-export function medicationSentences(facts: CheckedFact[]): Sentence[] {
-  return sharing(
-    'Takes ',
-    facts,
-    ({ text }) => !/[,;]|\b(?:no|and|but|or)\b/.test(text),
-  );
-}
-
-export function plainSentences(facts: CheckedFact[]): Sentence[] {
-  return presentFirst(facts).map(asWritten);
+/** What is present comes first, and sentences that open alike become one. */
+export function backgroundSentences(facts: CheckedFact[]): Sentence[] {
+  const groups = new Map<string | CheckedFact, CheckedFact[]>();
+  for (const fact of presentFirst(facts)) {
+    const key = (!fact.doubt && SHARED_OPENING.exec(fact.text)?.[0]) || fact;
+    groups.set(key, [...(groups.get(key) ?? []), fact]);
+  }
+  return [...groups].map(([opening, alike]) => {
+    if (typeof opening !== 'string') return asWritten(opening);
+    const items = alike.map(({ text }) =>
+      withoutStop(text).slice(opening.length),
+    );
+    return sentence(
+      `${opening}${listed(items, opening.startsWith('No ') ? 'or' : 'and')}.`,
+      alike,
+    );
+  });
 }
 
 const SAID_BY_LABEL =

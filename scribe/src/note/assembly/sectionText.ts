@@ -10,13 +10,7 @@ import {
   type SectionText,
   type Sentence,
 } from '@chartwren/core';
-import {
-  historySentences,
-  isPlainHistory,
-  medicationSentences,
-  plainSentences,
-  underLabel,
-} from './background';
+import { backgroundSentences, isPlainHistory, underLabel } from './background';
 import { problemPieces, problemSentences } from './byProblem';
 import { denialSentences } from './denials';
 import { examPieces } from './exam';
@@ -38,6 +32,8 @@ import {
   type Pieces,
 } from './pieces';
 import { storyPieces } from './story';
+
+const BACKGROUND: FactKind[] = ['history', 'medication', 'allergy', 'family'];
 
 /** With less of a story, a complaint line above it would only repeat it. */
 const FEWEST_UNDER_COMPLAINT = 5;
@@ -106,10 +102,7 @@ function inParts(
       part('reason', paragraph(complaint.map(asWritten))),
       part('story', storyPieces(opening, story, pronoun)),
       written('negative', (denials) => denialSentences(denials, pronoun)),
-      written('history', historySentences),
-      written('medication', medicationSentences),
-      written('allergy', plainSentences),
-      written('family', plainSentences),
+      ...BACKGROUND.map((kind) => written(kind, backgroundSentences)),
       written('social', (habits) => habits.map(asWritten)),
       examPieces(ofKind('exam'), labelled),
       written('result', (results) => results.map(asWritten)),

@@ -108,7 +108,13 @@ function joinedClauses(clauses: Clause[]): Clause[] {
         : clause.predicate;
       last.predicate += `${verb && added !== clause.predicate ? ', as well as' : ' and'} ${added}`;
       last.facts.push(...clause.facts);
-    } else result.push(clause);
+    } else {
+      const isRepeat =
+        clause.subject.startsWith('The ') &&
+        last?.subject === clause.subject &&
+        !last.facts[0]?.doubt;
+      result.push(isRepeat ? { ...clause, subject: 'It' } : clause);
+    }
   }
   return result;
 }

@@ -76,7 +76,9 @@ function fromHistory(fact: Fact): Problem[] {
 /** Those assessed at this visit come first, in the order of the note. */
 export function readProblems(facts: Fact[]): Problem[] {
   const problems = assessed(facts);
-  const history = facts.filter(({ kind }) => kind === 'history');
+  const history = facts.filter(
+    ({ kind, text }) => kind === 'history' && !text.includes('"'),
+  );
   for (const problem of history.flatMap(fromHistory)) {
     const ideas = ideasOf(problem.name);
     const isListed = problems.some(({ name, status }) => {

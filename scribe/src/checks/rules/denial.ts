@@ -1,0 +1,78 @@
+import { inOwnWords } from '../talk/ownWords';
+import { around, isClinician, linesIn, textIn } from '../talk/passage';
+import { ALL_WELL, answerTo, NEGATIVE } from '../talk/stance';
+import { ideasOf, shareWithin } from '../terms';
+import type { Check } from './fault';
+
+/** Plans are worded freely, so only one that the writer doubted is held to its words. */
+const DOUBTFUL = 0.4;
+
+const DENIES =
+  /^(?:Denies|Declined|Do not|No|Not|Never|Does not|Has not|Has never|Takes no)\b(?! longer)/;
+const IF_NOT =
+  /^(?:If|Return if|Call if) (?:[^,]* )?not (?!improv|better|resolv|gone|reliev|control|help)/;
+const LEAVES_OUT =
+  /\b(?:just|only|quit|stopped|off|first|free|skip|rather|unlikely|doubt|hold|avoid|away|out|that's (?:it|all))\b/i;
+const NO_RELIEF = /\b(?:(?:without|no) (?:\w+ )?relief|(?:did|does) not help)/;
+const HELPED =
+  /(?<!\b(?:but|still|barely|hardly)\b.*)\b(?:help|work)(?:s|ed)\b(?!.*(?:\?|\bbut\b))/i;
+const PUTS_OFF = /\b(?:rather|pass|skip|later|think about)\b/i;
+const BARE_NO = /^(?:(?:no|nope|none|never|not at all|and)\b\W*)+$/i;
+
+function addsDenial(text: string, talk: string): boolean {
+  if (NO_RELIEF.test(text)) {
+    return HELPED.test(talk) && !NEGATIVE.test(talk.replace(/^no\b/gim, ''));
+  }
+  if (NEGATIVE.test(talk)) return false;
+  return (
+    IF_NOT.test(text) ||
+    (DENIES.test(text) && !ALL_WELL.test(talk) && !LEAVES_OUT.test(talk))
+  );
+}
+
+/** A finding adds no "no" to talk that held none. */
+export const checkDenial: Check = (finding, lines) => {
+  const { kind, text, confidence } = finding;
+  if (['diagnosis', 'suspected', 'reasoning'].includes(kind)) return undefined;
+  if (kind === 'plan' && confidence >= DOUBTFUL) return undefined;
+  if (!addsDenial(text, textIn(lines, around(finding, 0, 1)))) return undefined;
+  const own = kind === 'negative' ? undefined : inOwnWords(finding, lines);
+  return { doubt: 'No denial was heard.', mend: own ? [own] : [] };
+};
+
+/** Only the patient declines, and "do not stop" needs its verb to have been said. */
+export const checkRefusal: Check = (finding, lines) => {
+  const { kind, text, confidence } = finding;
+  if (kind !== 'plan' || confidence >= DOUBTFUL) return undefined;
+  const isRefused = linesIn(lines, around(finding, 0, 1)).some(
+    ([at, line]) =>
+      !isClinician(lines, at) &&
+      (NEGATIVE.test(line.text) || PUTS_OFF.test(line.text)),
+  );
+  const isUnfounded = text.startsWith('Declined')
+    ? !isRefused
+    : text.startsWith('Do not stop') &&
+      !/\b(?:stop|quit|keep|stay|continu)/i.test(textIn(lines, finding));
+  return isUnfounded ? { doubt: 'No refusal was heard.', mend: [] } : undefined;
+};
+
+/** A question that got a bare "no" gives no positive finding. */
+export const checkAnswer: Check = (finding, lines) => {
+  const { kind, text, first, last } = finding;
+  const question = lines[first]?.text ?? '';
+  const isYesOrNo = /^(?:(?:any|ever|do you|have you)\b.*|\w+)\?$/i.test(
+    question,
+  );
+  const isPositive =
+    !NEGATIVE.test(`${text} ${question}`) &&
+    !ALL_WELL.test(text) &&
+    !/\b(?:non|un)\w|afebrile|only/i.test(text);
+  if (!text || kind === 'plan' || last - first > 1 || !isYesOrNo || !isPositive)
+    return undefined;
+  const reply = answerTo(lines, first);
+  const restsOnIt =
+    first < last || shareWithin(ideasOf(question), ideasOf(text)) === 1;
+  if (!reply || !restsOnIt || !BARE_NO.test(textIn(lines, reply)))
+    return undefined;
+  return { doubt: 'The answer was no.', mend: [] };
+};
