@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { seededRandom } from '../test/support/mutations';
+import { seededRandom, survivesMutations } from '../test/support/mutations';
 import { examplesOf, trainingPass } from './examples';
 import { parseVisit, writtenVisits } from './labelledVisits';
 import { withOtherDrugs, withOtherSides } from './variations';
@@ -27,6 +27,14 @@ test.each([
   '> 1 NOTE Cough.',
 ])('the label "%s" is refused by name', (label) => {
   expect(() => parseVisit(['P I cough.', label])).toThrow(label);
+});
+
+test('a damaged label is read or refused', async () => {
+  const { refused } = await survivesMutations(
+    ['> 1 PLAN! [Gout] Rest.'],
+    (label) => parseVisit(['D Rest.', label]),
+  );
+  expect(refused).toBeGreaterThan(0);
 });
 
 test('every written visit gives examples whose marks are in their talk', () => {

@@ -23,6 +23,8 @@ import {
 
 /** Most stretches with nothing to chart teach nothing new. */
 const EMPTY_KEPT = 0.5;
+/** Visits written around the writer's errors come twice in a pass. */
+const HARD_GROUPS = /^(?:traps|misheard|dictated)/;
 
 /** A visit's stretches as the product cuts them, but never inside a finding. */
 export function examplesOf(
@@ -73,7 +75,7 @@ export function trainingPass(
   const distinct = [...new Set(drugs)];
   // Short stretches are what a second reading looks like.
   const goal = () => (random() < 0.15 ? 8 : 40 + 50 * random());
-  return visits
+  return [...visits, ...visits.filter(({ group }) => HARD_GROUPS.test(group))]
     .flatMap((visit) =>
       examplesOf({ ...visit, lines: misheard(visit.lines, random) }, goal),
     )

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import type { FactKind, Role } from '@chartwren/core';
+import { ChartwrenError, type FactKind, type Role } from '@chartwren/core';
 import type { Finding, Line } from '@chartwren/scribe/findings/finding';
 import {
   isFiled,
@@ -46,9 +46,11 @@ export interface LabelledVisit {
 }
 
 function readLabel(row: string, lineCount: number): Finding {
+  const refusal = (why: string) =>
+    new ChartwrenError('invalid_input', `${why}: ${row}`);
   const parts = LABEL.exec(row)?.groups;
   const kind = KINDS.get(parts?.code ?? '');
-  if (!parts || !kind) throw new Error(`Not a line or a label: ${row}`);
+  if (!parts || !kind) throw refusal('Not a line or a label');
   const { back, from, to = from, corrects, problem, text = '' } = parts;
   const first = back ? lineCount - Number(back) : Number(from) - 1;
   const last = (back ? lineCount : Number(to)) - 1;
@@ -57,10 +59,10 @@ function readLabel(row: string, lineCount: number): Finding {
     last < first ||
     last >= Math.min(lineCount, first + MAX_CITED_LINES)
   ) {
-    throw new Error(`Cites lines that it cannot: ${row}`);
+    throw refusal('Cites lines that it cannot');
   }
   if (Boolean(problem) !== isFiled(kind) || !(text || namesProblem(kind))) {
-    throw new Error(`Its problem or sentence is missing or misplaced: ${row}`);
+    throw refusal('Its problem or sentence is missing or misplaced');
   }
   return {
     kind,

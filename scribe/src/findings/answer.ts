@@ -66,10 +66,14 @@ function isRepeat(
   current: string | null,
 ): boolean {
   const { kind, text, problem, corrects } = finding;
-  if (corrects || problemAfter([finding], current) !== current) return false;
-  return made.some(
-    (old) => old.kind === kind && old.text === text && old.problem === problem,
-  );
+  if (problemAfter([finding], current) !== current) return false;
+  // A correction may go back to what was said before the last finding.
+  return made
+    .slice(corrects ? -1 : 0)
+    .some(
+      (old) =>
+        old.kind === kind && old.text === text && old.problem === problem,
+    );
 }
 
 /** Writes a stretch's findings, taking only tokens that fit the format. */

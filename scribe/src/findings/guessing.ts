@@ -10,8 +10,9 @@ import type { Stretch } from './writer';
 const WORTHWHILE = 0.25;
 const MAX_GUESSES = 7;
 /** How often copying goes on after one, two and more copied tokens. */
-const COPYING = [0.35, 0.55, 0.7];
+const COPYING = [0.3, 0.45, 0.55];
 const COPYING_IN_WORD = 0.9;
+const SPEAKER = /^ (?:doctor|patient)$/;
 
 const phrases = lazy(
   () =>
@@ -37,54 +38,67 @@ function fromPhrases(pieces: string[]): Choice | undefined {
 }
 
 function fromTalk(pieces: string[], talk: string[]): Choice | undefined {
-  const recent = pieces.slice(-COPYING.length).reverse();
+  const recent = pieces.map((piece) => piece.toLowerCase()).reverse();
+  const wordSoFar = recent.findIndex((piece) => piece.startsWith(' ')) + 1;
   let best: Choice | undefined;
   talk.forEach((piece, index) => {
-    const differs = recent.findIndex(
-      (own, back) =>
-        own.toLowerCase() !== talk[index - 1 - back]?.toLowerCase(),
+    const copied = recent.findIndex(
+      (own, back) => own !== talk[index - 1 - back]?.toLowerCase(),
     );
-    if (differs === 0) return;
-    const copying = COPYING.at(differs < 0 ? -1 : differs - 1) ?? 0;
-    const inWord = /^\w/.test(piece) && (differs !== 1 || recent[0] !== ' ');
+    if (copied < Math.max(1, wordSoFar)) return;
+    const copying = COPYING[Math.min(copied, COPYING.length) - 1] ?? 0;
+    const inWord = /^[\w/-]/.test(piece) && recent[0] !== ' ';
     const chance = inWord ? COPYING_IN_WORD + copying / 10 : copying;
-    if (chance > (best?.chance ?? 0)) best = { piece, chance };
+    const endsLine = piece === '?' || SPEAKER.test(talk[index + 1] ?? '');
+    if (chance > (best?.chance ?? 0))
+      best = { piece: endsLine ? '.' : piece, chance };
   });
   return best;
+}
+
+/** A finding that begins on a question most often ends on its answer. */
+function lastMark(first: number, { lines, start }: Stretch): Choice {
+  const [line, next] = lines.slice(first);
+  const asks =
+    line?.role === 'clinician' &&
+    next?.role === 'patient' &&
+    !line.text.endsWith('.');
+  return {
+    piece: markOf(Math.max(start, asks ? first + 1 : first)),
+    chance: 0.7,
+  };
 }
 
 function guessOne(
   pieces: string[],
   source: string[],
-  { lines, start }: Stretch,
+  stretch: Stretch,
 ): Choice | undefined {
+  const isMark = (piece?: string) => lineOf(piece) !== undefined;
   const head = pieces.findLastIndex(
-    (piece, i) => kindOf(piece) && lineOf(pieces[i - 1]) !== undefined,
+    (piece, i) => kindOf(piece) && isMark(pieces[i - 1]),
   );
   const line = lineOf(pieces.at(-1));
   if (line !== undefined) {
-    if (lineOf(pieces.at(-2)) !== undefined) {
-      return { piece: pieces[head] ?? ' story', chance: 0.6 };
-    }
-    const asks = lines[line]?.text.endsWith('?');
-    return {
-      piece: markOf(Math.max(start, asks ? line + 1 : line)),
-      chance: 0.75,
-    };
+    const sameKind = { piece: pieces[head] ?? ' story', chance: 0.5 };
+    return isMark(pieces.at(-2)) ? sameKind : lastMark(line, stretch);
   }
-  const first = lineOf(pieces[head - 2]) ?? start;
-  const next = (lineOf(pieces[head - 1]) ?? start - 1) + 1;
+  const [first = 0, last = stretch.start - 1] = [head - 2, head - 1].map((at) =>
+    lineOf(pieces[at]),
+  );
   if (head < 0 || /^\)?\.$/.test(pieces.at(-1) ?? '')) {
-    return next < lines.length
-      ? { piece: markOf(next), chance: 0.4 }
-      : undefined;
+    const goesOn = last + 1 < stretch.lines.length;
+    return goesOn ? { piece: markOf(last + 1), chance: 0.4 } : undefined;
   }
   const cited = source.slice(
     source.indexOf(markOf(first)),
-    source.lastIndexOf(markOf(next)),
+    source.lastIndexOf(markOf(last + 1)),
   );
   const [copied, usual] = [fromTalk(pieces, cited), fromPhrases(pieces)];
-  return (copied?.chance ?? 0) > (usual?.chance ?? 0) ? copied : usual;
+  if (!copied || !usual) return copied ?? usual;
+  if (copied.piece !== usual.piece)
+    return copied.chance > usual.chance ? copied : usual;
+  return { ...copied, chance: 1 - (1 - copied.chance) * (1 - usual.chance) };
 }
 
 /** The pieces likely to follow those written, from the talk and usual phrases. */
@@ -98,7 +112,7 @@ export function guessAhead(
     const guess = guessOne(pieces, source, stretch);
     chance *= guess?.chance ?? 0;
     if (!guess || chance < WORTHWHILE) break;
-    pieces.push(guess.piece === '?' ? '.' : guess.piece);
+    pieces.push(guess.piece);
   }
   return pieces.slice(written.length);
 }

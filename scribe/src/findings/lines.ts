@@ -6,6 +6,7 @@ const MIN_WORDS = 8;
 
 const TRANSCRIBER_TAG = /<\/?[a-z_]+\/?>|\[ ?inaudible[^\]]{0,20}\]/gi;
 const FILLER = /(?<![\w-])(?:[Uu]+[hm]+|[Ee]rm)(?![\w-]),?/g;
+const SAYS_NOTHING = /^(?:and|so|[^\p{L}\d]*)$/iu;
 const SENTENCE_END =
   /(?<=[.?!])(?<!\b(?:[DdMm]r|[Mm]rs|[Mm]s|St|vs|e\.g|i\.e)\.)(?<!\b[a-z]\.[a-z]\.(?= [a-z\d])) /;
 
@@ -57,18 +58,13 @@ function toClauses(sentence: string): string[] {
   return [...clauses, words.slice(from).join(' ')];
 }
 
-/**
- * Cuts talk into sentences without fillers, and long sentences into clauses.
- * A gap gives no line, and every other utterance at least one.
- */
+/** Cuts talk into sentences without fillers, and long sentences into clauses. */
 export function toLines(utterances: Utterance[]): Line[] {
-  return utterances.flatMap(({ role, text, gap }, utterance) => {
-    if (gap) return [];
-    const clauses = tidy(text)
+  return utterances.flatMap(({ role, text, gap }, utterance) =>
+    tidy(gap ? '' : text)
       .split(SENTENCE_END)
-      .filter((sentence) => /[\p{L}\d]/u.test(sentence))
-      .flatMap(toClauses);
-    const texts = clauses.length > 0 ? clauses : ['...'];
-    return texts.map((clause) => ({ role, text: clause, utterance }));
-  });
+      .filter((sentence) => !SAYS_NOTHING.test(sentence))
+      .flatMap(toClauses)
+      .map((clause) => ({ role, text: clause, utterance })),
+  );
 }

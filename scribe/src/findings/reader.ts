@@ -42,33 +42,41 @@ interface Cut {
 
 /**
  * The stretches that these utterances settle. A gap ends one as the end of the
- * visit does, and nothing before it is shown with what follows.
+ * visit does, and nothing before it is shown with what follows. So does a run
+ * of fillers that is longer than a step can see past.
  */
 function* cutsOf(
   { checkpoint, utterances, final }: FindingsInput,
   lines: Line[],
 ): Generator<Cut> {
-  const gaps = utterances.flatMap(({ gap }, index) => (gap ? [index] : []));
   let start = checkpoint.unread - checkpoint.line;
-  let afterGap = 0;
+  let keepFrom = 0;
   const before = (line: number) =>
-    lines.slice(Math.max(afterGap, line - REMEMBERED_LINES), line);
-  const cutAt = (end: number) => ({ start, end, earlier: before(start) });
+    lines
+      .slice(Math.max(0, line - REMEMBERED_LINES), line)
+      .filter(({ utterance }) => utterance >= keepFrom);
 
-  for (const limit of [...gaps, utterances.length]) {
+  for (let isLast = false; !isLast;) {
+    const inSight = utterances.slice(keepFrom, keepFrom + STEP_UTTERANCES);
+    const toGap = inSight.findIndex(({ gap }) => gap);
+    const limit = keepFrom + (toGap < 0 ? inSight.length : toGap);
     const heard = lines.filter(({ utterance }) => utterance < limit);
-    for (let end; (end = stretchEnd(heard, start)); start = end) {
-      const lastUtterance = heard[end]?.utterance ?? limit;
-      yield {
-        ...cutAt(end),
-        lastUtterance,
-        keepFrom: before(end)[0]?.utterance ?? 0,
-      };
-    }
-    if (limit === utterances.length && !final) return;
-    const keepFrom = Math.min(limit + 1, utterances.length);
-    yield { ...cutAt(heard.length), lastUtterance: limit, keepFrom };
-    start = afterGap = heard.length;
+    const end = stretchEnd(heard, start) ?? heard.length;
+    const next = heard[end];
+    isLast = !next && toGap < 0 && inSight.length < STEP_UTTERANCES;
+    if (isLast && !final) return;
+
+    const earlier = before(start);
+    if (next) keepFrom = before(end)[0]?.utterance ?? keepFrom;
+    else keepFrom = toGap < 0 ? limit : limit + 1;
+    yield {
+      start,
+      end,
+      earlier,
+      keepFrom,
+      lastUtterance: next?.utterance ?? limit,
+    };
+    start = end;
   }
 }
 

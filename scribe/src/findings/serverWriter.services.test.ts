@@ -7,7 +7,7 @@ import { freePort } from '../../../test/support/site';
 import { tinyModel } from '../../../test/support/tinyModel';
 import { parseTranscript } from '../text/parseTranscript';
 import { readAll } from './reader';
-import { serverWriter } from './serverWriter';
+import { modelServerFault, serverWriter } from './serverWriter';
 
 const API_KEY = 'key-of-this-test';
 const TALK = parseTranscript('doctor: Rest.');
@@ -35,11 +35,14 @@ async function startLlama(favourites) {
   };
   const read = (apiKey = API_KEY) =>
     readAll(serverWriter({ ...server, apiKey }, builtIn), TALK);
-  return { llama, read };
+  const fault = (apiKey = API_KEY) => modelServerFault({ ...server, apiKey });
+  return { llama, read, fault };
 }
 
 test('llama.cpp holds a model to our schema, given the right key', async () => {
-  const { read } = await startLlama(['Rest."', 'plan', '{', ']']);
+  const { read, fault } = await startLlama(['Rest."', 'plan', '{', ']']);
+  expect(await fault('wrong')).toBe('It answered with status 401.');
+  expect(await fault()).toBeNull();
   expect(await read('wrong')).toMatchObject([{ fellBack: true }]);
   expect(await read()).toMatchObject([
     {

@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 import { factKindSchema } from '@chartwren/core';
 import { z } from 'zod';
 import { dataFile } from '../dataFile';
+import { failureOf } from '../models/download';
 import { isSecureAddress } from '../secureAddress';
+import { lazy } from '../tables';
 import type { Finding } from './finding';
 import { isFiled, namesProblem, NO_PROBLEM } from './format';
 import { speakersOf } from './speakers';
@@ -90,48 +92,78 @@ export function readReply(
   return findings.every(saysSomething) ? findings : undefined;
 }
 
-/** Asks the server, and has `fallback` read each stretch that it fails on. */
-export function serverWriter(server: ModelServer, fallback: Writer): Writer {
-  if (!isSecureAddress(server.url)) {
+const instructions = lazy(() => ({
+  role: 'system',
+  content: readFileSync(dataFile('writer/instructions.txt'), 'utf8'),
+}));
+
+function endpointOf({ url }: ModelServer): string {
+  if (!isSecureAddress(url)) {
     throw new Error(
       'The model server needs an https:// address, since patient talk leaves this machine.',
     );
   }
-  const endpoint = `${server.url.replace(/(?:\/chat\/completions)?\/?$/, '')}/chat/completions`;
-  const instructions = readFileSync(
-    dataFile('writer/instructions.txt'),
-    'utf8',
-  );
+  return url.replace(/(?:\/chat\/completions)?\/?$/, '/chat/completions');
+}
+
+/** Throws when no reply comes. */
+async function ask(server: ModelServer, stretch: Stretch) {
+  const schema = z.toJSONSchema(answerSchema(stretch));
+  const response = await fetch(endpointOf(server), {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      ...(server.apiKey && { authorization: `Bearer ${server.apiKey}` }),
+    },
+    body: JSON.stringify({
+      model: server.model,
+      temperature: 0,
+      max_tokens: MAX_ANSWER_TOKENS,
+      response_format: {
+        type: 'json_schema',
+        json_schema: { name: 'findings', strict: true, schema },
+      },
+      messages: [instructions(), { role: 'user', content: talkOf(stretch) }],
+    }),
+    // Talk goes to the address that the operator named, and nowhere else.
+    redirect: 'error',
+    signal: AbortSignal.timeout(server.timeoutMs ?? TIMEOUT_MS),
+  });
+  return { response, findings: readReply(await response.text(), stretch) };
+}
+
+/** Tries the server on a made-up line. Returns what went wrong, or null. */
+export async function modelServerFault(
+  server: ModelServer,
+): Promise<string | null> {
+  const line = {
+    role: 'patient',
+    text: 'I have had a cough for 3 days.',
+    utterance: 0,
+  } as const;
+  try {
+    const { response, findings } = await ask(server, {
+      lines: [line],
+      start: 0,
+      problem: null,
+    });
+    if (!response.ok) return `It answered with status ${response.status}.`;
+    return findings
+      ? null
+      : 'Its answer was cut off, or did not follow the JSON schema.';
+  } catch (error) {
+    return `It did not answer: ${failureOf(error)}.`;
+  }
+}
+
+/** Asks the server, and has `fallback` read each stretch that it fails on. */
+export function serverWriter(server: ModelServer, fallback: Writer): Writer {
   let restsUntil = 0;
 
-  async function ask(stretch: Stretch): Promise<Finding[] | undefined> {
+  async function findingsFor(stretch: Stretch): Promise<Finding[] | undefined> {
     if (performance.now() < restsUntil) return undefined;
-    const schema = z.toJSONSchema(answerSchema(stretch));
     try {
-      const response = await fetch(endpoint, {
-        method: 'POST',
-        headers: {
-          'content-type': 'application/json',
-          ...(server.apiKey && { authorization: `Bearer ${server.apiKey}` }),
-        },
-        body: JSON.stringify({
-          model: server.model,
-          temperature: 0,
-          max_tokens: MAX_ANSWER_TOKENS,
-          response_format: {
-            type: 'json_schema',
-            json_schema: { name: 'findings', strict: true, schema },
-          },
-          messages: [
-            { role: 'system', content: instructions },
-            { role: 'user', content: talkOf(stretch) },
-          ],
-        }),
-        // Talk goes to the address that the operator named, and nowhere else.
-        redirect: 'error',
-        signal: AbortSignal.timeout(server.timeoutMs ?? TIMEOUT_MS),
-      });
-      return readReply(await response.text(), stretch);
+      return (await ask(server, stretch)).findings;
     } catch {
       restsUntil = performance.now() + REST_MS;
       return undefined;
@@ -139,9 +171,9 @@ export function serverWriter(server: ModelServer, fallback: Writer): Writer {
   }
 
   return {
-    id: `${endpoint} ${server.model}`,
+    id: `${endpointOf(server)} ${server.model}`,
     async write(stretch) {
-      const findings = await ask(stretch);
+      const findings = await findingsFor(stretch);
       if (findings) return { findings, complete: true };
       return { ...(await fallback.write(stretch)), fellBack: true };
     },

@@ -19,6 +19,12 @@ export interface Download {
   onProgress?: (bytes: number, total: number | undefined) => void;
 }
 
+/** `fetch` says only "fetch failed", and keeps the reason as the cause. */
+export function failureOf(error: unknown): string {
+  const { message, cause } = error as Error;
+  return (cause instanceof Error && cause.message) || message;
+}
+
 function sizeOf(path: string): number {
   return statSync(path, { throwIfNoEntry: false })?.size ?? 0;
 }
@@ -85,9 +91,7 @@ async function transferWhole(job: Download, partial: string): Promise<void> {
       fruitless = sizeOf(partial) > furthest ? 0 : fruitless + 1;
       furthest = Math.max(furthest, sizeOf(partial));
       if (fruitless === FRUITLESS_TRIES) {
-        const { message, cause } = error as Error;
-        const reason = (cause instanceof Error && cause.message) || message;
-        throw new Error(`Could not download ${job.url}: ${reason}.`, {
+        throw new Error(`Could not download ${job.url}: ${failureOf(error)}.`, {
           cause: error,
         });
       }

@@ -11,6 +11,7 @@ import {
 } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 import envPaths from 'env-paths';
+import { isSecureAddress } from '../secureAddress';
 import { download } from './download';
 import { ADAPTER, fillWeights, MANIFEST } from './fillWeights';
 import { withLock } from './lock';
@@ -72,6 +73,9 @@ async function fetchFiles(
 ): Promise<void> {
   const files = [spec.tokenizer, spec.checkpoint];
   const base = (hub || DEFAULT_HUB).replace(/\/$/, '');
+  if (!URL.canParse(base) || !isSecureAddress(base)) {
+    throw new Error('CHARTWREN_MODELS_HUB must be an https:// address.');
+  }
   const address = ({ name }: PinnedFile) =>
     `${base}/${spec.repository}/resolve/${spec.revision}/${name}`;
   const label = `Downloading the ${spec.title}`;
