@@ -35,7 +35,7 @@ export function AppText({
       {...rest}
       style={[
         styles.text,
-        typeStyle(variant, weight),
+        typeStyle(variant, weight, rest.maxFontSizeMultiplier),
         { color: colours[tone] },
         center && styles.center,
         fill && styles.fill,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SIZE, SPACE } from '../constants/tokens';
+import { RADIUS, SIZE } from '../constants/tokens';
 import { useTheme } from '../constants/useTheme';
 import { initials } from '../utils/format';
 import { AppText } from './appText';
@@ -8,7 +8,7 @@ export function Avatar({ name }: { name: string }) {
   const { colours } = useTheme();
   return (
     <View aria-hidden style={[styles.disc, { backgroundColor: colours.tint }]}>
-      <AppText weight={600} tone="link">
+      <AppText weight={600} tone="link" maxFontSizeMultiplier={1.3}>
         {initials(name)}
       </AppText>
     </View>
@@ -17,11 +17,10 @@ export function Avatar({ name }: { name: string }) {
 
 const styles = StyleSheet.create({
   disc: {
-    minWidth: SIZE.target,
-    minHeight: SIZE.target,
+    width: SIZE.target,
+    height: SIZE.target,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACE.sm,
     borderRadius: RADIUS.round,
   },
 });

@@ -1,6 +1,6 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BRAND, RADIUS, SIZE, SPACE } from '../constants/tokens';
 import { useTheme } from '../constants/useTheme';
 import { AppText } from './appText';
@@ -18,15 +18,18 @@ export function CheckRow({
   return (
     <CheckLabel {...toggle}>
       <Row gap={SPACE.md} style={styles.row}>
-        <Checkbox
-          accessible={false}
-          importantForAccessibility="no"
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          color={colour}
-          style={[styles.box, { outlineColor: colour }]}
-        />
+        <View style={[styles.box, { borderColor: colour }]}>
+          <Checkbox
+            accessible={false}
+            importantForAccessibility="no"
+            value={value}
+            onValueChange={onChange}
+            disabled={disabled}
+            color={colour}
+            // Unticked, a browser's is a white square in either theme.
+            style={[styles.tick, !value && styles.unseen]}
+          />
+        </View>
         <Column fill>
           <AppText>{text}</AppText>
           {!!caption && (
@@ -43,14 +46,7 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.control, paddingVertical: SPACE.sm },
-  // In a browser the box is square inside, so it is clipped and outlined.
-  box: {
-    width: 24,
-    height: 24,
-    borderRadius: RADIUS.tag,
-    overflow: 'hidden',
-    outlineStyle: 'solid',
-    outlineWidth: 2,
-    outlineOffset: -2,
-  },
+  box: { borderWidth: 2, borderRadius: RADIUS.tag, overflow: 'hidden' },
+  tick: { width: 20, height: 20 },
+  unseen: { opacity: 0 },
 });

@@ -10,8 +10,8 @@ import { Content } from './layout';
 import { Panel } from './panel';
 import { useLiveRegion } from './useLiveRegion';
 
-/** Room for the tabs and the recording strip above them. */
-const ABOVE_TABS = 116;
+/** Room for the tabs and a floating button above them. */
+const ABOVE_TABS = 140;
 
 let dockHeight: number | undefined;
 
