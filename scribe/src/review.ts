@@ -1,4 +1,9 @@
-import type { Note, Suggestions, Utterance } from '@chartwren/core';
+import {
+  markedSentences,
+  type Note,
+  type Suggestions,
+  type Utterance,
+} from '@chartwren/core';
 import { suggestDiagnoses } from './codes/diagnoses/suggestDiagnoses';
 import { keepCodeDecisions } from './codes/keepDecisions';
 import { ageOf, readNote } from './codes/noteReading';
@@ -22,13 +27,27 @@ export interface ReviewSource {
   previous?: Suggestions;
 }
 
+/** Once the clinician edits the note, it alone speaks; a mark holds its talk back. */
+function unsettledTalk({ note, utterances }: ReviewSource): number[] {
+  if (note.sections.some(({ edited }) => edited)) return [];
+  const doubted = markedSentences(note).flatMap(
+    ({ sentence }) => sentence.evidence,
+  );
+  return [...utterances.keys()].filter((index) => !doubted.includes(index));
+}
+
 /** The codes and insights for a note as it stands. */
 export function reviewNote(source: ReviewSource): Suggestions {
   const { note, utterances, history, date, terminology, previous } = source;
   const facts = standingFacts(note);
   const reading = readNote(facts, note.listEdits);
   const table = terminology.diagnosesOn(date);
-  const diagnoses = suggestDiagnoses({ reading, utterances, table });
+  const diagnoses = suggestDiagnoses({
+    reading,
+    utterances,
+    table,
+    unsettled: unsettledTalk(source),
+  });
   const isReturning = [...history.problems, ...history.medications].some(
     (item) => item.source === 'note',
   );

@@ -33,6 +33,7 @@ integral:
   H92 H91.9: H60 H61 H65 H66 H69 H72 H90
   H53 H57.1: H0 H1 H2 H3 H4 S05 T15
   M25.5 M79.6: M05 M06 M10 M1A M15 M32 M35.3 L40.5
+  M25.50: M16 M17 M18 M19
   M54.5 M54.9: N20 N10 N12
   N89.8: N76 N95.2 B37.3 A59
   R23.2: N95.1
@@ -79,6 +80,11 @@ combinations:
   - { has: M51.26, with: M54.16 M54.3 M54.4, drop: M51.26, add: M51.16 }
   - { has: N40.0, with: R33 R35 R39.1, drop: N40.0, add: N40.1 }
   - { has: N30.00, with: R31, drop: N30.00, add: N30.01 }
+  - { has: Z00.00, with: Z00.1 Z01 Z02 Z34 Z39, drop: Z00.00 }
+  - { has: Z30.9, with: Z30.0 Z30.4, drop: Z30.9 }
+  - { has: Z34, with: O, drop: Z34 }
+  - { has: Z34, with: N39.0, drop: Z34 N39.0, add: O23.40 }
+  - { has: Z34, with: D50 D64.9, drop: Z34 D64.9, add: O99.019 }
   - { has: R11.0, with: R11.10, drop: R11.0 R11.10, add: R11.2 }
 
 # A code, and the one that must follow it unless its category is already there.
@@ -114,6 +120,12 @@ questions:
   I50.30:
     text: Acute or chronic?
     choices: { Acute: I50.31, Chronic: I50.32, Acute on chronic: I50.33 }
+  I63.9:
+    text: Is it a past stroke?
+    choices: { 'Past, with no deficit': Z86.73 }
+  I21.9:
+    text: Was it over 4 weeks ago?
+    choices: { Over 4 weeks ago: I25.2 }
   I48.91:
     text: Which type?
     choices: { Paroxysmal: I48.0, Persistent: I48.19, Permanent: I48.21 }
@@ -189,8 +201,8 @@ questions:
     text: Which trimester?
     choices: { First: Z34.91, Second: Z34.92, Third: Z34.93 }
   Z00.00:
-    text: Any new abnormal finding?
-    choices: { With abnormal findings: Z00.01 }
+    text: Which kind of check-up?
+    choices: { With abnormal findings: Z00.01, A child's: Z00.129 }
 
 # Long-term drugs are coded beside a diagnosis that they treat.
 longTermDrugs:
@@ -213,6 +225,19 @@ longTermDrugs:
   - { drugs: [bisphosphonate], for: M80 M81 M85, code: Z79.83 }
   - { drugs: [estrogen], for: N95, code: Z79.890 }
   - { drugs: [opioid], for: G89.2 G89.4, code: Z79.891 }
+
+# Encounters that a step of the plan shows, unless one of these codes is its reason.
+plannedEncounters:
+  - words: ^start(?!.*(?:ring|patch|xulane|implant|nexplanon))
+    drugs: [hormonal-contraceptive]
+    unless: N8 N9 L70 E28
+    code: Z30.011
+  - words: ^(?:refill|renew)(?!.*(?:ring|patch|xulane|implant|nexplanon))
+    drugs: [hormonal-contraceptive]
+    unless: N8 N9 L70 E28
+    code: Z30.41
+  - words: ^(?:administered|gave) .*(?:vaccines?|boosters?|(?:flu|tetanus|covid|shingles|pneumonia) shot|tdap|shingrix|prevnar|pneumovax|gardasil)
+    code: Z23
 
 # The first row that fits. Any other drug allergy is Z88.8.
 drugAllergies:

@@ -92,7 +92,7 @@ conditions:
         reason: can cause bronchospasm
         step: choose another drug or a cardioselective one
   - name: migraine with aura
-    words: (?:with|visual|an) auras?|auras? (?:before|with)|(?:zig-?zag\w*|flashing lights) (?:\w+ ){0,4}(?:before|migraines?)|migraines? (?:\w+ ){0,4}(?:zig-?zag\w*|flashing lights)
+    words: auras?|(?:zig-?zag\w*|flashing lights) (?:\w+ ){0,4}(?:before|migraines?)|migraines? (?:\w+ ){0,4}(?:zig-?zag\w*|flashing lights)
     said: auras?|strokes?
     against:
       - drugs: [combined-contraceptive]
@@ -273,7 +273,7 @@ conditions:
 
 # Kidney disease with no stage or eGFR counts as an eGFR of `unstaged`.
 kidneys:
-  words: CKD|ESRD|dialysis|(?:kidney|renal) (?:disease|failure|insufficiency|impairment|damage|problems?|transplant)|nephropathy|(?:reduced|low|poor|decreased|impaired) (?:kidney|renal) function|(?:weak|bad) kidneys
+  words: CKD|ESRD|dialysis|(?:kidney|renal) (?:disease|failure|insufficiency|impairment|damage|problems?|transplant)|nephropathy|(?:reduced|low|poor|decreased|impaired) (?:kidney|renal) function|(?:weak|bad) kidneys|kidneys (?:\w+ ){0,3}(?:stage|percent|weak|failing|bad)|(?:one|single|solitary) kidney(?! stone)
   said: kidneys?|renal\w*|e?GFR|CKD|creatinine
   stages: { '1': 90, '2': 60, '3': 44, 3a: 45, 3b: 30, '4': 15, '5': 10 }
   unstaged: 50

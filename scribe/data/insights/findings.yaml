@@ -4,7 +4,7 @@
 # found too. It counts as dealt with if the clinician then says, or the plan has, `addressed`.
 redFlags:
   - name: Suicidal thoughts
-    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living
+    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living|(?:easier|better) if I (?:\w+ )?w\w+n.t (?:here|around)|no (?:point|reason) (?:in|to) (?:liv|go)\w+(?<!go)|(?:tak|swallow)\w+ (?:the whole bottle|all (?:of )?(?:my|the) pills at once)|go to sleep and (?:not|never) wake up|thought\w* (?:of|about) (?:dying|death|overdos\w+)
     addressed: suicid\w+|988|crisis|safety plan|(?:hurt|harm|kill)\w* yourself|end\w* your life|those thoughts|psychiatr\w+|a plan to|intent
     step: assess suicide risk today
   - name: Chest pain on exertion
@@ -16,7 +16,7 @@ redFlags:
     addressed: &gut occult|FIT|guaiac|\w+scopy|EGD|scope|CBC|blood count|hemoglobin|GI|gastro\w+|bleed\w*|rectal exam|h[ae]+morrhoids?|fissure|colitis|crohn.s|pepto|bismuth|from the iron|stool (?:test|stud|sampl|cultur)\w+
     step: evaluate for GI bleeding with a blood count
   - name: Blood in the stool
-    words: hematochezia|rectal bleeding|bloody (?:stools?|diarrh\w+)|blood (?:\w+ ){0,2}(?:in|on|with) (?:my |the )?(?:stools?|poop|toilet|bowel movements?)|blood when I wipe
+    words: hematochezia|rectal bleeding|bloody (?:stools?|diarrh\w+)|blood (?:\w+ ){0,2}(?:in|on|with) (?:my |the )?(?:stools?|poop|toilet|bowel movements?)|blood when I wipe|(?:toilet|bowl) (?:\w+ ){0,3}(?:full of blood|bright red)|blood in the bowl
     addressed: *gut
     step: examine and consider colonoscopy
   - name: Vomiting blood
@@ -24,7 +24,7 @@ redFlags:
     addressed: *gut
     step: evaluate for GI bleeding today
   - name: Coughing up blood
-    words: hemoptysis|cough\w* (?:up )?(?:\w+ ){0,4}blood(?! pressure)|blood(?:y|-tinged|-streaked)? (?:in (?:my |the )?)?(?:sputum|phlegm)
+    words: hemoptysis|cough\w* (?:up )?(?:\w+ ){0,4}blood(?! pressure)|blood(?:y|-tinged|-streaked)? (?:in (?:my |the )?)?(?:sputum|phlegm)|blood (?:\w+ ){0,4}when I cough|spit\w* (?:up )?blood
     addressed: x-?ray|CT|imaging|pulmon\w+|bronchoscopy|sputum|TB
     step: consider chest imaging
   - name: Blood in the urine
@@ -32,7 +32,7 @@ redFlags:
     addressed: urin(?:e|alysis)|UA|cystoscopy|urolog\w+|CT|ultrasound|stones?|UTI|cystitis|infection|hematuria
     step: get a urinalysis and consider urology referral
   - name: Passing weakness, speech or vision loss
-    words: slurr\w+|(?:words|speech) (?:\w+ ){0,3}(?:garbled|jumbled|wrong|scrambled)|garbled speech|(?:couldn.t|could not|unable to) (?:get (?:my |the )?words out|speak)|(?:face|mouth|facial) (?:\w+ ){0,2}droop\w*|(?:arm|hand|side) (?:\w+ )?went (?:\w+ )?(?:dead|limp|weak)|(?:curtain|shade) (?:\w+ ){0,4}(?:eye|vision)|(?:lost|loss of) (?:\w+ )?(?:vision|sight) in|went blind|(?:transient|sudden) (?:\w+ ){0,3}(?:weakness|vision loss|loss of vision)
+    words: slurr\w+|(?:words|speech) (?:\w+ ){0,3}(?:garbled|jumbled|wrong|scrambled)|garbled speech|(?:couldn.t|could not|unable to) (?:get (?:my |the )?words out|speak)|(?:face|mouth|facial) (?:\w+ ){0,2}droop\w*|(?:arm|hand|side) (?:\w+ )?went (?:\w+ )?(?:dead|limp|weak)|(?:curtain|shade) (?:\w+ ){0,4}(?:eye|vision)|(?:lost|loss of) (?:\w+ )?(?:vision|sight) in|went blind|(?:eye|vision|sight) (?:\w+ ){0,2}(?:went|goes|blacked) (?:\w+ )?(?:dark|black|gr[ae]y|out)|(?:arm|hand|leg|side) (?:\w+ ){0,2}(?:wouldn.t (?:work|move)|(?:quit|stopped) working)|(?:talk\w*|sound\w*) (?:\w+ ){0,3}(?:drunk|gibberish)|words wouldn.t come|(?:side of (?:my|the) (?:face|body)|half (?:of )?my face) (?:\w+ ){0,3}(?:numb|weak)|(?:transient|sudden) (?:\w+ ){0,3}(?:weakness|vision loss|loss of vision)
     addressed: stroke|TIA|MRI|CT|carotids?|neurolog\w+|emergency|ER|911|retina\w*|ophthalmolog\w+|bell.s|aura
     step: evaluate urgently for TIA or stroke
   - name: A sudden, severe headache
@@ -40,8 +40,8 @@ redFlags:
     addressed: CT|MRI|scan|imaging|emergency|ER|911|bleed\w*|subarachnoid|aneurysm
     step: rule out subarachnoid hemorrhage today
   - name: Saddle numbness or loss of bladder control with back pain
-    words: saddle (?:an\w+|numb\w+)|numb\w* (?:\w+,? ){0,5}(?:groin|between (?:my|the) legs|when (?:I )?wip\w+|private\w*|crotch|perine\w+|down there)|(?:urinary|bladder|bowel|fecal) (?:incontinence|retention|accidents?)|wet(?:ting)? (?:myself|my pants)|(?:los[ts]|losing) (?:of )?(?:control of my bladder|bladder control|bowel control)|leak\w* urine
-    alongside: back pain|sciatica|lumbar
+    words: saddle (?:an\w+|numb\w+)|numb\w* (?:\w+,? ){0,5}(?:groin|between (?:my|the) legs|when (?:I )?wip\w+|private\w*|crotch|perine\w+|down there)|(?:urinary|bladder|bowel|fecal) (?:incontinence|retention|accidents?)|wet(?:ting)? (?:myself|my pants)|(?:los[ts]|losing) (?:of )?(?:control of my bladder|bladder control|bowel control)|(?:leak|dribbl)\w* (?:\w+ ){0,2}(?:urine|pants|myself)|(?:can.t|cannot|couldn.t|don.t) (?:\w+ )?feel (?:\w+ ){0,4}(?:wip\w+|toilet|pee\w*|down there|bladder)|(?:can.t|cannot|unable to|haven.t been able to) (?:pee|urinate)|peed (?:myself|my pants)|(?:groin|crotch|bottom|butt|seat) (?:\w+ ){0,3}numb
+    alongside: back (?:pain|ache|strain)|(?:my|low|lower) back|sciatica|lumbar
     addressed: MRI|cauda|emergency|ER|neurosurg\w+|rectal (?:exam|tone)|bladder scan|stress incontinence
     step: rule out cauda equina syndrome with an urgent MRI
   - name: Fainting
@@ -49,12 +49,12 @@ redFlags:
     addressed: E[CK]G|holter|monitor|echo\w*|cardi\w+|orthosta\w+|vasovagal|syncope|faint\w*|pass\w* out|concussion|CT|seizures?|emergency|hypoglycemia
     step: take its history and get an ECG
   - name: Unintended weight loss
-    words: (?:unintentional|unexplained|unintended) (?:[\w-]+ )?weight loss|(?:lost|losing|dropped|down) (?:\w+ ){0,4}(?:pounds|lbs?|kg|kilos|weight)[^.?]{0,50}(?:without (?:even |really )?(?:trying|meaning|dieting)|(?:not|n.t) (?:even |really |been )*(?:trying|dieting)|unintentional\w*|no reason)
+    words: (?:unintentional|unexplained|unintended) (?:[\w-]+ )?weight loss|(?:lost|losing|dropped|down) (?:\w+ ){0,4}(?:pounds|lbs?|kg|kilos|weight)[^.?]{0,50}(?:without (?:even |really )?(?:trying|meaning|dieting)|(?:not|n.t) (?:even |really |been )*(?:trying|dieting)|unintentional\w*|no reason|don.t know why|no idea why)|(?:without (?:even )?trying|not even trying)[^.?]{0,40}(?:lost|dropped|down) \w+ (?:pounds|lbs?|kg)
     addressed: weight|CT|TSH|thyroid|cancer|malignan\w+|\w+scopy|work-?up|diabetes|x-?ray
     step: look for its cause
   - name: Bleeding after menopause
-    words: post-?menopausal (?:bleeding|spotting)|spotting|vaginal bleeding|bleeding (?:again )?down there|period (?:\w+ ){0,2}back
-    alongside: (?<!peri-?|pre-?)(?:post-?)?menopaus\w+|periods? (?:stopped|ended)|last (?:menstrual )?period (?:\w+ ){0,3}years|went through the change
+    words: post-?menopausal (?:bleeding|spotting)|spotting|vaginal bleeding|(?:bleeding|blood) (?:\w+ ){0,2}(?:down there|in my underwear)|(?:started|been) bleeding again|period (?:\w+ ){0,2}back
+    alongside: (?<!peri-?|pre-?)(?:post-?)?menopaus\w+|periods? (?:stopped|ended)|last (?:menstrual )?period (?:\w+ ){0,3}years|(?:went through|since) the change|done with (?:\w+ ){0,2}periods|(?:no|n.t had a) periods? (?:\w+ ){0,3}years|years (?:\w+ ){0,3}(?:since my last|without a) period
     addressed: ultrasound|biopsy|gyn\w*|endometri\w+|pelvic exam
     step: evaluate the endometrium
   - name: A breast lump

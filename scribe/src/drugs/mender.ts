@@ -40,7 +40,7 @@ const LEAST_SCORE = {
 };
 
 const DRUG_TALK =
-  /\b(?:tak(?:e[sn]?|ing)|took|tr(?:y|ied|ying)|us(?:e[ds]?|ing)|(?:am|is|was|been|[a-z]+['’](?:m|s|re)|me|you|also|still) on|start\w*|stop\w*|continu\w+|giv\w+|gave|prescri\w+|refill\w*|medic\w+|meds?|pills?|tablets?|inhalers?|puffers?|cream|dos\w+|allerg\w+|mg|milligrams?)\b/i;
+  /\b(?:tak(?:e[sn]?|ing)|took|tr(?:y|ied|ying)|us(?:e[ds]?|ing)|(?:am|is|was|been|[a-z]+['’](?:m|s|re)|me|you|also|still) on|start\w*|stop\w*|continu\w+|giv\w+|gave|called|prescri\w+|refill\w*|medic\w+|meds?|pills?|tablets?|inhalers?|puffers?|cream|dos\w+|allerg\w+|mg|milligrams?)\b/i;
 const DOSE = /^,? [\d.]+ ?(?:mg|mcg|units|m[a-z]+grams?)\b/i;
 const BEFORE_A_NAME =
   /\b(?:dr|doctor|mr|mrs|ms|miss|nurse|name is|name['’]s|named|hi|hello|hey|thanks|thank you|morning|bye|wife|husband|son|daughter|friend|call me)[.,]? $/i;

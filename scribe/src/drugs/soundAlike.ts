@@ -18,10 +18,11 @@ const RESPELLINGS: [RegExp, string][] = [
   [/e$/, ''],
 ];
 
-/** Unstressed vowels go wrong first, and a closing "l" is heard as "o". */
+/** Vowels go wrong or trade places with an "r", and a closing "l" is heard as "o". */
 const CONFUSIONS: [RegExp, string][] = [
   [/ow?$/, 'al'],
   [/[aeiou]+/g, 'a'],
+  [/(?<=.)a?ra?/g, 'ra'],
   [/b/g, 'v'],
   [/d/g, 't'],
 ];

@@ -5,6 +5,7 @@ import { wasWeighed } from './discussed';
 import { withSource, type Flag, type Sourced } from './insight';
 import { conditionRules } from './insightRules';
 import { findStated, recordedStatements, type Patient } from './patient';
+import { spokenOfPatient } from './spokenOfPatient';
 
 interface Rule {
   drugs: string[];
@@ -22,6 +23,13 @@ interface Hazard extends Sourced {
   against: Rule[];
 }
 
+function findSpoken(patient: Patient, words: RegExp, mustBeCurrent: boolean) {
+  const spoken = spokenOfPatient(patient, words).filter(
+    ({ text }) => !patient.reading.isStruckOff(text),
+  );
+  return findStated(spoken, words, { mustBeCurrent, mustBeSure: true });
+}
+
 function conditionHazards(patient: Patient): Hazard[] {
   const { statements, reading, history, age } = patient;
   const family = [
@@ -30,11 +38,11 @@ function conditionHazards(patient: Patient): Hazard[] {
   ];
   return conditionRules().conditions.flatMap((rule) => {
     const { name, words, said, against, mustBeCurrent, inFamilyToo } = rule;
-    const found = findStated(
-      inFamilyToo ? [...statements, ...family] : statements,
-      words,
-      { mustBeCurrent, ofAnyone: inFamilyToo },
-    );
+    const found =
+      findStated(inFamilyToo ? [...statements, ...family] : statements, words, {
+        mustBeCurrent,
+        ofAnyone: inFamilyToo,
+      }) ?? findSpoken(patient, words, mustBeCurrent);
     if (!found || (age ?? 0) < (rule.fromAge ?? 0)) return [];
     const asSaid = /[A-Z]{2}/.test(found.said)
       ? found.said
@@ -44,7 +52,8 @@ function conditionHazards(patient: Patient): Hazard[] {
   });
 }
 
-function kidneyFunction({ statements, results }: Patient) {
+function kidneyFunction(patient: Patient) {
+  const { statements, results } = patient;
   const { words, stages, unstaged } = conditionRules().kidneys;
   const measured = results.find(({ test }) => test === 'egfr');
   const [value] = measured?.result.values ?? [];
@@ -55,7 +64,9 @@ function kidneyFunction({ statements, results }: Patient) {
   const staged = statements.filter(({ text }) =>
     /stage|dialysis|ESRD/i.test(text),
   );
-  const stated = findStated([...staged, ...statements], words);
+  const stated =
+    findStated([...staged, ...statements], words) ??
+    findSpoken(patient, words, false);
   if (!stated) return undefined;
   const stage = /dialysis|ESRD|end.stage/i.test(stated.text)
     ? '5'

@@ -2,6 +2,8 @@ import type { Fact, Utterance } from '@chartwren/core';
 import { contextAt } from '../checks/context';
 import { ageOf, listItemFact, type NoteReading } from '../codes/noteReading';
 import type { DrugName } from '../drugs/drugTable';
+import type { Line } from '../findings/finding';
+import { toLines } from '../findings/lines';
 import type { HistoryItem, PatientHistory } from '../history';
 import { readAllergies, type Allergy } from '../note/reading/allergies';
 import type { Sourced } from './insight';
@@ -21,6 +23,7 @@ export interface PatientSource {
 
 /** All that the rules know of a patient: this visit, then the record. */
 export interface Patient extends PatientSource {
+  lines: Line[];
   age: number | undefined;
   drugs: Taken[];
   allergies: (Allergy & Sourced)[];
@@ -65,6 +68,7 @@ export function patientOf(
   ];
   return {
     ...source,
+    lines: toLines(source.utterances),
     age: ageOf(facts, history.birthDate, date),
     drugs: takenDrugs(reading, history.medications, identify),
     allergies: [
@@ -86,7 +90,7 @@ export function patientOf(
 export function findStated<T extends Statement>(
   statements: T[],
   words: RegExp,
-  { mustBeCurrent = false, ofAnyone = false } = {},
+  { mustBeCurrent = false, ofAnyone = false, mustBeSure = false } = {},
 ): (T & { said: string }) | undefined {
   for (const statement of statements) {
     const match = words.exec(statement.text);
@@ -96,6 +100,7 @@ export function findStated<T extends Statement>(
     const isNotSo =
       held.negated ||
       held.conditional ||
+      (held.uncertain && mustBeSure) ||
       (held.other && !ofAnyone) ||
       (held.past && mustBeCurrent);
     if (!isNotSo) return { ...statement, said };

@@ -1,30 +1,14 @@
 import { splitSentences } from '@chartwren/core';
-import { isQuestion } from '../checks/context';
-import { isCommand } from '../checks/talk/commands';
-import { whose } from '../checks/talk/whose';
-import type { Line } from '../findings/finding';
-import { toLines } from '../findings/lines';
 import { clinicianTalk, decisions } from './discussed';
 import type { Flag } from './insight';
 import { findingRules } from './insightRules';
 import { findStated, type Patient, type Statement } from './patient';
+import { spokenOfPatient } from './spokenOfPatient';
 
 /** "Go to the ER if it gets worse" deals with nothing that was reported. */
 const SAFETY_NET = /\b(?:if|unless|in case)\b/i;
 /** Longer "sentences" are unpunctuated talk, in which an "if" means little. */
 const LONGEST_ADVICE = 200;
-const OF_ONESELF = /\b(?:I|my|me|s?he|his|her)\b/i;
-
-/** What is said in passing is just what a note is most likely to lack. */
-function spokenOfPatient(lines: Line[], words: RegExp): Statement[] {
-  return lines.flatMap(({ role, text, utterance }, at) => {
-    const match = role !== 'clinician' && words.exec(text);
-    if (!match || !OF_ONESELF.test(text) || isQuestion(text)) return [];
-    const end = match.index + match[0].length;
-    const isOwn = !whose(lines, at, match.index, end) && !isCommand(lines, at);
-    return isOwn ? { text, evidence: [utterance] } : [];
-  });
-}
 
 function wasTakenUp(patient: Patient, { evidence }: Statement, words: RegExp) {
   return [decisions(patient), clinicianTalk(patient, evidence[0] ?? Infinity)]
@@ -37,9 +21,8 @@ export function redFlags(patient: Patient): Flag[] {
   const { facts } = patient.reading;
   // With no plan at all, nothing can be said to have been passed over.
   if (!facts.some(({ kind }) => kind === 'plan')) return [];
-  const lines = toLines(patient.utterances);
   const find = (written: Statement[], words: RegExp, mustBeCurrent: boolean) =>
-    findStated([...written, ...spokenOfPatient(lines, words)], words, {
+    findStated([...written, ...spokenOfPatient(patient, words)], words, {
       mustBeCurrent,
     });
   const reported = facts.filter(

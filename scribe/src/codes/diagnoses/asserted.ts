@@ -1,6 +1,11 @@
 import { splitSentences, type Utterance } from '@chartwren/core';
 import { contextAt } from '../../checks/context';
+import { findSides } from '../../checks/sides';
 import { tokensOf, type Token } from './vocabulary';
+
+/** "Pregnancy test" and "Lyme titer" state no condition. */
+const TESTED_FOR =
+  /^ (?:test(?:ing)?|swab|culture|panel|titer|antibod\w+|work-?up|precaution)s?\b/i;
 
 /** The words of a text that are stated of the patient, as fact. */
 export function assertedTokens(text: string, tokens = tokensOf(text)): Token[] {
@@ -11,7 +16,19 @@ export function assertedTokens(text: string, tokens = tokensOf(text)): Token[] {
     .replace(/\b(?:due to|secondary to|because of)\b/gi, (link) =>
       'from'.padEnd(link.length),
     );
-  return tokens.filter(({ start, end }) => {
+  const sides = findSides(text).map(({ start }) => start);
+  return tokens.filter(({ word, start, end }) => {
+    if (
+      word === 'right' &&
+      !sides.includes(start) &&
+      end - start === word.length
+    )
+      return false;
+    if (
+      TESTED_FOR.test(text.slice(end, end + 24)) &&
+      !/\bpositive\b/i.test(text)
+    )
+      return false;
     const { past, ...doubts } = contextAt(plain, start, end);
     return !Object.values(doubts).includes(true);
   });

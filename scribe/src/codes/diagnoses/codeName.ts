@@ -2,7 +2,7 @@ import type { Fact } from '@chartwren/core';
 import type { DiagnosisTable } from '../tables/diagnosisTable';
 import { assertedTokens } from './asserted';
 import { isStatus, isSymptom } from './codingRules';
-import { distinctMatches, matchesIn, type Match } from './matchTerms';
+import { distinctMatches, isCause, matchesIn, type Match } from './matchTerms';
 import { narrowed } from './narrow';
 import type { Details } from './pickCode';
 import { statedSide } from './statedSide';
@@ -139,7 +139,12 @@ export function codeName(named: Named, table: DiagnosisTable): Match[] {
   const fuller =
     all.length > own.length ? matchesIn(all, details, table, anyOrder) : [];
   const closeBy = { ...details, words: new Set(near) };
-  return bases
+  // A tick bite's site, if it was said, gives the injury that it caused.
+  const injury =
+    bases.length > 0 &&
+    bases.every(isCause) &&
+    fuller.find(({ rows }) => rows[0].code.startsWith('S'));
+  return [...(injury ? [injury] : []), ...bases]
     .map((base) => fuller.find((match) => refines(match, base, near)) ?? base)
     .map((match) => narrowed(match, closeBy, table));
 }

@@ -8,6 +8,8 @@ export interface Visit {
   reading: NoteReading;
   utterances: Utterance[];
   table: DiagnosisTable;
+  /** Utterances that may be coded though no sentence of the note cites them. */
+  unsettled: number[];
 }
 
 /** A diagnosis code on its way to being suggested. */

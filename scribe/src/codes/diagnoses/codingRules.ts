@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ruleFile } from '../../rules';
+import { ruleFile, wordsSchema } from '../../rules';
 
 const prefixes = z.string().transform((list) => list.split(' '));
 const drugs = z.array(z.string());
@@ -33,6 +33,14 @@ export const codingRules = ruleFile(
     ),
     longTermDrugs: z.array(
       z.object({ drugs, for: prefixes, code: z.string() }),
+    ),
+    plannedEncounters: z.array(
+      z.object({
+        words: wordsSchema,
+        drugs: drugs.optional(),
+        unless: prefixes.optional(),
+        code: z.string(),
+      }),
     ),
     drugAllergies: z.array(z.object({ drugs, code: z.string() })),
     neverTogether: pairs,

@@ -80,7 +80,7 @@ export function matchesIn(
 }
 
 /** An external cause, such as a dog's bite, follows the injury's own code. */
-function isCause({ rows }: Match): boolean {
+export function isCause({ rows }: Match): boolean {
   return /^[V-Y]/.test(rows[0].code);
 }
 

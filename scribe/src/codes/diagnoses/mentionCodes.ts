@@ -5,7 +5,7 @@ import { codedFrom, type Coded, type Visit } from './coded';
 import { codeSentence } from './codeName';
 import { isDisease, isSymptom } from './codingRules';
 import { distinctMatches, type Match } from './matchTerms';
-import { isQualifier, isTelling, wordsOf } from './vocabulary';
+import { isQualifier, isTelling, regionOf, wordsOf } from './vocabulary';
 
 const NOT_ASSESSED =
   'The assessment does not list this. Add it there before you accept the code.';
@@ -121,6 +121,37 @@ function statedCodes(fact: Fact, visit: Visit): Coded[] {
   });
 }
 
+/** A diagnosis that the clinician spoke and the writer passed over. */
+function spokenCodes(visit: Visit): Coded[] {
+  const { reading, utterances, unsettled } = visit;
+  const stated = reading.facts.filter(
+    ({ kind }) => kind !== 'negative' && kind !== 'family',
+  );
+  const written = wordsOf(stated.map(({ text }) => text).join(' '));
+  const subjects = new Set([
+    ...written.filter(isTelling),
+    ...regionOf(written),
+  ]);
+  return unsettled.slice(-MOST_FACTS_READ).flatMap((index) =>
+    citedSentences([index], utterances)
+      .filter((sentence) => sentence.endsWith('.'))
+      .flatMap((sentence) => {
+        const matches = matchesOf(sentence, visit).filter(
+          ({ rows, term }) =>
+            term.isOurs &&
+            isDisease(rows[0]) &&
+            term.words.some((word) => subjects.has(word)),
+        );
+        const source = {
+          basis: `"${sentence}"`,
+          evidence: [index],
+          warning: NOT_ASSESSED,
+        };
+        return codedFrom(matches, source);
+      }),
+  );
+}
+
 /**
  * For a note with no assessment: what the clinician stated elsewhere, as in
  * "The x-ray shows a broken collarbone". The surest kinds of fact go first.
@@ -132,7 +163,7 @@ export function unassessedCodes(visit: Visit): Coded[] {
       .slice(0, MOST_FACTS_READ)
       .flatMap((fact) => statedCodes(fact, visit)),
   );
-  const conditions = byKind
+  const conditions = [...byKind, spokenCodes(visit)]
     .map((codes) => codes.filter((coded) => !isSymptom(coded)))
     .find((codes) => codes.length > 0);
   const isDictated = visit.utterances.every(isClinician);

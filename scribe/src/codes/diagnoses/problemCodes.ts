@@ -69,7 +69,10 @@ export function establishedCodes(problem: Problem, visit: Visit): Coded[] {
     .map(({ text }) => text);
   const name = asSpoken(basis, cited);
   const named = codeName({ name, assessed, spoken: cited, facts }, visit.table);
-  const explained = explanation(named, [...cited, ...assessed], visit);
+  const about = cited.filter(
+    (text) => cited.length === 1 || mentions(text, name),
+  );
+  const explained = explanation(named, [...about, ...assessed], visit);
   if (explained) return codedFrom([explained], { basis, evidence });
   const warning = partialWarning(name, named);
   return codedFrom(named, { basis, evidence, warning });

@@ -4,6 +4,9 @@ import { findSides, type Side } from '../../checks/sides';
 import { isTelling, regionOf, tokensOf } from './vocabulary';
 
 const WORDS_AFTER = 3;
+/** The other side is examined for comparison. */
+const NORMAL =
+  /\b(?:normal|clear|fine|unremarkable|intact|non-?tender|for comparison)\b/i;
 
 interface Place {
   /** The part's region, and the condition's own words. */
@@ -28,7 +31,7 @@ function sidesIn(text: string, { words, isSubject }: Place): Side[] {
 
 /**
  * The side of a condition: from its name, else from the sentences about it,
- * else from the rest of the note. Where those disagree, there is none.
+ * else from the examination, the complaint or the rest, if that names only one.
  */
 export function statedSide(
   words: string[],
@@ -40,17 +43,18 @@ export function statedSide(
 
   const textsOf = (...kinds: Fact['kind'][]) =>
     facts.filter(({ kind }) => kinds.includes(kind)).map(({ text }) => text);
-  const circles = [
-    about,
-    textsOf('reason'),
-    textsOf('story', 'exam', 'result', 'plan'),
-  ];
-  for (const texts of circles) {
-    const place = { words: own, isSubject: texts === about };
-    const sides = new Set(texts.flatMap((text) => sidesIn(text, place)));
-    // An examination finds much to be normal on both sides.
-    if (texts === circles.at(-1)) sides.delete('bilateral');
-    if (sides.size > 0) return sides.size === 1 ? [...sides][0] : undefined;
+  const sidesOf = (texts: string[], isSubject = false) =>
+    new Set(texts.flatMap((text) => sidesIn(text, { words: own, isSubject })));
+  const said = sidesOf(about, true);
+  if (said.size > 0) return said.size === 1 ? [...said][0] : undefined;
+
+  const abnormal = textsOf('exam', 'result')
+    .flatMap((text) => text.split(/;|, (?=(?:the )?(?:left|right))/i))
+    .filter((text) => !NORMAL.test(text));
+  for (const texts of [abnormal, textsOf('reason'), textsOf('story', 'plan')]) {
+    const [side, other] = sidesOf(texts);
+    const isRoutine = texts === abnormal && side === 'bilateral';
+    if (side && !other && !isRoutine) return side;
   }
   return undefined;
 }

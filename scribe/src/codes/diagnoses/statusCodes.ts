@@ -1,4 +1,4 @@
-import { capitalised } from '../../checks/words';
+import { capitalised, withoutStop } from '../../checks/words';
 import { isAmong } from '../../drugs/drugTable';
 import { findDrugs } from '../../drugs/lexicon';
 import { codedFrom, type Coded, type Visit } from './coded';
@@ -47,9 +47,28 @@ function familyCodes({ reading, table }: Visit): Coded[] {
   );
 }
 
-/** Long-term drugs, drug allergies and family history. */
+/** What the plan itself is the reason for: contraception, a vaccine. */
+function encounterCodes({ reading, table }: Visit, codes: Coded[]): Coded[] {
+  const plans = reading.facts.filter(({ kind }) => kind === 'plan');
+  return codingRules().plannedEncounters.flatMap(
+    ({ words, drugs, unless = [], code }) => {
+      const fact = plans.find(
+        ({ text }) =>
+          words.test(text) &&
+          (!drugs || findDrugs(text).some((drug) => isAmong(drug, drugs))),
+      );
+      const row = table.row(code);
+      if (!fact || !row || codes.some((coded) => isUnder(coded, unless)))
+        return [];
+      return { ...row, basis: withoutStop(fact.text), evidence: fact.evidence };
+    },
+  );
+}
+
+/** Encounters, long-term drugs, drug allergies and family history. */
 export function statusCodes(visit: Visit, codes: Coded[]): Coded[] {
   return [
+    ...encounterCodes(visit, codes),
     ...longTermDrugCodes(visit, codes),
     ...allergyCodes(visit),
     ...familyCodes(visit),

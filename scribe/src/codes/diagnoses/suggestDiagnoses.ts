@@ -8,7 +8,7 @@ import { termsIn } from '../../checks/terms';
 import type { Problem } from '../../note/reading/problems';
 import type { DiagnosisTable } from '../tables/diagnosisTable';
 import type { Coded, Visit } from './coded';
-import { codingRules, isSymptom, isUnder } from './codingRules';
+import { codingRules, isStatus, isSymptom, isUnder } from './codingRules';
 import { combine } from './combine';
 import { factCodes, takenUpCodes, unassessedCodes } from './mentionCodes';
 import {
@@ -54,7 +54,7 @@ function reasonCodes(visit: Visit): Coded[] {
       (FOLLOW_UP.test(coded.basis) && !problems.some(isAssessed)),
   );
   const needsSymptom =
-    !stated.some(isSymptom) &&
+    stated.every(isStatus) &&
     (problems[0]?.status === 'suspected' ||
       (stated.length === 0 && !problems.some(isAssessed)));
   return needsSymptom ? [...stated, ...firstSymptoms(visit)] : stated;

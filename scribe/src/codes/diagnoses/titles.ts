@@ -5,9 +5,10 @@ const UNSPOKEN = new RegExp(
   [
     ', (?:initial|subsequent) encounter.*|, sequela$',
     String.raw`\([^)]*\)|\[[^\]]*\]`,
+    '\\bwithout foreign body',
     '\\bwithout (?!aura|loss of consciousness)[^,]*',
     '\\bnot (?:intractable|elsewhere classified|specified as[^,]*)',
-    '\\bunspecified (?:as|whether)[^,]*',
+    '\\bunspecified (?:as|whether) [^,]*',
     '\\b(?:stage unspecified|unspecified (?:stage|severity|trimester|cause|organism))',
     '\\b(?:uncomplicated|displaced)\\b',
   ].join('|'),

@@ -30,12 +30,24 @@ const wordLists = ruleFile(
 const KEPT_WHOLE =
   /itis$|^(?:burning|ringing|generali[sz]ed|severe|alcoholism|[^aeiouy]+)$/;
 
+/** Titles repeat a few thousand words, and stemming is most of the work. */
+const stems = new Map<string, string>();
+const MOST_STEMS = 20_000;
+
+function stemOf(written: string): string {
+  const known = stems.get(written);
+  if (known) return known;
+  const plain = written.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+  const stem = KEPT_WHOLE.test(plain) ? plain : stemmer(plain);
+  if (stems.size === MOST_STEMS) stems.clear();
+  stems.set(written, stem);
+  return stem;
+}
+
 function stemmed(text: string): (Token & { written: string })[] {
   const words = text.matchAll(/([\p{L}\d]+)(?:['’]\p{L}*)?/gu);
   return Array.from(words, ({ 0: whole, 1: written = '', index: start }) => {
-    const plain = written.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
-    const word = KEPT_WHOLE.test(plain) ? plain : stemmer(plain);
-    return { word, written, start, end: start + whole.length };
+    return { word: stemOf(written), written, start, end: start + whole.length };
   });
 }
 

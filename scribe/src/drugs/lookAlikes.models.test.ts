@@ -1,0 +1,50 @@
+import { SOAP_TEMPLATE } from '@chartwren/core';
+import { expect, test } from 'vitest';
+import { STARTER } from '../../../test/support/reviewed';
+import { turnsOf } from '../../../test/support/visitScript';
+import { speak } from '../../../test/support/voice';
+import { readAll } from '../findings/reader';
+import { findingsOf } from '../findings/step';
+import { NO_HISTORY } from '../history';
+import { draftNote } from '../note/draftNote';
+import { reviewNote } from '../review';
+import { openListener, openWriter } from '../scribe';
+import { findDrugs } from './lexicon';
+
+const SCRIPT = turnsOf(`
+  clinician: Good morning. Which medicines are you taking at the moment?
+  patient: I take hydroxyzine at night for the itching.
+  clinician: Thank you. What do you take for your blood pressure?
+  patient: I take hydralazine three times a day. And I take clonidine twice a day.
+  clinician: Is there anything else that you take?
+  patient: I take Klonopin when I get anxious.`);
+
+test('look-alike drugs keep their names in transcript, note and codes', async () => {
+  const listener = await openListener({});
+  const { utterances } = await listener.step({
+    checkpoint: null,
+    pieces: [{ segment: 0, format: 'pcm', bytes: await speak(SCRIPT) }],
+    final: true,
+    mode: 'visit',
+  });
+  const findings = findingsOf(await readAll(await openWriter({}), utterances));
+  const note = draftNote({ utterances, findings, template: SOAP_TEMPLATE });
+  const { codes } = reviewNote({
+    note,
+    utterances,
+    history: NO_HISTORY,
+    date: '2027-01-15',
+    terminology: STARTER,
+  });
+
+  const spoken = ['clonazepam', 'clonidine', 'hydralazine', 'hydroxyzine'];
+  const named = (texts) =>
+    texts
+      .flatMap(findDrugs)
+      .flatMap(({ ingredients }) => ingredients)
+      .sort();
+  const heard = utterances.map(({ text }) => text);
+  expect(named(heard), heard.join(' ')).toEqual(spoken);
+  expect(named(note.medications)).toEqual(spoken);
+  expect(named(codes.map(({ label }) => label))).toEqual(spoken);
+});

@@ -1,0 +1,20 @@
+import { isQuestion } from '../checks/context';
+import { isCommand } from '../checks/talk/commands';
+import { whose } from '../checks/talk/whose';
+import type { Patient, Statement } from './patient';
+
+const OF_ONESELF = /\b(?:I|my|me|s?he|his|her)\b/i;
+
+/** What is said in passing is just what a note is most likely to lack. */
+export function spokenOfPatient(
+  { lines }: Patient,
+  words: RegExp,
+): Statement[] {
+  return lines.flatMap(({ role, text, utterance }, at) => {
+    const match = role !== 'clinician' && words.exec(text);
+    if (!match || !OF_ONESELF.test(text) || isQuestion(text)) return [];
+    const end = match.index + match[0].length;
+    const isOwn = !whose(lines, at, match.index, end) && !isCommand(lines, at);
+    return isOwn ? { text, evidence: [utterance] } : [];
+  });
+}
