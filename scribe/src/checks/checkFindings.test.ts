@@ -49,6 +49,10 @@ describe('a wrong finding is repaired', () => {
       'Start methotrexate 15 mg weekly.',
     ],
     [
+      'D Start Fosamax 70 mg once a day. | > 1 plan Start Fosamax 70 mg daily. | D No, sorry. Once a week.',
+      'Start Fosamax 70 mg weekly.',
+    ],
+    [
       'P Lipitor 40 and Norvasc 5. | > 1 medication Takes Norvasc 40.',
       'Takes Norvasc 5.',
     ],

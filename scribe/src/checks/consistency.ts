@@ -44,7 +44,7 @@ export function withSidesCompared(claims: Claim[]): Claim[] {
   });
 }
 
-/** Drops a clinician's retelling of the story, and a guessed denial of what the patient has. */
+/** Drops a clinician's retelling of the story, and a denial of what the patient has. */
 export function withoutEchoes(claims: Claim[], lines: Line[]): Claim[] {
   const had = ideasOf(
     claims
@@ -57,6 +57,9 @@ export function withoutEchoes(claims: Claim[], lines: Line[]): Claim[] {
       )
       .join('. '),
   );
+  const complaint = ideasOf(
+    claims.find(({ kind }) => kind === 'reason')?.text ?? '',
+  );
   const told = new Set<string>();
   return claims.filter((claim) => {
     const { kind, text, confidence } = claim;
@@ -65,8 +68,13 @@ export function withoutEchoes(claims: Claim[], lines: Line[]): Claim[] {
       : [];
     if (denied && had.has(denied.term.name) && confidence < GUESSED)
       return false;
-    if (kind !== 'story' && kind !== 'reason') return true;
     const ideas = ideasOf(text);
+    if (kind === 'negative')
+      return (
+        /\b(?:other|prior|now|today|current)/.test(text) ||
+        shareWithin(ideas, complaint) < 1
+      );
+    if (kind !== 'story' && kind !== 'reason') return true;
     const isRetold =
       kind === 'story' &&
       !claim.corrects &&

@@ -5,6 +5,7 @@ import { covers } from '../note/reading/currentDrugs';
 import type { DrugAction } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
 import { contextAt } from './context';
+import { movesDose } from './rules/heldDrug';
 import { withoutPartAt } from './rules/listItems';
 import { textIn } from './talk/passage';
 import { findQuantities } from './talk/quantities';
@@ -55,68 +56,73 @@ function read(claim: Claim): Read {
   };
 }
 
-const laterDrug: Override = (earlier, later, lines) => {
-  const [old, another] = earlier.drugs;
-  const next = later.drugs.find(
-    ({ drug }) => drug && old?.drug && covers(drug, old.drug),
-  );
-  if (
-    !old ||
-    !next ||
-    another ||
-    earlier.claim.kind !== later.claim.kind ||
-    later.claim.kind === 'story'
-  )
-    return undefined;
-  const isClass = next.drug?.kind === 'class' && old.drug?.kind !== 'class';
-  if (isClass) {
-    const ending =
-      old.action === 'takes'
-        ? /^No longer takes the /
-        : /^(?:Declined|Do not start)/;
-    return ['start', 'takes'].includes(old.action) &&
-      ending.test(later.claim.text)
-      ? []
-      : undefined;
-  }
-  const between = textIn(lines, {
-    first: earlier.claim.last,
-    last: later.claim.last,
-  });
-  const isCorrection = later.claim.corrects || SECOND_THOUGHT.test(between);
+/** "Declined statin", "No longer takes the water pill". */
+function endsItsClass(old: DrugAction, { fact }: DrugAction): boolean {
+  if (old.action === 'takes')
+    return fact.text.startsWith('No longer takes the ');
+  return old.action === 'start' && /^(?:Declined|Do not start)/.test(fact.text);
+}
+
+/** True when the later action undoes the earlier one, whatever their doses. */
+function reverses(
+  old: DrugAction,
+  next: DrugAction,
+  isCorrection: boolean,
+): boolean {
   const isOutright = !/\d|\b(?:after|before|when|until|if|while)\b/.test(
     next.directions,
   );
-  if (BEGINS.includes(old.action) && ENDS.includes(next.action))
-    return isOutright && (old.action === 'start' || next.action === 'stop')
-      ? []
-      : undefined;
-  if (ENDS.includes(old.action) && BEGINS.includes(next.action))
-    return isCorrection && old.name === next.name ? [] : undefined;
-  if (later.claim.kind === 'medication' && old.action !== next.action)
-    return (next.action === 'takes' ? isCorrection : isOutright)
-      ? []
-      : undefined;
-  if (old.action === 'continue' && /crease$/.test(next.action))
-    return old.dose ? [] : undefined;
+  if (next.fact.kind === 'medication') {
+    return (
+      old.action !== next.action &&
+      (next.action === 'takes' ? isCorrection : isOutright)
+    );
+  }
+  if (ENDS.includes(next.action)) {
+    return (
+      isOutright &&
+      (old.action === 'start' ||
+        (next.action === 'stop' && BEGINS.includes(old.action)))
+    );
+  }
+  if (ENDS.includes(old.action))
+    return (
+      BEGINS.includes(next.action) && isCorrection && old.name === next.name
+    );
+  return (
+    old.action === 'continue' && movesDose(next.action) && old.dose !== null
+  );
+}
 
+function isRedosed(old: DrugAction, next: DrugAction): boolean {
   const [before, after] = [old, next].map(
     ({ dose }) => findQuantities(dose ?? '')[0],
   );
-  const isRedosed =
-    before &&
-    after &&
-    before.value !== after.value &&
-    (!before.unit || !after.unit || before.unit === after.unit);
-  if (
-    !isRedosed ||
-    (old.action !== next.action &&
-      !(isCorrection && BEGINS.includes(next.action)))
-  )
+  if (!before || !after || before.value === after.value) return false;
+  return !before.unit || !after.unit || before.unit === after.unit;
+}
+
+const laterDrug: Override = ({ claim, drugs }, later, lines) => {
+  const [old, another] = drugs;
+  const next = later.drugs.find(
+    ({ drug }) => drug && old?.drug && covers(drug, old.drug),
+  );
+  if (!old || !next || another || claim.kind !== later.claim.kind)
     return undefined;
-  if (!isCorrection && old.frequency !== next.frequency) return undefined;
-  const doubt = `${next.dose} was also heard for ${old.name}.`;
-  return isCorrection ? [] : [{ ...earlier.claim, doubt }];
+  if (next.drug?.kind === 'class' && old.drug?.kind !== 'class')
+    return endsItsClass(old, next) ? [] : undefined;
+  const between = textIn(lines, { first: claim.last, last: later.claim.last });
+  const isCorrection = later.claim.corrects || SECOND_THOUGHT.test(between);
+  if (reverses(old, next, isCorrection)) return [];
+  if (!isRedosed(old, next)) return undefined;
+  const isSameAction = old.action === next.action;
+  if (isCorrection)
+    return isSameAction ||
+      [old, next].every(({ action }) => BEGINS.includes(action))
+      ? []
+      : undefined;
+  if (!isSameAction || old.frequency !== next.frequency) return undefined;
+  return [{ ...claim, doubt: `${next.dose} was also heard for ${old.name}.` }];
 };
 
 const laterAllergy: Override = (earlier, later) => {

@@ -1,19 +1,17 @@
 import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
+import { checkCertainty, checkHistory } from './rules/certainty';
 import { checkCondition, checkFollowUp } from './rules/condition';
-import {
-  checkCertainty,
-  checkHistory,
-  checkProblemName,
-} from './rules/diagnosis';
 import { checkAnswer, checkDenial, checkRefusal } from './rules/denial';
 import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
 import type { Check, Fault } from './rules/fault';
+import { checkFrequency } from './rules/frequency';
 import { checkNegation } from './rules/negation';
 import { checkNumbers } from './rules/number';
 import { checkOwner } from './rules/owner';
 import { checkPrescription } from './rules/prescription';
+import { checkProblemName } from './rules/problemName';
 import { checkSex } from './rules/sex';
 import { checkSide } from './rules/side';
 import { checkCommand, checkSpeaker } from './rules/source';
@@ -30,6 +28,7 @@ const CHECKS: Check[] = [
   checkAllergy,
   checkPrescription,
   checkDosage,
+  checkFrequency,
   checkNumbers,
   checkSide,
   checkSex,

@@ -3,7 +3,7 @@ import { covers, isSameDrug } from '../note/reading/currentDrugs';
 import type { DrugAction } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
 import { around, isClinician, only } from './talk/passage';
-import { findQuantities } from './talk/quantities';
+import { findQuantities, firstValue } from './talk/quantities';
 import { retractionOf } from './talk/retractions';
 import { spokenDrugs } from './talk/spokenDrugs';
 import { capitalised } from './words';
@@ -11,13 +11,16 @@ import { capitalised } from './words';
 const UNNAMED_ORDER = /^(?:Start|Stop|Hold|Increase|Decrease) the medication\b/;
 const REACH = 10;
 
-const strength = ({ dose }: DrugAction) => findQuantities(dose ?? '')[0]?.value;
 const soundActions = (claim: Claim) =>
   claim.doubt ? [] : drugActionsOf(claim).filter(({ drug }) => drug);
 
 /** A drug that is already taken is continued or changed, not started. */
 function restated(claim: Claim, order: DrugAction, taken: DrugAction): Claim {
-  if (order.dose && taken.dose && strength(order) !== strength(taken)) {
+  if (
+    order.dose &&
+    taken.dose &&
+    firstValue(order.dose) !== firstValue(taken.dose)
+  ) {
     return {
       ...claim,
       text: claim.text.replace(/^Start (\S+) (?=\d)/, 'Change $1 to '),

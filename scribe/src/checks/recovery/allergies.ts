@@ -1,9 +1,9 @@
 import { findDrugs } from '../../drugs/lexicon';
 import { contextAt, isQuestion } from '../context';
 import { OTHER_PERSON } from '../people';
+import { ALL_WELL, answerTo, isNo, NEGATIVE } from '../talk/answers';
 import { around, textIn } from '../talk/passage';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
-import { ALL_WELL, answerTo, isNo, NEGATIVE } from '../talk/stance';
 import {
   prompt,
   recovered,

@@ -1,22 +1,14 @@
 import { contextAt } from '../context';
 import { isRelative, relativeName } from '../rules/owner';
+import { answerTo, isNo } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
-import { lineTerms, lineWords, only, textIn } from '../talk/passage';
-import { answerTo, isNo, NEGATIVE, stanceAt, stancesOn } from '../talk/stance';
+import { lineTerms, only, textIn } from '../talk/passage';
+import { stanceAt, stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
-import {
-  CONDITIONS,
-  isSupported,
-  SYMPTOMS,
-  termsIn,
-  termsOfGroup,
-  type Term,
-  type TermMention,
-} from '../terms';
-import { stemsOf } from '../words';
+import { CONDITIONS, SYMPTOMS, type TermMention } from '../terms';
 import {
   citing,
-  namesTerm,
+  isCovered,
   recovered,
   type Heard,
   type Recovered,
@@ -28,20 +20,9 @@ const VAGUE =
   /^(?:pain|injury|fall|appetite|malaise|infection|tear|strain|sputum|discharge|swelling|bleeding|cramping|urgency)$/;
 const HAS_IT =
   /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|just the|diagnosed with)(?: (?:an?|some|bad|\d+ weeks|type \d))* $/i;
-const CUE_SPREAD = 7;
 const LONGEST_PLAIN_QUESTION = 16;
 const COMPLAINS =
   /^(?:(?:oh|and|also|well),? )*i(?:'ve| have)? (?:get|have|had|keep (?:getting|having)|been (?:getting|having)) (?:(?:the|this|these|an?|some|bad) )*$/i;
-const FIGURE_OF_SPEECH =
-  /\b(?:i read|(?:i|just) about|nearly|could(?:'ve| have))\b/i;
-
-function isCovered({ claims, index }: Heard, term: Term): boolean {
-  const nearby = citing(claims, index).map(({ text }) => text);
-  return (
-    claims.some((claim) => namesTerm(claim, term)) ||
-    isSupported(term, new Set(stemsOf(nearby.join(' '))))
-  );
-}
 
 /** Each half of a question that was plainly answered. */
 function answeredSymptom(
@@ -134,97 +115,4 @@ export const recoverComplaints: Recovery = (heard) => {
       COMPLAINS.test(text.slice(0, mention.start));
     return words ? recovered('story', words, only(index), isSkipped) : [];
   });
-};
-
-const ORGAN_TROUBLE =
-  /\b(?:stage \d|failing|failure|dialysis|transplant|shot\b|\d+%|weak|bad|scarr|damage)/i;
-
-/** "The kidney doctor says stage 4": a failing organ, told in no set words. */
-export const recoverOrganTrouble: Recovery = (heard) => {
-  const { lines, index, text, claims, byClinician } = heard;
-  const [organ] = byClinician
-    ? []
-    : termsIn(text, 'site').filter(({ term }) =>
-        /^(?:kidney|liver)$/.test(term.name),
-      );
-  if (
-    !organ ||
-    (lines[index]?.role === 'patient' && /^s?he\b/i.test(text)) ||
-    whose(lines, index, organ.start, organ.end)
-  )
-    return [];
-  const name = new RegExp(
-    organ.term.name === 'kidney' ? 'kidney|renal|CKD' : 'liver|hepat|cirrho',
-    'i',
-  );
-  if (claims.some((claim) => name.test(`${claim.problem} ${claim.text}`)))
-    return [];
-  const last =
-    ORGAN_TROUBLE.test(text) || lines[index + 1]?.role !== lines[index]?.role
-      ? index
-      : index + 1;
-  const words = textIn(lines, { first: index, last }).replace('\n', ' ');
-  const quoted = ORGAN_TROUBLE.test(words) && asCharted(words, false);
-  return quoted ? [recovered('history', quoted, { first: index, last })] : [];
-};
-
-/** A red flag is charted in the patient's words, even if nobody took it up. */
-export const recoverRedFlags: Recovery = (heard) => {
-  const { lines, index, text, byClinician } = heard;
-  const line = lines[index];
-  if (byClinician || !line) return [];
-  const subject =
-    line.role === 'other'
-      ? /\b(?:s?he|his|her)\b/i
-      : /\b(?:i|my|me|myself)\b|^(?:\w+ ){1,3}(?:stuck|sticks?)\b/i;
-  if (!subject.test(text) || FIGURE_OF_SPEECH.test(text)) return [];
-  const words = lineWords(line);
-  const flag = termsOfGroup('red flag').find((term) =>
-    term.cues.some((cue) => {
-      const places = cue.map((stem) =>
-        words.findIndex((word) => word.stem === stem),
-      );
-      const [first, last] = [
-        words[Math.min(...places)],
-        words[Math.max(...places)],
-      ];
-      if (
-        !first ||
-        !last ||
-        Math.max(...places) - Math.min(...places) > CUE_SPREAD
-      )
-        return false;
-      const { negated, conditional, asked } = contextAt(
-        text,
-        last.start,
-        last.end,
-      );
-      // "Can't feel" and "without trying" are the complaint, not its denial.
-      const isLack =
-        cue.includes('without') ||
-        /\bcan(?:'t|not) (?:really )?$/i.test(text.slice(0, first.start));
-      const isDenied =
-        !isLack &&
-        (negated ||
-          NEGATIVE.test(text.slice(first.start, last.end)) ||
-          stancesOn(term, lines, {
-            first: Math.max(0, index - 2),
-            last: index,
-          }).has('absent'));
-      const isOwn = !whose(lines, index, first.start, last.end);
-      return (
-        !isDenied && !conditional && !asked && isOwn && !isCovered(heard, term)
-      );
-    }),
-  );
-  if (!flag) return [];
-  const quoted = asCharted(text, false);
-  return [
-    recovered(
-      'story',
-      quoted ?? `Reports ${flag.name}.`,
-      only(index),
-      quoted !== undefined,
-    ),
-  ];
 };

@@ -1,21 +1,25 @@
 import { findDrugs } from '../../drugs/lexicon';
+import { isFiled, namesProblem } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
 import { readDosing } from '../../note/reading/dosing';
 import { drugActionsOf, type Claim } from '../claim';
 import { contextAt, isQuestion } from '../context';
+import { spokenOrder } from '../rules/heldDrug';
+import { answerTo, isYes, NEGATIVE } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
 import { around, only, remembered, textIn } from '../talk/passage';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import {
   isOnlyPossible,
   spokenDrugs,
+  type Intent,
   type SpokenDrug,
 } from '../talk/spokenDrugs';
-import { answerTo, isYes, NEGATIVE } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { capitalised } from '../words';
 import { spokenAllergy } from './allergies';
 import {
+  citing,
   prompt,
   recovered,
   type Heard,
@@ -47,20 +51,12 @@ function about(claims: Claim[], { drug }: SpokenDrug): Claim[] {
   );
 }
 
-function order(
-  { text, index, claims, lines }: Heard,
-  spoken: SpokenDrug,
-): Recovered | undefined {
-  const { drug, directions, dose } = spoken;
-  const known = about(claims, spoken);
-  const isAssessed = claims.some(
-    ({ kind, last }) =>
-      (kind === 'diagnosis' || kind === 'suspected') && last <= index,
-  );
-  const isBareOrder =
-    known.length === 0 && isAssessed && readDosing(directions).frequency;
-  const intent = spoken.intent ?? (isBareOrder ? 'start' : '');
-  if (!ORDERS.includes(intent) || spoken.conditional) return undefined;
+/** True when the plan already has this order, or a later word on the drug. */
+function isPlanned(
+  known: Claim[],
+  intent: Intent,
+  { index, dose }: SpokenDrug,
+): boolean {
   const plans = known.filter(
     (claim) =>
       claim.kind === 'plan' &&
@@ -70,33 +66,45 @@ function order(
           (action !== 'conditional' || claim.last <= index + 1),
       ),
   );
-  const addsDose =
-    dose &&
-    plans.every(
-      (plan) =>
-        plan.text.toLowerCase().startsWith(intent) && !/\d/.test(plan.text),
-    );
-  const endsIt =
-    (intent === 'stop' || intent === 'hold') &&
-    plans.every(({ last }) => last < index);
-  if (plans.length > 0 && !addsDose && !endsIt) return undefined;
-  const joint = /crease$/.test(intent) && dose ? ' to ' : ' ';
-  const words = `${capitalised(intent)} ${drug.spoken}${intent === 'stop' ? '' : joint + directions}`;
-  const isCited = known.some(
-    ({ first, last, kind }) =>
-      kind !== 'plan' &&
-      kind !== 'diagnosis' &&
-      first <= index &&
-      index <= last,
+  if (intent === 'stop' || intent === 'hold')
+    return plans.some(({ last }) => last >= index);
+  const lacksDose = ({ text }: Claim) =>
+    text.toLowerCase().startsWith(intent) && !/\d/.test(text);
+  return plans.some((plan) => !dose || !lacksDose(plan));
+}
+
+function order(
+  { text, index, claims, lines }: Heard,
+  spoken: SpokenDrug,
+): Recovered | undefined {
+  const { drug, directions, dose, conditional } = spoken;
+  const known = about(claims, spoken);
+  // After a diagnosis, "Keflex, four times a day" needs no verb.
+  const isBareOrder =
+    known.length === 0 &&
+    readDosing(directions).frequency &&
+    claims.some(({ kind, last }) => namesProblem(kind) && last <= index);
+  const intent = spoken.intent ?? (isBareOrder ? 'start' : null);
+  if (
+    !intent ||
+    !ORDERS.includes(intent) ||
+    conditional ||
+    isPlanned(known, intent, spoken)
+  )
+    return undefined;
+  const isWhole = Boolean(dose) || (/[.?]$/.test(text) && intent !== 'start');
+  const isRethought = SECOND_THOUGHT.test(
+    textIn(lines, around(only(index), 0, 3)).slice(drug.end),
+  );
+  const isReadOtherwise = citing(known, index).some(
+    ({ kind }) => !isFiled(kind),
   );
   const isPlain =
-    (Boolean(dose) || (/[.?]$/.test(text) && intent !== 'start')) &&
-    !SECOND_THOUGHT.test(
-      textIn(lines, around(only(index), 0, 3)).slice(drug.end),
-    ) &&
-    !isCited &&
+    isWhole &&
+    !isRethought &&
+    !isReadOtherwise &&
     lines[index]?.role !== 'patient';
-  return recovered('plan', `${words.trim()}.`, only(index), isPlain);
+  return recovered('plan', spokenOrder(intent, spoken), only(index), isPlain);
 }
 
 function taken(heard: Heard, spoken: SpokenDrug): Recovered | undefined {

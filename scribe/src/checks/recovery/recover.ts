@@ -5,19 +5,22 @@ import { isOutsideVisit } from '../rules/source';
 import { isClinician } from '../talk/passage';
 import { tidied } from '../tidy';
 import { recoverNoAllergies } from './allergies';
-import {
-  recoverComplaints,
-  recoverOrganTrouble,
-  recoverRedFlags,
-} from './complaints';
-import { recoverDecisions, recoverPrecaution } from './decisions';
+import { recoverComplaints } from './complaints';
+import { recoverDiagnoses } from './diagnoses';
 import { recoverDrugs, recoverStopIt } from './drugs';
 import { recoverExamination } from './examination';
+import { recoverNextVisit, recoverOrders, recoverPrecaution } from './plans';
 import type { Recovery } from './recovered';
+import { recoverOrganTrouble, recoverRedFlags } from './redFlags';
+import { recoverPressure, recoverValues } from './values';
 
 const RECOVERIES: Recovery[] = [
   recoverRedFlags,
-  recoverDecisions,
+  recoverValues,
+  recoverPressure,
+  recoverDiagnoses,
+  recoverOrders,
+  recoverNextVisit,
   recoverPrecaution,
   recoverExamination,
   recoverDrugs,

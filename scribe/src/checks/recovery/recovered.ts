@@ -1,8 +1,11 @@
 import type { FactKind } from '@chartwren/core';
 import type { Finding, Line } from '../../findings/finding';
 import type { Claim } from '../claim';
-import { remembered, type Span } from '../talk/passage';
-import { findTerms, type Term } from '../terms';
+import { contextAt, isQuestion } from '../context';
+import { lineTerms, remembered, type Span } from '../talk/passage';
+import { isOnlyPossible } from '../talk/spokenDrugs';
+import { findTerms, isSupported, type Term, type TermMention } from '../terms';
+import { stemsOf } from '../words';
 
 /** A finding that code read from the talk. */
 export interface Recovered extends Finding {
@@ -12,6 +15,7 @@ export interface Recovered extends Finding {
 
 export interface Heard {
   lines: Line[];
+  /** The line that is being read. */
   index: number;
   text: string;
   byClinician: boolean;
@@ -53,6 +57,17 @@ export function citing(claims: Claim[], index: number): Claim[] {
   return claims.filter(({ first, last }) => first <= index && index <= last);
 }
 
+export function isCovered(
+  { claims, index }: Pick<Heard, 'claims' | 'index'>,
+  term: Term,
+): boolean {
+  const nearby = citing(claims, index).map(({ text }) => text);
+  return (
+    claims.some((claim) => namesTerm(claim, term)) ||
+    isSupported(term, new Set(stemsOf(nearby.join(' '))))
+  );
+}
+
 /** The clinician's last words before the turn that holds this line. */
 export function prompt({ lines, index }: Heard): {
   first: number;
@@ -69,4 +84,27 @@ export function prompt({ lines, index }: Heard): {
   return line && line.role !== lines[index]?.role
     ? { first, asked: line.text }
     : { first: index, asked: '' };
+}
+
+export function clinicianStates({ text, byClinician }: Heard): boolean {
+  return byClinician && !isQuestion(text);
+}
+
+/** Reads each term that the clinician states outright: not denied, and under no "if". */
+export function eachStatedTerm(
+  read: (heard: Heard, mention: TermMention) => Recovered[],
+): Recovery {
+  return (heard) => {
+    const line = heard.lines[heard.index];
+    if (!line || !clinicianStates(heard)) return [];
+    return lineTerms(line).flatMap((mention) => {
+      const { start, end } = mention;
+      const found = read(heard, mention);
+      const isOutright =
+        found.length > 0 &&
+        !contextAt(line.text, start, end).negated &&
+        !isOnlyPossible(line.text, start);
+      return isOutright ? found : [];
+    });
+  };
 }

@@ -3,6 +3,7 @@ import type { Finding, Line } from '../../findings/finding';
 import { readAllergies, type Allergy } from '../../note/reading/allergies';
 import { covers } from '../../note/reading/currentDrugs';
 import { isQuestion } from '../context';
+import { answerTo, isNo } from '../talk/answers';
 import {
   around,
   isClinician,
@@ -12,7 +13,6 @@ import {
   widened,
 } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { answerTo, isNo } from '../talk/stance';
 import { stemsOf } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 

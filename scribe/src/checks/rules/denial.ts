@@ -1,6 +1,6 @@
+import { ALL_WELL, answerTo, NEGATIVE } from '../talk/answers';
 import { inOwnWords } from '../talk/ownWords';
 import { around, isClinician, linesIn, textIn } from '../talk/passage';
-import { ALL_WELL, answerTo, NEGATIVE } from '../talk/stance';
 import { ideasOf, shareWithin } from '../terms';
 import type { Check } from './fault';
 

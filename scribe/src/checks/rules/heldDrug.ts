@@ -4,7 +4,8 @@ import { covers } from '../../note/reading/currentDrugs';
 import type { DrugAction } from '../../note/reading/drugActions';
 import { drugActionsOf } from '../claim';
 import { textIn } from '../talk/passage';
-import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
+import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
+import { capitalised } from '../words';
 import { firstFault, type Check, type Fault } from './fault';
 
 /** One drug of a finding, beside what was said of it. */
@@ -30,6 +31,21 @@ export function followedBy(
     0,
     findDrugs(rest).find((next) => !covers(next, drug))?.start,
   );
+}
+
+export function movesDose(action: string): boolean {
+  return action === 'increase' || action === 'decrease';
+}
+
+/** An order in the writer's wording, from the words that were spoken. */
+export function spokenOrder(
+  intent: Intent,
+  { drug, dose, directions }: SpokenDrug,
+): string {
+  const order = `${capitalised(intent.replace('rejected', 'no'))} ${drug.spoken}`;
+  if (!directions || intent === 'stop' || intent === 'rejected')
+    return `${order}.`;
+  return `${order}${movesDose(intent) && dose ? ' to' : ''} ${directions}.`;
 }
 
 export function forEachDrug(faultOf: (held: Held) => Fault | undefined): Check {

@@ -1,12 +1,11 @@
 import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
+import { answerTo, isNo, NEGATIVE } from '../talk/answers';
 import { around, isClinician, textIn } from '../talk/passage';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
-import { answerTo, isNo, NEGATIVE } from '../talk/stance';
-import { capitalised } from '../words';
 import type { Fault } from './fault';
-import { followedBy, forEachDrug, type Held } from './heldDrug';
+import { followedBy, forEachDrug, spokenOrder, type Held } from './heldDrug';
 
 /** For each written action, the spoken ones that it cannot stand beside. */
 const CONTRARY: Partial<Record<DrugVerb, Intent[]>> = {
@@ -43,20 +42,11 @@ function rewritten(
     !/^(?:\w+|Do not start) $/.test(finding.text.slice(0, written.drug?.start))
   )
     return { doubt };
-  const keepsDose = [
-    'continue',
-    'start',
-    'increase',
-    'decrease',
-    'refill',
-  ].includes(intent);
-  const joint = /crease$/.test(intent) && spoken.dose ? ' to ' : ' ';
   const told = intent === 'past' ? 'Previously took' : 'Does not take';
-  const verb =
+  const text =
     finding.kind === 'plan'
-      ? capitalised(intent.replace('rejected', 'no'))
-      : told;
-  const text = `${`${verb} ${written.name}${keepsDose ? joint + spoken.directions : ''}`.trim()}.`;
+      ? spokenOrder(intent, spoken)
+      : `${told} ${written.name}.`;
   return { doubt, mend: [{ ...finding, text }] };
 }
 

@@ -61,6 +61,10 @@ export function findQuantities(text: string): Quantity[] {
   );
 }
 
+export function firstValue(text: string | null): number | undefined {
+  return findQuantities(text ?? '')[0]?.value;
+}
+
 export function valuesSaid(talk: string): Set<number> {
   return new Set([
     ...findQuantities(talk).map(({ value }) => value),

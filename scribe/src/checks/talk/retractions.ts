@@ -11,12 +11,61 @@ export const SECOND_THOUGHT =
 const LEADS_TO_VALUE =
   /^(?:\W|\b(?:no|not|sorry|oh|wait|actually|i|meant?|it|it's|that|that's|is|was|make|let's|let|me|do|go|with|say|says|said|be|should|just|only|more|like|about|start|at|to|we'll|the|so|well|yeah|okay|closer|use|want|you|on|bottle|label|here|look|check|see|gentle|safe|lower|i'm|looking|wrong|line|one|my|mistake|bad|misspoke|rather|this|one's|today's)\b)*$/i;
 const REACH = 5;
+const QUOTED_REACH = 40;
 
 export interface Retraction {
   meant: Quantity;
   /** As it was said, with any unit. */
   text: string;
   index: number;
+}
+
+/** "I told you 150", "not 150": however much later, it is that value again. */
+function quotesSlip(text: string, { value }: Quantity): boolean {
+  return findQuantities(text).some(
+    (said) =>
+      said.value === value &&
+      /\b(?:i (?:said|say|told you|wrote)|not|forget(?: the)?|instead of)(?: \w+)? $/i.test(
+        text.slice(0, said.start),
+      ),
+  );
+}
+
+/** True when the words between two values replace the first with the second. */
+function replaces(gap: string): boolean {
+  const [, ...afterthoughts] = gap.split(SECOND_THOUGHT);
+  const lead = afterthoughts.at(-1);
+  const changesSubject =
+    findDrugs(gap).length + termsIn(gap, 'test', 'vital').length > 0;
+  return lead !== undefined && LEADS_TO_VALUE.test(lead) && !changesSubject;
+}
+
+function meantIn(talk: string, slip: Quantity): Quantity | undefined {
+  const values = findQuantities(talk).filter(
+    (said) =>
+      areComparable(said, slip) ||
+      (said.unit === null && said.value <= 4 * slip.value),
+  );
+  const isDenied = ({ start }: Quantity) =>
+    /\b(?:not|forget|instead of)(?: the)? $/i.test(talk.slice(0, start));
+  // "The 100 is the losartan" explains a slip, and does not stand by it.
+  const at = values.findLastIndex(
+    ({ value, unitEnd }, place) =>
+      value === slip.value &&
+      (place === 0 ||
+        !/^(?: is| was|'s) (?:the|my|for|what)\b/.test(talk.slice(unitEnd))),
+  );
+  const [before, last, after] = [values[at - 1], values[at], values[at + 1]];
+  if (!last) return undefined;
+  if (isDenied(last))
+    return [before, after].find(
+      (it) => it && it.value !== slip.value && !isDenied(it),
+    );
+  return after &&
+    !isDenied(after) &&
+    replaces(talk.slice(last.unitEnd, after.start))
+    ? after
+    : undefined;
 }
 
 /** The value that a speaker put in place of one that they had just said. */
@@ -30,7 +79,10 @@ export function retractionOf(
       findQuantities(text).some(({ value }) => value === slip.value),
     ) ?? [];
   if (origin === undefined) return undefined;
-  const own = linesIn(lines, { first: origin, last: origin + 40 }).filter(
+  const own = linesIn(lines, {
+    first: origin,
+    last: origin + QUOTED_REACH,
+  }).filter(
     ([at, { role, text }]) =>
       role === line?.role &&
       (at <= origin + REACH ||
@@ -38,53 +90,12 @@ export function retractionOf(
         quotesSlip(lines[at - 1]?.text ?? '', slip)),
   );
   const talk = own.map(([, { text }]) => text).join('\n');
-  const values = findQuantities(talk).filter(
-    (said) =>
-      areComparable(said, slip) ||
-      (said.unit === null && said.value <= 4 * slip.value),
-  );
-  const isDenied = ({ start }: Quantity) =>
-    /\b(?:not|forget|instead of)(?: the)? $/i.test(talk.slice(0, start));
-
-  // "The 100 is the losartan" explains a slip, and does not stand by it.
-  const at = values.findLastIndex(
-    ({ value, unitEnd }, place) =>
-      value === slip.value &&
-      (place === 0 ||
-        !/^(?: is| was|'s) (?:the|my|for|what)\b/.test(talk.slice(unitEnd))),
-  );
-  const [before, last, after] = [values[at - 1], values[at], values[at + 1]];
-  if (!last) return undefined;
-  const gap = talk.slice(last.unitEnd, after?.start);
-  const pivot = gap.split(new RegExp(SECOND_THOUGHT, 'gi'));
-  const changesSubject =
-    findDrugs(gap).length + termsIn(gap, 'test', 'vital').length > 0;
-  const isReplaced =
-    pivot.length > 1 &&
-    !changesSubject &&
-    LEADS_TO_VALUE.test(pivot.at(-1) ?? '');
-  const meant =
-    isDenied(last) && before?.value !== slip.value
-      ? (before ?? after)
-      : isReplaced || isDenied(last)
-        ? after
-        : undefined;
-  if (!meant || isDenied(meant)) return undefined;
+  const meant = meantIn(talk, slip);
+  if (!meant) return undefined;
   const lineAt = talk.slice(0, meant.start).split('\n').length - 1;
   return {
     meant,
     text: talk.slice(meant.start, meant.unitEnd),
     index: own[lineAt]?.[0] ?? origin,
   };
-}
-
-/** "I told you 150", "not 150": however much later, it is that value again. */
-function quotesSlip(text: string, { value }: Quantity): boolean {
-  return findQuantities(text).some(
-    (said) =>
-      said.value === value &&
-      /\b(?:i (?:said|say|told you|wrote)|not|forget(?: the)?|instead of)(?: \w+)? $/i.test(
-        text.slice(0, said.start),
-      ),
-  );
 }

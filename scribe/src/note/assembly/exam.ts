@@ -27,6 +27,8 @@ const SYSTEMS: [Topic, string][] = [
   ['mentalStatus', 'Mental status'],
 ];
 const FEWEST_BY_SYSTEM = 4;
+const SKIN_LESION =
+  /\b(?:rash|lesion|mole|ulcer|wound|plaque|papule|vesicle|abscess)/i;
 const GENERAL =
   /\b(?:distress|appear(?:s|ing|ance)|alert|comfortable|toxic)\b/i;
 
@@ -46,27 +48,30 @@ function vitalPieces(facts: CheckedFact[]): Pieces {
   return paragraph([...merged, ...others.map(asWritten)]);
 }
 
+/** A knee's redness or strength belongs with the knee; its pulses do not. */
+function systemNamed(fact: CheckedFact, current?: Topic): Topic | undefined {
+  const named = topicsOf(fact).filter(
+    (topic) => topic !== 'exam' && SYSTEMS.some(([system]) => system === topic),
+  );
+  if (current && named.includes(current)) return current;
+  if (
+    named.includes('jointExam') &&
+    named[0] !== 'heartExam' &&
+    !SKIN_LESION.test(fact.text)
+  )
+    return 'jointExam';
+  return named[0] ?? (GENERAL.test(fact.text) ? 'exam' : undefined);
+}
+
 /** A finding that names no system is of the one that was being examined. */
 function bySystem(facts: CheckedFact[]): [string, CheckedFact[]][] {
-  let current: Topic = 'exam';
-  const systems = facts.map((fact) => {
-    const named = topicsOf(fact).filter(
-      (topic) =>
-        topic !== 'exam' && SYSTEMS.some(([system]) => system === topic),
-    );
-    const isOfLimb = named.includes('jointExam') && named[0] !== 'heartExam';
-    if (named.length === 0 && GENERAL.test(fact.text)) return 'exam';
-    if (!named.includes(current))
-      current =
-        isOfLimb && named[0] !== 'skinExam'
-          ? 'jointExam'
-          : (named[0] ?? current);
-    return current === 'exam' ? undefined : current;
-  });
-  const systemAt = (at: number) => systems.slice(at).find(Boolean) ?? 'exam';
+  let current = facts.map((fact) => systemNamed(fact)).find(Boolean) ?? 'exam';
+  const systems = facts.map(
+    (fact) => (current = systemNamed(fact, current) ?? current),
+  );
   return SYSTEMS.map(([system, label]): [string, CheckedFact[]] => [
     label,
-    facts.filter((_, at) => systemAt(at) === system),
+    facts.filter((_, at) => systems[at] === system),
   ]).filter(([, found]) => found.length > 0);
 }
 

@@ -1,0 +1,50 @@
+import { contextAt } from '../context';
+import { findSides } from '../sides';
+import { qualifiersIn } from '../talk/namings';
+import { only } from '../talk/passage';
+import { CONDITIONS } from '../terms';
+import { eachStatedTerm, namesTerm, recovered } from './recovered';
+
+const DIAGNOSES =
+  /(?:^(?:(?:yep|yeah|okay|so|well|(?:very|so) common), )*|\b(?:this is|that's|that is|it's|it is|these are|you have|you(?:'ve)? got|s?he(?: has|'s got)|diagnosis is|confirm(?:s|ed)|positive for|criteria for|came back as) )(?:(?:an?|just|classic|called|left|right) )*$/i;
+const STATUS =
+  /^(?:'s| is| isn't| looks| seems)(?: \w+){0,2} (?:(?:un|under)?(?:controlled|treated)|stable|better|worse|flaring|at goal|under control)\b/i;
+const ENDS_NAME =
+  /^(?:[.,](?! (?:no\b|maybe|or\b|though|probably|right))| (?:on|in|of) (?:the|your|both) )/;
+/** "Ms." and "depressing" look like diseases to the table of terms. */
+const NOT_A_NAME = /^\w\w$|(?:ing|ed)$/;
+
+/** "That's acute sinusitis", or "your asthma is well controlled". */
+export const recoverDiagnoses = eachStatedTerm(
+  ({ text, index, claims }, { term, start, end }) => {
+    if (
+      !CONDITIONS.includes(term.group) ||
+      contextAt(text, start, end).uncertain
+    )
+      return [];
+    const name = text.slice(start, end).replace(/'s$/, '');
+    const qualifiers = qualifiersIn(text.slice(0, start));
+    const opening = text.slice(0, start - qualifiers.length);
+    const rest = text.slice(start + name.length);
+    const known = claims.filter(
+      (claim) => claim.kind !== 'plan' && namesTerm(claim, term),
+    );
+    const isAssessed =
+      /\b(?:the|your|his|her) $/i.test(opening) && STATUS.test(rest);
+    const isNamed =
+      DIAGNOSES.test(opening) &&
+      ENDS_NAME.test(rest) &&
+      !NOT_A_NAME.test(name) &&
+      !known.some(({ kind }) => ['history', 'family'].includes(kind));
+    if (!(isNamed || isAssessed) || known.some(({ problem }) => problem))
+      return [];
+    const [clause = ''] = text.slice(opening.lastIndexOf(',') + 1).split(',');
+    const side = findSides(clause)[0]?.side ?? '';
+    return [
+      {
+        ...recovered('diagnosis', '', only(index)),
+        problem: `${side} ${qualifiers}${name}`,
+      },
+    ];
+  },
+);

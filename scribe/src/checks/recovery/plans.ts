@@ -1,0 +1,90 @@
+import type { FactKind } from '@chartwren/core';
+import { only } from '../talk/passage';
+import { findQuantities } from '../talk/quantities';
+import { findTerms } from '../terms';
+import {
+  clinicianStates,
+  eachStatedTerm,
+  namesTerm,
+  recovered,
+  type Recovery,
+} from './recovered';
+
+const ORDERS =
+  /\b(?:order(?:ing)?|(?:i|we)(?:'ll| will)? (?:want|need)|(?:let's|(?:we|i)'ll|gonna|going to|wanna|(?:want|like) to) (?:get|check|do|run|send|repeat|recheck)|^recheck|^repeat)(?: (?:an?|the|some|another|your|repeat|new|\w+ and an?))* $/i;
+const REFERS =
+  /\b(?:refer(?:ral|ring)?|send(?:ing)?)(?: (?:you|him|her|in|over))* (?:to|for) (?:an? |the |some )?$/i;
+const NEXT_VISIT =
+  /\b(?:see (?:you|me|him|her)(?: back| again)?|follow[- ]up(?: with me)?|(?:come|^) ?back) (?:in (?:about )?((?:an?|\d+(?:(?:-| to | or )\d+)?|a (?:few|couple of)) (?:day|week|month|year)s?(?: or \d)?)|(next (?:week|month|year)))/i;
+const PRECAUTION =
+  /\b(call|come back|let (?:me|us) know|go to the (?:er|emergency \w+))(?: (?:me|us|the office|in|right away))* if (?!(?:that|this|it) (?:is|hurts))(?:you(?:'re| are)? )?(.+?)(?=[.?]|$|,? (?:okay|all ?right|so|(?:and )?(?:then )?(?:i|we)|for (?:the|your))\b)/i;
+const PRECAUTION_VERBS: Record<string, string> = {
+  come: 'Return',
+  go: 'Seek emergency care',
+};
+
+/** Tests and referrals. */
+export const recoverOrders = eachStatedTerm(
+  ({ text, index, claims }, { term, start, end }) => {
+    const [lead, name] = [text.slice(0, start), text.slice(start, end)];
+    const isIn = (kind: FactKind) =>
+      claims.some(
+        (claim) =>
+          (claim.kind === kind || claim.last === index) &&
+          namesTerm(claim, term),
+      );
+    if (term.group === 'test' && ORDERS.test(lead) && !isIn('plan')) {
+      const isPlain = term.name !== 'blood work' && !isIn('result');
+      return [recovered('plan', `Order ${name}.`, only(index), isPlain)];
+    }
+    const refers =
+      term.group === 'service' && REFERS.test(lead) && !isIn('plan');
+    return refers ? [recovered('plan', `Refer to ${name}.`, only(index))] : [];
+  },
+);
+
+export const recoverNextVisit: Recovery = (heard) => {
+  const { text, index, claims } = heard;
+  const visit =
+    clinicianStates(heard) && !/\bif\b/i.test(text) && NEXT_VISIT.exec(text);
+  if (!visit) return [];
+  const isCharted = claims.some(
+    (claim) =>
+      claim.kind === 'plan' &&
+      claim.last >= index &&
+      /follow|return|recheck/i.test(claim.text),
+  );
+  const when =
+    visit[2] ?? `in ${visit[1]?.replace(/^an? (?!few|couple)/, '1 ')}`;
+  return isCharted
+    ? []
+    : [recovered('plan', `Follow up ${when}.`, only(index))];
+};
+
+export const recoverPrecaution: Recovery = ({
+  text,
+  index,
+  claims,
+  byClinician,
+}) => {
+  const [, how = '', when = ''] = (byClinician && PRECAUTION.exec(text)) || [];
+  if (findTerms(when).length + findQuantities(when).length === 0) return [];
+  const isCharted = claims.some(
+    (claim) =>
+      claim.kind === 'plan' &&
+      Math.abs(claim.last - index) <= 2 &&
+      /\b(?:if|call|return|seek|report)/i.test(claim.text),
+  );
+  if (isCharted) return [];
+  const verb =
+    PRECAUTION_VERBS[how.toLowerCase().split(' ')[0] ?? ''] ?? 'Call';
+  const reason = when
+    .replace(
+      /^(?:have|get|develop|notice|start having|experience) (?:an? )?/,
+      'for ',
+    )
+    .replace(/^(gain|feel|start|keep)\b/, '$1ing')
+    .replace(/\byour\b/g, 'the');
+  const words = `${verb} ${reason.startsWith('for ') ? '' : 'if '}${reason}.`;
+  return [recovered('plan', words, only(index), !/\byou\b/.test(reason))];
+};

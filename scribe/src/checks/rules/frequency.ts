@@ -1,0 +1,95 @@
+import { around, textIn } from '../talk/passage';
+import { SECOND_THOUGHT } from '../talk/retractions';
+import { followedBy, forEachDrug, movesDose, type Held } from './heldDrug';
+
+const TIMES_A_DAY: [string, RegExp][] = [
+  [
+    'twice daily',
+    /\b(?:twice|2 times|2x)(?! (?:a |per )?(?:week|month|year))|\bb\.?i\.?d\b|every 12|(?:morning|breakfast|wake).*(?:night|evening|bed|dinner|supper)/is,
+  ],
+  [
+    '3 times daily',
+    /\b3 times(?! (?:a |per )?(?:week|month))|\bt\.?i\.?d\b|every 8|(?<!day .*|daily .*)\bmeals?\b|lunch|\bnoon/i,
+  ],
+  [
+    '4 times daily',
+    /\b4 times(?! (?:a |per )?(?:week|month))|\bq\.?i\.?d\b|every 6/i,
+  ],
+  ['every other day', /\b(?:every other|alternate) day/i],
+  [
+    'weekly',
+    /\bweekly|(?<!\b(?:for|in|after) )\b(?:a|per|every|each) week|(?:mon|tues|wednes|thurs|fri|satur|sun)day/i,
+  ],
+  [
+    'daily',
+    /(?<!\b(?:twice|times|for|in) )\b(?:daily|(?:a|per|every|each|at|in the) (?:single )?(?:day|morning|night|evening)|everyday|nightly|bedtime|breakfast|dinner|supper|q\.?d)\b/i,
+  ],
+];
+const WRITTEN_TIMES =
+  /(?<![\d-]|to |or |times |twice |once )\b(?:(?:once |twice |[34] times )?daily|every other day|(?:once )?weekly)\b/;
+
+const BARE_SCHEDULE =
+  /^\W*(?:(?:no|sorry|i meant?|it's|that's|make (?:it|that)|just|only)\W+)*(?:once|twice|\d times|every|weekly|daily)\b/i;
+
+function schedulesIn(talk: string): string[] {
+  const words = talk.replaceAll('\n', ' ');
+  return TIMES_A_DAY.filter(([, cue]) => cue.test(words)).map(([name]) => name);
+}
+
+/** "Once a day. No, sorry. Once a week." */
+function correctedSchedule(held: Held): string | undefined {
+  const last = held.said.at(-1);
+  const [, ...afterthoughts] = last
+    ? followedBy(held, last, 6).split(SECOND_THOUGHT)
+    : [];
+  const lines = afterthoughts.join('\n').split('\n');
+  return schedulesIn(
+    lines.findLast((line) => BARE_SCHEDULE.test(line)) ?? '',
+  )[0];
+}
+
+/** The schedule said right after the drug, unless that may be an old or mistaken one. */
+function ownSchedule({
+  finding,
+  lines,
+  written,
+  said,
+}: Held): string | undefined {
+  const isUnsettled =
+    written.directions.includes('then') ||
+    SECOND_THOUGHT.test(textIn(lines, around(finding, 2, 2))) ||
+    said.some(
+      ({ asked, intent }) =>
+        asked || (movesDose(written.action) && intent !== written.action),
+    );
+  return isUnsettled
+    ? undefined
+    : schedulesIn(said.map(({ directions }) => directions).join(' '))[0];
+}
+
+/** A drug is taken as often as was said. */
+export const checkFrequency = forEachDrug((held) => {
+  const { finding, lines, written } = held;
+  const times = WRITTEN_TIMES.exec(written.directions)?.[0];
+  if (!times || !written.drug) return undefined;
+  const schedule = times.replace('once ', '');
+  const spoken = correctedSchedule(held) ?? ownSchedule(held);
+  const heard = spoken
+    ? [spoken]
+    : schedulesIn(textIn(lines, around(finding, 2, 2)));
+  if (heard.includes(schedule)) return undefined;
+
+  const doubt = `"${times}" was not heard for ${written.name}.`;
+  // With no schedule said at all, a "daily" was only assumed.
+  const isAssumed =
+    schedule === 'daily' && schedulesIn(textIn(lines, finding)).length === 0;
+  if (!spoken && !isAssumed) return { doubt };
+  const { end } = written.drug;
+  const rest = finding.text
+    .slice(end)
+    .replace(` ${times}`, spoken ? ` ${spoken}` : '');
+  return {
+    doubt,
+    mend: [{ ...finding, text: finding.text.slice(0, end) + rest }],
+  };
+});

@@ -1,0 +1,111 @@
+import type { Finding, Line } from '../../findings/finding';
+import { namesProblem } from '../../findings/format';
+import { namesDisease, namings, qualifiersIn } from '../talk/namings';
+import { isClinician, linesIn, textIn } from '../talk/passage';
+import { unsaidParts, type UnsaidPart } from '../talk/unsaid';
+import { CONDITIONS, findTerms, otherWords, termsIn } from '../terms';
+import { spliced, wordsOf } from '../words';
+import type { Check, Fault } from './fault';
+
+type NameCheck = (
+  name: string,
+  finding: Finding,
+  lines: Line[],
+) => Fault | undefined;
+
+const VERDICT =
+  /^(?!(?:little|bit|lot|good|mild|big)\b)([^,.;]+?)(?:(?: (?=from )|, )(.+)|\.)$/i;
+
+/** "That blister is a cold sore" may come headed with the blister. */
+const headedBySymptom: NameCheck = (name, finding, lines) => {
+  const [, verdict, remark = ''] = VERDICT.exec(finding.text) ?? [];
+  if (
+    !verdict ||
+    finding.kind !== 'diagnosis' ||
+    termsIn(name, ...CONDITIONS).length > 0
+  )
+    return undefined;
+  const talk = textIn(lines, finding).toLowerCase();
+  const links = [
+    'is a',
+    'is an',
+    ...(termsIn(verdict, ...CONDITIONS).length > 0 ? ['is'] : []),
+  ];
+  if (!links.some((link) => talk.includes(` ${link} ${verdict.toLowerCase()}`)))
+    return undefined;
+  return {
+    doubt: `It was called ${verdict}.`,
+    mend: [{ ...finding, problem: verdict, text: remark }],
+  };
+};
+
+/** What the clinician said where the name has an unheard word. */
+function spokenName(
+  name: string,
+  unsaid: UnsaidPart,
+  talk: string,
+): string | undefined {
+  const conditions = termsIn(talk, ...CONDITIONS);
+  const garbled = conditions.find(({ start }) =>
+    name
+      .toLowerCase()
+      .startsWith(talk.slice(start, start + 3).toLowerCase(), unsaid.start),
+  );
+  if (garbled) return name.slice(0, unsaid.start) + garbled.term.name;
+
+  const [next] = wordsOf(name.slice(unsaid.end));
+  const words = wordsOf(talk);
+  const before = words[words.findIndex(({ stem }) => stem === next?.stem) - 1];
+  const word = talk.slice(before?.start ?? 0, before?.end ?? 0).toLowerCase();
+  if ((word.length > 1 || word === 'a') && name[unsaid.end] === ' ') {
+    const isQualifier =
+      otherWords(word).length > 0 && !name.toLowerCase().includes(word);
+    return spliced(name, unsaid, isQualifier ? word : '');
+  }
+  const [only, another] = new Set(conditions.map(({ term }) => term));
+  return another ? undefined : only?.name;
+}
+
+const unheardName: NameCheck = (name, finding, lines) => {
+  const words = ({ start, end }: UnsaidPart) => name.slice(start, end);
+  const unsaid = unsaidParts(name, finding, lines).find(
+    (part) => !part.elsewhere && namesDisease(words(part)),
+  );
+  if (!unsaid) return undefined;
+  const doubt = `"${words(unsaid)}" was not heard.`;
+  const cited = linesIn(lines, finding).flatMap(([at, { text }]) =>
+    isClinician(lines, at) ? text : [],
+  );
+  const problem = spokenName(name, unsaid, cited.join('\n'));
+  if (!problem || problem === name) return { doubt };
+  const text = finding.text.replace(name.toLowerCase(), () =>
+    problem.toLowerCase(),
+  );
+  return { doubt, mend: [{ ...finding, problem, text }] };
+};
+
+const lostQualifiers: NameCheck = (name, finding, lines) => {
+  const [term] = findTerms(name);
+  if (term?.start !== 0 || term.end < name.length) return undefined;
+  const said = namings(name, lines, finding).find(({ named }) => named);
+  const qualifiers =
+    said && qualifiersIn(lines[said.index]?.text.slice(0, said.start) ?? '');
+  if (!qualifiers) return undefined;
+  const problem =
+    qualifiers + (/^[A-Z][a-z]/.test(name) ? name.toLowerCase() : name);
+  return {
+    doubt: `It was called ${problem}.`,
+    mend: [{ ...finding, problem }],
+  };
+};
+
+/** A problem is named in words that were said, with the qualifiers said of it. */
+export const checkProblemName: Check = (finding, lines) => {
+  const { kind, problem } = finding;
+  if (!namesProblem(kind) || !problem) return undefined;
+  return (
+    headedBySymptom(problem, finding, lines) ??
+    unheardName(problem, finding, lines) ??
+    lostQualifiers(problem, finding, lines)
+  );
+};

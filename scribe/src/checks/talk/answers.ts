@@ -1,0 +1,53 @@
+import type { Line } from '../../findings/finding';
+import { isQuestion } from '../context';
+import { textIn, type Span } from './passage';
+
+export const NEGATIVE =
+  /\b(?:no+|nope|nah|nada|nobody|not|never|none|neither|nothing|negative|zero|0(?![.\d]\d)|without|uh[- ]uh|mm[- ]mm|nuh|\w+n't|dont|havent|didnt|cant|cannot|den(?:y|ies|ied))\b/i;
+export const ALL_WELL =
+  /\b(?:fine|normal(?:ly)?|okay|ok|good|great|well|all right|alright|clear|same|steady|stable|regular|perfect|healthy|wish|gone)\b/i;
+const YES =
+  /^\W*(?:(?:oh|well|so|mm|hmm|i mean|actually|honestly|now that you mention it)\W+)*(?:yes|yeah|yep|yup|uh[- ]huh|mm-?hmm?|i do|i have|i did|i am|a (?:little|bit|lot|few|couple)|some(?:times)?|kind of|kinda|sort of|definitely|occasionally|once|twice|all the time|\d+)\b(?!n't| not| no\b| never)/i;
+export const PLAIN_NO =
+  /(?:^|[\n,.] ?)(?:no|nope|nah|none|nothing|neither|never|not really|not at all|uh[- ]uh|nuh[- ]uh|mm[- ]mm)(?:[,.\n]|$| of)/i;
+const LONGEST_QUESTION = 4;
+
+/** The other speaker's next turn, after any further questions. */
+export function answerTo(lines: Line[], index: number): Span | undefined {
+  const asking = lines[index];
+  const isAsker = (line?: Line) =>
+    asking?.role === 'unknown'
+      ? line?.utterance === asking.utterance && isQuestion(line.text)
+      : line?.role === asking?.role;
+  let first = index + 1;
+  // A short answer often lands in the asker's own turn.
+  while (
+    isAsker(lines[first]) &&
+    !/^(?:no|nope|yes)\b/i.test(lines[first]?.text ?? '')
+  )
+    first++;
+  if (first >= lines.length || first - index > LONGEST_QUESTION)
+    return undefined;
+  let last = first;
+  while (
+    last - first < LONGEST_QUESTION &&
+    !isAsker(lines[first]) &&
+    lines[last + 1]?.role === lines[first]?.role
+  )
+    last++;
+  return { first, last };
+}
+
+/** Empty when there was no answer. */
+export function answerText(lines: Line[], index: number): string {
+  const span = answerTo(lines, index);
+  return span ? textIn(lines, span) : '';
+}
+
+export function isYes(answer: string): boolean {
+  return YES.test(answer) && !PLAIN_NO.test(answer);
+}
+
+export function isNo(answer: string): boolean {
+  return PLAIN_NO.test(answer.split('\n')[0] ?? '') && !YES.test(answer);
+}
