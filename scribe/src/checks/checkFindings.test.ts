@@ -123,6 +123,11 @@ describe('a wrong finding is repaired', () => {
       'Cluster headaches',
     ],
     [
+      'D You have left tennis elbow. | > 1 diagnosis [Left tennis elbow]',
+      'diagnosis',
+      'Left tennis elbow',
+    ],
+    [
       'D You have type 2 diabetes. | > 1 diagnosis [Diabetes]',
       'diagnosis',
       'Type 2 diabetes',

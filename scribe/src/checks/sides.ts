@@ -1,4 +1,4 @@
-import { termsIn } from './terms';
+import { findTerms, termsIn } from './terms';
 
 export type Side = 'left' | 'right' | 'bilateral';
 
@@ -18,7 +18,9 @@ const OTHER_SENSE_AFTER =
   /^(?: (?:here|there|now|away|then|after\w*|before|when|where|about|around|at|on|in|into|over|under|up|down|off|out|through|back\b(?! pain)|next|by|behind|below|above|to|for|so|yeah|okay|thing|way|dose|time|direction|track|amount|medic\w+|it|me|him|her|them|a|an|the|my|your|this|that|work|home|school|alone|untreated|i|you|we)\b|[- ]hand(?:ed|[- ]dominant))/i;
 const NEVER_A_SIDE =
   /^(?: (?:thing|way|dose|time|direction|track|amount|place|call|medic\w+)\b|[- ]hand(?:ed|[- ]dominant))/i;
-const SITE_REACH = 24;
+const LEAVES = /\b(?:i|he|she|they|we|\d+|pills|refills|none|nothing) $/i;
+const MEANS_CORRECT = /(?:'s|'re|\b(?:is|not|feel|look|sound)s?) $/i;
+const SITE_REACH = 28;
 
 function siteBeside(text: string, start: number, end: number): string | null {
   const [ahead = ''] = text
@@ -34,35 +36,44 @@ function siteBeside(text: string, start: number, end: number): string | null {
   return site?.term.name ?? (/^ ear/.test(ahead) ? 'ear' : null);
 }
 
+function namesSide(word: string, before: string, after: string): boolean {
+  if (NEVER_A_SIDE.test(after) || /\ball $/i.test(before)) return false;
+  if (POINTS_TO_SIDE.test(before) || after.startsWith("'s")) return true;
+  if (OTHER_SENSE_AFTER.test(after)) return false;
+  const isCorrection = /\b(?:sorry|i mean|wait),? $/i.test(before);
+  const qualifiesTerm = findTerms(after.slice(0, SITE_REACH))[0]?.start === 1;
+  if (isCorrection || qualifiesTerm) return true;
+  const goesOn = /^[- ]\p{L}/u.test(after);
+  if (word === 'left')
+    return (
+      !LEAVES.test(before) && (goesOn || !/\b(?:has|have|is) $/i.test(before))
+    );
+  // "17 right, 24 left".
+  return (
+    (goesOn && !MEANS_CORRECT.test(before)) ||
+    (/\d $/.test(before) && after.startsWith(','))
+  );
+}
+
 /** Each word that names a side of the body. "Right" is mostly something else. */
 export function findSides(text: string): SideMention[] {
-  return [...text.matchAll(SIDE_WORD)].flatMap(({ 0: written, index }) => {
-    const word = written.toLowerCase();
-    const end = index + word.length;
-    const [before, after] = [text.slice(0, index), text.slice(end)];
-    if (NEVER_A_SIDE.test(after) || /\ball $/i.test(before)) return [];
-    const isOtherSense = OTHER_SENSE_AFTER.test(after);
-    const site = isOtherSense ? null : siteBeside(text, index, end);
-    const place = { site, start: index, end };
-    if (word !== 'left' && word !== 'right') {
+  return [...text.matchAll(SIDE_WORD)].flatMap(
+    ({ 0: written, index: start }) => {
+      const word = written.toLowerCase();
+      const end = start + word.length;
+      const after = text.slice(end);
+      const site = OTHER_SENSE_AFTER.test(after)
+        ? null
+        : siteBeside(text, start, end);
+      if (word === 'left' || word === 'right') {
+        return namesSide(word, text.slice(0, start), after)
+          ? { side: word, site, start, end }
+          : [];
+      }
       const isSide = word !== 'both' || site || /^ sides\b/.test(after);
-      return isSide ? { side: 'bilateral' as const, ...place } : [];
-    }
-    const standsAlone =
-      word === 'left'
-        ? !/\b(?:i|he|she|they|we|has|have|is|\d+|pills|refills|none|nothing) $/i.test(
-            before,
-          )
-        : /^[- ]\p{L}/u.test(after) &&
-          !/(?:'s|'re|\b(?:is|not|feel|look|sound)s?) $/i.test(before);
-    const isSide =
-      POINTS_TO_SIDE.test(before) ||
-      after.startsWith("'s") ||
-      (/\b(?:sorry|i mean|wait),? $/i.test(before) && !isOtherSense) ||
-      (word === 'right' && /\d $/.test(before) && after.startsWith(',')) ||
-      (!isOtherSense && standsAlone);
-    return isSide ? { side: word, ...place } : [];
-  });
+      return isSide ? { side: 'bilateral' as const, site, start, end } : [];
+    },
+  );
 }
 
 export function sidesOf(text: string): Set<Side> {

@@ -16,6 +16,8 @@ const LEAVES_OUT =
 const NO_RELIEF = /\b(?:(?:without|no) (?:\w+ )?relief|(?:did|does) not help)/;
 const HELPED =
   /(?<!\b(?:but|still|barely|hardly)\b.*)\b(?:help|work)(?:s|ed)\b(?!.*(?:\?|\bbut\b))/i;
+const ACKNOWLEDGEMENT =
+  /^(?:(?:okay|ok|good|great|all ?right|well|perfect)\b\W*)+/i;
 const PUTS_OFF = /\b(?:rather|pass|skip|later|think about)\b/i;
 const BARE_NO = /^(?:(?:no|nope|none|never|not at all|and)\b\W*)+$/i;
 
@@ -35,7 +37,13 @@ export const checkDenial: Check = (finding, lines) => {
   const { kind, text, confidence } = finding;
   if (['diagnosis', 'suspected', 'reasoning'].includes(kind)) return undefined;
   if (kind === 'plan' && confidence >= DOUBTFUL) return undefined;
-  if (!addsDenial(text, textIn(lines, around(finding, 0, 1)))) return undefined;
+  // The clinician's "okay" after a question is no answer to it.
+  const near = linesIn(lines, around(finding, 0, 1)).map(([at, line]) =>
+    kind === 'negative' && isClinician(lines, at)
+      ? line.text.replace(ACKNOWLEDGEMENT, '')
+      : line.text,
+  );
+  if (!addsDenial(text, near.join('\n'))) return undefined;
   const own = kind === 'negative' ? undefined : inOwnWords(finding, lines);
   return { doubt: 'No denial was heard.', mend: own ? [own] : [] };
 };

@@ -85,7 +85,10 @@ function worstPart(
   share: number,
 ) {
   const invented = unsaid.filter(({ elsewhere }) => !elsewhere);
-  const clinical = invented.find((part) => part.clinical);
+  // A denial is of what was asked just then, whatever was said elsewhere.
+  const clinical = (kind === 'negative' ? unsaid : invented).find(
+    (part) => part.clinical,
+  );
   if (confidence >= UNSURE)
     return DISPENSABLE.includes(kind) ? undefined : clinical;
   if (confidence >= GUESSED)

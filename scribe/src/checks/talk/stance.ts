@@ -35,6 +35,9 @@ const LONGEST_PLAIN_ANSWER = 12;
 /** "When did the pain start?" takes the pain as given. */
 const OPEN_QUESTION =
   /^(?!.*\bany\b).*\b(?:when|where|how (?!about)\w+|i see you)\b/i;
+/** "Just chills" denies a fever; "just at night" does not. */
+const ONLY_ANOTHER =
+  /^\W*(?:just|only) (?!(?:when|if|at|in|on|from|with|after|a (?:little|bit)|once|sometimes)\b)/i;
 const SINGLED_OUT =
   /\b(?:just|only|but|except|(?:i|s?he) (?:did|do|does)(?!n| not))\b[^,]*$/i;
 
@@ -96,7 +99,7 @@ function answered(
   if (!NEGATIVE.test(answer)) {
     if (isYes(answer)) return [others.length > 0 ? 'unclear' : 'present'];
     return [
-      ALL_WELL.test(answer) || /^\W*(?:just|only)\b/i.test(answer)
+      ALL_WELL.test(answer) || ONLY_ANOTHER.test(answer)
         ? 'maybeAbsent'
         : 'unanswered',
     ];

@@ -108,13 +108,7 @@ function joinedClauses(clauses: Clause[]): Clause[] {
         : clause.predicate;
       last.predicate += `${verb && added !== clause.predicate ? ', as well as' : ' and'} ${added}`;
       last.facts.push(...clause.facts);
-    } else {
-      const isRepeat =
-        clause.subject.startsWith('The ') &&
-        last?.subject === clause.subject &&
-        !last.facts[0]?.doubt;
-      result.push(isRepeat ? { ...clause, subject: 'It' } : clause);
-    }
+    } else result.push(clause);
   }
   return result;
 }
@@ -123,8 +117,15 @@ function joinedClauses(clauses: Clause[]): Clause[] {
 function prose(facts: CheckedFact[], pronoun: Pronoun): Sentence[] {
   let reports = 0;
   let mentions = 0;
-  return joinedClauses(facts.map(toClause)).map((clause) => {
-    const { subject, facts: stated } = clause;
+  return joinedClauses(facts.map(toClause)).map((clause, at, clauses) => {
+    const { facts: stated } = clause;
+    // A marked sentence may be removed, so no "it" leans on one.
+    const previous = clauses[at - 1];
+    const isRepeat =
+      clause.subject.startsWith('The ') &&
+      previous?.subject === clause.subject &&
+      !previous.facts[0]?.doubt;
+    const subject = isRepeat ? 'It' : clause.subject;
     if (subject !== PATIENT) {
       return sentence(
         asSentence(`${subject} ${clause.predicate}`.trim()),
