@@ -17,6 +17,7 @@ import { findDictation } from './dictations/dictationRows';
 import { takeHeard } from './dictations/dictationText';
 import { takeHandlers } from './dictations/takeHandlers';
 import { documentHandlers } from './documents/documentHandlers';
+import { reviewWarmUp } from './codes/warmUp';
 import { createEmr, syncLinks } from './emr/emr';
 import type { Handlers } from './http/handler';
 import type { Log } from './log';
@@ -154,6 +155,7 @@ export function createServices(foundation: Foundation) {
     work,
     expiredRowSweeper(db, log),
     new TableUpdates(terminology, settings, log),
+    reviewWarmUp(),
   ];
 
   return { ...shared, handlers, pages, background };

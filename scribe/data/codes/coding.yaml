@@ -5,7 +5,7 @@
 symptoms: R M25.4 M25.5 M25.6 M54.2 M54.5 M54.6 M54.9 M79.1 M79.6 M62.8 H53 H54.7 H57.1 H91.9 H92 H93.1 J02.9 J34.89 K59.00 K62.5 K92.0 K92.1 K08.89 N50.81 N63 N64.4 N64.5 N89.8 N91.2 N92.0 N92.6 N93.9 N94.6 N95.0 L29.9 L65.9 L98.9 G47.00 G47.9 S09.90 S49.9 S69.9 S89.9 S99.9
 
 # Encounters, and wounds in plain view, that the reason for the visit names.
-encounters: L89 L97 Z00 Z01 Z02 Z23 Z30 Z31 Z34 Z39 Z48 Z71.84
+encounters: L89 L97 S00 S01 S40 S41 S50 S51 S60 S61 S70 S71 S80 S81 S90 S91 T2 Z00 Z01 Z02 Z23 Z30 Z31 Z34 Z39 Z48 Z71.84
 
 # A symptom, and the diagnoses of which it is a routine part. Pain, swelling and
 # unnamed injury are also dropped beside a diagnosis of the same region.
@@ -72,6 +72,7 @@ combinations:
   - { has: J44.9, with: J44.1, drop: J44.9 }
   - { has: J45.909, with: J45.901 J45.2 J45.3 J45.4 J45.5, drop: J45.909 }
   - { has: K21.9, with: K20.90, drop: K21.9 K20.90, add: K21.00 }
+  - { has: M19.90, known: M16 M17 M18 M19.0, drop: M19.90 }
   - { has: M17.11, with: M17.12, drop: M17.1, add: M17.0 }
   - { has: M16.11, with: M16.12, drop: M16.1, add: M16.0 }
   - { has: M54.5, with: M54.30, drop: M54.5 M54.3, add: M54.40 }

@@ -40,6 +40,9 @@ const NOT_OWN: Fact['kind'][] = [
   'reasoning',
 ];
 
+const OF_LATE =
+  /\b(?:now|lately|recently|again|th(?:is|e past) (?:week|month))\b/i;
+
 export function recordedAllergies(items: HistoryItem[]) {
   return items.flatMap((item) =>
     readAllergies([listItemFact('allergies', item.text)]).map((allergy) => ({
@@ -102,7 +105,7 @@ export function findStated<T extends Statement>(
       held.conditional ||
       (held.uncertain && mustBeSure) ||
       (held.other && !ofAnyone) ||
-      (held.past && mustBeCurrent);
+      (held.past && mustBeCurrent && !OF_LATE.test(statement.text));
     if (!isNotSo) return { ...statement, said };
   }
   return undefined;

@@ -4,6 +4,7 @@ import { whose } from '../checks/talk/whose';
 import type { Patient, Statement } from './patient';
 
 const OF_ONESELF = /\b(?:I|my|me|s?he|his|her)\b/i;
+const BY_COMPANION = /\b(?:s?he|his|her)\b/i;
 
 /** What is said in passing is just what a note is most likely to lack. */
 export function spokenOfPatient(
@@ -12,7 +13,8 @@ export function spokenOfPatient(
 ): Statement[] {
   return lines.flatMap(({ role, text, utterance }, at) => {
     const match = role !== 'clinician' && words.exec(text);
-    if (!match || !OF_ONESELF.test(text) || isQuestion(text)) return [];
+    const subject = role === 'other' ? BY_COMPANION : OF_ONESELF;
+    if (!match || !subject.test(text) || isQuestion(text)) return [];
     const end = match.index + match[0].length;
     const isOwn = !whose(lines, at, match.index, end) && !isCommand(lines, at);
     return isOwn ? { text, evidence: [utterance] } : [];

@@ -13,6 +13,8 @@ const PURPOSE =
   /\b(?:for|to (?:evaluate|assess|treat|follow|monitor)) (?:the |that |this )?/i;
 const WORK_UP = /^(?:order|refer|schedule)\b/i;
 const TREATMENT = /^(?:start|continue|refill|increase|decrease)\b/i;
+const DIAGNOSING =
+  /^(?:you|s?he|it|this|that|the baby)(?:['’](?:s|ve|re)| (?:have|has|is|broke|tore|pulled|sprained))\b/i;
 const SUREST_FIRST: FactKind[][] = [
   ['reason', 'result', 'exam'],
   ['story', 'history', 'social', 'allergy', 'reasoning', 'plan'],
@@ -75,15 +77,17 @@ function isReturnedTo({ tokens }: Match, fact: Fact, visit: Visit): boolean {
   );
 }
 
+function isNamedDisease({ rows, term, tokens }: Match): boolean {
+  const isTechnical = tokens.some(
+    ({ start, end }) => end - start >= TECHNICAL_LETTERS,
+  );
+  return isDisease(rows[0]) && (term.isOurs || isTechnical);
+}
+
 function takenUpMatches(fact: Fact, visit: Visit): Match[] {
   const { kind, text } = fact;
   const diseasesIn = (words: string) =>
-    matchesOf(words, visit).filter(
-      ({ rows, term, tokens }) =>
-        isDisease(rows[0]) &&
-        (term.isOurs ||
-          tokens.some(({ start, end }) => end - start >= TECHNICAL_LETTERS)),
-    );
+    matchesOf(words, visit).filter(isNamedDisease);
   if (kind === 'plan') return purposeMatches(text, visit);
   if (kind === 'result') {
     return diseasesIn(text).filter((match) => isReturnedTo(match, fact, visit));
@@ -137,10 +141,10 @@ function spokenCodes(visit: Visit): Coded[] {
       .filter((sentence) => sentence.endsWith('.'))
       .flatMap((sentence) => {
         const matches = matchesOf(sentence, visit).filter(
-          ({ rows, term }) =>
-            term.isOurs &&
-            isDisease(rows[0]) &&
-            term.words.some((word) => subjects.has(word)),
+          (match) =>
+            isNamedDisease(match) &&
+            (DIAGNOSING.test(sentence) ||
+              match.term.words.some((word) => subjects.has(word))),
         );
         const source = {
           basis: `"${sentence}"`,

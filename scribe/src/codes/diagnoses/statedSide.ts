@@ -46,15 +46,15 @@ export function statedSide(
   const sidesOf = (texts: string[], isSubject = false) =>
     new Set(texts.flatMap((text) => sidesIn(text, { words: own, isSubject })));
   const said = sidesOf(about, true);
-  if (said.size > 0) return said.size === 1 ? [...said][0] : undefined;
+  if (said.size === 1) return [...said][0];
 
   const abnormal = textsOf('exam', 'result')
     .flatMap((text) => text.split(/;|, (?=(?:the )?(?:left|right))/i))
     .filter((text) => !NORMAL.test(text));
   for (const texts of [abnormal, textsOf('reason'), textsOf('story', 'plan')]) {
-    const [side, other] = sidesOf(texts);
-    const isRoutine = texts === abnormal && side === 'bilateral';
-    if (side && !other && !isRoutine) return side;
+    const sides = sidesOf(texts);
+    if (texts === abnormal) sides.delete('bilateral');
+    if (sides.size === 1) return [...sides][0];
   }
   return undefined;
 }

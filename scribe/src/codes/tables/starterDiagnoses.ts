@@ -9,7 +9,7 @@ import {
 } from './diagnosisTable';
 
 /** The fiscal years that the starter table was checked against. */
-export const STARTER_YEARS = { first: 2026, last: 2027 };
+const STARTER_YEARS = { first: 2026, last: 2027 };
 
 /** Only the long bones' titles tell closed fractures from open ones later on. */
 function encounterWordings({ code, label }: Row): string[] {
@@ -84,7 +84,7 @@ function spelledOut(name: string): string[] {
     );
 }
 
-const termsByFirstWord = lazy(() => {
+export const termsByFirstWord = lazy(() => {
   const index = new Map<string, Term[]>();
   for (const { rows, names } of entries()) {
     const codes = rows.map(({ code }) => code);
