@@ -1,6 +1,7 @@
 import { splitSentences } from '@chartwren/core';
 import { isQuestion } from '../checks/context';
 import { isClinician } from '../codes/diagnoses/asserted';
+import type { DrugName } from '../drugs/drugTable';
 import { findDrugs } from '../drugs/lexicon';
 import { covers } from '../note/reading/currentDrugs';
 import type { Patient, Statement } from './patient';
@@ -34,21 +35,28 @@ export function names(text: string, { drug }: Taken): boolean {
   return findDrugs(text).some((mention) => covers(mention, drug));
 }
 
-/** What the clinician said or wrote around each mention of a drug. */
-export function passagesOn(patient: Patient, { drug }: Taken): string[] {
+/** Many rules ask, and a long visit is slow to search. */
+const passages = new WeakMap<Patient, { drug: DrugName; text: string }[]>();
+
+function readPassages(patient: Patient) {
   const typed = patient.reading.facts
     .filter(({ evidence }) => evidence.length === 0)
     .map(({ text }) => text);
-  return [clinicianTalk(patient), typed.join(' ')].flatMap((text) =>
-    findDrugs(text)
-      .filter((mention) => covers(mention, drug))
-      .map(({ start, end }) =>
-        text.slice(
-          Math.max(0, start - REACH_CHARACTERS),
-          end + REACH_CHARACTERS,
-        ),
-      ),
+  return [clinicianTalk(patient), typed.join(' ')].flatMap((talk) =>
+    findDrugs(talk).map((drug) => {
+      const from = Math.max(0, drug.start - REACH_CHARACTERS);
+      return { drug, text: talk.slice(from, drug.end + REACH_CHARACTERS) };
+    }),
   );
+}
+
+/** What the clinician said or wrote around each mention of a drug. */
+export function passagesOn(patient: Patient, taken: Taken): string[] {
+  const all = passages.get(patient) ?? readPassages(patient);
+  passages.set(patient, all);
+  return all
+    .filter(({ drug }) => covers(drug, taken.drug))
+    .map(({ text }) => text);
 }
 
 /** Whether the clinician weighed a drug against whatever `namesOther` finds. */

@@ -73,24 +73,22 @@ function overlapOf([a, b]: Pair): string | undefined {
 }
 
 /** "Ibuprofen or naproxen" in one breath is a choice, and a shot is given once. */
-function areAlternatives([a, b]: Pair): boolean {
+function areAlternatives({ utterances }: Patient, [a, b]: Pair): boolean {
   const isOnce = [a, b].some(({ fact }) =>
     /^(?:administered|performed)/i.test(fact?.text ?? ''),
   );
-  const isEither =
-    a.evidence.some((index) => b.evidence.includes(index)) &&
-    !(a.dose && b.dose);
+  const together = a.evidence
+    .filter((index) => b.evidence.includes(index))
+    .map((index) => utterances[index]?.text);
+  const wordings = a.fact === b.fact ? [a.fact?.text, ...together] : together;
   return (
-    isOnce ||
-    (isEither &&
-      a.isNew === b.isNew &&
-      a.drug.ingredients.length + b.drug.ingredients.length === 2)
+    isOnce || wordings.some((text) => / (?:or|like|such as) /.test(text ?? ''))
   );
 }
 
 function duplicate(patient: Patient, pair: Pair): Flag | undefined {
   const isNamed = pair.every(({ drug }) => drug.kind !== 'class');
-  const overlap = isNamed && !areAlternatives(pair) && overlapOf(pair);
+  const overlap = isNamed && !areAlternatives(patient, pair) && overlapOf(pair);
   if (!overlap || wasDiscussed(patient, pair, REPLACES)) return undefined;
   const rest = `${overlap}, which is duplicate therapy; stop one or confirm that both are meant`;
   return flag('duplicate', pair, ' and ', rest);

@@ -1,14 +1,14 @@
-import type { ListName, Note } from '@chartwren/core';
+import type { Fact, ListName, Note } from '@chartwren/core';
+import dayjs from 'dayjs';
+import { termsIn } from '../checks/terms';
+import { isAmong } from '../drugs/drugTable';
 import { NO_HISTORY, type HistoryItem, type PatientHistory } from '../history';
 import { covers, drugKey } from '../note/reading/currentDrugs';
 import { readDrugActions } from '../note/reading/drugActions';
 import { readProblems } from '../note/reading/problems';
 import { standingFacts } from '../note/standingFacts';
-import { termsIn } from '../checks/terms';
-import { isAmong } from '../drugs/drugTable';
 import { spokenResults } from './results';
 import { productNamed } from './takenDrugs';
-import dayjs from 'dayjs';
 
 interface DatedNote {
   note: Note;
@@ -18,10 +18,12 @@ interface DatedNote {
 const COURSE = /\bfor (\d+) (?:more )?(day|week|month)s?\b/i;
 const ALWAYS_A_COURSE = [
   'antibiotic',
+  'fluconazole',
   'oseltamivir',
   'nirmatrelvir',
   'benzonatate',
 ];
+const DAYS_IN: Record<string, number> = { day: 1, week: 7, month: 30 };
 const DAYS = { course: 30, passingProblem: 90, pregnancy: 280 };
 
 function drugIdentity(text: string): string {
@@ -38,8 +40,7 @@ function lastDay(list: ListName, { text, date }: HistoryItem) {
   const after = (days: number) => dayjs(date).add(days, 'day');
   if (list === 'medications') {
     const [, count, unit] = COURSE.exec(text) ?? [];
-    if (unit && unit !== 'month')
-      return after(Number(count) * (unit === 'week' ? 7 : 1));
+    if (unit) return after(Number(count) * (DAYS_IN[unit.toLowerCase()] ?? 1));
     const drug = productNamed(text);
     return drug && isAmong(drug, ALWAYS_A_COURSE) ? after(DAYS.course) : null;
   }
@@ -50,7 +51,7 @@ function lastDay(list: ListName, { text, date }: HistoryItem) {
 }
 
 /** What a later note takes off each list. Absence alone removes nothing. */
-function endsEntry(note: Note, facts: ReturnType<typeof standingFacts>) {
+function endsEntry(note: Note, facts: Fact[]) {
   const ended = readDrugActions(facts).filter(
     ({ action, fact }) =>
       ['stop', 'avoid', 'past'].includes(action) && fact.kind !== 'story',

@@ -7,16 +7,14 @@ import { conditionCautions } from './conditionCautions';
 import { contradictions } from './contradictions';
 import { doseCautions } from './doseCautions';
 import { drugPairCautions } from './drugPairCautions';
+import { familyScreening } from './familyScreening';
 import type { Flag } from './insight';
-import {
-  familyScreening,
-  sideEffects,
-  skippedOverCost,
-  unansweredQuestions,
-} from './looseEnds';
 import { missingMonitoring, unplannedResults } from './monitoring';
 import { patientOf, type PatientSource } from './patient';
 import { redFlags } from './redFlags';
+import { sideEffects } from './sideEffects';
+import { skippedOverCost } from './skippedOverCost';
+import { unansweredQuestions } from './unansweredQuestions';
 import { identifyDrug, unlistedDrugs } from './unlistedDrugs';
 
 /** In order of importance. */
