@@ -40,11 +40,14 @@ function diagnoses({ q, date }: CodeSearch, terminology: Terminology): Row[] {
       ? terminology.imported.search(source, beginningsOf(q), 4 * MOST_RESULTS)
       : []),
   ];
-  const isLater = ({ label }: Row) => Number(/subsequent|sequela$/.test(label));
+  // A later phase of an injury goes last; a title that opens as typed, first.
+  const rank = ({ label }: Row) =>
+    2 * Number(/subsequent|sequela$/.test(label)) -
+    Number(label.toLowerCase().startsWith(q.toLowerCase()));
   return [
     ...(isCode ? table.rowsUnder(withDot(typed)) : []),
     ...meant,
-    ...byWords.sort((a, b) => isLater(a) - isLater(b)),
+    ...byWords.sort((a, b) => rank(a) - rank(b)),
   ];
 }
 

@@ -1,18 +1,13 @@
 import type { Fact } from '@chartwren/core';
 import type { DiagnosisTable } from '../tables/diagnosisTable';
 import { assertedTokens } from './asserted';
+import { clausesNaming } from './clauses';
 import { isStatus, isSymptom } from './codingRules';
 import { distinctMatches, isCause, matchesIn, type Match } from './matchTerms';
 import { narrowed } from './narrow';
 import type { Details } from './pickCode';
 import { statedSide } from './statedSide';
-import {
-  isQualifier,
-  isTelling,
-  tokensOf,
-  wordsOf,
-  type Token,
-} from './vocabulary';
+import { isQualifier, tokensOf, type Token } from './vocabulary';
 
 /** A condition as the note names it, with all that may add detail. */
 export interface Named {
@@ -32,8 +27,6 @@ const MOST_TOKENS = 80;
 
 /** The index has entries for everyday words too, such as "bends" and "crisis". */
 const LEAST_LETTERS = 8;
-
-const DESCRIBING: Fact['kind'][] = ['reason', 'history', 'exam', 'result'];
 
 const TURNS_TO_PLAN =
   /\b(?:let['’]?s|(?:i|we)(?:['’](?:ll|d)| will| want| wan na| wanna| need| should| can| recommend| would)|going to|gon ?na|go ahead)\b/i;
@@ -72,21 +65,6 @@ function stretchesAbout(name: Token[], spoken: string[]) {
     });
 }
 
-/** Where else the note names the condition, as a result or the history may. */
-function clausesNaming(name: Token[], facts: Fact[]): string[] {
-  const own = wordsIn(name).filter((word) => !isQualifier(word));
-  const needed = own.some(isTelling) ? own.filter(isTelling) : own;
-  return facts
-    .filter(({ kind }) => DESCRIBING.includes(kind))
-    .flatMap(({ text }) =>
-      text.split(/;|,(?! or )(?<!\b(?:no|not|without)\b.*)| and /i),
-    )
-    .filter((clause) => {
-      const words = wordsOf(clause);
-      return needed.every((word) => words.includes(word));
-    });
-}
-
 /** Whether `fuller` is the same condition as `base`, told in more detail. */
 function refines(fuller: Match, base: Match, near: string[]): boolean {
   const [from, to] = [base.rows[0], fuller.rows[0]];
@@ -109,7 +87,7 @@ export function codeName(named: Named, table: DiagnosisTable): Match[] {
   const direct = stretchesAbout(own, [...assessed, ...spoken]);
   const stretches = [
     ...direct,
-    ...stretchesAbout(own, clausesNaming(own, facts)),
+    ...stretchesAbout(own, clausesNaming(wordsIn(own), facts)),
   ];
   const described = assessed.flatMap((text) => assertedTokens(text));
   const all = [

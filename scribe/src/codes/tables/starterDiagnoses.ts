@@ -16,7 +16,7 @@ function encounterWordings({ code, label }: Row): string[] {
   if (!/fracture/i.test(label)) {
     return ['initial encounter', 'subsequent encounter', 'sequela'];
   }
-  const closed = /^S[578]2(?!\.52)/.test(code) ? 'closed ' : '';
+  const closed = /^S(?!52\.52)[578]2/.test(code) ? 'closed ' : '';
   return [
     'initial encounter for closed fracture',
     `subsequent encounter for ${closed}fracture with routine healing`,
