@@ -22,6 +22,8 @@ describe('a sound finding stands', () => {
     "D Don't stop the prednisone. | > 1 plan Continue prednisone.",
     'D The next patient is in room 2. She takes Zoloft. | > 1 medication Takes Zoloft.',
     'O Mom takes Aricept. | > 1 medication Takes Aricept.',
+    'D The lactulose has to go up to 30 mL. | > 1 plan Increase lactulose to 30 mL.',
+    'D No Percocet, ibuprofen 600 will do. | > 1 plan Start ibuprofen 600.',
     'D Hey computer, order a lipid panel. | > 1 plan Order lipid panel.',
   ])('%s', (script) => {
     const text = script.replace(/.*> \d+ \w+ /, '');

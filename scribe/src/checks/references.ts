@@ -111,8 +111,8 @@ export function withRefusals(claims: Claim[], lines: Line[]): Claim[] {
     const isExplained = claims.some(
       ({ text, first, last, doubt }) =>
         !doubt &&
-        text.startsWith('Declined') &&
-        first <= index &&
+        /^(?:Declined|Do not start)/.test(text) &&
+        first <= index + 2 &&
         index <= last + 1,
     );
     if (isExplained) return claim;

@@ -66,7 +66,7 @@ describe('a SOAP note', () => {
   it('tells the history as prose, from who and why to what was tried', () => {
     expect(subjective).toContain(
       'The patient is a 58-year-old male with a past medical history of hypertension who presents with left knee pain. ' +
-        'The pain began 3 days ago, after a hike. The pain is sharp and does not radiate. He tried ice.\n' +
+        'The pain began 3 days ago, after a hike. It is sharp and does not radiate. He tried ice.\n' +
         'Regarding hypertension, he checks it weekly.',
     );
   });

@@ -13,6 +13,8 @@ const ENDS_NAME =
   /^(?:[.,](?! (?:no\b|maybe|or\b|though|probably|right))| (?:on|in|of) (?:the|your|both) )/;
 /** "Ms." and "depressing" look like diseases to the table of terms. */
 const NOT_A_NAME = /^\w\w$|(?:ing|ed)$/;
+/** These are mostly said of a past reaction to a drug. */
+const REACTIONS = ['anaphylaxis', 'angioedema'];
 
 /** "That's acute sinusitis", or "your asthma is well controlled". */
 export const recoverDiagnoses = eachStatedTerm(
@@ -34,7 +36,9 @@ export const recoverDiagnoses = eachStatedTerm(
     const isNamed =
       DIAGNOSES.test(opening) &&
       ENDS_NAME.test(rest) &&
+      (opening !== '' || /^[A-Z]/.test(text)) &&
       !NOT_A_NAME.test(name) &&
+      !REACTIONS.includes(term.name) &&
       !known.some(({ kind }) => ['history', 'family'].includes(kind));
     if (!(isNamed || isAssessed) || known.some(({ problem }) => problem))
       return [];

@@ -135,10 +135,15 @@ function taken(heard: Heard, spoken: SpokenDrug): Recovered | undefined {
     first: isListed ? question.first : index,
     last: reply?.first ?? index,
   };
+  // A finding that runs on past this line may have heard the name put right.
+  const isPlain = !citing(heard.claims, index).some(
+    ({ kind, last }) => kind === 'medication' && last > span.last,
+  );
   return recovered(
     'medication',
     `${`Takes ${drug.spoken} ${directions}`.trim()}.`,
     span,
+    isPlain,
   );
 }
 

@@ -1,4 +1,5 @@
 import type { FactKind } from '@chartwren/core';
+import { isFiled } from '../../findings/format';
 import { only } from '../talk/passage';
 import { findQuantities } from '../talk/quantities';
 import { findTerms } from '../terms';
@@ -75,7 +76,11 @@ export const recoverPrecaution: Recovery = ({
       Math.abs(claim.last - index) <= 2 &&
       /\b(?:if|call|return|seek|report)/i.test(claim.text),
   );
-  if (isCharted) return [];
+  // Before any decision, "let me know if" belongs to the examination.
+  const isPlanning = claims.some(
+    ({ kind, last }) => isFiled(kind) && last <= index,
+  );
+  if (isCharted || (/^let/i.test(how) && !isPlanning)) return [];
   const verb =
     PRECAUTION_VERBS[how.toLowerCase().split(' ')[0] ?? ''] ?? 'Call';
   const reason = when

@@ -28,8 +28,9 @@ const TIMES_A_DAY: [string, RegExp][] = [
 const WRITTEN_TIMES =
   /(?<![\d-]|to |or |times |twice |once )\b(?:(?:once |twice |[34] times )?daily|every other day|(?:once )?weekly)\b/;
 
+const LATER_LINES = 6;
 const BARE_SCHEDULE =
-  /^\W*(?:(?:no|sorry|i meant?|it's|that's|make (?:it|that)|just|only)\W+)*(?:once|twice|\d times|every|weekly|daily)\b/i;
+  /^\W*(?:(?:no|god|oh|sorry|i meant?|it's|that's|make (?:it|that)|just|only)\W+)*(?:once|twice|\d times|every|weekly|daily)\b/i;
 
 function schedulesIn(talk: string): string[] {
   const words = talk.replaceAll('\n', ' ');
@@ -38,14 +39,19 @@ function schedulesIn(talk: string): string[] {
 
 /** "Once a day. No, sorry. Once a week." */
 function correctedSchedule(held: Held): string | undefined {
-  const last = held.said.at(-1);
-  const [, ...afterthoughts] = last
-    ? followedBy(held, last, 6).split(SECOND_THOUGHT)
-    : [];
-  const lines = afterthoughts.join('\n').split('\n');
-  return schedulesIn(
-    lines.findLast((line) => BARE_SCHEDULE.test(line)) ?? '',
-  )[0];
+  const { said, lines } = held;
+  const last = said.at(-1);
+  if (!last) return undefined;
+  const own = followedBy(held, last, LATER_LINES)
+    .split('\n')
+    .filter(
+      (_, at) => lines[last.index + at]?.role === lines[last.index]?.role,
+    );
+  const [, ...afterthoughts] = own.join('\n').split(SECOND_THOUGHT);
+  const correction = afterthoughts.findLast((words) =>
+    BARE_SCHEDULE.test(words),
+  );
+  return schedulesIn(correction?.replace(/^\W+/, '').split('\n')[0] ?? '')[0];
 }
 
 /** The schedule said right after the drug, unless that may be an old or mistaken one. */

@@ -163,7 +163,13 @@ function unitFault(held: Held): Fault | undefined {
 
   const said = same.find(({ unit }) => isSameFamily(unit, written.unit));
   if (said) {
-    if (same.length > 1 || (!isDose && words.test(talk))) return undefined;
+    if (
+      same.length > 1 ||
+      words.test(
+        isDose ? talk.slice(said.unitEnd).replace(/\d+ \w+/g, '') : talk,
+      )
+    )
+      return undefined;
     return { doubt, mend: [withValue(held, said, wording(talk, said))] };
   }
   if (!isDose || words.test(textIn(lines, around(finding, 3, 3))))

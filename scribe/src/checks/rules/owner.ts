@@ -129,7 +129,9 @@ export const checkOwner: Check = (finding, lines) => {
     return { doubt: 'The clinician may have said this of themselves.' };
   }
   if (kind === 'family') return familyFault(finding, lines);
-  if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text)) return undefined;
+  const isOwnWorry = /^(?:Asks|Worried|Concerned|Suspects)\b/.test(text);
+  if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text) || isOwnWorry)
+    return undefined;
   const owners = ownersOf(finding, lines);
   const [owner] = owners;
   if (!owner || !owners.every(Boolean)) return undefined;

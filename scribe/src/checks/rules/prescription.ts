@@ -20,10 +20,19 @@ const CONTRARY: Partial<Record<DrugVerb, Intent[]>> = {
   takes: ['past', 'rejected'],
 };
 
+/** The writer is overruled only by one of these; on weaker words it is marked. */
+const OUTRIGHT: Partial<Record<Intent, RegExp>> = {
+  stop: /\b(?:stop|discontinu)/i,
+  hold: /\bhold/i,
+  continue: /\b(?:continu|stay|keep)/i,
+  increase: /\b(?:increas|rais)/i,
+  decrease: /\b(?:decreas|lower|reduc)/i,
+  past: /\b(?:stopped|quit|finished|me off)/i,
+};
 const ENDING =
   /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|bin\b|instead|switch|swap|replac|chang|place\b|finish|end\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
 const ENDS_IT =
-  /(?<!(?:not|n't|never|if \w+|can|then) )\b(?:stop(?:ped|ping)?|discontinu\w+|quit|no more of|get rid of|(?:come|came|you|me|i'm|im) off(?: of)?|ditch|toss|gave up on)(?: taking| using)? (?:it|that|those|them|both)\b(?! if| when| after| before)|\bnot any ?more\b|\byour last (?:one|dose|pill)\b|\bnever (?:picked it up|filled it|started it|took it)/i;
+  /(?<!(?:not|n't|never|if \w+|can|could|should|might|to|then) )\b(?:stop(?:ped|ping)?|discontinu\w+|quit|no more of|get rid of|(?:come|came|you|me|i'm|im) off(?: of)?|ditch|toss|gave up on)(?: taking| using)? (?:it|that|those|them|both)\b(?! if| when| after| before)|\bnot any ?more\b|\byour last (?:one|dose|pill)\b|\bnever (?:picked it up|filled it|started it|took it)/i;
 const UP =
   /\b(?:increas|rais|up\b|upping|higher|doubl|bump|boost|more\b|stronger|add)/i;
 const DOWN =
@@ -66,8 +75,15 @@ function contraryFault(held: Held): Fault | undefined {
   const isReversal = ['stop', 'rejected', 'past'].includes(last.intent);
   if (!isReversal && own.some(({ intent }) => intent === written.action))
     return undefined;
-  if (last.index === finding.last) return rewritten(held, last.intent, last);
-  return finding.corrects
+  const line = lines[last.index]?.text ?? '';
+  if (
+    last.index === finding.last &&
+    OUTRIGHT[last.intent]?.test(line) &&
+    !NEGATIVE.test(line)
+  ) {
+    return rewritten(held, last.intent, last);
+  }
+  return finding.corrects && last.index < finding.last
     ? undefined
     : { doubt: `What was said of ${written.name} differs from this.` };
 }

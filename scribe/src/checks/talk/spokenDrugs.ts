@@ -47,7 +47,7 @@ const BEFORE = cues(
   [
     [
       'continue',
-      `${NOT} (?:stop|quit|skip|miss|change|increase|decrease|raise|lower|double|cut)\\w*`,
+      `${NOT} (?:stop|quit|skip|miss|change|increase|decrease|raise|lower|double|cut|go up|go down)\\w*`,
     ],
     [
       'past',
@@ -81,7 +81,7 @@ const BEFORE = cues(
     ],
     [
       'start',
-      "(?:re)?start(?:ing)?|begin|add(?:ing)?|prescrib(?:e|ing)|put(?:ting)?|try|giv(?:e|ing)|send(?:ing)?(?: in| over)?|call in|writ(?:e|ing)|(?:switch|change)\\w*(?: you)?(?: over)? to|take|use|recommend|let's do|we'll do|order",
+      "(?:re)?start(?:ing)?|begin|add(?:ing)?|prescrib(?:e|ing)|put(?:ting)? (?:you|him|her) on|try|giv(?:e|ing)|send(?:ing)?(?: in| over)?|call in|writ(?:e|ing)|(?:switch|change)\\w*(?: you)?(?: over)? to|take|use|recommend|let's do|we'll do|order",
     ],
   ],
   (words) => `\\b(?:${words})${FILL}`,
@@ -95,13 +95,14 @@ const AFTER = cues(
     ['past', '(?:i|he|she) (?:quit|stopped|finished|gave up)'],
     [
       'stop',
-      "(?:has|needs|got) to go|(?:is )?(?:done|gone|finished)|is out|off(?=,)|can go(?=[,.])|(?:we|you)(?:'ll| can| will)? stop|stops|goes away|comes off",
+      "(?:has|needs|got) to go(?! up| down| back| in| on| with)|(?:is )?(?:done|gone|finished)|is out|off(?=,)|can go(?=[,.])|(?:we|you)(?:'ll| can| will)? stop|stops|goes away|comes off",
     ],
-    ['increase', '(?:goes |going )?up to'],
+    ['increase', '(?:goes |going |(?:has|needs) to go )?up to'],
     ['decrease', '(?:goes |going |back )?down to|in half'],
   ],
   (words) => `^,? (?:${words})\\b`,
 );
+const ENDINGS: (Intent | null)[] = ['stop', 'hold', 'rejected'];
 const POSSIBILITY =
   /\b(?:(?:we|i) (?:could|might|may)|(?:we|you)(?:'d| would) be|consider\w*|think(?:ing)? about|talk(?:ing)? about|down the (?:road|line)|someday|next step|eventually|hope\w*|goal)\b/i;
 const POLITE_IF =
@@ -139,7 +140,11 @@ const readLine = remembered(({ text }: Line) => {
       intent === 'start' &&
       /\badd/i.test(text.slice(0, drug.start)) &&
       / to (?:the |your )$/.test(lead);
-    intent = (isAddedTo ? 'continue' : own) ?? (isListed ? intent : null);
+    // In "no Percocet, ibuprofen 600", the dose starts a new thought.
+    const inherits =
+      isListed &&
+      !(lead === ', ' && /^,? \d/.test(after) && ENDINGS.includes(intent));
+    intent = (isAddedTo ? 'continue' : own) ?? (inherits ? intent : null);
     const leadingDose =
       /[\d.]+(?: (?:mg|mcg|g|units|mL))?(?= of (?:the )?$)|[\d.]+ (?:mg|mcg)(?= $)/.exec(
         lead,

@@ -89,7 +89,10 @@ export function whose(
         ? NEXT_OF_KIN.test(named) &&
           !new RegExp(`\\b(?:his|her) ${named}`, 'i').test(line.text)
         : CHILD.test(named) && speaksForPatient(lines, index);
-    return isPatient ? undefined : named;
+    return isPatient ||
+      (/\b(?:him|her) (?:on )?$/.test(lead) && line.role === 'other')
+      ? undefined
+      : named;
   }
   if (isClinician(lines, index)) return undefined;
   const subject = [...lead.matchAll(SUBJECT)].at(-1);
