@@ -46,7 +46,8 @@ function namesSide(word: string, before: string, after: string): boolean {
   const goesOn = /^[- ]\p{L}/u.test(after);
   if (word === 'left')
     return (
-      !LEAVES.test(before) && (goesOn || !/\b(?:has|have|is) $/i.test(before))
+      (!LEAVES.test(before) || /\d right, \d+ $/.test(before)) &&
+      (goesOn || !/\b(?:has|have|is) $/i.test(before))
     );
   // "17 right, 24 left".
   return (

@@ -2,11 +2,11 @@ import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
-import { contextAt } from '../context';
 import { OTHER_PERSON, RELATIVE } from '../people';
+import { namings } from '../talk/namings';
 import { around, isClinician, linesIn, textIn } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { occurrences, stancesOn } from '../talk/stance';
+import { occurrences, stancesOn, type Occurrence } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
 import { capitalised } from '../words';
@@ -41,33 +41,44 @@ export function relativeName(person: string): string {
   return capitalised(findTerms(person)[0]?.term.name ?? person);
 }
 
-function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
-  const { text } = finding;
+/** Where the cited lines speak of what the finding is about. */
+function placesOf(
+  finding: Finding,
+  lines: Line[],
+): Omit<Occurrence, 'named'>[] {
+  const { text, kind } = finding;
   const [drug] = findDrugs(text);
+  if (drug) {
+    return spokenDrugs(lines, finding)
+      .filter((said) => covers(drug, said.drug))
+      .map((said) => ({ ...said.drug, index: said.index }));
+  }
   const [mention] = [
     ...termsIn(text, ...CONDITIONS, 'treatment'),
     ...termsIn(text, ...SYMPTOMS),
     ...findTerms(text).filter(({ term }) => /tobacco|alcohol/.test(term.name)),
   ];
-  const subject = drug ?? mention;
+  if (mention) return occurrences(mention.term, lines, finding);
+  return kind === 'history' || kind === 'allergy'
+    ? namings(text.replace(/^Allergic/, ''), lines, finding)
+    : [];
+}
+
+function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
   if (
-    !subject ||
-    (contextAt(text, subject.start, subject.end).negated &&
-      !/^No longer/.test(text))
+    /^(?:No(?! longer)|Not|Does not|Never|Has (?:not|never))\b/.test(
+      finding.text,
+    )
   )
     return [];
-  const places = drug
-    ? spokenDrugs(lines, finding)
-        .filter((said) => covers(drug, said.drug))
-        .map((said) => ({ ...said.drug, index: said.index }))
-    : mention
-      ? occurrences(mention.term, lines, finding)
+  const places = placesOf(finding, lines);
+  if (places.length === 0)
+    return findDrugs(finding.text).length > 0
+      ? [whose(lines, finding.last, 0, 0)]
       : [];
-  const stated = places.filter(
-    ({ index }) => !lines[index]?.text.endsWith('?'),
-  );
-  if (places.length === 0) return [whose(lines, finding.last, 0, 0)];
-  return stated.map(({ index, start, end }) => whose(lines, index, start, end));
+  return places
+    .filter(({ index }) => !lines[index]?.text.endsWith('?'))
+    .map(({ index, start, end }) => whose(lines, index, start, end));
 }
 
 function familyFault(finding: Finding, lines: Line[]): ReturnType<Check> {

@@ -2,10 +2,17 @@ import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { answerTo, isNo, NEGATIVE } from '../talk/answers';
-import { around, isClinician, textIn } from '../talk/passage';
+import { around, isClinician, runningOn, textIn } from '../talk/passage';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
+import { capitalised } from '../words';
 import type { Fault } from './fault';
-import { followedBy, forEachDrug, spokenOrder, type Held } from './heldDrug';
+import {
+  followedBy,
+  forEachDrug,
+  movesDose,
+  spokenOrder,
+  type Held,
+} from './heldDrug';
 
 /** For each written action, the spoken ones that it cannot stand beside. */
 const CONTRARY: Partial<Record<DrugVerb, Intent[]>> = {
@@ -30,9 +37,14 @@ const OUTRIGHT: Partial<Record<Intent, RegExp>> = {
   past: /\b(?:stopped|quit|finished|me off)/i,
 };
 const ENDING =
-  /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|bin\b|instead|switch|swap|replac|chang|place\b|finish|end\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
+  /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|garbage|break|trade|bin\b|instead|switch|swap|replac|chang|place\b|finish|end\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
 const ENDS_IT =
   /(?<!(?:not|n't|never|if \w+|can|could|should|might|to|then) )\b(?:stop(?:ped|ping)?|discontinu\w+|quit|no more of|get rid of|(?:come|came|you|me|i'm|im) off(?: of)?|ditch|toss|gave up on)(?: taking| using)? (?:it|that|those|them|both)\b(?! if| when| after| before)|\bnot any ?more\b|\byour last (?:one|dose|pill)\b|\bnever (?:picked it up|filled it|started it|took it)/i;
+const PLAIN_ENDING =
+  /\b(?:stop|discontinu|quit|off\b|rid of|done\b|no more|not one more|ditch|toss|swap|switch|replac|throw)/i;
+const GOING_ON =
+  /\b(?:continu|stay|keep|same|still|unchanged|as is|as usual|resum|restart|finish|carry|back|until|then|if\b|don't|never)/i;
+const CLAUSE_WORDS = 12;
 const UP =
   /\b(?:increas|rais|up\b|upping|higher|doubl|bump|boost|more\b|stronger|add)/i;
 const DOWN =
@@ -121,50 +133,96 @@ function endedFault(held: Held): Fault | undefined {
   );
 }
 
-/** Stopping a drug or moving its dose needs some word for that. */
-function groundFault({
+/** The clauses that name the drug, and the lines that go on about it. */
+function talkOf(held: Held): string {
+  const { said, lines, finding } = held;
+  const last = said.at(-1);
+  if (!last) return textIn(lines, around(finding, 1, 1));
+  const leads = said.map(({ index, drug }) =>
+    runningOn(lines, index)
+      .text.split(drug.spoken)[0]
+      ?.split(' ')
+      .slice(-CLAUSE_WORDS)
+      .join(' '),
+  );
+  return [...leads, followedBy(held, last, 0)].join('\n');
+}
+
+/** Stopping a drug needs some word for that, and going on with it needs none against. */
+function stopFault(held: Held): Fault | undefined {
+  const { action, name } = held.written;
+  if (
+    held.finding.kind !== 'plan' ||
+    held.said.some(({ intent }) => intent === action)
+  )
+    return undefined;
+  const talk = talkOf(held);
+  if (
+    action === 'continue' &&
+    PLAIN_ENDING.test(talk) &&
+    !GOING_ON.test(talk)
+  ) {
+    return { doubt: `${capitalised(name)} may have been stopped.` };
+  }
+  const isGroundless =
+    ['stop', 'hold'].includes(action) &&
+    !ENDING.test(talk) &&
+    !NEGATIVE.test(talk);
+  return isGroundless
+    ? { doubt: `Nothing was heard about stopping ${name}.` }
+    : undefined;
+}
+
+/** Of several drugs that the clinician read out, the patient stopped an unnamed one. */
+function ambiguousFault({
   finding,
   lines,
   written,
   said,
 }: Held): Fault | undefined {
-  const { action, name } = written;
+  if (
+    !finding.text.startsWith('No longer') ||
+    /\b(?:both|all|neither|those|them)\b/i.test(textIn(lines, finding))
+  )
+    return undefined;
   const listed = spokenDrugs(lines, finding).filter(
     ({ index }) => index === said.at(-1)?.index,
   );
-  if (
-    finding.text.startsWith('No longer') &&
-    !/\b(?:both|all|neither|those|them)\b/i.test(textIn(lines, finding)) &&
-    listed.length > findDrugs(finding.text).length &&
-    listed.every(
-      ({ intent, index }) =>
-        intent !== 'past' && intent !== 'stop' && isClinician(lines, index),
-    ) &&
-    finding.first < finding.last
-  ) {
-    return {
-      doubt: `It is not clear that ${name} is the drug that was stopped.`,
-    };
-  }
-  const talk = textIn(lines, around(finding, 1, 1));
-  if (finding.kind !== 'plan' || said.some(({ intent }) => intent === action))
+  const isReadOut = listed.every(
+    ({ intent, index }) =>
+      intent !== 'past' && intent !== 'stop' && isClinician(lines, index),
+  );
+  if (!isReadOut || listed.length <= findDrugs(finding.text).length)
     return undefined;
+  return {
+    doubt: `It is not clear that ${written.name} is the drug that was stopped.`,
+  };
+}
+
+function directionFault({
+  finding,
+  lines,
+  written,
+  said,
+}: Held): Fault | undefined {
+  const { action, name, dose } = written;
   if (
-    (action === 'stop' || action === 'hold') &&
-    !ENDING.test(talk) &&
-    !NEGATIVE.test(talk)
-  ) {
-    return { doubt: `Nothing was heard about stopping ${name}.` };
-  }
-  if (!/^(?:In|De)crease\b/.test(finding.text)) return undefined;
+    !/^(?:In|De)crease\b/.test(finding.text) ||
+    !movesDose(action) ||
+    said.some(({ intent }) => intent === action)
+  )
+    return undefined;
   const [same, opposite] = action === 'increase' ? [UP, DOWN] : [DOWN, UP];
-  const cited = textIn(lines, finding);
-  if (same.test(cited) || (same.test(talk) && !opposite.test(cited)))
+  const [cited, near] = [
+    textIn(lines, finding),
+    textIn(lines, around(finding, 1, 1)),
+  ];
+  if (same.test(cited) || (same.test(near) && !opposite.test(cited)))
     return undefined;
   const text = finding.text.replace(/^\w+/, 'Change');
   return {
     doubt: `No ${action} of ${name} was heard.`,
-    mend: written.dose ? [{ ...finding, text }] : undefined,
+    mend: dose ? [{ ...finding, text }] : undefined,
   };
 }
 
@@ -196,6 +254,8 @@ export const checkPrescription = forEachDrug(
   (held) =>
     contraryFault(held) ??
     endedFault(held) ??
-    groundFault(held) ??
+    stopFault(held) ??
+    ambiguousFault(held) ??
+    directionFault(held) ??
     requestFault(held),
 );

@@ -26,6 +26,9 @@ function sidesHeard(
     const settled = said.findLast(({ settles }) => settles);
     if (settled && isComplaint) return [settled.side];
     const fitting = said.filter((it) => !site || !it.site || it.site === site);
+    const citedLength = reach === 0 ? textIn(lines, finding).length : 0;
+    const cited = fitting.filter(({ start }) => start < citedLength);
+    if (cited.length > 0) return [...new Set(cited.map(({ side }) => side))];
     // Parts go by many names, so a side said of another one is better than none.
     const heard =
       fitting.length > 0

@@ -12,10 +12,12 @@ export interface SpokenSide extends SideMention {
 
 const SETTLING =
   /^(?:(?:so|oh|no|okay|ah),? )*(?:(?:it's|that's|it is) )?(?:the|your|my|his|her) (?:left|right)(?: one| side)?\W*$/i;
+const OFFERS_BOTH =
+  /\b(?:left|right)(?: \w+)?,? or (?:the |your )?(?:left|right)\b.*\?$/i;
 const LONGEST_SECOND_THOUGHT = 60;
 
 const lineSides = remembered(({ text }: Line) =>
-  findSides(text).map((mention) => ({
+  (OFFERS_BOTH.test(text) ? [] : findSides(text)).map((mention) => ({
     ...mention,
     denied: /\bnot (?:the |my |your |his |her )?$/i.test(
       text.slice(0, mention.start),

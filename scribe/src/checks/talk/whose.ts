@@ -109,6 +109,12 @@ export function whose(
     ? ABOUT_PERSON.exec(asked)?.[1]
     : undefined;
   if (askedAbout) return askedAbout.toLowerCase();
+  if (
+    /^(?!.*\b(?:you or|or you|personal)\b).*\b(?:family history|in (?:the|your) family)\b.*\?$/i.test(
+      asked,
+    )
+  )
+    return 'relative';
   // "Heart attack at 49. That's my brother."
   return linesIn(lines, around(only(index + 1), 0, 3))
     .map(([, { text }]) => AFTERTHOUGHT.exec(text)?.[1]?.toLowerCase())

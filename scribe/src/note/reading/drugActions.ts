@@ -101,6 +101,7 @@ function verbsIn(text: string) {
 function inKind(verb: DrugVerb, clause: string, { kind }: Fact): DrugVerb {
   if (verb === 'mentioned') return verb;
   if (kind === 'plan') {
+    if (/^(?:Performed|Administered)\b/.test(clause)) return 'given';
     const standing = ['continue', 'avoid', 'declined', 'given'].includes(verb);
     const conditional = standing ? /^\s*if\b/i : ONLY_IF;
     if (conditional.test(clause)) return 'conditional';

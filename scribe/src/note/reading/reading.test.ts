@@ -24,6 +24,7 @@ it.each([
   ['If the culture grows, start amoxicillin.', 'conditional amoxicillin'],
   ['Hold warfarin tonight.', 'hold warfarin'],
   ['Administered ceftriaxone 1 g IM.', 'given ceftriaxone'],
+  ['Performed a biopsy using lidocaine.', 'given lidocaine'],
   ['Start zorvaline 5 mg daily.', 'start zorvaline'],
   ['Start physical therapy.', ''],
 ])('reads "%s" as: %s', (text, expected) => {
