@@ -1,5 +1,23 @@
 import { dataFile } from '../dataFile';
 
+export interface PinnedFile {
+  name: string;
+  bytes: number;
+  sha256: string;
+}
+
+/** A maker's checkpoint, and the weightless graphs of ours that it fills. */
+export interface ModelSpec {
+  /** What a progress bar calls it. */
+  title: string;
+  repository: string;
+  revision: string;
+  checkpoint: PinnedFile;
+  tokenizer: PinnedFile;
+  /** The folder with the graphs, their manifest and any adapter. */
+  graphs: string;
+}
+
 export const MODELS = {
   speech: {
     title: 'speech model',
