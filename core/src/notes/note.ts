@@ -65,6 +65,11 @@ export const omissionSchema = z.object({
   fact: factSchema,
   /** The section that one tap adds it to. */
   sectionKey: z.string(),
+  /**
+   * It passed the checks, and only the template keeps it out. It feeds lists
+   * and cautions until it is dismissed.
+   */
+  checked: z.boolean().optional(),
 });
 export type Omission = z.infer<typeof omissionSchema>;
 

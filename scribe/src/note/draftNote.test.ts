@@ -167,6 +167,7 @@ it('follows the layouts of a template, and offers what it has no place for', () 
     expect.arrayContaining(['Tried ice.', 'Order MRI this week.']),
   );
   expect(note.assessmentPlan).toContain('2. Hypertension');
+  expect(note.medications).toEqual(['Lisinopril 20 mg daily']);
 });
 
 it('writes a well-formed note from any findings', () => {

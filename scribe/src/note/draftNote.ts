@@ -73,16 +73,13 @@ export function draftNote(source: DraftSource): Note {
   const { utterances, findings, template, notices = [] } = source;
   const { facts, heard } = gatherFacts(utterances, findings);
   const placement = placeFacts(template, facts);
-  const omissions = [
-    ...offered(template, heard),
-    ...placement.unplaced.flatMap(({ fact, sectionKey }) =>
-      omission(fact, sectionKey),
-    ),
-  ];
+  const leftOut = placement.unplaced.flatMap(({ fact, sectionKey }) =>
+    omission(fact, sectionKey),
+  );
   const sections = placement.sections.map((placed) => {
     const { key, title, order } = placed.section;
     const { kept, cut } = shortened(placed);
-    omissions.push(...cut.flatMap((fact) => omission(fact, key)));
+    leftOut.push(...cut.flatMap((fact) => omission(fact, key)));
     const text = sectionText({ ...placed, facts: kept }, facts);
     return {
       key,
@@ -109,7 +106,10 @@ export function draftNote(source: DraftSource): Note {
     assessmentPlan: assessmentPlanOf({ sections, template, assessmentPlan }),
     stoppedMedications: [],
     listEdits: [],
-    omissions,
+    omissions: [
+      ...offered(template, heard),
+      ...leftOut.map((it) => ({ ...it, checked: true })),
+    ],
     notices: [...gapNotices(utterances), ...notices],
     template: { name: template.name, sections: template.sections },
     revision: 0,

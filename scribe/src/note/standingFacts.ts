@@ -73,10 +73,14 @@ function sectionFacts(section: NoteSection, held: FactKind[]): Fact[] {
  * Marked sentences and a template's fixed text state nothing.
  */
 export function standingFacts(
-  note: Pick<Note, 'sections' | 'template'>,
+  note: Pick<Note, 'sections' | 'template' | 'omissions'>,
 ): Fact[] {
   const facts = note.sections.flatMap((section) =>
     sectionFacts(section, kindsHeld(note.template, section.key)),
+  );
+  // A template with no place for an allergy must not silence its caution.
+  facts.push(
+    ...note.omissions.flatMap(({ fact, checked }) => (checked ? fact : [])),
   );
   const distinct = new Map(facts.map((fact) => [JSON.stringify(fact), fact]));
   return [...distinct.values()];

@@ -10,7 +10,7 @@ const PLAIN_DENIAL =
   /^Denies ((?:(?!\b(?:but|though|except|other than|apart)\b)[^;:(])+)$/;
 
 /** "Fever or chills" is two things; "numbness or tingling in the arms" one. */
-export function deniedItems(text: string): string[] {
+function deniedItems(text: string): string[] {
   const list = PLAIN_DENIAL.exec(withoutStop(text))?.[1]?.replace(/^any /, '');
   if (!list) return [];
   const items = list.split(/,? (?:or|and) |, /);

@@ -45,7 +45,7 @@ function sitesOf(name: string): string[] {
 }
 
 /** "Right knee pain", as opposed to a disease. */
-export function isSymptomName(name: string): boolean {
+function isSymptomName(name: string): boolean {
   return (
     termsIn(name, ...SYMPTOMS).length > 0 &&
     termsIn(name, ...CONDITIONS).length === 0 &&

@@ -9,7 +9,7 @@ const NUMBER = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
 const AMOUNT = String.raw`(?<![\w./-])${NUMBER}(?:(?:[/-]| to | or )${NUMBER})?`;
 const TIME = 'minute|hour|day|night|week|month|year';
 
-export const STRENGTH_UNIT = String.raw`(?:mg|mcg|g|mL|mEq|units?)\b(?!/d?L)`;
+const STRENGTH_UNIT = String.raw`(?:mg|mcg|g|mL|mEq|units?)\b(?!/d?L)`;
 
 const STRENGTH = new RegExp(`${AMOUNT} ?(?:${STRENGTH_UNIT}(?:/kg)?|%)`, 'i');
 const COUNT = new RegExp(
