@@ -11,7 +11,7 @@ import {
   compareMedication,
   familyKey,
   namesSameDrug,
-  wordsKey,
+  restatesProblem,
 } from './sameEntry';
 
 /** "No known allergies" must never become an allergy. */
