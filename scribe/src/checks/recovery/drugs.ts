@@ -16,7 +16,6 @@ import {
   type SpokenDrug,
 } from '../talk/spokenDrugs';
 import { whose } from '../talk/whose';
-import { capitalised } from '../words';
 import { spokenAllergy } from './allergies';
 import {
   citing,
