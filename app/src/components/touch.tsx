@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../constants/useTheme';
+import { noteActivity } from '../store/lockStore';
 
 export interface TouchProps extends Pick<
   PressableProps,
@@ -42,6 +43,8 @@ export function Touch({
 }: TouchProps) {
   const { colours } = useTheme();
   const press = () => {
+    // A screen reader's activation sends no touch for the lock to notice.
+    noteActivity();
     if (!busy && !rest.disabled) onPress();
   };
   const inBrowser =

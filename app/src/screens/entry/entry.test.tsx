@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   addDraft,
+  microphone,
   SAMPLE_LOGIN,
   server,
   signInForTest,
@@ -15,6 +16,11 @@ import {
 } from '../../../test/renderApp';
 import { lockNow } from '../../store/lockStore';
 import { restoreSignIn } from '../../store/signInStore';
+
+// This is what the system says of a permission that it has not yet asked for.
+beforeEach(() => {
+  microphone.permission = 'denied';
+});
 
 async function openSignedOut() {
   await restoreSignIn();
@@ -61,6 +67,8 @@ test('sign-up names the password rule, then asks for the code and the microphone
   await screen.findByText('Enter the code we sent to r.ellery@clinic.example');
   await type('Code', '123456');
   await press('Confirm');
+  await heading('Let Chartwren listen');
+  microphone.permission = 'granted';
   await press('Allow microphone');
   await heading('Ready for your first visit');
 });

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { Mark } from '../../components/mark';
 import { Screen } from '../../components/screen';
+import { useToday } from '../../components/useToday';
 import { useTheme } from '../../constants/useTheme';
 import { BriefLink } from '../emr/brief/briefLink';
 import { MicrophoneNotice } from './microphoneNotice';
@@ -10,12 +11,13 @@ import { UnfinishedVisits } from './unfinishedVisits';
 
 export function Today() {
   const { t } = useTranslation();
+  const today = useToday();
   const { wide } = useTheme();
   return (
     <Screen
       tab
       title={t('common.tabs.Today')}
-      caption={dayjs().format('dddd D MMMM')}
+      caption={dayjs(today).format('dddd D MMMM')}
       actions={!wide && <Mark size={36} />}>
       <MicrophoneNotice />
       <NewVisitCard />

@@ -28,9 +28,9 @@ function blocker(visit: VisitRow): string | null {
   }
 }
 
-export function visitCaption(visit: VisitRow): string {
+export function visitCaption(visit: VisitRow, today: string): string {
   const { startedAt, durationSec } = visit;
-  const isToday = dayjs().isSame(startedAt, 'day');
+  const isToday = dayjs(today).isSame(startedAt, 'day');
   return joinCaption(
     isToday ? formatTime(startedAt) : formatMoment(startedAt),
     blocker(visit) ?? (durationSec > 0 && formatLength(durationSec)),

@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { RefreshCw } from '../../components/icons';
 import { ListRow } from '../../components/listRow';
 import { StatusTag } from '../../components/statusTag';
+import { useToday } from '../../components/useToday';
 import { useOpenVisit } from '../../navigation/useOpenVisit';
 import { retryVisit } from '../../queries/visitActions';
 import type { VisitRow } from '../../queries/visits';
@@ -20,7 +21,7 @@ export const VisitListRow = memo(
     const { t } = useTranslation();
     const open = useOpenVisit();
     const title = visit.patient.displayLabel;
-    const caption = visitCaption(visit);
+    const caption = visitCaption(visit, useToday());
     const retry = {
       text: t('common.retry'),
       icon: RefreshCw,
