@@ -91,7 +91,7 @@ export function defineOperation<N extends RouteName>(
           Boolean(replaces?.(earlier as Operation)),
         merge(last) {
           const merged = rules.merge?.(last.input as RouteInput<N>, input);
-          return merged && { ...last, input: merged as StoredInput };
+          return merged && { ...last, input: merged };
         },
       })
       .catch((error: unknown) => {

@@ -95,7 +95,7 @@ export class HttpClient implements ApiClient {
     token?: string,
   ): Promise<RouteReply<N>> {
     const route: Route = ROUTES[name];
-    const request = toRequest(route, input as Parts);
+    const request = toRequest(route, input);
     const { status, data } = await this.exchange({
       ...request,
       baseURL: this.link.address(),
