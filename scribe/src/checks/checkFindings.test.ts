@@ -156,6 +156,7 @@ describe('a finding with no ground is dropped', () => {
     'P Hey AI. I am allergic to naproxen. | > 1 allergy Allergic to naproxen.',
     'P It rained all weekend. | > 1 story Rained all weekend. @0.2',
     'D Hello. | > 5 story Cough.',
+    'P My address is 4 Elm Road. | > 1 social Address is 4 Elm Road.',
     'O The lab is calling about Mr. Ames. | D Tell him to stop the Lasix. | > 1 plan Stop Lasix.',
     'D Smoke? | > 1 social Smokes. | P No.',
     'P I read it could be lupus. | > 1 history History of lupus. @0.2',

@@ -1,7 +1,7 @@
 import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
 import { checkCertainty, checkHistory } from './rules/certainty';
-import { checkCondition, checkFollowUp } from './rules/condition';
+import { checkCondition, checkFollowUp, checkOrder } from './rules/condition';
 import { checkAnswer, checkDenial, checkRefusal } from './rules/denial';
 import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
@@ -37,6 +37,7 @@ const CHECKS: Check[] = [
   checkHistory,
   checkCondition,
   checkFollowUp,
+  checkOrder,
   checkSense,
   checkDenial,
   checkRefusal,

@@ -1,7 +1,7 @@
-import { ASSESSMENT_PLAN_KINDS, stripMarkup } from '@chartwren/core';
+import { stripMarkup, type FactKind } from '@chartwren/core';
 import { findDrugs } from '../drugs/lexicon';
 import type { Finding } from '../findings/finding';
-import { namesProblem } from '../findings/format';
+import { isFiled, namesProblem } from '../findings/format';
 import { asSentence, capitalised, spliced, withoutStop } from './words';
 
 /** Spellings that are misread on a chart, and what to write for them. */
@@ -48,10 +48,12 @@ const PLAINER: [RegExp, string][] = [
   [/^(?:Is )?(\d+) (year|month|week)s? old\.?$/, '$1-$2-old'],
   [/\b([1-4]) plus\b/g, '$1+'],
   [/^Symptoms: /, ''],
+  [/ \((?:\w+ )?allerg(?:y|ic)\)/, ''],
   [/^Family: (?=no )/, ''],
   [/\b([Ff])eeled\b/g, '$1elt'],
   [/\byour\b(?![^"]*"$)/g, 'the'],
 ];
+const HEDGE = /^(?:suspected|possible|probable|likely) /i;
 const LOOP =
   /\b((?:an? )?\p{L}{3,}(?: \p{L}+){0,3})(?:(?:,? (?:and|or) |, | )\1\b)+/giu;
 
@@ -74,6 +76,13 @@ function tidyText(written: string): string {
   );
 }
 
+function kindShown({ kind, text, problem }: Finding): FactKind {
+  if (/^\d+-\w+-old(?: \w+)?\.$/.test(text)) return 'story';
+  if (!namesProblem(kind)) return kind;
+  if (!problem) return 'reasoning';
+  return HEDGE.test(problem) ? 'suspected' : kind;
+}
+
 /** A finding in chart spelling, of the kind that its wording shows. None if empty. */
 export function tidied(finding: Finding): Finding[] {
   const spelled = tidyText(finding.text);
@@ -83,15 +92,10 @@ export function tidied(finding: Finding): Finding[] {
       ? spelled.replace(/^Allergic to /, 'Symptoms attributed to ')
       : spelled;
   const text = /[\p{L}\d]/u.test(words) ? asSentence(words) : '';
-  const isFiled = ASSESSMENT_PLAN_KINDS.includes(finding.kind);
-  const name = isFiled
-    ? capitalised(withoutStop(tidyText(finding.problem ?? '')))
-    : '';
-  const problem = /\p{L}/u.test(name) ? name : null;
-  const isWho = /^\d+-\w+-old(?: \w+)?\.$/.test(text);
-  const unnamed =
-    namesProblem(finding.kind) && !problem ? 'reasoning' : finding.kind;
-  const kind = isWho ? 'story' : unnamed;
+  const name = withoutStop(tidyText(finding.problem ?? ''));
+  const heading = isFiled(finding.kind) && /\p{L}/u.test(name) ? name : null;
+  const kind = kindShown({ ...finding, text, problem: heading });
+  const problem = heading && capitalised(heading.replace(HEDGE, ''));
   return text || namesProblem(kind)
     ? [{ ...finding, kind, text, problem }]
     : [];

@@ -13,6 +13,7 @@ import {
   widened,
 } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
+import { SYMPTOMS, termsIn } from '../terms';
 import { stemsOf } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
@@ -24,6 +25,8 @@ const CLEARED =
   /(?:\bnot|n't|never been|no longer) allergic|\b(?:s?he's|i'm) not\b(?=[,.]|$)|\b(?:no|never had (?:an?|any)|without (?:an?y? )?) ?(?:trouble|problems?|issues?|reactions?)\b|(?<!n't |not )\btolerate|(?:\b(?:is|are|was|do|did)|'s|'m) (?:just )?(?:fine|okay)\b|\bnever\b/i;
 const HARM =
   /(?<!not |n't |been |longer )\ballergic\b|\b(?:hives|rash|welts|sw[eo]ll\w*|anaphyl\w+|throat|blister\w*|itch\w*|puffed)\b/i;
+const REACTED =
+  /allerg|react|tolera|side effect|\b(?:g[ai]ves?|ma[dk]es?|caus\w+|can(?:'t|not)|couldn't|agree|had to|sick|happen\w*)\b/i;
 const REACH = 12;
 
 /** The statement that last names the substance, or the answer if it was asked about. */
@@ -86,7 +89,19 @@ function allergyFault(
   lines: Line[],
 ): Fault | undefined {
   const { status, substance } = allergy;
-  if (status !== 'allergy' && status !== 'denied') return undefined;
+  if (status === 'noneKnown') return undefined;
+  const talk = textIn(lines, around(finding, 4, 4));
+  const isSymptom = termsIn(substance, ...SYMPTOMS)[0]?.start === 0;
+  if (
+    status !== 'denied' &&
+    (isSymptom || !(REACTED.test(talk) || HARM.test(talk)))
+  ) {
+    return {
+      doubt: `No reaction to ${substance} was heard.`,
+      mend: isSymptom ? [] : undefined,
+    };
+  }
+  if (status === 'intolerance') return undefined;
   const isVague = /^(?:some|all|any|certain)\b/.test(substance);
   if (isVague && finding.confidence < GUESSED)
     return { doubt: 'No substance was heard.', mend: [] };

@@ -4,7 +4,7 @@ import { around, isClinician, runningOn, textIn } from '../talk/passage';
 import { isOnlyPossible, spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences } from '../talk/stance';
 import { termsIn } from '../terms';
-import type { Check } from './fault';
+import { GUESSED, type Check } from './fault';
 
 const AS_POSSIBILITY: Record<string, string> = {
   Start: 'starting',
@@ -37,6 +37,18 @@ export const checkFollowUp: Check = (finding, lines) => {
     !OF_A_VISIT.test(talk);
   if (!isUnfounded || finding.confidence >= 0.5) return undefined;
   return { doubt: 'No next visit was spoken of.', mend: [] };
+};
+
+const ORDERING =
+  /\b(?:order|test|send|get|check|run|need|want|arrang|book|repeat|recheck|draw|due|we'll|let's|schedul|swab|sample|shot|vaccin)/i;
+
+/** "Let me look at your throat" is a step of the examination, not an order. */
+export const checkOrder: Check = (finding, lines) => {
+  const { text, confidence } = finding;
+  if (!/^Order .*\bexam/.test(text) || confidence >= GUESSED) return undefined;
+  return ORDERING.test(textIn(lines, finding))
+    ? undefined
+    : { doubt: 'No order was heard.', mend: [] };
 };
 
 /** A plan that was spoken under an "if" stays conditional. */

@@ -28,9 +28,11 @@ const WEIGHTY = ['red flag', 'test', 'service'];
 const WORTH_KEEPING = [...WEIGHTY, 'symptom', 'sign', 'vital', 'site'];
 const SAYS_NOTHING =
   /^(?:(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?|Discussed|Advised|Order|Declined|Refer to)\.$/;
-/** The running of the visit, and what belongs in the chart's header. */
+/** The running of the visit is no part of the note, nor is the chart's header. */
 const HOUSEKEEPING =
   /\b(?:finalize the|nurse reviewed|procedures discussed|(?:appointment|follow up) with (?:the|a) nurse\.)|^(?:Born \d+\/|(?:Date of birth|Birth ?date)\b|Order (?:an? )?(?:\w+ )?(?:physical exam|history)\.)/i;
+const IDENTITY =
+  /\b(?:full name|name is|^name\b|confirmed (?:name|as|that the conversation)|address is|e-?mail(?::| is| address)|phone number is|post ?code|lives at (?:number )?\d)/i;
 const DENIED_TAIL =
   /(?:[;,] no(?! prior| tenderness\.)| without) (?!.*\b(?:other|new|further|recent|since)\b)(.+)$/;
 
@@ -76,8 +78,7 @@ export const checkWorth: Check = (finding, lines) => {
   if (
     !isChat &&
     !isGarbled &&
-    !SAYS_NOTHING.test(text) &&
-    !HOUSEKEEPING.test(text)
+    ![SAYS_NOTHING, HOUSEKEEPING, IDENTITY].some((words) => words.test(text))
   )
     return undefined;
   return {
