@@ -10,6 +10,7 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
+import { ChartwrenError } from '@chartwren/core';
 import envPaths from 'env-paths';
 import { isSecureAddress } from '../secureAddress';
 import { download } from './download';
@@ -98,7 +99,9 @@ async function fetchFiles(
         `Try again, or fetch these files on another machine and put them in ${home}:`,
         ...files.map((wanted) => `  ${address(wanted)}`),
       ];
-      throw new Error(advice.join('\n'), { cause: error });
+      throw new ChartwrenError('models_missing', advice.join('\n'), {
+        cause: error,
+      });
     }
     before += file.bytes;
   }
