@@ -1,6 +1,7 @@
 import type { Terminology } from '../codes/terminology';
 import type { DrugName } from '../drugs/drugTable';
 import { isDrugWord, isOrdinaryWord, isOtherDrug } from '../drugs/realWords';
+import { milligramsIn } from '../drugs/strength';
 import type { DrugAction } from '../note/reading/drugActions';
 import type { Flag } from './insight';
 import { productNamed } from './takenDrugs';
@@ -25,7 +26,7 @@ export function unlistedDrugs(
   drugs: DrugAction[],
   terminology: Terminology,
 ): Flag[] {
-  return drugs.flatMap(({ drug, name, fact }): Flag | [] => {
+  return drugs.flatMap(({ drug, name, dose, fact }): Flag | [] => {
     if (drug || identifyDrug(name, terminology)) return [];
     const word = name
       .toLowerCase()
@@ -33,12 +34,13 @@ export function unlistedDrugs(
       ?.find(
         (it) => isOtherDrug(it) || !(isOrdinaryWord(it) || isDrugWord(it)),
       );
-    if (!word) return [];
-    const isReal = isOtherDrug(word) || terminology.knowsWord(word);
+    // A name may be misheard as real words, which its dose then gives away.
+    if (!word && milligramsIn(dose ?? '').length === 0) return [];
+    const isReal = !!word && (isOtherDrug(word) || terminology.knowsWord(word));
     return {
       kind: 'unknownDrug',
       severity: 'info',
-      subject: word,
+      subject: name.toLowerCase(),
       text: isReal
         ? `"${name}" is outside Chartwren's drug rules and was not checked; check its interactions yourself.`
         : `"${name}" is not a known drug name and may be misheard, so it has no code and was not checked; confirm the name.`,

@@ -72,7 +72,7 @@ function Words({ suggestion: { code, system, label, state, origin } }: Props) {
   const isAdded = origin === 'added' && !isRejected;
   return (
     <>
-      <Row wrap style={styles.heading}>
+      <Row wrap>
         <AppText weight={600} {...look}>
           {code}
         </AppText>
@@ -93,11 +93,14 @@ function Words({ suggestion: { code, system, label, state, origin } }: Props) {
   );
 }
 
+function holds(text: string, part: string): boolean {
+  return text.toLowerCase().includes(part.toLowerCase());
+}
+
 function Remarks({ suggestion, onDecide }: Props) {
   const { t } = useTranslation();
   const { id, label, basis, question, warning, conflict, origin } = suggestion;
-  const addsToLabel =
-    !!basis && !label.toLowerCase().includes(basis.toLowerCase());
+  const addsToLabel = !!basis && !holds(label, basis) && !holds(basis, label);
   const problem = conflict ?? warning;
   return (
     <>
@@ -115,7 +118,7 @@ function Remarks({ suggestion, onDecide }: Props) {
         </Row>
       )}
       {question && onDecide && (
-        <Row wrap style={styles.heading}>
+        <Row wrap gap={SPACE.xs}>
           <AppText variant="caption" weight={600}>
             {question.text}
           </AppText>
@@ -145,6 +148,5 @@ function Remarks({ suggestion, onDecide }: Props) {
 const styles = StyleSheet.create({
   words: { flex: 1, minHeight: SIZE.target, justifyContent: 'center' },
   whole: { minWidth: '100%' },
-  heading: { rowGap: 0 },
   struck: { textDecorationLine: 'line-through' },
 });
