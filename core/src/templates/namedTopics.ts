@@ -22,6 +22,11 @@ const SAME_WORD = new Map(
     pt: 'patient',
     client: 'patient',
     appt: 'appointment',
+    hist: 'history',
+    prev: 'previous',
+    earlier: 'previous',
+    former: 'previous',
+
     programme: 'program',
   }),
 );
@@ -32,7 +37,7 @@ const SINGULAR = /^(?:.{1,2}|ros|obs|cvs|cns|avs|.*(?:ss|is|us))$/;
 function plainWord(word: string): string {
   const singular = SINGULAR.test(word)
     ? word
-    : word.replace(/ies$/, 'y').replace(/s$/, '');
+    : word.replace(/ies$/, 'y').replace(/(?<=ss|x|sh)es$|s$/, '');
   const american = singular
     .replace(/isation$/, 'ization')
     .replace(/(?<=.)[ao]e/, 'e')
@@ -66,20 +71,35 @@ export function plainWords(text: string): string[] {
 }
 
 const LONGEST_WORDING = 6;
-let wordingIndex: Map<string, Wording> | undefined;
+const STEM_LETTERS = 7;
+let index: Record<'whole' | 'stems', Map<string, Wording>> | undefined;
 
-function wordingAt(words: string[], start: number) {
-  wordingIndex ??= new Map(
-    WORDINGS.flatMap((wording) =>
-      wording.says
-        .split(',')
-        .map((said) => [plainWords(said.trim()).join(' '), wording] as const),
-    ),
-  );
+/** Long words that begin alike are forms of one word: "obstetric", "obstetrical". */
+const stemOf = (word: string) =>
+  /^\S{8,}$/.test(word) ? word.slice(0, STEM_LETTERS) : undefined;
+
+function indexWordings(): NonNullable<typeof index> {
+  const whole = new Map<string, Wording>();
+  const stems = new Map<string, Wording>();
+  for (const wording of WORDINGS) {
+    for (const written of wording.says.split(',')) {
+      const said = plainWords(written.trim()).join(' ');
+      const stem = stemOf(said);
+      whole.set(said, wording);
+      if (stem && !stems.has(stem)) stems.set(stem, { ...wording, weak: true });
+    }
+  }
+  return { whole, stems };
+}
+
+function wordingAt(words: string[], start: number, byStem: boolean) {
+  index ??= indexWordings();
   const most = Math.min(LONGEST_WORDING, words.length - start);
   for (let length = most; length > 0; length--) {
     const said = words.slice(start, start + length).join(' ');
-    const wording = wordingIndex.get(said);
+    const wording = byStem
+      ? index.stems.get(stemOf(said) ?? '')
+      : index.whole.get(said);
     if (wording) return { wording, length };
   }
   return undefined;
@@ -101,7 +121,7 @@ export interface Naming {
  * Finds the things that a text names. What follows a preposition only
  * describes the thing before it: "reactions to medicines" names no medicines.
  */
-export function findNamings(text: string): Naming {
+export function findNamings(text: string, byStem = false): Naming {
   const words = plainWords(text);
   const items: Wording[][] = [];
   const unknown: string[] = [];
@@ -109,7 +129,7 @@ export function findNamings(text: string): Naming {
   let inDetail = false;
   for (let at = 0; at < words.length;) {
     const word = words[at] ?? '';
-    const found = wordingAt(words, at);
+    const found = wordingAt(words, at, byStem);
     at += found?.length ?? 1;
     if (found) {
       if (inDetail && !item.every(({ weak }) => weak)) continue;
@@ -124,7 +144,9 @@ export function findNamings(text: string): Naming {
       unknown.push(word);
     }
   }
-  return { items, unknown };
+  return items.length > 0 || byStem
+    ? { items, unknown }
+    : findNamings(text, true);
 }
 
 /** Whether `topic` is `whole` or a narrow part of it. */
@@ -171,7 +193,9 @@ export function topicsNamed(item: Wording[], context: Topic[]): Topic[] {
     : topicsNamed(asides, context);
 }
 
-/** Vaccines and screening are told of, ordered and given alike. */
+/** Vaccines belong to any part of a plan, and drugs or referrals are ordered. */
 function cutsAcross(topic: Topic, whole: Topic): boolean {
+  if (whole === 'orders' && isWithin(topic, 'plan'))
+    return topic !== 'plan' && topic !== 'procedures';
   return isWithin(whole, 'plan') && topicKinds(topic).indexOf('plan') > 0;
 }

@@ -29,7 +29,8 @@ const DRUG_VERB = opening(`start, restart, resume, stop, hold, continue,
 const SELF_CARE_STEP = `${DRUG_VERB}(?: [a-z-]+){0,3}? ${SELF_CARE}`;
 
 const BACK_TO_ACTIVITY = 'return to (?:work|school|play|sports?|activit~)';
-const GET_HELP = anyOf(`call, seek, return, come back, go to, contact, report,
+const GET_HELP = anyOf(`call, seek, come back, go to, contact, report,
+  (?<!(?:tests?|results?|labs|symptoms) )return,
   follow[- ]up, message, notify, let [a-z ]+ know, emergency, ER, 911`);
 
 /** The words that show a fact to be about a narrow topic. */

@@ -12,7 +12,7 @@ const table = lazy(() => {
     .sort((a, b) => b.length - a.length)
     .map((term) => term.replaceAll('.', '\\.'));
   const pattern = new RegExp(
-    `(?<![\\w/-])((?:an?|the|your) )?(${terms.join('|')})(?![\\w/-])`,
+    `(?<![\\w/-])((?:an?|the|your|his|her|their) )?(${terms.join('|')})(?![\\w/-])`,
     'gi',
   );
   return { plain, pattern };
@@ -20,7 +20,7 @@ const table = lazy(() => {
 
 function withArticle(article: string, words: string): string {
   if (!article) return words;
-  const bare = words.replace(/^(?:an?|the) /, '');
+  const bare = words.replace(/^(?:an?|the|your) /, '');
   if (!/^an? /i.test(article)) return article + bare;
   return `${/^(?!ur)[aeiou]/i.test(bare) ? 'an' : 'a'} ${bare}`;
 }
@@ -55,6 +55,6 @@ export function inPlainTerms(text: string): string {
           : withArticle(article ?? '', words);
       },
     )
-    .replace(/\bq ?(\d+(?:-\d+)?) ?h(?:rs?)?\b/gi, 'every $1 hours')
+    .replace(/\bq\.? ?(\d+(?:-\d+)?) ?h(?:rs?)?\b/gi, 'every $1 hours')
     .replace(/\bx ?(\d+) ?d(?:ays)?\b/gi, 'for $1 days');
 }

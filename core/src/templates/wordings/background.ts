@@ -9,7 +9,9 @@ export const THE_BACKGROUND: Wording[] = [
       long term condition, known condition, existing condition, past condition,
       ongoing condition, medical condition, medical problem, past problem,
       previous illness, prior illness, past diagnosis, prior diagnosis,
-      previous diagnosis, prior condition, previous condition, past health`,
+      previous diagnosis, prior condition, previous condition, past health,
+      antecedent, longstanding condition, health condition, health problem,
+      other condition, other illness, underlying condition, known diagnosis`,
     means: ['history'],
     beside: { family: [], plan: [], diagnoses: [] },
   },
@@ -56,7 +58,8 @@ export const THE_BACKGROUND: Wording[] = [
       medication history, you take, they take, they are on,
       patient is on, current drug, current therapy,
       current treatment, current regimen, current prescription, current rx,
-      repeat medication, already on, currently on, outpatient medication`,
+      repeat medication, already on, currently on, outpatient medication,
+      repeat prescription, regular prescription, maintenance therapy`,
     means: ['medications'],
   },
   {
@@ -85,7 +88,8 @@ export const THE_BACKGROUND: Wording[] = [
   {
     says: `fh, fhx, fmh, fmhx, famhx, family history, fam history, hereditary,
       family medical history, family psychiatric history, family health history,
-      run in the family, familial, inherited, pedigree, family health`,
+      run in the family, familial, inherited, pedigree, family health,
+      genetic, kin, family tree, blood relative`,
     means: ['family'],
   },
   {
@@ -97,7 +101,8 @@ export const THE_BACKGROUND: Wording[] = [
   {
     says: `sh, shx, sochx, soc, social, psychosocial, personal history, sdoh,
       social determinant, social circumstance, headss, heeadsss, daily life,
-      life outside, way of life`,
+      life outside, way of life, personal circumstance, life circumstance,
+      personal life, psycho social`,
     means: ['social'],
   },
   {

@@ -69,11 +69,11 @@ export const THE_DECISIONS: Wording[] = [
   },
   {
     says: `order, ordered, requested, requisition, test to get, to be done,
-      to arrange, to book, pending, sent off, further testing, further test`,
+      to arrange, to book, pending, sent off, to get done, to send, further testing, further test`,
     means: ['orders'],
   },
   {
-    says: 'referral, refer, referred, consult, specialist, care coordination, who to see',
+    says: 'referral, refer, referred, consult, specialist, care coordination, who to see, onward care, second opinion, consultation requested, consultation request',
     means: ['referrals'],
   },
   {
@@ -108,7 +108,7 @@ export const THE_DECISIONS: Wording[] = [
     open: true,
   },
   {
-    says: `instruction, aftercare, after care, avs, after visit summary,
+    says: `instruction, discharge advice, handout, aftercare, after care, avs, after visit summary,
       what to do, what you should do, what you need to do, what you can do,
       what the patient should do, take home, direction`,
     means: [
@@ -152,7 +152,8 @@ export const THE_DECISIONS: Wording[] = [
     says: `procedure, proc, performed, administered, done today, given today,
       what was done, what we did, treatment given, treatment today, technique,
       treatment provided, in office treatment, injection, operative note,
-      done in the office, done in clinic, given in clinic, minor surgery`,
+      done in the office, done in clinic, given in clinic, minor surgery,
+      carried out, completed today`,
     means: ['procedures'],
     beside: { history: ['surgeries'], story: [], exam: [], results: [] },
   },

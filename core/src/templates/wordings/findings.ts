@@ -4,7 +4,7 @@ export const THE_FINDINGS: Wording[] = [
   {
     says: `exam, pe, px, pex, oe, ex, physical, examined, physical finding,
       clinical finding, physical assessment, clinical sign, inspection,
-      palpation, auscultation, status localis, hands on`,
+      palpation, auscultation, status localis, hands on, bedside, appearance, status praesens`,
     means: ['exam'],
   },
   {
