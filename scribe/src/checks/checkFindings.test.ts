@@ -55,6 +55,10 @@ describe('a wrong finding is repaired', () => {
       'Start Fosamax 70 mg weekly.',
     ],
     [
+      'D Take Advil 400 mg q.6 h. | > 1 plan Start Advil 400 mg q.6 h.',
+      'Start Advil 400 mg every 6 hours.',
+    ],
+    [
       'P Lipitor 40 and Norvasc 5. | > 1 medication Takes Norvasc 40.',
       'Takes Norvasc 5.',
     ],

@@ -10,7 +10,7 @@ import { termsIn } from './terms';
 
 const UNNAMED =
   /\b(?:the|that|this) (?:[\w-]+ ){0,2}(?:medication|medicine|pill|one)s?\b/;
-const DURATION = /\bfor \d+ (?:day|week|month)s?\b/;
+const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 const REFUSAL =
   /\b(?:(?:i'm|i am) not (?:going to|gonna|willing to|ready to) (?:take|start|do|try|use)|(?:i'm|i am|we're) not (?:taking|doing|starting) (?:it|that|those|them|any|an?)\b|i (?:won't|will not|refuse to) (?:take|do|use|be taking)|(?:i|we) (?:really |just |still )?(?:don't|do not) want (?:it|that|those|them|the|any|an?|another|to (?:take|start|be on|go on|try))\b|don't (?:send|bother)|i'll (?:pass|skip)|no,? thank(?:s| you)|(?:i|we)'d rather not|i won't do it|thanks,? but|not for me|no way)/i;
 const TURNED_DOWN =
@@ -21,16 +21,26 @@ const REACH = 20;
 
 /** "Start the medication for 7 days" changes one part of an order given before. */
 function named(claim: Claim, before: Claim[]): Claim {
-  const { text, kind, corrects } = claim;
-  const isAboutEarlier = corrects || /^(?:Declined|Do not start)/.test(text);
+  const { kind, corrects } = claim;
+  const text = claim.text.replace(
+    /^Start ((?:about )?\d+ \w+) of (the medication)\./,
+    'Start $2 for $1.',
+  );
+  const goesOn =
+    text.startsWith('Start the medication') &&
+    before.at(-1)?.text.startsWith('Start');
+  const isAboutEarlier =
+    corrects || goesOn || /^(?:Declined|Do not start)/.test(text);
   if (!isAboutEarlier || !UNNAMED.test(text) || findDrugs(text).length > 0)
     return claim;
-  const candidates = before.filter(
-    (it) =>
-      it.kind === kind &&
-      /^(?:Start|Increase|Decrease|Takes)\b/.test(it.text) &&
-      findDrugs(it.text).length === 1,
-  );
+  const candidates = before
+    .slice(goesOn && !corrects ? -1 : 0)
+    .filter(
+      (it) =>
+        it.kind === kind &&
+        /^(?:Start|Increase|Decrease|Takes)\b/.test(it.text) &&
+        findDrugs(it.text).length === 1,
+    );
   const meant = candidates.at(-1);
   const [drug] = findDrugs(meant?.text ?? '');
   if (!meant || !drug) return claim;
@@ -52,7 +62,7 @@ function named(claim: Claim, before: Claim[]): Claim {
     },
     meant.text,
   );
-  return { ...claim, text: merged, first: meant.first };
+  return { ...claim, text: merged, first: meant.first, corrects: true };
 }
 
 export function withDrugsNamed(claims: Claim[]): Claim[] {

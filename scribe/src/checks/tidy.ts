@@ -12,6 +12,10 @@ const SAFE_SPELLING: [RegExp, string][] = [
   [/(?<=\d) ?(?:ccs?|mi?ls?)\b/g, ' mL'],
   [/(?<=\d)(?=(?:mg|mcg|mL|mEq)\b)/g, ' '],
   [/(?:\.0+|(\.\d*[1-9])0+)(?= (?:mg|mcg|g|mL|mEq|units?)\b(?!\/d?L))/g, '$1'],
+  [
+    /\bq\.? ?(\d+(?:-\d+)?)\.? ?(?:h|hrs?|hours?)\b(?:\.(?= [a-z]))?/gi,
+    'every $1 hours',
+  ],
   [/\bq\.?o\.?d\b/gi, 'every other day'],
   [/\bq\.?d\b/gi, 'daily'],
   [/\bb\.?i\.?d\b/gi, 'twice daily'],
@@ -49,6 +53,11 @@ const PLAINER: [RegExp, string][] = [
   [/\b([1-4]) plus\b/g, '$1+'],
   [/^Symptoms: /, ''],
   [/ \((?:\w+ )?allerg(?:y|ic)\)/, ''],
+  [/,? to see how (?:well )?[\w ]+ (?:is|are) (?:doing|going)\b/, ''],
+  [
+    /(?<=\b(?:keeps|wakes|woke) )(?:one|you|me)(?= up| awake)(?![^"]*"$)/,
+    'the patient',
+  ],
   [/^Family: (?=no )/, ''],
   [/\b([Ff])eeled\b/g, '$1elt'],
   [/\byour\b(?![^"]*"$)/g, 'the'],
@@ -78,6 +87,11 @@ function tidyText(written: string): string {
 
 function kindShown({ kind, text, problem }: Finding): FactKind {
   if (/^\d+-\w+-old(?: \w+)?\.$/.test(text)) return 'story';
+  if (
+    (kind === 'story' || kind === 'negative') &&
+    /\b(?:with|to|on) (?:light |deep )?palpation/.test(text)
+  )
+    return 'exam';
   if (!namesProblem(kind)) return kind;
   if (!problem) return 'reasoning';
   return HEDGE.test(problem) ? 'suspected' : kind;
@@ -96,7 +110,8 @@ export function tidied(finding: Finding): Finding[] {
   const heading = isFiled(finding.kind) && /\p{L}/u.test(name) ? name : null;
   const kind = kindShown({ ...finding, text, problem: heading });
   const problem = heading && capitalised(heading.replace(HEDGE, ''));
+  const charted = kind === 'exam' ? text.replace(/^Denies /, 'No ') : text;
   return text || namesProblem(kind)
-    ? [{ ...finding, kind, text, problem }]
+    ? [{ ...finding, kind, text: charted, problem }]
     : [];
 }

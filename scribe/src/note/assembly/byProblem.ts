@@ -7,7 +7,7 @@ import {
   type Topic,
 } from '@chartwren/core';
 import { ideasOf, shareWithin } from '../../checks/terms';
-import { withoutStop } from '../../checks/words';
+import { capitalised, withoutStop } from '../../checks/words';
 import { namesProblem } from '../../findings/format';
 import { lowered } from './grammar';
 import {
@@ -56,6 +56,17 @@ export function headingOf(name: string, facts: CheckedFact[]): Sentence {
   return sentence(`${hedge ?? 'Suspected'} ${lowered(name)}`, stated);
 }
 
+/** Under "Likely strain", "Likely strain from lifting." is "From lifting.". */
+function beyondHeading(fact: CheckedFact): string {
+  const [, opening, rest = ''] =
+    /^(.+?),? ((?:from|given|due to|with|after|based on|because of) .+)$/.exec(
+      fact.text,
+    ) ?? [];
+  return opening && onlyNames({ ...fact, text: opening })
+    ? capitalised(rest)
+    : fact.text;
+}
+
 /** The sentences under a heading, less those that only repeat it. */
 function underHeading(facts: CheckedFact[]) {
   const told = facts.filter((fact) => !onlyNames(fact));
@@ -63,7 +74,7 @@ function underHeading(facts: CheckedFact[]) {
   const rank = (fact: CheckedFact) =>
     Math.max(...topicsOf(fact).map((topic) => CLOSING.indexOf(topic)));
   return {
-    assessment: assessment.map(asWritten),
+    assessment: assessment.map((fact) => sentence(beyondHeading(fact), [fact])),
     actions: actions.sort((a, b) => rank(a) - rank(b)).map(asWritten),
   };
 }

@@ -108,7 +108,12 @@ function withSide(name: string, facts: CheckedFact[]): string {
     name.includes(' ') || termsIn(name, 'site').length > 0
       ? ''
       : `${sites[0]} `;
-  return capitalised(`${side} ${part}${lowered(name)}`);
+  return capitalised(
+    lowered(name).replace(
+      /^(?:(?:acute|chronic|recurrent|mild) )*/,
+      `$&${side} ${part}`,
+    ),
+  );
 }
 
 /** One name for each real problem, however many ways it was called. */

@@ -1,3 +1,4 @@
+import { findTerms } from '../../checks/terms';
 import { drugNamed } from '../../drugs/lexicon';
 import { lazy, readTable } from '../../tables';
 
@@ -27,8 +28,10 @@ const OF_SYMPTOM =
 /** "Coughing produces mucus", "itches a lot". */
 const UNLISTED_VERB =
   /^\w+ing (?!and|episodes|spells|fits|problems|sugars|symptoms)\w+[^su]s\b|\w[^su\W]s (?:a|an|the)\b(?! (?:day|week|month|night|year|few|couple))/;
+const PLURAL_NOUN =
+  /^(?:symptom|episode|problem|issue|change|spell|attack|bout|spot|reading)s$/;
 const NOT_A_NOUN =
-  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
+  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
 
 /** For the middle of a sentence: names and abbreviations keep their capitals. */
 export function lowered(text: string): string {
@@ -64,7 +67,11 @@ export function shapeOf(text: string): Shape {
   }
   if (rest.some((word) => verbs().has(word))) return 'whole';
   if (STATE.test(bare)) return 'state';
-  if (UNLISTED_VERB.test(clause)) return 'whole';
+  const mayBeVerb =
+    /[^su]s$/.test(first) &&
+    !PLURAL_NOUN.test(first) &&
+    findTerms(first).length === 0;
+  if (mayBeVerb || UNLISTED_VERB.test(clause)) return 'whole';
   return rest.some(isVerb) || NOT_A_NOUN.test(text.toLowerCase())
     ? 'whole'
     : 'noun';

@@ -23,7 +23,12 @@ function entryOf(fact: CheckedFact): Entry {
   const stance = words.map((word) =>
     word.replace(/^(?:not|never|without|denies)$/, 'no'),
   );
-  const text = fact.text.replace(/\ba (?:little|bit)(?: bit)?\b/g, 'mild');
+  const text = fact.text
+    .replace(/\ba (?:little|bit)(?: bit)?\b/g, 'mild')
+    .replace(
+      /(?<=^Tenderness) (?:with|to|on) (?:touch|palpation|exam\w*)\.$/,
+      '',
+    );
   const essentials = new Set([
     ...findTerms(text).map(({ term }) => term.name),
     ...findDrugs(text).flatMap(({ spoken }) => [...ideasOf(spoken)]),

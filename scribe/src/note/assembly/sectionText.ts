@@ -94,7 +94,9 @@ function inParts(
     );
 
   const story = ofKind('story');
-  const headsStory = labelled && story.length >= FEWEST_UNDER_COMPLAINT;
+  const saysMore = opening.some((it) => it.facts.length > reasons.length);
+  const headsStory =
+    labelled && saysMore && story.length >= FEWEST_UNDER_COMPLAINT;
   const complaint = [...(headsStory ? reasons : []), ...ofKind('reason')];
   const decisions = facts.filter(isDecision);
   return joined(
