@@ -58,11 +58,15 @@ const PLAINER: [RegExp, string][] = [
     /(?<=\b(?:keeps|wakes|woke) )(?:one|you|me)(?= up| awake)(?![^"]*"$)/,
     'the patient',
   ],
+  [/^Positive for (?=pain|tender)/, ''],
+  [/\bdr\. /g, 'Dr. '],
   [/^Family: (?=no )/, ''],
   [/\b([Ff])eeled\b/g, '$1elt'],
   [/\byour\b(?![^"]*"$)/g, 'the'],
 ];
 const HEDGE = /^(?:suspected|possible|probable|likely) /i;
+const INITIALS =
+  /\b(?:cbc|[bc]mp|crp|esr|tsh|psa|inr|mri|ct|e[ck]g|egd|copd|uti|chf|gerd|dvt|[ampl]cl)\b/g;
 const LOOP =
   /\b((?:an? )?\p{L}{3,}(?: \p{L}+){0,3})(?:(?:,? (?:and|or) |, | )\1\b)+/giu;
 
@@ -76,12 +80,13 @@ function tidyText(written: string): string {
     (text, [from, to]) => text.replace(from, to),
     plain,
   );
-  return findDrugs(safe).reduceRight(
+  const spelled = safe.replace(INITIALS, (letters) => letters.toUpperCase());
+  return findDrugs(spelled).reduceRight(
     (text, drug) =>
       drug.name.toLowerCase() === drug.spoken.toLowerCase()
         ? spliced(text, drug, drug.name)
         : text,
-    safe,
+    spelled,
   );
 }
 

@@ -3,7 +3,14 @@ import { namesProblem } from '../../findings/format';
 import { namesDisease, namings, qualifiersIn } from '../talk/namings';
 import { isClinician, linesIn, textIn } from '../talk/passage';
 import { unsaidParts, type UnsaidPart } from '../talk/unsaid';
-import { CONDITIONS, findTerms, otherWords, termsIn } from '../terms';
+import {
+  CONDITIONS,
+  findTerms,
+  ideasOf,
+  otherWords,
+  shareWithin,
+  termsIn,
+} from '../terms';
 import { spliced, wordsOf } from '../words';
 import type { Check, Fault } from './fault';
 
@@ -36,6 +43,23 @@ const headedBySymptom: NameCheck = (name, finding, lines) => {
   return {
     doubt: `It was called ${verdict}.`,
     mend: [{ ...finding, problem: verdict, text: remark }],
+  };
+};
+
+/** "Concern for Lyme disease" is not a doubt about the tick bite. */
+const headedByCause: NameCheck = (name, finding) => {
+  const [disease, another] = termsIn(finding.text, ...CONDITIONS);
+  const isAbsent =
+    termsIn(name, ...CONDITIONS).length === 0 &&
+    shareWithin(ideasOf(name), ideasOf(finding.text)) === 0;
+  if (finding.kind !== 'suspected' || !disease || another || !isAbsent)
+    return undefined;
+  const problem =
+    finding.text.slice(disease.start, disease.end) +
+    (/^ (?:disease|syndrome)/.exec(finding.text.slice(disease.end))?.[0] ?? '');
+  return {
+    doubt: `It was ${problem} that was suspected.`,
+    mend: [{ ...finding, problem }],
   };
 };
 
@@ -105,6 +129,7 @@ export const checkProblemName: Check = (finding, lines) => {
   if (!namesProblem(kind) || !problem) return undefined;
   return (
     headedBySymptom(problem, finding, lines) ??
+    headedByCause(problem, finding, lines) ??
     unheardName(problem, finding, lines) ??
     lostQualifiers(problem, finding, lines)
   );

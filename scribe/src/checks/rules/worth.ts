@@ -30,7 +30,7 @@ const SAYS_NOTHING =
   /^(?:(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?|Discussed|Advised|Order|Declined|Refer to)\.$/;
 /** The running of the visit is no part of the note, nor is the chart's header. */
 const HOUSEKEEPING =
-  /\b(?:finalize the|nurse reviewed|procedures discussed|(?:appointment|follow up) with (?:the|a) nurse\.)|^(?:Born \d+\/|(?:Date of birth|Birth ?date)\b|Order (?:an? )?(?:\w+ )?(?:physical exam|history)\.)/i;
+  /\b(?:finalize the|nurse reviewed|procedures discussed|medications? and procedures|(?:appointment|follow up) with (?:the|a) nurse\.)|^(?:Born \d+\/|(?:Date of birth|Birth ?date)\b|Order (?:an? )?(?:\w+ )?(?:physical exam|history)\.)/i;
 const IDENTITY =
   /\b(?:full name|name is|^name\b|confirmed (?:name|as|that the conversation)|address is|e-?mail(?::| is| address)|phone number is|post ?code|lives at (?:number )?\d)/i;
 const DENIED_TAIL =

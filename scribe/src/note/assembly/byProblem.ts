@@ -59,7 +59,7 @@ export function headingOf(name: string, facts: CheckedFact[]): Sentence {
 /** Under "Likely strain", "Likely strain from lifting." is "From lifting.". */
 function beyondHeading(fact: CheckedFact): string {
   const [, opening, rest = ''] =
-    /^(.+?),? ((?:from|given|due to|with|after|based on|because of) .+)$/.exec(
+    /^(.+?),? ((?:from|given|due to|caused by|with|after|based on|because of) .+)$/.exec(
       fact.text,
     ) ?? [];
   return opening && onlyNames({ ...fact, text: opening })

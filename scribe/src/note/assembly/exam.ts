@@ -34,7 +34,12 @@ const GENERAL =
 
 function isVital({ text }: CheckedFact): boolean {
   const [first] = termsIn(text, 'vital');
-  if (/^(?:(?:other )?vital|afebrile|no fever)/i.test(text)) return true;
+  if (
+    /^(?:(?:other )?vital|afebrile|(?:no|slight|low-grade) fever\.|normal (?:temp|blood pressure))/i.test(
+      text,
+    )
+  )
+    return true;
   return first?.start === 0 && !/^(?:pulses|weight[- ]?bearing)/i.test(text);
 }
 

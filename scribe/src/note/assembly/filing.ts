@@ -68,7 +68,7 @@ function givesWayTo(name: string, other: string): boolean {
   )
     return false;
   const unsided = (text: string) =>
-    ideasOf(text.replace(/\b(?:left|right|bilateral)\b/gi, ''));
+    ideasOf(text.replace(/\b(?:left|right|bilateral|(?<=\w )lesion)\b/gi, ''));
   if (/\b(?:family|screening|risk)\b/i.test(other)) return false;
   if (shareWithin(unsided(name), unsided(other)) === 1) return true;
   const isSameSite = sitesOf(name).some((site) =>
@@ -156,7 +156,7 @@ function renamed(fact: CheckedFact, name: string): CheckedFact[] {
 function homeOf(
   fact: CheckedFact,
   names: string[],
-  isLast: boolean,
+  isOnlyFollowUp: boolean,
 ): string | null {
   if (namesProblem(fact.kind)) return fact.problem;
   const ideas = ideasOf(fact.text);
@@ -168,7 +168,7 @@ function homeOf(
     return mentioned[0] ?? null;
   if (
     names.length > 1 &&
-    isLast &&
+    isOnlyFollowUp &&
     /^Follow up (?:in|as|next) /.test(fact.text)
   )
     return null;
@@ -196,6 +196,39 @@ function homeOf(
   return names.length === 1 && !isUpkeep ? (names[0] ?? null) : null;
 }
 
+/** With no diagnosis, the plan goes under the complaint. */
+function complaintHeading(reason: string, facts: CheckedFact[]): string[] {
+  const namesSomething =
+    termsIn(reason, ...SYMPTOMS, ...CONDITIONS, 'sign').length > 0 ||
+    /\b(?:annual|physical|well)/i.test(reason);
+  if (!namesSomething || reason.length > LONGEST_REASON_HEADING) return [];
+  return [
+    withSide(capitalised(reason.replace(/^Follow-up (?:of|for) /, '')), facts),
+  ];
+}
+
+/** The complaint's problem leads, then the others as the clinician planned for them. */
+function inOrderOfWeight(filed: CheckedFact[], reason: string): CheckedFact[] {
+  const planned = filed.filter(({ kind }) => kind === 'plan');
+  const names = [
+    ...new Set([...planned, ...filed].flatMap(({ problem }) => problem ?? [])),
+  ];
+  const main = names.find((name) => reason && givesWayTo(reason, name));
+  // A symptom with nothing to say of it needs no heading beside real problems.
+  const isBare = (name: string) =>
+    names.length > 1 &&
+    isSymptomName(name) &&
+    !filed.some(({ problem, text }) => problem === name && text);
+  const headings = new Set([
+    main,
+    ...names.filter((name) => !isBare(name)),
+    null,
+  ]);
+  return [...headings].flatMap((name) =>
+    filed.filter(({ problem }) => problem === name),
+  );
+}
+
 /** Files each decision under one heading, with the main problem first. */
 export function fileByProblem(facts: CheckedFact[]): CheckedFact[] {
   const [decisions, told] = partition(facts, ({ kind }) =>
@@ -203,22 +236,10 @@ export function fileByProblem(facts: CheckedFact[]): CheckedFact[] {
   );
   const settled = settledNames(decisions, facts);
   const reason = withoutStop(told.find(isPlainReason)?.text ?? '');
-  const names = [...new Set(settled.values())];
-  const isHeading =
-    termsIn(reason, ...SYMPTOMS, ...CONDITIONS, 'sign').length > 0 ||
-    /\b(?:annual|physical|well)/i.test(reason);
-  if (
-    names.length === 0 &&
-    isHeading &&
-    reason.length <= LONGEST_REASON_HEADING
-  ) {
-    names.push(
-      withSide(
-        capitalised(reason.replace(/^Follow-up (?:of|for) /, '')),
-        facts,
-      ),
-    );
-  }
+  const names =
+    settled.size > 0
+      ? [...new Set(settled.values())]
+      : complaintHeading(reason, facts);
   const followUps = decisions.filter(({ text }) =>
     text.startsWith('Follow up'),
   );
@@ -232,8 +253,5 @@ export function fileByProblem(facts: CheckedFact[]): CheckedFact[] {
       ...fact,
       problem: homeOf(fact, names, followUps.length === 1),
     }));
-  const main = names.find((name) => reason && givesWayTo(reason, name));
-  const rank = ({ problem }: CheckedFact) =>
-    problem === main ? -1 : problem ? names.indexOf(problem) : names.length;
-  return [...told, ...filed.sort((a, b) => rank(a) - rank(b))];
+  return [...told, ...inOrderOfWeight(filed, reason)];
 }

@@ -87,6 +87,7 @@ function canJoin(first: Clause, second: Clause): boolean {
     first.subject !== '' &&
     isSameSubject &&
     first.facts.length === 1 &&
+    !/^tried .* tried /.test(both) &&
     [...first.facts, ...second.facts].every(({ doubt }) => !doubt) &&
     both.length <= LONGEST_JOINED &&
     !/[;"]|\b(?:and|but)\b/.test(both) &&

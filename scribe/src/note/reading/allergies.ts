@@ -24,6 +24,8 @@ const SIDE_EFFECT =
   /^(?!allergic to).*(?:intoleran|side effect|adverse)|not (?:an? |a true )?allergy/i;
 const SUBSTANCE_END =
   /[;:]| - |,? (?:which|with|causes?|caused|gives?|gave|as an?|since|in|but|because|per|without|not|unsure|name|confirmed)\b/i;
+/** In a list item, "(intolerance: nausea)". */
+const REACTION = /\((?:possible:? ?)?(?:intolerance:? ?)?([^)]*)\)/;
 const BETWEEN_ITEMS = /(?:,? (?:and|or) |, )(?![^(]*\))/;
 
 function substances(phrase: string) {
@@ -40,7 +42,7 @@ function substances(phrase: string) {
     .split(BETWEEN_ITEMS)
     .map((item) => ({
       substance: withoutStop(item.replace(/\(.*/, '')),
-      reaction: /\(([^)]+)\)/.exec(item)?.[1] ?? trailing?.[1] ?? null,
+      reaction: (REACTION.exec(item)?.[1] ?? trailing?.[1]) || null,
     }))
     .filter(({ substance }) => /\p{L}/u.test(substance));
 }
