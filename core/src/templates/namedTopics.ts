@@ -2,6 +2,7 @@ import { isBroadTopic, topicKinds, type Topic } from './topics';
 import { THE_BACKGROUND } from './wordings/background';
 import { THE_DECISIONS } from './wordings/decisions';
 import { THE_FINDINGS } from './wordings/findings';
+import { QUALIFIED } from './wordings/qualified';
 import { THE_STORY } from './wordings/story';
 import { WHOLE_PARTS } from './wordings/wholeParts';
 import type { Wording } from './wordings/wording';
@@ -12,6 +13,7 @@ const WORDINGS = [
   ...THE_BACKGROUND,
   ...THE_FINDINGS,
   ...THE_DECISIONS,
+  ...QUALIFIED,
 ];
 
 const SAME_WORD = new Map(
@@ -110,6 +112,10 @@ const STARTS_ANEW = /^(?:,|any|plus|also|then|well|including|along|together)$/;
 const STARTS_DETAIL =
   /^(?:of|to|for|with|in|on|from|about|at|by|behind|since|after|before|if|regarding|under)$/;
 
+/** Beside another name these add nothing: "lab review", "sleep assessment". */
+const GENERIC =
+  /^(?:review|appointment|outcome|assessment|screening|performed|found)$/;
+
 export interface Naming {
   /** Each thing named, as its wordings: "lab results" is one, of two. */
   items: Wording[][];
@@ -132,7 +138,10 @@ export function findNamings(text: string, byStem = false): Naming {
     const found = wordingAt(words, at, byStem);
     at += found?.length ?? 1;
     if (found) {
+      // "With what we are doing" goes on to name something more.
+      if (inDetail && word === 'what') [item, inDetail] = [[], false];
       if (inDetail && !item.every(({ weak }) => weak)) continue;
+      if (item.length > 0 && found.length === 1 && GENERIC.test(word)) continue;
       if (item.length === 0) items.push(item);
       item.push(found.wording);
     } else if (STARTS_ANEW.test(word) || (JOINS.has(word) && !inDetail)) {
@@ -176,7 +185,20 @@ export function topicsNamed(item: Wording[], context: Topic[]): Topic[] {
   const [head, ...modifiers] = [...(clear.length > 0 ? clear : item)].reverse();
   if (!head) return [];
   const asides = item.filter((wording) => wording.weak && wording !== head);
-  const around = [...context, ...asides.flatMap(({ means }) => means)];
+  // "Family" makes any illness a relative's, and "review" decides nothing.
+  if (
+    modifiers.some(({ means }) => means.join() === 'family') &&
+    !head.means.some(
+      (topic) => isWithin(topic, 'social') || isWithin(topic, 'plan'),
+    )
+  )
+    return ['family'];
+  const around = [
+    ...context,
+    ...asides
+      .flatMap(({ means }) => means)
+      .filter((topic) => topic !== 'followUp'),
+  ];
   const topics = modifiers.reduce(
     (wholes, modifier) => {
       const parts = senseOf(modifier, wholes).filter((topic) =>

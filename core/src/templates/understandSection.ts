@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { factKindSchema, type FactKind } from '../notes/fact';
 import {
   fixedTextOf,
@@ -54,7 +55,7 @@ const LISTED: Topic[] = [
 ];
 const FEW_TOPICS = 3;
 const DECIDED =
-  /\b(?:order(?:ed|ing)?|request(?:ed)?|arranged?|planned|recommended|prescribed|(?<!(?:it|when|they|symptoms) )(?:start|stopp?|chang|adjust)(?:e|ed|es|s)?|to be done)\b/i;
+  /\b(?:order(?:ed|ing)?|request(?:ed)?|arranged?|planned|recommended|prescribed|(?<!(?:it|when|they|symptoms) )(?:start|stopp?|chang|adjust)(?:e|ed|es|s)?|to be d(?:one|rawn)|(?<!as )needed|required|upcoming|future|outstanding)\b/i;
 const ALREADY_SO =
   /\b(?:current|existing|regular|results?|reviewed|tak(?:es?|ing))/i;
 const NARROWS =
@@ -203,16 +204,22 @@ function fixedReading(fixedText: string): SectionReading {
 }
 
 export function understandSection(section: SectionWording): SectionReading {
-  const { instruction, override = {} } = section;
+  const { override = {} } = section;
+  // The editor also reads text that is too long to save, and must stay quick.
+  const heading = section.title.slice(0, LIMITS.titleCharacters);
+  const instruction = section.instruction.slice(
+    0,
+    LIMITS.instructionCharacters,
+  );
   const quoted = fixedTextOf(instruction);
-  const fixed = quoted !== undefined || STANDARD_TEXT.test(section.title);
+  const fixed = quoted !== undefined || STANDARD_TEXT.test(heading);
   if (
     override.layout ? override.layout === 'fixed' : fixed && !override.topics
   ) {
     return fixedReading(quoted ?? instruction.trim());
   }
 
-  const title = readTitle(section.title);
+  const title = readTitle(heading);
   const clauses = readClauses(instruction);
   const named = collected(title, clauses);
   const refused = clauses.flatMap((clause) => topicsRefused(clause, named));
@@ -228,7 +235,7 @@ export function understandSection(section: SectionWording): SectionReading {
   const subjects = clauses.map(({ wanted }) =>
     topics.length === 0 ? (SUBJECT.exec(wanted)?.[1] ?? '') : '',
   );
-  const mentioning = unique([section.title, ...subjects].flatMap(keywords));
+  const mentioning = unique([heading, ...subjects].flatMap(keywords));
   return {
     topics,
     without: override.topics
@@ -240,7 +247,7 @@ export function understandSection(section: SectionWording): SectionReading {
     layout:
       override.layout ??
       layoutAskedFor(instruction) ??
-      layoutAskedFor(section.title) ??
+      layoutAskedFor(heading) ??
       usualLayout(topics),
     fixedText: '',
     unfollowed: clauses

@@ -126,7 +126,11 @@ export const THE_BACKGROUND: Wording[] = [
     means: ['tobacco'],
     beside: ADVISED,
   },
-  { says: 'alcohol, etoh, drinking', means: ['alcohol'], beside: ADVISED },
+  {
+    says: 'alcohol, etoh, drinking, drink',
+    means: ['alcohol'],
+    beside: ADVISED,
+  },
   {
     says: `drug use, recreational drug, illicit drug, street drug, illicit,
       cannabis, marijuana`,
@@ -134,7 +138,7 @@ export const THE_BACKGROUND: Wording[] = [
     beside: ADVISED,
   },
   {
-    says: 'diet, dietary, nutrition, nutritional, feeding, eating, appetite, food',
+    says: 'diet, dietary, nutrition, nutritional, feeding, eating, eat, appetite, food',
     means: ['diet'],
     beside: { ...ADVISED, allergies: [] },
   },

@@ -2,7 +2,7 @@ import { ASSESSMENT, type Wording } from './wording';
 
 export const THE_DECISIONS: Wording[] = [
   {
-    says: `assessment, assess, ax, impression, imp, formulation, opinion,
+    says: `assessment, assess, ax, impression, imp, formulation, opinion, verdict,
       conclusion, what we think, what i think, what is going on, we think, doctor think,
       clinician think, likely cause, what is wrong,
       what this means, what it means, my thought, clinical judgment`,
@@ -73,7 +73,7 @@ export const THE_DECISIONS: Wording[] = [
     means: ['orders'],
   },
   {
-    says: 'referral, refer, referred, consult, specialist, care coordination, who to see, onward care, second opinion, consultation requested, consultation request',
+    says: 'referral, refer, referred, referring, consult, specialist, care coordination, who to see, onward care, second opinion, consultation requested, consultation request',
     means: ['referrals'],
   },
   {
@@ -120,7 +120,7 @@ export const THE_DECISIONS: Wording[] = [
     ],
   },
   {
-    says: `advice, advised, counseling, counseled, patient education, guidance,
+    says: `advice, advise, advised, counseling, counseled, patient education, guidance,
       psychoeducation, teaching, self care, self management, home care, hep,
       home exercise, home program, homework, lifestyle change, tip,
       lifestyle modification, information given, we discussed, we talked about,

@@ -36,7 +36,7 @@ export const WHOLE_PARTS: Wording[] = [
     weak: true,
   },
   {
-    says: 'ap, problem oriented plan, problem based plan',
+    says: 'ap, assessment plan, problem oriented plan, problem based plan',
     means: [...ASSESSMENT, 'plan'],
   },
   {
