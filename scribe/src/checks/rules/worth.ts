@@ -8,7 +8,7 @@ import { findTerms, ideasOf, shareWithin, termsIn } from '../terms';
 import { GUESSED, type Check } from './fault';
 
 const ABOUT_HEALTH =
-  /\b(?:symptom|episode|feel|felt|doing|began|start|onset|last|occur|happen|tried|took|saw|seen|doctor|hospital|-old|handed|treat|help|pounds)/i;
+  /\b(?:symptom|episode|feel|felt|doing|began|start|onset|last|occur|happen|tried|took|saw|seen|doctor|hospital|-old|handed|treat|help|pounds|use[sd]\b|drink)/i;
 /** Below these, most of what the writer gives is garbled. */
 const LEAST_SURE: Partial<Record<FactKind, number>> = {
   reason: 0.1,
@@ -34,7 +34,7 @@ const HOUSEKEEPING =
 const IDENTITY =
   /\b(?:full name|name is|^name\b|confirmed (?:name|as|that the conversation)|address is|e-?mail(?::| is| address)|phone number is|post ?code|lives at (?:number )?\d)/i;
 const DENIED_TAIL =
-  /(?:[;,] no(?! prior| tenderness\.)| without) (?!.*\b(?:other|new|further|recent|since)\b)(.+)$/;
+  /(?:[;,] no(?! prior| longer| tenderness\.)| without) (?!.*\b(?:other|new|further|recent|since)\b)(.+)$/;
 
 function isClinical(finding: Finding): boolean {
   const { text } = finding;

@@ -56,7 +56,8 @@ export function denialSentences(
     for (const item of deniedItems(
       fact.text.replace(/(?<=Denies |, |or )normal /, 'abnormal '),
     )) {
-      const key = [...ideasOf(item)].sort().join() || item;
+      const key =
+        [...ideasOf(item.replace(/^skin (?=rash)/, ''))].sort().join() || item;
       const known = byIdea.get(key) ?? { item, facts: [] };
       byIdea.set(key, { ...known, facts: [...known.facts, fact] });
     }

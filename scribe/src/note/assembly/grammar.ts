@@ -24,7 +24,7 @@ const STATE =
   /^(?:(?:not|very|more|less|pretty|a (?:bit|little)) )?(?:able|unable|unsure|worried|concerned|scared|afraid|interested|short of breath|(?:right|left)-hand(?:ed| dominant)|\d+ weeks pregnant|pregnant|doing|taking|feeling|trying|using|struggling|tolerating|staying|(?:eating|sleeping|drinking) (?:well|like|normally|poorly|less|more|and))\b/;
 /** After a helping verb these are said of the symptom, not of the patient. */
 const OF_SYMPTOM =
-  /^(?:(?:has|had|does|did|is|was|can|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang|grow|hurt|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|move|help|reliev|wake|bother|interfer|affect|increas|locat)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
+  /^(?:(?:has|had|does|did|is|was|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang|grow|hurt|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|moved?(?! the)\b|help|reliev|wake|bother|interfer|affect|increas|locat)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
 /** "Coughing produces mucus", "itches a lot". */
 const UNLISTED_VERB =
   /^\w+ing (?!and|episodes|spells|fits|problems|sugars|symptoms)\w+[^su]s\b|\w[^su\W]s (?:a|an|the)\b(?! (?:day|week|month|night|year|few|couple))/;

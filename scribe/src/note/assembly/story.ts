@@ -19,6 +19,10 @@ interface Clause {
 
 const PATIENT = 'the patient';
 const LONGEST_JOINED = 120;
+const SHARED_VERB_JOINTS: Record<string, string> = {
+  'reports ': ', as well as',
+  'began ': ',',
+};
 const REPORTING = ['reports', 'also notes', 'reports', 'also reports'];
 
 const ONSET =
@@ -87,7 +91,7 @@ function canJoin(first: Clause, second: Clause): boolean {
     first.subject !== '' &&
     isSameSubject &&
     first.facts.length === 1 &&
-    !/^tried .* tried /.test(both) &&
+    !/^(tried|began) .* \1 (?!while|after|when)/.test(both) &&
     [...first.facts, ...second.facts].every(({ doubt }) => !doubt) &&
     both.length <= LONGEST_JOINED &&
     !/[;"]|\b(?:and|but)\b/.test(both) &&
@@ -103,11 +107,11 @@ function joinedClauses(clauses: Clause[]): Clause[] {
   for (const clause of clauses) {
     const last = result.at(-1);
     if (last && canJoin(last, clause)) {
-      const [verb = ''] = /^reports /.exec(last.predicate) ?? [];
+      const [verb = ''] = /^(?:reports|began) /.exec(last.predicate) ?? [];
       const added = clause.predicate.startsWith(verb)
         ? clause.predicate.slice(verb.length)
         : clause.predicate;
-      last.predicate += `${verb && added !== clause.predicate ? ', as well as' : ' and'} ${added}`;
+      last.predicate += `${added === clause.predicate ? ' and' : SHARED_VERB_JOINTS[verb]} ${added}`;
       last.facts.push(...clause.facts);
     } else result.push(clause);
   }
@@ -123,6 +127,7 @@ function prose(facts: CheckedFact[], pronoun: Pronoun): Sentence[] {
     // A marked sentence may be removed, so no "it" leans on one.
     const previous = clauses[at - 1];
     const isRepeat =
+      at % 3 !== 0 &&
       clause.subject.startsWith('The ') &&
       previous?.subject === clause.subject &&
       !previous.facts[0]?.doubt;
