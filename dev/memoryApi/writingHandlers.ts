@@ -14,6 +14,9 @@ import { OK, type Handlers, type Records } from './records';
 /** What each take is heard to say. */
 export const DICTATED = 'Phoned with the results.';
 
+/** How long a call that waits for more text is held open. */
+const HOLD_MS = 1_000;
+
 function found<T>(record: T | undefined): T {
   if (record) return record;
   throw new ChartwrenError('not_found', 'There is no such record');
@@ -71,7 +74,10 @@ function dictationHandlers(records: Records): Handlers {
         .reverse(),
       nextCursor: null,
     }),
-    getDictation: ({ params }) => found(all.get(params.id)),
+    async getDictation({ params, query }) {
+      if (query.wait) await new Promise((done) => setTimeout(done, HOLD_MS));
+      return found(all.get(params.id));
+    },
     saveDictation({ params: { id }, body }) {
       const chosen = emptyDictation(id, body);
       const { version, revision, takes } = all.get(id) ?? chosen;

@@ -6,6 +6,7 @@ import {
   setLink,
 } from '../../../test/device/signInForTest';
 import { button, heading, openApp, press, type } from '../../../test/renderApp';
+import { requireWorkspace } from '../../services/workspace';
 
 const stored = async () =>
   (await server.call('listDictations', { query: {} })).dictations;
@@ -39,6 +40,7 @@ test('what is dictated offline follows the typed text once the link is back', as
   expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
 
   await act(async () => setLink(true));
+  await act(() => requireWorkspace().outbox.drain());
   await screen.findByDisplayValue(`Typed. ${DICTATED}`);
   const [{ takes }] = await stored();
   expect(server.records.audioOf(takes[0].id)[0].length).toBeGreaterThan(0);
