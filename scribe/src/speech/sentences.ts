@@ -1,3 +1,4 @@
+import { NUMBER_WORD } from '../text/numberWords';
 import { hopsIn, secondsIn } from './detector';
 import type { HeardWord, Span } from './hearWindow';
 import { mean } from './vectors';
@@ -5,6 +6,10 @@ import type { Voiced } from './voices';
 
 const PAUSE_HOPS = hopsIn(0.6);
 const ENDS_SENTENCE = /(?<!^(?:Dr|Mr|Mrs|Ms|St))[.?!]$/;
+/** Cut after "point" or "twenty", "five milligrams" would be another dose. */
+const WITHIN_NUMBER = new RegExp(
+  `^(?:${NUMBER_WORD}|point) (?:${NUMBER_WORD}|point)\\b`,
+);
 /** Past this many frames, a sentence says no more about its voice. */
 const MAX_WEIGHT = 40;
 const UNSURE = 0.5;
@@ -50,7 +55,8 @@ export function toSentences(
     const continues =
       last &&
       !ENDS_SENTENCE.test(last.text) &&
-      word.from - last.to < PAUSE_HOPS;
+      (word.from - last.to < PAUSE_HOPS ||
+        WITHIN_NUMBER.test(`${last.text.toLowerCase()} ${word.text}`));
     if (continues) groups.at(-1)?.push(word);
     else groups.push([word]);
   });

@@ -28,9 +28,18 @@ const COUNTED = startsWith(
 );
 const FORM = startsWith(DOSE_FORM);
 /** Before these, two numbers in a row are two: "five ten minutes". */
-const KEEPS_APART = startsWith(
-  `${TIME_UNIT}|times|out of|percent|\\w*(?:gram|unit|mg|mcg) ${DOSE_FORM}`,
+const KEEPS_APART = startsWith(`${TIME_UNIT}|times|out of|percent`);
+const STRENGTH_OF_FORM = startsWith(
+  `\\w*(?:gram|unit|mg|mcg) (?:(?!${NUMBER_WORD})\\w{6,} )?${DOSE_FORM}`,
 );
+const SCHEDULE = startsWith('(?:a|per) day|daily|twice');
+const AGO = startsWith(`${TIME_UNIT} ago`);
+const MEASURE = startsWith(
+  `(?:milli|micro)grams?|mg|mcg|over (?:${NUMBER_WORD})`,
+);
+/** These take a number of their own: "on day two thirty milligrams". */
+const LABEL =
+  /(?:\b(?:type|stage|grade)|(?:^|\b(?:on|for|in|then|and) )(?:day|week))$/;
 
 /** A number, and the index of the word after it. */
 interface Parsed<T = number> {
@@ -61,7 +70,12 @@ const twoFigures: Parser = (words, at) => {
   const tens = lookUp(TENS, words, at);
   if (!tens) return lookUp(TEENS, words, at);
   const ones = lookUp(ONES, words, at + 1);
-  return ones && !beginsCount(words, at + 1, false)
+  // "One forty over ninety three weeks ago".
+  const endsPressure =
+    words[at - 1] === 'over' &&
+    [ONES, TEENS, TENS].some((table) => lookUp(table, words, at - 2)) &&
+    AGO.test(ahead(words, at + 2));
+  return ones && !endsPressure && !beginsCount(words, at + 1, false)
     ? { value: tens.value + ones.value, next: ones.next }
     : tens;
 };
@@ -69,21 +83,43 @@ const twoFigures: Parser = (words, at) => {
 const belowHundred: Parser = (words, at) =>
   twoFigures(words, at) ?? lookUp(ONES, words, at);
 
+/** The last two figures of "one forty" or "one oh two". */
+const lastFigures: Parser = (words, at) =>
+  DIGITS.get(words[at] ?? '') === 0
+    ? lookUp(ONES, words, at + 1)
+    : twoFigures(words, at);
+
 /** "<lower> hundred [and] <lower>", and the same for thousands. */
 function scaled(name: string, scale: number, lower: Parser): Parser {
   return (words, at) => {
     const implied = words[at] === 'a' ? at + 1 : at;
     const head =
       words[implied] === name ? { value: 1, next: implied } : lower(words, at);
-    if (!head || words[head.next] !== name) return head;
+    if (!head) return undefined;
+    if (words[head.next] !== name) {
+      // "Four to six hundred" starts at four hundred.
+      const isRange = ['to', 'or'].includes(words[head.next] ?? '');
+      const end = isRange ? lower(words, head.next + 1) : undefined;
+      const ratio =
+        end && words[end.next] === name ? end.value / head.value : 0;
+      return ratio > 1 && ratio <= 3
+        ? { ...head, value: head.value * scale }
+        : head;
+    }
     const round = { value: head.value * scale, next: head.next + 1 };
     const from = round.next + (words[round.next] === 'and' ? 1 : 0);
     const tail = words[from] === 'a' ? undefined : lower(words, from);
     if (!tail || beginsCount(words, from, true)) return round;
+    // "Five hundred two a day", though not a fever of "a hundred two daily".
+    const beginsSchedule =
+      head.value > 1 &&
+      tail.value <= 4 &&
+      SCHEDULE.test(ahead(words, tail.next));
     const beginsAnother =
       words[tail.next] === name ||
       (from > round.next && words[tail.next] === 'thousand') ||
-      (tail.value < 10 && twoFigures(words, tail.next));
+      (from === round.next && beginsSchedule) ||
+      (tail.value < 10 && lastFigures(words, tail.next));
     return beginsAnother
       ? round
       : { value: round.value + tail.value, next: tail.next };
@@ -92,21 +128,48 @@ function scaled(name: string, scale: number, lower: Parser): Parser {
 
 const cardinal = scaled('thousand', 1000, scaled('hundred', 100, belowHundred));
 
+/**
+ * "Two fifty milligram tablets" are two. Not so "a two fifty milligram tablet",
+ * or "eight seventy five milligram tablets".
+ */
+function countsDoses(words: Words, count: Parsed, strength: Parsed): boolean {
+  const [form] = STRENGTH_OF_FORM.exec(ahead(words, strength.next)) ?? [];
+  if (!form || form.endsWith('s') === (count.value === 1)) return false;
+  const isCounted = ONES.has(words[count.next - 2] ?? '');
+  return strength.value % 25 !== 0 || (count.value <= 4 && !isCounted);
+}
+
+/** "One two five micrograms", "one four zero over nine zero". */
+const figureByFigure: Parser = (words, at) => {
+  if (!ONES.has(words[at] ?? '')) return undefined;
+  let [figures, next] = ['', at];
+  for (; next < at + 3 && DIGITS.has(words[next] ?? ''); next++) {
+    figures += DIGITS.get(words[next] ?? '');
+  }
+  const isOneNumber =
+    figures.endsWith('0') ||
+    (figures.length === 3 && !'123456789'.includes(figures));
+  const isMeasured =
+    MEASURE.test(ahead(words, next)) || words[at - 1] === 'over';
+  return isOneNumber && isMeasured && !STRENGTH_OF_FORM.test(ahead(words, next))
+    ? { value: Number(figures), next }
+    : undefined;
+};
+
 /** "One forty", "one oh one", "nineteen ninety": the hundred goes unsaid. */
 const paired: Parser = (words, at) => {
   const head = belowHundred(words, at);
-  if (!head) return undefined;
-  const tail =
-    DIGITS.get(words[head.next] ?? '') === 0
-      ? lookUp(ONES, words, head.next + 1)
-      : twoFigures(words, head.next);
+  const before = words.slice(Math.max(0, at - 2), at).join(' ');
+  if (!head || LABEL.test(before)) return undefined;
+  const tail = lastFigures(words, head.next);
   if (!tail || words[tail.next] === 'hundred') return undefined;
   if (words[tail.next] === 'thousand') return undefined;
   if (KEEPS_APART.test(ahead(words, tail.next))) return undefined;
+  if (countsDoses(words, head, tail)) return undefined;
   const value = head.value * 100 + tail.value;
   // "Five ten" is a height, and "eight ten" a guess.
   const loose = head.value >= 4 && tail.value >= 10 && tail.value <= 12;
-  const isYear = value >= 1900 && value < 2030;
+  const isYear = value >= 1900 && value < 2030 && words[tail.next] !== 'point';
   return (head.value < 10 && !loose) || isYear
     ? { value, next: tail.next }
     : undefined;
@@ -144,9 +207,12 @@ export function readNumber(
   const whole =
     words[at] === 'zero'
       ? { value: 0, next: at + 1 }
-      : (paired(words, at) ?? cardinal(words, at));
+      : (paired(words, at) ?? figureByFigure(words, at) ?? cardinal(words, at));
   if (!whole && words[at] !== 'point') return undefined;
   const fraction = decimals(words, whole?.next ?? at);
   if (!fraction) return whole && { ...whole, value: String(whole.value) };
-  return { ...fraction, value: `${whole?.value ?? 0}.${fraction.value}` };
+  const value = `${whole?.value ?? 0}.${fraction.value}`;
+  return words[fraction.next] === 'thousand'
+    ? { value: String(Number(`${value}e3`)), next: fraction.next + 1 }
+    : { value, next: fraction.next };
 }

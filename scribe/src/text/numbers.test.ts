@@ -29,6 +29,22 @@ const CONVERSIONS = [
   ['take .5 milligrams', 'take 0.5 mg'],
   ['101 point four', '101.4'],
   ['128 over 82', '128/82'],
+  ['four to six hundred milligrams', '400 to 600 mg'],
+  ['ten or twelve thousand steps', '10000 or 12000 steps'],
+  ['from fifty to two hundred', 'from 50 to 200'],
+  ['a fever of a hundred and two twice', 'a fever of 102 twice'],
+  ['two and a half thousand', '2500'],
+  ['one two five micrograms', '125 mcg'],
+  ['one four zero over nine zero', '140/90'],
+  ['twenty\u2011five milligrams', '25 mg'],
+  ['eight seventy five milligram tablets', '875 mg tablets'],
+  ['a two fifty milligram tablet', 'a 250 mg tablet'],
+  ['one eighty milligram twice a day', '180 mg twice a day'],
+  ['at this point five milligrams', 'at this point 5 mg'],
+  ['at one point twenty pounds', 'at one point 20 pounds'],
+  ['at one point two hundred pounds', 'at one point 200 pounds'],
+  ['start at one point twenty five milligrams', 'start at 1.25 mg'],
+  ['last week one forty over ninety', 'last week 140/90'],
 ];
 
 const NEIGHBOURS = [
@@ -37,6 +53,13 @@ const NEIGHBOURS = [
   ['point five two times daily', '0.5, 2 times daily'],
   ['five hundred two tablets', '500, 2 tablets'],
   ['two twenty milligram tablets', 'two 20 mg tablets'],
+  ['one twenty milligram lisinopril tablet', 'one 20 mg lisinopril tablet'],
+  ['two three twenty five milligram tablets', 'two 325 mg tablets'],
+  ['five hundred two a day', '500, 2 a day'],
+  ['on day two thirty milligrams', 'on day 2, 30 mg'],
+  ['twenty twelve point five', '20, 12.5'],
+  ['one forty over ninety three weeks ago', '140/90, 3 weeks ago'],
+  ['between a hundred and one oh two', 'between 100 and 102'],
   ['five ten minutes', '5-10 minutes'],
   ['twenty twenty five pounds', '20-25 pounds'],
   ['between a hundred and two hundred', 'between 100 and 200'],
@@ -74,6 +97,8 @@ describe('toDigits', () => {
     'one half of a tablet',
     'in the one twenties',
     'a half and a quarter',
+    'two eighty one milligram aspirin',
+    'two sixteen ounce beers',
   ])('leaves "%s" alone', (text) => {
     expect(toDigits(text)).toBe(text);
   });

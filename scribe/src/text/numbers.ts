@@ -12,7 +12,9 @@ const UNITS: [spoken: string, written: string][] = [
   ['millimet(?:er|re)s?', 'mm'],
   ['international units', 'units'],
 ];
-const UNIT = [...UNITS.flat(), 'units?|percent|pounds?|degrees?'].join('|');
+const UNIT = [...UNITS.flat(), 'units?|percent|pounds?|ounces?|degrees?'].join(
+  '|',
+);
 const UNIT_RULES = UNITS.map(
   ([spoken, written]) =>
     [new RegExp(`(?<=\\d)[ -]?(?:${spoken})\\b`, 'gi'), ` ${written}`] as const,
@@ -27,6 +29,17 @@ const ONE_MEASURES = new RegExp(
   'i',
 );
 const POINT_IN_TIME = new RegExp(`^(?:of|${TIME_UNIT})\\b`);
+/** No decimal point, whatever follows: "at this point ten milligrams". */
+const AT_THIS_POINT = new RegExp(
+  `(\\bat (?:this|that|some|which|any) point |\\bat one point (?=\\w+ (?:hundred|thousand)|(?:ten|\\w+ty) (?!${NUMBER_WORD})))`,
+  'i',
+);
+/** "Two eighty one milligram aspirin" may be 281 mg, or two of 81 mg. */
+const COUNT_OR_HUNDREDS = {
+  said: /^(?:one|two|three|four) (?!fifty$|(?:twenty|seventy) five$|.*point)(?:ten|twelve|\w+teen|\w+ty)\b/,
+  after:
+    /^(?:milligram|ounce) (?!once|twice|daily|nightly|every|each|three|four|with|before|after|dose)\w{4}/,
+};
 const FRACTION_OR_ORDINAL =
   /^(?:first|third|fourth|fifth|sixth|seventh|eighth|ninth|half|quarter|hundred)s?\b/;
 const DECADE = /^(?:teens|(?:twen|thir|for|fif|six|seven|eigh|nine)ties)\b/;
@@ -49,7 +62,11 @@ function isNotAQuantity({ said, before, after }: Spoken): boolean {
     return /(?:few|couple|couple of|several|per|\d)$/.test(before);
   }
   if (said.startsWith('point') && /\d$/.test(before)) return false;
-  if (BEFORE_UNIT.test(after)) return false;
+  if (BEFORE_UNIT.test(after)) {
+    return (
+      COUNT_OR_HUNDREDS.said.test(said) && COUNT_OR_HUNDREDS.after.test(after)
+    );
+  }
   if (said.startsWith('point')) {
     return /\b(?:this|that|some|which|any|what|good)$/.test(before);
   }
@@ -83,7 +100,7 @@ function withClockOrChart(digits: string, { said, before, after }: Spoken) {
 function adjoin(said: string, first: string, second: string, after: string) {
   const [a, b] = [Number(first), Number(second)];
   const isCountOfDoses =
-    a < 10 && new RegExp(`^\\S+ ${DOSE_FORM}\\b`).test(after);
+    a < 10 && new RegExp(`^(?:\\S+ ){1,2}${DOSE_FORM}\\b`).test(after);
   if (isCountOfDoses) return `${said} `;
   return b > a && b <= 2 * a ? `${first}-` : `${first}, `;
 }
@@ -121,7 +138,7 @@ function convertPhrase(phrase: string): string {
             original,
             digits,
             second.value,
-            span(second.next, second.next + 2),
+            span(second.next, second.next + 3),
           )
         : digits + separator;
     }
@@ -146,14 +163,20 @@ export function toDigits(text: string): string {
     .replace(/\bnine[ -]one[ -]one\b/gi, '911')
     .replace(/\bnine[ -]eight[ -]eight\b/gi, '988')
     .replace(/\ba[ -](?:one|1)[ -]?c\b/gi, 'A1c')
-    .replace(PHRASE, convertPhrase);
+    .replace(/(?<=ty)[\u2010-\u2013](?=[a-z])/gi, '-')
+    .replace(PHRASE, (phrase) =>
+      phrase.split(AT_THIS_POINT).map(convertPhrase).join(''),
+    );
   if (!/\d/.test(digits)) return digits;
   return UNIT_RULES.reduce(
     (result, [spoken, written]) => result.replace(spoken, written),
     digits,
   )
     .replace(/(?<=\d) point (?=\d)/gi, '.')
-    .replace(/\bpoint (?=\d+ (?:mg|mcg|mL|g|cm|mm|percent)\b)/gi, '0.')
+    .replace(
+      /(?<!\bat \w+ )\bpoint (?=\d+ (?:mg|mcg|mL|g|cm|mm|percent)\b)/gi,
+      '0.',
+    )
     .replace(/(?<=^|[\s(])\.(?=\d)/g, '0.')
     .replace(/(?<=\d) per ?cent\b/gi, '%')
     .replace(/\b(?:b 12|o 2)\b(?!\.\d)/gi, (name) =>
