@@ -14,6 +14,21 @@ const AS_SAVED = {
     "[00:01] Doctor: Any fever?\nPatient (0:04): It's one oh one. Plan: rest.",
   Markdown:
     "# Visit\n- **Doctor:** Any fever?\n- **Patient**: It's one oh one. Plan: rest.",
+  captions:
+    "WEBVTT\n\n1\n00:00:01.000 --> 00:00:04.000\nDoctor: Any fever?\n\n2\n00:00:04.000 --> 00:00:06.000\nPatient: It's one oh one. Plan: rest.",
+  'names on their own lines':
+    "Doctor  0:03\nAny fever?\n\nPatient\nIt's one oh one. Plan: rest.",
+  'numbered lines':
+    "99. Doctor: Any fever?\n100. Patient: It's one oh one. Plan: rest.",
+  'lost line ends': "Doctor: Any fever? Patient: It's one oh one. Plan: rest.",
+  'a spreadsheet of one column': `"Doctor: Any fever?"\nPatient: It's one oh one. Plan: rest.`,
+  'a spreadsheet of two columns': `speaker,text\ndoctor,Any fever?\n"patient","It's one oh one. Plan: rest."`,
+  'clock times and spans':
+    "10:03 AM Doctor: Any fever?\n[00:05 - 00:09] Ms. Ada Obi: It's one oh one. Plan: rest.",
+  'headings and italics':
+    "## Doctor: Any fever?\n_Patient:_ It's one oh one. Plan: rest.",
+  'slips of the hand':
+    "(Doctor) Any fever?\nPatient; It's one oh one. Plan: rest.",
   'tabs and dashes':
     "Doctor\tAny fever?\nPatient - It's one oh one. Plan: rest.",
 };
@@ -34,6 +49,15 @@ describe('parseTranscript', () => {
 
   test.each(Object.entries(AS_SAVED))('reads %s the same', (_, text) => {
     expect(parseTranscript(text)).toEqual(parseTranscript(CLEAN));
+  });
+
+  test('takes no wrapped word for a speaker', () => {
+    const turns = parseTranscript(
+      'Patient: "Thanks", I told the\ndoctor\nthen.',
+    );
+    expect(turns).toMatchObject([
+      { text: '"Thanks", I told the doctor then.' },
+    ]);
   });
 
   test('tells companions from the patient', () => {

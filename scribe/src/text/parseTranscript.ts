@@ -8,21 +8,37 @@ const ROLE_NAMES: [Role, RegExp][] = [
   ],
   [
     'clinician',
-    /^(?:d|md|gp|np|pa|rn|doc|(?:dr|doctor|nurse)(?: \S+){0,2}|(?:guest )?clinician|physician|provider|therapist|resident|attending|surgeon)$/,
+    /^(?:d|md|gp|np|pa|rn|doc|(?:dr|doctor|nurse)(?: \S+){0,2}|(?:guest )?clinician|physician|provider|therapist|resident|attending|surgeon|(?:medical|physician) assistant)$/,
   ],
-  ['patient', /^(?:p|pt|patient|client|(?:mr|mrs|ms|miss) \S+)$/],
+  ['patient', /^(?:p|pt|patient|client|(?:mr|mrs|ms|miss)(?: \S+){1,2})$/],
   ['unknown', /^(?:unknown|speaker(?: [a-z])?)$/],
 ];
 
-const TIME = String.raw`[[(]?\d{1,2}(?::\d\d){1,2}(?:[.,]\d+)?[\])]?`;
-/** A list mark or a time that stands before the speaker's name. */
-const LEAD = new RegExp(String.raw`^(?:[-*>•] |\d+[.)] )?(?:${TIME}[ -]*)?`);
+const TIME = String.raw`[[(]?\d{1,2}(?::\d\d){1,2}(?:[.,]\d+)?(?: ?[AaPp][Mm]\b)?[\])]?`;
+/** A list mark or times that stand before the speaker's name. */
+const LEAD = new RegExp(
+  String.raw`^(?:(?:[-*>•]|#+|\d+[.)])\s)?(?:${TIME}[\s–-]*){0,2}`,
+);
+/** The number and times of a caption, in a WebVTT or SubRip file. */
+const CUE = new RegExp(String.raw`^(?:\d+\r?\n)?${TIME} --> .*`, 'gm');
+/** Where a turn starts in text that has lost its line ends. */
+const RUN_ON =
+  /(?<=\w ?[.?!,]) (?=(?<!, )(?:doctor|patient):|\[(?:doctor|patient)\])(?<!^ *\d+\. )/gim;
 const NAME = String.raw`\p{L}(?:[\p{L}\d_.' ]|\b-\b){0,30}?`;
 const TAGS = [
   String.raw`^\[ ?(${NAME}) ?\](?: ?:)?`,
-  String.raw`^\**(${NAME})(?: ?\([^()]{1,30}\)| ${TIME})?\** ?[:：]\**`,
+  // Prose has these shapes too, so only the plainest names count in them.
+  String.raw`^\(?([Dd]octor|[Pp]atient|DOCTOR|PATIENT)(?:\):?|;|,(?=\S)|[-–—] )`,
+  String.raw`^(Doctor|Patient|DOCTOR|PATIENT|Speaker \d)(?: ${TIME})?$`,
+  String.raw`^[*_]*(${NAME})(?: ?\([^()]{1,30}\)| ${TIME})?\** ?[:：][*_]*`,
   String.raw`^(${NAME})(?:\t| [-–—] )`,
 ].map((source) => new RegExp(source, 'u'));
+
+/** A spreadsheet puts quotes round a cell that holds a comma. */
+const unquoted = (text: string): string =>
+  text.replace(/^"((?:[^"]|"")*)"(?=$|[,;\t](?! ))/, (_, cell: string) =>
+    cell.replaceAll('""', '"'),
+  );
 
 interface Tagged {
   name: string;
@@ -31,7 +47,7 @@ interface Tagged {
 }
 
 function readTag(line: string): Tagged | undefined {
-  const rest = line.replace(LEAD, '');
+  const rest = unquoted(line).replace(LEAD, '');
   for (const tag of TAGS) {
     const match = tag.exec(rest);
     if (!match?.[1]) continue;
@@ -41,7 +57,7 @@ function readTag(line: string): Tagged | undefined {
       .trim();
     const bare = name.replace(/ ?\d+$/, '');
     const [role] = ROLE_NAMES.find(([, names]) => names.test(bare)) ?? [];
-    return { name, role, text: rest.slice(match[0].length).trim() };
+    return { name, role, text: unquoted(rest.slice(match[0].length).trim()) };
   }
   return undefined;
 }
@@ -74,6 +90,8 @@ export function parseTranscript(text: string): Utterance[] {
   const lines = text
     .replace(/[‘’]/g, "'")
     .replaceAll('\u00A0', ' ')
+    .replace(CUE, '')
+    .replace(RUN_ON, '\n')
     .split(/[\n\r\u2028\u2029]/)
     .map((line) => line.trim().replace(/ {2,}/g, ' '))
     .filter(Boolean);
