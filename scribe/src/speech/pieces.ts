@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Sound } from '../audio/samples';
 import {
   openSegment,
@@ -8,7 +9,7 @@ import {
 import type { Checkpoint } from './checkpoint';
 import type { AudioPiece, SpeechInput } from './step';
 
-/** An imported file comes whole, so a step takes only this much of it. */
+/** An imported file comes whole, so its first step takes only this much. */
 const FILE_STEP_SECONDS = 15 * 60;
 
 type Heard = Sound | 'call' | 'lost';
@@ -32,7 +33,8 @@ async function* readPiece(
 /**
  * The sounds and gaps in a step's pieces, in order. Ends with 'more' where the
  * step must stop. A file's decoder cannot be stored, so the next step decodes
- * it again and skips what was heard.
+ * it again and skips what was heard. It then hears at least as much as it
+ * skipped, which keeps all the decoding in proportion to the file's length.
  */
 export async function* readPieces(
   state: Checkpoint,
@@ -40,12 +42,19 @@ export async function* readPieces(
 ): AsyncGenerator<Heard | 'more'> {
   const { done } = state;
   for (const piece of pieces.slice(done.pieces)) {
-    let [sounds, seconds] = [0, 0];
+    let [sounds, skipped, seconds] = [0, 0, 0];
     for await (const heard of readPiece(state, piece)) {
       if (piece.format === 'file' && typeof heard === 'object') {
-        if (sounds++ < done.sounds) continue;
-        if (seconds >= FILE_STEP_SECONDS) return yield 'more';
-        seconds += heard.samples.length / heard.rate;
+        const length = heard.samples.length / heard.rate;
+        if (sounds++ < done.sounds) {
+          skipped += length;
+          // Decoding never waits, and would hold up other visits' steps.
+          await nextTurn();
+          continue;
+        }
+        if (seconds >= Math.max(FILE_STEP_SECONDS, skipped))
+          return yield 'more';
+        seconds += length;
         done.sounds = sounds;
       }
       yield heard;
