@@ -108,6 +108,28 @@ describe('a growing segment', () => {
     expect(samples.length / RATE).toBeGreaterThan(0.85);
   });
 
+  test('keeps the frames around damaged ones', async () => {
+    const { frames } = splitFrames(tone('16k.aac'), true);
+    frames[8].fill(0xa5, 7);
+    const samples = await at16k(inPieces('aac', Buffer.concat(frames), []));
+    expect(samples.length / RATE).toBeGreaterThan(0.6);
+  });
+
+  test('after the first is read even if its header was never written', async () => {
+    const bytes = wavFile(PCM_LAYOUT, Buffer.alloc(2 * RATE, 1)).fill(0, 0, 44);
+    const samples = await at16k(readBytes(openSegment(1, 'wav'), bytes));
+    expect(samples.filter(Boolean)).toHaveLength(RATE);
+  });
+
+  test.each([
+    ['aac', '48k-stereo.m4a'],
+    ['wav', '44k-stereo.mp3'],
+  ])('labelled %s but holding %s names the cause', async (format, name) => {
+    await expect(at16k(inPieces(format, tone(name), []))).rejects.toThrow(
+      'Send it with the format "file"',
+    );
+  });
+
   test('finds the samples again after an odd number of lost bytes', async () => {
     const pcm = Buffer.from(Int16Array.of(100, 200, 300, 400).buffer);
     const reader = openSegment(0, 'pcm');

@@ -1,6 +1,6 @@
-import type { AudioFormat } from '@chartwren/core';
+import { ChartwrenError, type AudioFormat } from '@chartwren/core';
 import { decodeFrames, splitFrames } from './adts';
-import { decodeAudio, decodeFile } from './decode';
+import { containerOf, decodeAudio, decodeFile } from './decode';
 import type { Sound } from './samples';
 import {
   frameBytes,
@@ -41,9 +41,19 @@ export function openSegment(
   };
 }
 
+/** One bad header must not cost a visit the segments that came before it. */
+function layoutOf({ segment, undecoded }: SegmentReader) {
+  try {
+    return readWavLayout(undecoded);
+  } catch (error) {
+    if (segment === 0) throw error;
+    return PCM_LAYOUT;
+  }
+}
+
 async function* readSamples(reader: SegmentReader): AsyncGenerator<Sound> {
   const { undecoded, position } = reader;
-  const layout = (reader.layout ??= readWavLayout(undecoded));
+  const layout = (reader.layout ??= layoutOf(reader));
   if (!layout) return;
   const size = frameBytes(layout);
   const intoData = position - undecoded.length - layout.dataStart;
@@ -70,12 +80,23 @@ async function* readFrames(
   }
 }
 
+/** An M4A sent as `aac` would pass for silence. Any bytes can be PCM. */
+function refuseMislabelled(format: AudioFormat, start: Uint8Array): void {
+  const container = format === 'pcm' ? undefined : containerOf(start);
+  if (!container || container === format) return;
+  throw new ChartwrenError(
+    'unsupported_format',
+    `This is ${container.toUpperCase()} audio, sent as "${format}". Send it with the format "file".`,
+  );
+}
+
 /** The audio that the segment's next bytes complete. */
 export function readBytes(
   reader: SegmentReader,
   bytes: Uint8Array,
 ): AsyncGenerator<Sound> {
   if (reader.format === 'file') return decodeFile(bytes);
+  if (reader.position === 0) refuseMislabelled(reader.format, bytes);
   reader.position += bytes.length;
   reader.undecoded = Buffer.concat([reader.undecoded, bytes]);
   return reader.format === 'aac'
