@@ -95,6 +95,23 @@ test("a browser gets the app at any screen's address, and its files cached by na
     .expect('Content-Encoding', 'gzip');
 });
 
+test('a client with a token gets JSON, whatever it says it accepts', async () => {
+  const { body } = await get('/visits')
+    .accept('text/html, image/gif, */*; q=.2')
+    .auth('expired', { type: 'bearer' });
+  expect(body.error.code).toBe('unauthorized');
+});
+
+test('the OpenAPI document alone explains an upload and a Finish', async () => {
+  const { paths } = (await get('/openapi.json')).body;
+  const unexplained = paths['/visits/{id}/audio'].post.parameters.filter(
+    (parameter) => parameter.in === 'query' && !parameter.schema.description,
+  );
+  expect(unexplained).toEqual([]);
+  expect(paths['/visits/{id}/process'].post.requestBody.required).toBe(false);
+  expect(paths['/visits'].post.requestBody.required).toBe(true);
+});
+
 describe('when other machines can reach it', () => {
   const signUp = () =>
     post('/auth/sign-up', { email: 'new@clinic.example', password: PASSWORD });

@@ -42,7 +42,8 @@ export const patientChoiceSchema = z.object({
         !key.startsWith('local:') ||
         identifierSchema.safeParse(afterPrefix(key)).success,
       IDENTIFIER_RULE,
-    ),
+    )
+    .describe('`local:<identifier>` or `emr:<id>`'),
   displayLabel: z.string().max(200).optional(),
   dob: dateSchema.nullish(),
   appointmentId: z.string().max(200).nullish(),

@@ -73,7 +73,7 @@ function literalPathsFirst(): [RouteName, Route][] {
   );
 }
 
-function tokenOf(request: Request): string {
+export function tokenOf(request: Request): string {
   const header = request.get('Authorization') ?? '';
   return /^Bearer +(\S+)$/i.exec(header)?.[1] ?? '';
 }

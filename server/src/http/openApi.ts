@@ -55,7 +55,7 @@ function requestBody(body: z.ZodType): object {
     body === bytesBody
       ? { 'application/octet-stream': {} }
       : { 'application/json': { schema: jsonSchema(body, 'input') } };
-  return { required: true, content };
+  return { required: !body.safeParse({}).success, content };
 }
 
 function operation(name: string, route: Route): object {

@@ -2,6 +2,7 @@ import compression from 'compression';
 import express, { Router } from 'express';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { tokenOf } from './api';
 
 /** The build puts a hash of the content in these files' names. */
 const NAMED_BY_CONTENT = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
@@ -25,11 +26,13 @@ export function webAppFiles(folder: string): Router {
 
 /**
  * Gives the app to a browser that opens one of its screens by address. Screens
- * and API share paths such as /visits, so it goes by what is asked for.
+ * and API share paths such as /visits, so it goes by what is asked for. Some
+ * HTTP libraries ask for HTML by default, but only they bring a token.
  */
 export function webAppScreens(folder: string): Router {
   return Router().get(/^[^.]*$/, (request, response, next) => {
-    if (request.accepts('json', 'html') !== 'html') return next();
+    const wantsPage = request.accepts('json', 'html') === 'html';
+    if (!wantsPage || tokenOf(request)) return next();
     response.vary('Accept').set('Cache-Control', 'no-cache');
     if (existsSync(join(folder, 'index.html'))) {
       return response.sendFile('index.html', { root: folder });
