@@ -52,8 +52,10 @@ export async function* readPieces(
           await nextTurn();
           continue;
         }
-        if (seconds >= Math.max(FILE_STEP_SECONDS, skipped))
-          return yield 'more';
+        if (seconds >= Math.max(FILE_STEP_SECONDS, skipped)) {
+          yield 'more';
+          return;
+        }
         seconds += length;
         done.sounds = sounds;
       }
