@@ -12,12 +12,11 @@ import { openListener, openWriter } from '../scribe';
 import { findDrugs } from './lexicon';
 
 const SCRIPT = turnsOf(`
-  clinician: Good morning. Which medicines are you taking at the moment?
-  patient: I take hydroxyzine at night for the itching.
-  clinician: Thank you. What do you take for your blood pressure?
-  patient: I take hydralazine three times a day. And I take clonidine twice a day.
-  clinician: Is there anything else that you take?
-  patient: I take Klonopin when I get anxious.`);
+  D Which medicines are you taking?
+  P I take hydroxyzine at night. I take hydralazine three times a day.
+  D Anything else?
+  P I take clonidine twice a day.
+  D For the panic attacks, we will start Klonopin, one milligram at night.`);
 
 test('look-alike drugs keep their names in transcript, note and codes', async () => {
   const listener = await openListener({});

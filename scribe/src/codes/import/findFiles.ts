@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { crc32, createGunzip } from 'node:zlib';
 import { ChartwrenError } from '@chartwren/core';
 import yauzl from 'yauzl';
@@ -38,7 +38,9 @@ function reasonOf(error: unknown): string {
 function plainFile(folder: string, name: string): FoundFile {
   return found(name, (): Readable => {
     const stream = createReadStream(join(folder, name));
-    return /\.gz$/i.test(name) ? stream.compose(createGunzip()) : stream;
+    if (!/\.gz$/i.test(name)) return stream;
+    // An error reaches the reader through the last stream.
+    return pipeline(stream, createGunzip(), () => undefined);
   });
 }
 
