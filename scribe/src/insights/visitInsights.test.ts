@@ -146,6 +146,13 @@ test('shows five at most, cautions first', () => {
 });
 
 describe('with a chart', () => {
+  test('the very drug that was not tolerated is a caution', () => {
+    const allergies = charted('Lisinopril (intolerance: cough)');
+    expect(insightsOf(['plan Start lisinopril.'], { allergies })).toEqual(
+      only('caution', /lisinopril intolerance \(cough\)/),
+    );
+  });
+
   test('an allergy that was not spoken is still heeded', () => {
     expect(
       insightsOf(['plan Start Bactrim.'], {
