@@ -65,8 +65,14 @@ export async function loadRecogniser(
       file: graph('encoder'),
       options: {
         intraOpNumThreads: threads,
-        // Spinning threads would take the cores that decoding and the writer need.
-        extra: { session: { intra_op: { allow_spinning: '0' } } },
+        // Decoding shares these cores, so threads sleep when idle, and take
+        // small blocks of work so that a delayed one holds up no other.
+        extra: {
+          session: {
+            intra_op: { allow_spinning: '0' },
+            dynamic_block_base: '4',
+          },
+        },
       },
     }),
     small('features'),

@@ -3,7 +3,7 @@ import { findRoles, type Spoken } from './roles';
 import { likenesses } from './voices';
 
 /** Voices are found afresh after each window at first, then now and then. */
-export const LEARNING_SENTENCES = 60;
+const LEARNING_SENTENCES = 60;
 const REVIEW_EVERY = 40;
 const REMEMBERED = 140;
 /** How much the flow of the talk counts for, beside a whole sentence's sound. */

@@ -16,13 +16,12 @@ const SPEAKER_NAMES = {
 export async function openRecording(file: string, bytes: Uint8Array) {
   const { seconds } = await inspectFile(bytes);
   const label = `Transcribing ${basename(file)}`;
-  return async (bench: Workbench, onHeard?: (heard: Utterance[]) => void) => {
+  return async (bench: Workbench) => {
     const show = (done: number, total = seconds || 2 * done + 1) =>
       bench.bars.show({ label, done: (100 * done) / total, total: 100 });
     const listener = await bench.listener();
     const result = await transcribeRecording(listener, bytes, (heard) => {
       show(heard.at(-1)?.end ?? 0);
-      onHeard?.(heard);
     });
     show(1, 1);
     return result;

@@ -14,7 +14,6 @@ import { draftNote } from '@chartwren/scribe/note/draftNote';
 import { reviewNote } from '@chartwren/scribe/review';
 import { lazy } from '@chartwren/scribe/tables';
 import { parseTranscript } from '@chartwren/scribe/text/parseTranscript';
-import { EarlyWriter } from '@chartwren/scribe/wholeRecording';
 import dayjs from 'dayjs';
 import { eachFile, stopwatch, type Workbench } from './eachFile';
 import { isRecording, readBytes, textOf } from './input';
@@ -40,10 +39,8 @@ async function readTalk(file: string, bench: Workbench) {
   }
   const hear = await openRecording(file, bytes);
   await prepareModels(bench.options);
-  const [, loaded] = await Promise.all([bench.listener(), bench.writer()]);
-  const writer = new EarlyWriter(loaded);
-  const heard = await hear(bench, (soFar) => writer.readAhead(soFar));
-  return { ...heard, writer };
+  const [, writer] = await Promise.all([bench.listener(), bench.writer()]);
+  return { ...(await hear(bench)), writer };
 }
 
 export function writeNotes(
