@@ -6,8 +6,9 @@ import { eventually, freePort } from './site';
 const locate = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 const COMMANDS = {
-  real: locate('../../server/src/cli/main.ts'),
-  scripted: locate('scriptedCommand.ts'),
+  // As built, which `npm run bench` does first.
+  real: [locate('../../dist/bin/chartwren.js')],
+  scripted: ['--import', 'tsx', locate('scriptedCommand.ts')],
 };
 
 const living = new Set<ChildProcess>();
@@ -65,8 +66,8 @@ export function chartwren(
   env: NodeJS.ProcessEnv,
   prefix: string[] = [],
 ): Program {
-  const node = [process.execPath, '--import', 'tsx'];
-  return new Program([...prefix, ...node, COMMANDS[models], command], env);
+  const node = [process.execPath, ...COMMANDS[models]];
+  return new Program([...prefix, ...node, command], env);
 }
 
 /** A redis-server of our own, with the settings that lead to it. */

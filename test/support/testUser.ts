@@ -41,7 +41,7 @@ export function chunksOf(
 export class TestUser extends ApiClient {
   readonly id: string;
   readonly email: string;
-  readonly refreshToken: string;
+  refreshToken: string;
 
   constructor(
     url: string,
