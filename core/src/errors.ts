@@ -6,6 +6,8 @@ export const ERROR_STATUS = {
   bad_code: 400,
   unauthorized: 401,
   bad_credentials: 401,
+  second_factor_needed: 401,
+  bad_second_factor: 403,
   sign_up_closed: 403,
   wrong_password: 403,
   tls_required: 403,

@@ -24,6 +24,7 @@ export const LIMITS = {
   password: { min: 12, max: 128 },
   failedSignIns: { tries: 10, minutes: 15 },
   emailCode: { tries: 5, minutes: 15 },
+  recoveryCodes: 10,
   insights: 5,
   checklistItems: 10,
   briefWords: 150,

@@ -68,6 +68,7 @@ export class Accounts {
         ],
       }),
       revokeDevice: () => OK,
+      getSecondFactor: () => ({ enabled: false, recoveryCodesLeft: 0 }),
       listAccessLog: () => ({ entries: [], nextCursor: null }),
       getEmrConnection: () => NOT_CONNECTED,
     };

@@ -4,7 +4,9 @@
 CREATE TABLE installation (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   key_fingerprint BLOB NOT NULL,
-  wrapped_key BLOB NOT NULL
+  wrapped_key BLOB NOT NULL,
+  key_exported_at TEXT,
+  backed_up_at TEXT
 ) STRICT;
 
 CREATE TABLE users (
@@ -17,6 +19,19 @@ CREATE TABLE users (
   created_at TEXT NOT NULL,
   disabled_at TEXT
 ) STRICT;
+
+CREATE TABLE second_factors (
+  user_id TEXT PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  secret BLOB NOT NULL,
+  -- The time step of the last code accepted. NULL until set-up is confirmed.
+  last_step INTEGER
+) STRICT;
+
+CREATE TABLE recovery_codes (
+  user_id TEXT NOT NULL REFERENCES second_factors ON DELETE CASCADE,
+  code_match BLOB NOT NULL,
+  PRIMARY KEY (user_id, code_match)
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE devices (
   user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -3,6 +3,7 @@ import express, { type Express } from 'express';
 import { apiRouter } from './http/api';
 import { replyWithError } from './http/errors';
 import { healthRouter } from './http/health';
+import { metricsRouter } from './http/metrics';
 import { openApiDocument } from './http/openApi';
 import { logRequests } from './http/requestLog';
 import { requireSafeTransport, securityHeaders } from './http/transport';
@@ -25,6 +26,9 @@ export function createApp(
   // A supervisor asks for these directly, and not through the proxy.
   app.use(healthRouter(runner));
   app.use(requireSafeTransport(settings));
+  if (settings.metricsToken) {
+    app.use(metricsRouter(services, settings.metricsToken));
+  }
   app.get('/openapi.json', (_request, response) => {
     response.json((document ??= openApiDocument()));
   });

@@ -4,6 +4,7 @@ import { reviewNote } from '@chartwren/scribe/review';
 import type { Router } from 'express';
 import { accountHandlers } from './accounts/accountHandlers';
 import { emailCodeHandlers } from './accounts/emailCodeHandlers';
+import { secondFactorHandlers } from './accounts/secondFactorHandlers';
 import { Sessions } from './accounts/sessions';
 import { accessLogHandlers } from './audit/accessLog';
 import { AuditLog } from './audit/auditLog';
@@ -19,6 +20,7 @@ import { takeHandlers } from './dictations/takeHandlers';
 import { documentHandlers } from './documents/documentHandlers';
 import { reviewWarmUp } from './codes/warmUp';
 import { createEmr, syncLinks } from './emr/emr';
+import { exportHandlers } from './exports/exportHandlers';
 import type { Handlers } from './http/handler';
 import type { Log } from './log';
 import { MailQueue } from './mail/mailQueue';
@@ -75,7 +77,9 @@ export function createServices(foundation: Foundation) {
   const auditLog = new AuditLog(db, serverCipher);
   const mail = new MailQueue(db, serverCipher, log, settings);
   const audioFiles = new AudioFiles(db, settings.dataFolder);
-  const recordings = new Recordings(audioFiles, changes);
+  const recordings = new Recordings(audioFiles, changes, (owner, id): void =>
+    speechWork.forgetMissingFiles(owner, id),
+  );
   const terminology = openTerminology(settings.codesFolder);
 
   const links: Links = {
@@ -128,6 +132,8 @@ export function createServices(foundation: Foundation) {
     ...emr.handlers,
     ...briefHandlers(charts),
     ...emailCodeHandlers(shared),
+    ...secondFactorHandlers(sessions),
+    ...exportHandlers(visits),
     ...accountHandlers(sessions, {
       before: (owner) => emr.connections.disconnect(owner),
       after: (owner) => {

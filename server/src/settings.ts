@@ -72,6 +72,10 @@ const settingsSchema = z.object({
   emrClientId: z.string().optional(),
   emrClientSecret: z.string().optional(),
   emrTimeoutSeconds: wholeNumber(1, 15).default(7),
+  metricsToken: z
+    .string()
+    .regex(/^\S{32,}$/, 'must be at least 32 characters, with no spaces')
+    .optional(),
   logLevel: z
     .string()
     .toLowerCase()
@@ -89,6 +93,8 @@ export function settingName(key: keyof Settings): string {
   const words = key.replace(/Folder$/, 'Dir').replace(/[A-Z]/g, '_$&');
   return PREFIX + words.toUpperCase();
 }
+
+export const SETTING_NAMES = KEYS.map(settingName);
 
 /** Other machines can reach the server, directly or through a proxy. */
 export function isExposed({ host, trustProxy, publicUrl }: Settings): boolean {
@@ -122,11 +128,13 @@ function tidy(value: string | undefined): string | undefined {
 }
 
 function misspellings(env: Environment): string[] {
-  const known = KEYS.map(settingName);
   return Object.keys(env)
     .filter((name) => name.toUpperCase().startsWith(PREFIX))
-    .filter((name) => !known.includes(name))
-    .map((name) => ({ name, meant: closest(name.toUpperCase(), known) }))
+    .filter((name) => !SETTING_NAMES.includes(name))
+    .map((name) => ({
+      name,
+      meant: closest(name.toUpperCase(), SETTING_NAMES),
+    }))
     .filter(({ name, meant }) => distance(name.toUpperCase(), meant) <= 2)
     .map(({ name, meant }) => `${name}: no such setting. Is it ${meant}?`);
 }
@@ -165,7 +173,7 @@ function conflicts(settings: Settings): string[] {
   return problems;
 }
 
-function contains(folder: string, path: string): boolean {
+export function contains(folder: string, path: string): boolean {
   const way = relative(folder, path);
   return !way.startsWith(`..${sep}`) && !isAbsolute(way);
 }

@@ -1,3 +1,6 @@
+import { takeBackup } from '@chartwren/server/backup/takeBackup';
+import { exportKey } from '@chartwren/server/keys/exportKey';
+import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -8,17 +11,29 @@ const NAME = 'Zebulon Quartermaine';
 const PLANTED = ['Quartermaine', 'spironolactone'];
 
 test('a planted name and drug are nowhere in clear, at any stage of a visit', async () => {
-  const server = await startTestServer();
+  const token = randomUUID();
+  const server = await startTestServer({
+    env: { CHARTWREN_METRICS_TOKEN: token },
+  });
   onTestFinished(() => server.stop());
   mkdirSync(join(server.folder, 'temporary'));
   vi.stubEnv('TMPDIR', join(server.folder, 'temporary'));
   onTestFinished(() => vi.unstubAllEnvs());
-  const leaks = () =>
-    [
+  const { storage, settings } = server.services;
+  exportKey(storage, settings, join(server.folder, 'exported.key'));
+  async function leaks() {
+    await takeBackup(storage, settings, join(server.folder, randomUUID()));
+    const metrics = await fetch(`${server.url}/metrics`, {
+      headers: { Authorization: `Bearer ${token}` },
+    });
+    expect(metrics.status).toBe(200);
+    return [
       everythingIn(server.folder),
       server.logs.join(),
       JSON.stringify(server.inbox.mails),
+      await metrics.text(),
     ].flatMap((place) => inClear(PLANTED, place));
+  }
 
   const user = await server.signUp();
   const patientKey = `local:${NAME}`;
@@ -35,7 +50,7 @@ test('a planted name and drug are nowhere in clear, at any stage of a visit', as
   // It waits on disk, since the segment before it is yet to come.
   await user.upload(id, audio, { segment: 1 });
   expect(inClear(PLANTED, audio)).toEqual(PLANTED);
-  expect(leaks()).toEqual([]);
+  expect(await leaks()).toEqual([]);
 
   await user.upload(id, Buffer.alloc(SECOND));
   await user.finish(id);
@@ -58,11 +73,11 @@ test('a planted name and drug are nowhere in clear, at any stage of a visit', as
   const signed = await user.finalise(await user.settled(id));
   await user.draft(undefined, { patientKey });
   expect(inClear(PLANTED, JSON.stringify(signed.note))).toEqual(PLANTED);
-  expect(leaks()).toEqual([]);
+  expect(await leaks()).toEqual([]);
 
   await server.halt();
-  expect(leaks()).toEqual([]);
   const secrets = [
+    ...PLANTED,
     user.email,
     user.password,
     user.accessToken,

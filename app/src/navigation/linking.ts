@@ -27,6 +27,7 @@ export const linking: LinkingOptions<StackParams> = {
       NoteReview: 'notes/:visitId',
       Templates: 'templates',
       Account: 'account',
+      TwoStep: 'two-step',
       Devices: 'devices',
       AccessLog: 'access-log',
     },

@@ -30,6 +30,7 @@ export type StackParams = {
   Templates: undefined;
   TemplateEditor: { template: Template; isNew?: boolean };
   Account: undefined;
+  TwoStep: undefined;
   Devices: undefined;
   AccessLog: undefined;
   DeleteAccount: undefined;

@@ -8,6 +8,7 @@ import { Templates } from '../screens/templates/templates';
 import { Account } from '../screens/settings/account';
 import { DeleteAccount } from '../screens/settings/deleteAccount';
 import { Devices } from '../screens/settings/devices';
+import { TwoStep } from '../screens/settings/twoStep/twoStep';
 import { Recorder } from '../screens/visit/recorder/recorder';
 import { NoteReview } from '../screens/visit/review/noteReview';
 import type { ScreenProps, StackParams } from './routes';
@@ -26,6 +27,7 @@ export const SCREENS: {
   Templates,
   TemplateEditor,
   Account,
+  TwoStep,
   Devices,
   AccessLog,
   DeleteAccount,

@@ -16,6 +16,17 @@ export const passwordSchema = z
   .min(min, PASSWORD_RULE)
   .max(max, PASSWORD_RULE);
 
+export const currentPasswordSchema = z
+  .string()
+  .min(1, 'Enter your password')
+  .max(1024);
+
+export const typedCodeSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the code')
+  .max(64);
+
 export const displayNameSchema = z
   .string()
   .trim()
@@ -60,6 +71,10 @@ export const auditActionSchema = z.enum([
   'sync',
   'delete',
   'consent',
+  'second-factor-on',
+  'second-factor-off',
+  'disable',
+  'enable',
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;
 

@@ -1,20 +1,24 @@
 import { z } from 'zod';
 import {
   accessLogEntrySchema,
+  currentPasswordSchema,
   deviceClaimSchema,
   deviceSchema,
   displayNameSchema,
   emailSchema,
   passwordSchema,
   signedInSchema,
+  typedCodeSchema,
   userSchema,
 } from '../accounts/account';
 import { idParams, okReply, type RouteTable } from './route';
 
 const email = emailSchema;
-const code = z.string().trim().min(1, 'Enter the code').max(64);
+const code = typedCodeSchema;
 const device = deviceClaimSchema.optional();
-const currentPassword = z.string().min(1, 'Enter your password').max(1024);
+const currentPassword = currentPasswordSchema;
+/** An authenticator's code or a recovery code, for an account that needs one. */
+const secondFactor = code.optional();
 
 export const accountRoutes = {
   signUp: {
@@ -48,7 +52,7 @@ export const accountRoutes = {
     path: '/auth/sign-in',
     summary: 'Sign in',
     open: true,
-    body: z.object({ email, password: currentPassword, device }),
+    body: z.object({ email, password: currentPassword, secondFactor, device }),
     reply: signedInSchema,
   },
   requestReset: {
@@ -64,7 +68,13 @@ export const accountRoutes = {
     path: '/auth/reset/confirm',
     summary: 'Set a new password, end other sign-ins, and sign in',
     open: true,
-    body: z.object({ email, code, password: passwordSchema, device }),
+    body: z.object({
+      email,
+      code,
+      password: passwordSchema,
+      secondFactor,
+      device,
+    }),
     reply: signedInSchema,
   },
   refresh: {

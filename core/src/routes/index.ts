@@ -2,15 +2,19 @@ import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { codeRoutes } from './codes';
 import { emrRoutes } from './emr';
+import { exportRoutes } from './exports';
 import { noteRoutes } from './notes';
 import { dictationRoutes } from './dictations';
 import { documentRoutes } from './documents';
 import { phraseRoutes } from './phrases';
+import { secondFactorRoutes } from './secondFactor';
 import { templateRoutes } from './templates';
 import { visitRoutes } from './visits';
 
 export const ROUTES = {
   ...accountRoutes,
+  ...secondFactorRoutes,
+  ...exportRoutes,
   ...visitRoutes,
   ...noteRoutes,
   ...templateRoutes,

@@ -70,16 +70,6 @@ export const visitRoutes = {
     summary: 'The ids of deleted records, whose audio a device should drop too',
     reply: z.object({ ids: z.array(idSchema) }),
   },
-  exportVisits: {
-    method: 'get',
-    path: '/account/export',
-    summary: "A page of all the clinician's visits, whole, oldest first",
-    query: z.object({ cursor: z.string().optional() }),
-    reply: z.object({
-      visits: z.array(visitDetailSchema),
-      nextCursor: z.string().nullable(),
-    }),
-  },
   uploadVisitAudio: {
     method: 'post',
     path: '/visits/:id/audio',

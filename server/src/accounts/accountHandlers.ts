@@ -16,13 +16,17 @@ export function accountHandlers(
   deletion: DeletionHooks,
 ): Handlers {
   return {
-    signIn: async ({ body: { email, password, device } }, { address }) => {
+    signIn: async ({ body }, { address }) => {
+      const { email, password, secondFactor, device } = body;
       const owner = await sessions.findByPassword(email, password, address);
-      if (owner) return sessions.begin(owner, device);
-      throw new ChartwrenError(
-        'bad_credentials',
-        'The e-mail address or the password is not right',
-      );
+      if (!owner) {
+        throw new ChartwrenError(
+          'bad_credentials',
+          'The e-mail address or the password is not right',
+        );
+      }
+      sessions.requireSecondFactor(owner, secondFactor);
+      return sessions.begin(owner, device);
     },
 
     refresh: ({ body }) => sessions.refresh(body.refreshToken),

@@ -73,8 +73,13 @@ export function emailCodeHandlers(dependencies: Dependencies): Handlers {
         return OK;
       }),
 
-    confirmReset: async ({ body: { email, code, password, device } }) => {
-      const { userId } = codes.redeem('reset', email, code);
+    confirmReset: async ({ body }) => {
+      const { email, code, password, secondFactor, device } = body;
+      // A mailbox alone must not open an account that has a second factor.
+      const { userId } = codes.redeem('reset', email, code, (reset) => {
+        if (!reset.userId) return;
+        sessions.requireSecondFactor(owners.of(reset.userId), secondFactor);
+      });
       const passwordHash = await hashPassword(password);
       const user = users.find(email);
       if (user?.id !== userId || user.disabledAt) throw badCode();

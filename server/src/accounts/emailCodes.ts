@@ -47,11 +47,15 @@ export class EmailCodes {
     return code;
   }
 
-  /** Call it outside a transaction, or a refusal would undo its own count. */
+  /**
+   * If `alsoRequire` throws, the code stays good. Call it outside a
+   * transaction, or a refusal would undo its own count.
+   */
   redeem<P extends Purpose>(
     purpose: P,
     email: string,
     code: string,
+    alsoRequire?: (payload: Payloads[P]) => void,
   ): Payloads[P] {
     const key = this.#key(purpose, email);
     const row = this.db.get<{ codeMatch: Buffer; payload: Buffer }>(
@@ -65,10 +69,16 @@ export class EmailCodes {
       throw badCode();
     }
     this.db.run(
+      'UPDATE email_codes SET tries = tries - 1 WHERE email_match = @match AND purpose = @purpose',
+      key,
+    );
+    const payload = this.cipher.open<Payloads[P]>(row.payload);
+    alsoRequire?.(payload);
+    this.db.run(
       'DELETE FROM email_codes WHERE email_match = @match AND purpose = @purpose',
       key,
     );
-    return this.cipher.open(row.payload);
+    return payload;
   }
 
   #key(purpose: Purpose, email: string): object {

@@ -8,6 +8,8 @@ import type { Db } from '../storage/db';
 const RULES = {
   password: { ...LIMITS.failedSignIns, of: 'failed sign-ins' },
   passwordFromAddress: { tries: 100, minutes: 15, of: 'failed sign-ins' },
+  secondFactor: { tries: 5, minutes: 15, of: 'wrong codes' },
+  secondFactorDaily: { tries: 20, minutes: 24 * 60, of: 'wrong codes' },
   mail: { tries: 5, minutes: 15, of: 'e-mailed codes' },
   mailDaily: { tries: 20, minutes: 24 * 60, of: 'e-mailed codes' },
   mailFromAddress: { tries: 100, minutes: 15, of: 'e-mailed codes' },
@@ -15,6 +17,11 @@ const RULES = {
 
 /** For each rule that applies, whom it counts against. */
 export type Subjects = { [Rule in keyof typeof RULES]?: string };
+
+export const secondFactorOf = (userId: string): Subjects => ({
+  secondFactor: userId,
+  secondFactorDaily: userId,
+});
 
 /** Counts are kept in the database, so a restart resets none. */
 export class RateLimits {

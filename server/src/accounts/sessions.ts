@@ -10,7 +10,8 @@ import {
   type DeviceClaim,
 } from './devices';
 import { passwordMatches } from './passwords';
-import { RateLimits, type Subjects } from './rateLimits';
+import { RateLimits, secondFactorOf, type Subjects } from './rateLimits';
+import { hasSecondFactor, spendCode } from './secondFactor';
 import { Tokens, type Holder } from './tokens';
 import { readProfile, Users } from './users';
 
@@ -84,6 +85,27 @@ export class Sessions {
   async requirePassword(owner: Owner, password: string): Promise<void> {
     if (await this.findByPassword(readProfile(owner).email, password)) return;
     throw new ChartwrenError('wrong_password', 'That password is not right');
+  }
+
+  /** Passes at once for an account that has none. */
+  requireSecondFactor(owner: Owner, code: string | undefined): void {
+    if (!hasSecondFactor(owner)) return;
+    if (code) return this.requireCode(owner, code);
+    throw new ChartwrenError(
+      'second_factor_needed',
+      'Enter the code from your authenticator app, or a recovery code',
+    );
+  }
+
+  /** Call it outside a transaction, or a refusal would undo its own count. */
+  requireCode(owner: Owner, code: string): void {
+    const subjects = secondFactorOf(owner.userId);
+    this.limits.spend(subjects);
+    if (spendCode(owner, code)) return this.limits.refund(subjects);
+    throw new ChartwrenError(
+      'bad_second_factor',
+      'That code is wrong, or has already been used',
+    );
   }
 
   #caller({ userId, deviceId }: Holder): Caller {

@@ -2,10 +2,12 @@ import type { AuditAction } from '@chartwren/core';
 import type { Cipher } from '../storage/cipher';
 import type { Db } from '../storage/db';
 
+type OperatorAction = 'backup' | 'restore' | 'key-export' | 'key-rotate';
+
 export interface AuditEvent {
   userId: string;
   deviceId: string | null;
-  action: AuditAction;
+  action: AuditAction | OperatorAction;
   recordId: string | null;
 }
 

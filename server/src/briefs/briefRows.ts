@@ -39,6 +39,20 @@ export function findBrief(owner: Owner, id: string): StoredBrief | undefined {
   return row && owner.open(row.brief);
 }
 
+/** In the order of their ids. */
+export function briefsAfter(
+  owner: Owner,
+  id: string,
+  limit: number,
+): StoredBrief[] {
+  return owner
+    .all<{ brief: Buffer }>(
+      'SELECT brief FROM briefs WHERE user_id = @user AND id > @id ORDER BY id LIMIT @limit',
+      { id, limit },
+    )
+    .map(({ brief }) => owner.open<StoredBrief>(brief));
+}
+
 export function updateBrief(owner: Owner, stored: StoredBrief): void {
   owner.run(
     'UPDATE briefs SET brief = @brief WHERE user_id = @user AND id = @id',

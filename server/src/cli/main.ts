@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { description, version } from '../../../package.json';
 import { codesCommand } from './codes';
 import { noteCommand, transcribeCommand } from './files/commands';
+import { operatorCommands } from './operator/commands';
 import { serveCommand } from './serve';
 import { workerCommand } from './worker';
 
@@ -12,6 +13,7 @@ const COMMANDS = [
   serveCommand,
   workerCommand,
   codesCommand,
+  ...operatorCommands,
 ];
 
 // A reader that has seen enough, as `head` has, is no failure.

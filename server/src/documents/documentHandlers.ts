@@ -1,6 +1,7 @@
 import {
   ChartwrenError,
   requireFreshEdit,
+  type VisitDetail,
   type VisitDocument,
 } from '@chartwren/core';
 import { todosOf } from '@chartwren/scribe/documents/todos';
@@ -25,6 +26,14 @@ function todoId(caller: Caller, visitId: string, text: string): string {
   return caller.match(`${visitId} ${text}`).toString('hex').slice(0, 24);
 }
 
+export function documentsAndTodos(caller: Caller, { id, note }: VisitDetail) {
+  const ticked = tickedIds(caller, id);
+  const todos = (note ? todosOf(note) : [])
+    .map((todo) => ({ ...todo, id: todoId(caller, id, todo.text) }))
+    .map((todo) => ({ ...todo, done: ticked.has(todo.id) }));
+  return { documents: listDocuments(caller, id), todos };
+}
+
 function keep(
   caller: Caller,
   visitId: string,
@@ -44,13 +53,9 @@ export function documentHandlers({
 }): Handlers {
   return {
     listDocuments({ params: { id } }, caller) {
-      const { note } = visits.detail(caller, id);
-      const ticked = tickedIds(caller, id);
-      const todos = (note ? todosOf(note) : [])
-        .map((todo) => ({ ...todo, id: todoId(caller, id, todo.text) }))
-        .map((todo) => ({ ...todo, done: ticked.has(todo.id) }));
+      const visit = visits.detail(caller, id);
       auditView(caller, id);
-      return { documents: listDocuments(caller, id), todos };
+      return documentsAndTodos(caller, visit);
     },
 
     writeDocument({ params: { id, kind }, body }, caller) {

@@ -52,19 +52,23 @@ export function dropChunks(owner: Owner, id: string): void {
   owner.run(`DELETE FROM chunks WHERE ${OF_RECORDING}`, { id });
 }
 
+export function heldFiles(owner: Owner, id: string): string[] {
+  const held = owner.all<{ file: string }>(
+    `SELECT file FROM chunks WHERE ${OF_RECORDING} AND file IS NOT NULL`,
+    { id },
+  );
+  return held.map(({ file }) => file);
+}
+
 export function dropChunksWhose(
   owner: Owner,
   id: string,
   fileIsBad: (file: string) => boolean,
 ): void {
-  const held = owner.all<{ file: string }>(
-    `SELECT file FROM chunks WHERE ${OF_RECORDING} AND file IS NOT NULL`,
-    { id },
-  );
   owner.run(
     `DELETE FROM chunks WHERE ${OF_RECORDING}
        AND file IN (SELECT value FROM json_each(@bad))`,
-    { id, bad: JSON.stringify(held.map(({ file }) => file).filter(fileIsBad)) },
+    { id, bad: JSON.stringify(heldFiles(owner, id).filter(fileIsBad)) },
   );
 }
 

@@ -41,6 +41,7 @@ export class Recordings {
   constructor(
     private readonly files: AudioFiles,
     private readonly changes: Changes,
+    private readonly forgetMissingFiles: (owner: Owner, id: string) => void,
   ) {}
 
   open(owner: Owner, id: string, mode: RecordingMode): void {
@@ -87,9 +88,10 @@ export class Recordings {
    * returns them, and stays as it was.
    */
   finish(owner: Owner, id: string, manifest: Manifest): ByteRange[] {
-    const recording = requireRecording(owner, id);
-    if (isComplete(recording)) return [];
+    if (isComplete(requireRecording(owner, id))) return [];
     return owner.transaction(() => {
+      this.forgetMissingFiles(owner, id);
+      const recording = requireRecording(owner, id);
       extendSegments(owner, recording, manifest.segments ?? []);
       const missing = missingRanges(owner, recording, manifest.lost ?? []);
       if (missing.length === 0) {

@@ -6,7 +6,12 @@ import type { Storage } from '../storage/storage';
 import type { RunStep, Urgency } from '../work/steps';
 import type { Task, TaskSource } from '../work/workLoop';
 import type { AudioFiles } from './audioFiles';
-import { dropChunks, dropChunksWhose, releaseChunksBehind } from './chunks';
+import {
+  dropChunks,
+  dropChunksWhose,
+  heldFiles,
+  releaseChunksBehind,
+} from './chunks';
 import {
   AT_THE_START,
   findRecording,
@@ -85,6 +90,16 @@ export class SpeechWork implements TaskSource {
         fail: (failure) => this.#fail(owner, row.id, failure),
       };
     });
+  }
+
+  /** A restore brings no audio, but the device has kept its own. */
+  forgetMissingFiles(owner: Owner, id: string): void {
+    const recording = findRecording(owner, id);
+    if (!recording) return;
+    const gone = [recording.checkpointFile, ...heldFiles(owner, id)].find(
+      (file) => file && !this.files.exists(file),
+    );
+    if (gone) this.#askAgain(owner, recording, gone);
   }
 
   async #step(owner: Owner, id: string, runStep: RunStep): Promise<void> {

@@ -10,6 +10,8 @@ const ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 export const KEY_BYTES = 32;
+/** What sealing adds to a value's length. */
+export const SEAL_BYTES = NONCE_BYTES + TAG_BYTES;
 
 /** Encrypts and matches values, under two keys derived from one secret. */
 export class Cipher {

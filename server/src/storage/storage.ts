@@ -1,8 +1,13 @@
-import type { Settings } from '../settings';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { settingName, type Settings } from '../settings';
 import { Cipher } from './cipher';
-import { Db } from './db';
+import { DATABASE_FILE, Db } from './db';
 import { keyFingerprint, loadMasterKey } from './masterKey';
 import { Owners } from './owner';
+import { refusal } from './refusal';
+
+type Places = Pick<Settings, 'dataFolder' | 'keyFile'>;
 
 export interface Storage {
   db: Db;
@@ -16,10 +21,7 @@ export interface Storage {
 }
 
 /** Opens the data folder. The key is checked before anything is changed. */
-export function openStorage({
-  dataFolder,
-  keyFile,
-}: Pick<Settings, 'dataFolder' | 'keyFile'>): Storage {
+export function openStorage({ dataFolder, keyFile }: Places): Storage {
   const db = new Db(dataFolder);
   try {
     const master = loadMasterKey(keyFile, db);
@@ -35,6 +37,31 @@ export function openStorage({
   } catch (error) {
     db.close();
     throw error;
+  }
+}
+
+export const hasData = (dataFolder: string): boolean =>
+  existsSync(join(dataFolder, DATABASE_FILE));
+
+/** A command must never make a new data folder by mistake. */
+export function requireData(dataFolder: string): void {
+  if (hasData(dataFolder)) return;
+  throw refusal(
+    `There is no Chartwren data in ${dataFolder}. Run this as the server's user, with its ${settingName('dataFolder')}.`,
+  );
+}
+
+/** Opens existing data for the length of a command. */
+export async function withStorage<T>(
+  places: Places,
+  work: (storage: Storage) => T | Promise<T>,
+): Promise<T> {
+  requireData(places.dataFolder);
+  const storage = openStorage(places);
+  try {
+    return await work(storage);
+  } finally {
+    storage.db.close();
   }
 }
 

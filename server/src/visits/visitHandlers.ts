@@ -7,8 +7,6 @@ import { findDrafting } from './draftingRows';
 import { listVisits } from './visitList';
 import { requireVisit } from './visitRows';
 
-const EXPORT_PAGE = 20;
-
 export function visitHandlers(dependencies: VisitDependencies): Handlers {
   const { visits, recordings, changes } = dependencies;
   return {
@@ -37,25 +35,6 @@ export function visitHandlers(dependencies: VisitDependencies): Handlers {
       requireVisit(caller, id);
       auditView(caller, id);
       return { from, utterances: recordings.utterances(caller, id, from) };
-    },
-
-    exportVisits: async ({ query: { cursor } }, caller) => {
-      const { visits: page, nextCursor } = await listVisits(
-        caller,
-        visits.search,
-        {
-          cursor,
-          order: 'oldest',
-          limit: EXPORT_PAGE,
-        },
-      );
-      return caller.transaction(() => {
-        for (const { id } of page) caller.audit('export', id);
-        return {
-          visits: page.map(({ id }) => visits.detail(caller, id)),
-          nextCursor,
-        };
-      });
     },
 
     listDeletedVisits: (_request, caller) => ({ ids: deletedIds(caller) }),

@@ -4,6 +4,7 @@ import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { inClear } from '../../../test/support/inClear';
 import { chartwren, startRedis } from '../../../test/support/processes';
 import { eventually, startTestServer } from '../../../test/support/server';
+import { checkQueue } from '../doctor/serviceChecks';
 
 const TALK = 'patient: I noticed a rash after spironolactone.';
 
@@ -90,4 +91,12 @@ test('with the queue down, the server starts, takes visits and stops', async () 
 test('a worker with another secret is given nothing', async () => {
   await startWorker({ CHARTWREN_QUEUE_SECRET: randomUUID() });
   expect(await isReady()).toBe(false);
+});
+
+test('doctor tells a queue with a worker from one without', async () => {
+  const { settings } = server.services;
+  expect((await checkQueue(settings)).text).toMatch(/No worker/);
+  await startWorker();
+  await eventually(isReady);
+  expect((await checkQueue(settings)).level).toBe('ok');
 });

@@ -3,6 +3,7 @@ export { device } from './en/device';
 export { entry } from './en/entry';
 export { emr } from './en/emr';
 export { today } from './en/today';
+export { twoStep } from './en/twoStep';
 export { visits } from './en/visits';
 export { recorder } from './en/recorder';
 export { review } from './en/review';

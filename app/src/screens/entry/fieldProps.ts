@@ -15,3 +15,11 @@ export const CODE_FIELD = {
   autoComplete: 'one-time-code',
   autoFocus: true,
 } as const;
+
+/** It takes a recovery code too, so its keyboard has letters. */
+export const SECOND_FACTOR_FIELD = {
+  name: 'secondFactor',
+  autoComplete: 'one-time-code',
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+} as const;

@@ -11,6 +11,7 @@ import { confirmReset, requestReset } from '../../store/signInStore';
 import { CodeStep } from './codeStep';
 import { EntryFrame } from './entryFrame';
 import { CODE_FIELD, EMAIL_FIELD } from './fieldProps';
+import { useSecondFactorStep } from './useSecondFactorStep';
 
 const newPasswordSchema = ROUTES.confirmReset.body.pick({
   code: true,
@@ -19,12 +20,17 @@ const newPasswordSchema = ROUTES.confirmReset.body.pick({
 
 function NewPassword({ email, onBack }: { email: string; onBack: () => void }) {
   const { t } = useTranslation();
+  const { attempt, step } = useSecondFactorStep();
   const form = useSchemaForm(
     newPasswordSchema,
     { code: '', password: '' },
-    (values) => confirmReset({ email, ...values }),
+    (values) =>
+      attempt((secondFactor) =>
+        confirmReset({ email, ...values, secondFactor }),
+      ),
     ['bad_code'],
   );
+  if (step) return step;
   return (
     <CodeStep
       message={t('entry.reset.sentTo', { email })}

@@ -18,6 +18,7 @@ import { signIn, useSignInStore } from '../../store/signInStore';
 import { EntryFrame } from './entryFrame';
 import { EMAIL_FIELD } from './fieldProps';
 import { StillRecording } from './stillRecording';
+import { useSecondFactorStep } from './useSecondFactorStep';
 import { useServerField } from './useServerField';
 
 const schema = ROUTES.signIn.body.pick({ email: true, password: true });
@@ -27,16 +28,20 @@ export function SignIn() {
   const navigation = useNavigation();
   const { status, user } = useSignInStore();
   const server = useServerField();
+  const { attempt, step } = useSecondFactorStep();
   const form = useSchemaForm(
     schema,
     { email: user?.email ?? '', password: '' },
-    async (values) => (await server.save()) && signIn(values),
+    async (values) =>
+      (await server.save()) &&
+      attempt((secondFactor) => signIn({ ...values, secondFactor })),
     ['bad_credentials'],
   );
   const open = useAction(async (screen: 'SignUp' | 'ResetPassword') => {
     if (await server.save()) navigation.navigate(screen);
   });
 
+  if (step) return step;
   return (
     <EntryFrame
       title={t('common.appName')}

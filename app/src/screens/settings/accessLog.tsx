@@ -1,5 +1,4 @@
 import type { AccessLogEntry, AuditAction } from '@chartwren/core';
-import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,9 @@ import {
   CloudUpload,
   Eye,
   FileDown,
+  KeyRound,
+  Lock,
+  LockOpen,
   LogIn,
   Pencil,
   ScrollText,
@@ -18,6 +20,7 @@ import {
 } from '../../components/icons';
 import { Column, Divider } from '../../components/layout';
 import { Loadable } from '../../components/loadable';
+import { LongList } from '../../components/longList';
 import { Screen } from '../../components/screen';
 import { GroupHeading } from '../../components/sectionHeading';
 import { SettingRow } from '../../components/settingRow';
@@ -35,6 +38,10 @@ const ICONS: Record<AuditAction, LucideIcon> = {
   sync: CloudUpload,
   delete: Trash2,
   consent: ShieldCheck,
+  'second-factor-on': KeyRound,
+  'second-factor-off': KeyRound,
+  disable: Lock,
+  enable: LockOpen,
 };
 
 interface EntryProps {
@@ -88,7 +95,7 @@ export function AccessLog() {
         isEmpty={entries.length === 0}
         empty={<BlankSlate icon={ScrollText} title={t('settings.log.none')} />}>
         {() => (
-          <FlashList
+          <LongList
             tabIndex={0}
             data={entries}
             keyExtractor={({ id }) => `${id}`}
@@ -100,7 +107,6 @@ export function AccessLog() {
               />
             )}
             onEndReached={log.loadMore}
-            maintainVisibleContentPosition={{ disabled: true }}
           />
         )}
       </Loadable>

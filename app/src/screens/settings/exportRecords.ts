@@ -1,36 +1,38 @@
-import type { VisitDetail } from '@chartwren/core';
+import type { RouteReply } from '@chartwren/core';
 import dayjs from 'dayjs';
 import { api } from '../../services/api';
 import { saveFile } from '../../services/saveFile';
 
-async function withDocuments(visit: VisitDetail) {
-  if (!visit.note) return visit;
-  const params = { id: visit.id };
-  const { documents } = await api.call('listDocuments', { params });
-  return { ...visit, documents };
-}
+type Paged =
+  'exportVisits' | 'exportDictations' | 'exportBriefs' | 'listAccessLog';
 
-async function visitsFrom(cursor?: string): Promise<unknown[]> {
-  const page = await api.call('exportVisits', { query: { cursor } });
-  const visits = await Promise.all(page.visits.map(withDocuments));
-  if (page.nextCursor === null) return visits;
-  return [...visits, ...(await visitsFrom(page.nextCursor))];
-}
-
-async function dictationsFrom(cursor?: number): Promise<unknown[]> {
-  const page = await api.call('listDictations', { query: { cursor } });
-  if (page.nextCursor === null) return page.dictations;
-  return [...page.dictations, ...(await dictationsFrom(page.nextCursor))];
+async function everyPage<N extends Paged>(
+  route: N,
+  itemsOf: (page: RouteReply<N>) => unknown[],
+): Promise<unknown[]> {
+  const items = [];
+  let cursor: string | undefined;
+  do {
+    // Each of these routes takes back the cursor that it gave.
+    const page = await api.call(route as 'exportVisits', { query: { cursor } });
+    items.push(...itemsOf(page as RouteReply<N>));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor !== undefined);
+  return items;
 }
 
 /** Hands the clinician all of their records as one JSON file. */
 export async function exportRecords(): Promise<void> {
   const records = {
     account: await api.call('getAccount', {}),
+    emrConnection: await api.call('getEmrConnection', {}),
+    ...(await api.call('listDevices', {})),
     ...(await api.call('listTemplates', {})),
     ...(await api.call('listPhrases', {})),
-    dictations: await dictationsFrom(),
-    visits: await visitsFrom(),
+    visits: await everyPage('exportVisits', (page) => page.visits),
+    dictations: await everyPage('exportDictations', (page) => page.dictations),
+    briefs: await everyPage('exportBriefs', (page) => page.briefs),
+    accessLog: await everyPage('listAccessLog', (page) => page.entries),
   };
   await saveFile({
     name: `chartwren-${dayjs().format('YYYY-MM-DD')}.json`,

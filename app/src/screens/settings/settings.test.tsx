@@ -58,10 +58,15 @@ test('signing out warns of work that has not been sent', async () => {
 
 test('Delete account offers every page of records, then needs the password', async () => {
   await openSettings(() => {
-    const visits = [addDraft(), addDraft()];
+    const visits = [addDraft(), addDraft()].map((visit) => ({
+      ...visit,
+      versions: [],
+      documents: [],
+      todos: [],
+    }));
     server.handle({
-      listDictations: () => ({ dictations: [], nextCursor: null }),
-      listDocuments: () => ({ documents: [], todos: [] }),
+      exportDictations: () => ({ dictations: [], nextCursor: null }),
+      exportBriefs: () => ({ briefs: [], nextCursor: null }),
       listPhrases: () => ({ phrases: [] }),
       listTemplates: () => ({ templates: [] }),
       exportVisits: ({ query: { cursor } }) => ({

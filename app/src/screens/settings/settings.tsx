@@ -8,6 +8,7 @@ import {
   Lock,
   MonitorSmartphone,
   ScrollText,
+  ShieldCheck,
   SunMoon,
   Timer,
   Trash2,
@@ -19,6 +20,7 @@ import { SettingRow } from '../../components/settingRow';
 import { SwitchRow } from '../../components/switchRow';
 import { useAction } from '../../components/useAction';
 import { useAccount } from '../../queries/account';
+import { useSecondFactor } from '../../queries/secondFactor';
 import { useTemplates } from '../../queries/templates';
 import { lockNow } from '../../store/lockStore';
 import {
@@ -37,6 +39,7 @@ export function Settings() {
   const navigation = useNavigation();
   const user = useAccount();
   const templates = useTemplates().data;
+  const secondFactor = useSecondFactor().data;
   const preferences = usePreferenceStore();
   const prefer = useAction(setPreference);
 
@@ -97,6 +100,15 @@ export function Settings() {
           onChange={(clearAudioAfterFinalise) =>
             prefer.run({ clearAudioAfterFinalise })
           }
+        />
+        <SettingRow
+          icon={ShieldCheck}
+          title={t('twoStep.title')}
+          value={
+            secondFactor &&
+            t(secondFactor.enabled ? 'twoStep.on' : 'twoStep.off')
+          }
+          onPress={() => navigation.navigate('TwoStep')}
         />
         <SettingRow
           icon={MonitorSmartphone}

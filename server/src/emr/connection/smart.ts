@@ -169,13 +169,14 @@ export class Smart {
 
   async #configured(): Promise<oidc.Configuration> {
     try {
-      return (this.#configuration ??= await this.#discover());
+      return (this.#configuration ??= await this.discover());
     } catch (error) {
       throw this.#failure('discovery', error);
     }
   }
 
-  async #discover(): Promise<oidc.Configuration> {
+  /** Throws the network's own error, which is for the operator alone. */
+  async discover(): Promise<oidc.Configuration> {
     const { baseUrl, clientId, clientSecret, timeoutSeconds } = this.practice;
     // The settings allow plain HTTP on loopback only.
     const isPlain = baseUrl.startsWith('http:');

@@ -52,12 +52,16 @@ export const settings = {
       sync: 'Synced to EMR',
       delete: 'Deleted',
       consent: 'Noted consent',
+      'second-factor-on': 'Two-step sign-in turned on',
+      'second-factor-off': 'Two-step sign-in turned off',
+      disable: 'Account disabled',
+      enable: 'Account enabled',
     },
   },
   export: {
     title: 'Your records',
     message:
-      'One file with all your visits, notes, documents, dictations, templates and phrases. It holds patient data and is not encrypted, so keep it somewhere safe.',
+      'One file with all your visits, notes, documents, dictations, briefs, templates, phrases and the access log. It holds patient data and is not encrypted, so keep it somewhere safe.',
     action: 'Export my records',
   },
   delete: {
