@@ -30,21 +30,18 @@ for (const [size, viewport, tours] of WINDOWS) {
   });
 }
 
-test.describe('on the first run', () => {
-  test.use({ permissions: [] });
-
-  test('axe finds nothing around the microphone', async ({ page, user }) => {
-    const app = new App(page);
-    await page.goto('/');
-    await app.field('E-mail').fill(user.email);
-    await app.field('Password').fill(user.password);
-    await app.button('Sign in').click();
-    await expect(app.heading('Let Chartwren listen')).toBeVisible();
-    await expectAccessible(page, 'microphone');
-    await app.button('Allow microphone').click();
-    await expect(app.button('Open settings')).toBeVisible();
-    await expectAccessible(page, 'microphone refused');
-  });
+test('axe finds nothing on the first run', async ({ page, context, user }) => {
+  await context.clearPermissions();
+  const app = new App(page);
+  await page.goto('/');
+  await app.field('E-mail').fill(user.email);
+  await app.field('Password').fill(user.password);
+  await app.button('Sign in').click();
+  await expect(app.heading('Let Chartwren listen')).toBeVisible();
+  await expectAccessible(page, 'microphone');
+  await app.button('Allow microphone').click();
+  await expect(app.button('Open settings')).toBeVisible();
+  await expectAccessible(page, 'microphone refused');
 });
 
 test('every screen works at 200% text', async ({ app, user, page }) => {

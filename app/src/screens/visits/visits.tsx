@@ -1,11 +1,11 @@
 import type { VisitStatus } from '@chartwren/core';
-import { FlashList } from '@shopify/flash-list';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BlankSlate } from '../../components/blankSlate';
 import { ClipboardList, SearchX } from '../../components/icons';
 import { Loadable } from '../../components/loadable';
+import { LongList } from '../../components/longList';
 import { PushButton } from '../../components/pushButton';
 import { Screen } from '../../components/screen';
 import { SearchField } from '../../components/searchField';
@@ -104,7 +104,7 @@ const Groups = memo(function Groups({
         isEmpty={(items) => items.length === 0}
         empty={!groups.error && empty}
       />
-      <FlashList
+      <LongList
         key={only}
         data={groups.data}
         keyExtractor={({ key }) => key}
@@ -113,9 +113,6 @@ const Groups = memo(function Groups({
           <View style={styles.item}>{renderItem(item)}</View>
         )}
         onEndReached={groups.loadMore}
-        // The default would keep a new first row scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
       {deletion.dialog}
     </>
@@ -126,7 +123,7 @@ export function Visits() {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [only, setOnly] = useState<VisitStatus>();
-  const q = useDeferredValue(typed.trim());
+  const q = typed.trim();
   return (
     <Screen tab title={t('common.tabs.Visits')} scroll={false}>
       <SearchField

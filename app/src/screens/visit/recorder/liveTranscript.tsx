@@ -97,7 +97,7 @@ export const LiveTranscript = memo(function LiveTranscript({
           onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
           onContentSizeChange={() => following && toEnd()}
           onLayout={() => following && toEnd()}
-          style={StyleSheet.absoluteFill}
+          style={styles.scroll}
           contentContainerStyle={styles.lines}>
           {first > 0 && (
             <LinkButton
@@ -124,7 +124,12 @@ export const LiveTranscript = memo(function LiveTranscript({
   );
 });
 
+// A browser would scroll up to make good the lines that leave the window,
+// which looks the same as the clinician scrolling back.
+const UNANCHORED = { overflowAnchor: 'none' };
+
 const styles = StyleSheet.create({
+  scroll: { ...UNANCHORED, position: 'absolute', inset: 0 },
   panel: { flexGrow: 1 },
   frame: { flexGrow: 1, minHeight: 140 },
   lines: { gap: SPACE.md },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Hint } from '../../../components/hint';
@@ -19,6 +19,10 @@ import { SectionCard } from './sectionCard';
 import type { Review } from './useReview';
 import type { Block, ReviewScroll } from './useReviewScroll';
 
+const Codes = memo(CodesPanel);
+const Insights = memo(InsightsPanel);
+const Documents = memo(DocumentsPanel);
+
 interface Props {
   review: Review;
   scroll: ReviewScroll;
@@ -31,6 +35,9 @@ export function ReviewPanels({ review, scroll, children }: Props) {
   const { t } = useTranslation();
   const { twoPanes } = useTheme();
   const { visit, note } = review;
+  // Each autosave changes the visit. The keys that follow it come first.
+  const deferred = useDeferredValue(visit);
+  const shown = review.editor ? deferred : visit;
   const sections = [...note.sections].sort((a, b) => a.order - b.order);
   const block = (name: Block) => ({
     onLayout: scroll.measure(name),
@@ -59,13 +66,13 @@ export function ReviewPanels({ review, scroll, children }: Props) {
         </Content>
       </View>
       <Content {...block('codes')}>
-        <CodesPanel visit={visit} editable={review.editable} />
+        <Codes visit={shown} editable={review.editable} />
       </Content>
       <Content {...block('insights')}>
-        <InsightsPanel visit={visit} />
+        <Insights visit={shown} />
       </Content>
       <Content {...block('rest')}>
-        <DocumentsPanel visit={visit} />
+        <Documents visit={shown} />
       </Content>
       {!twoPanes && (
         <Content style={styles.block}>

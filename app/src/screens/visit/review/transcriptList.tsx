@@ -1,10 +1,11 @@
 import type { Utterance } from '@chartwren/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { AppText } from '../../../components/appText';
 import { Content } from '../../../components/layout';
+import { LongList } from '../../../components/longList';
 import { SPACE } from '../../../constants/tokens';
 import { CorrectionSheet } from './correctionSheet';
 import { TranscriptLine } from './transcriptLine';
@@ -25,7 +26,7 @@ export function TranscriptList({ review, lines, header, ...list }: Props) {
 
   return (
     <>
-      <FlashList
+      <LongList
         {...list}
         data={lines}
         ListHeaderComponent={header}
@@ -47,9 +48,6 @@ export function TranscriptList({ review, lines, header, ...list }: Props) {
             </AppText>
           ) : null
         }
-        // The default holds a line still, and would push away a growing note.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
       {corrected && correcting !== undefined && (
         <CorrectionSheet
