@@ -92,6 +92,11 @@ export class Terminology {
     return this.imported.hasWord(word);
   }
 
+  /** Whether RxNorm is imported, so that a word it lacks is no real drug. */
+  knowsEveryDrug(): boolean {
+    return this.imported.sources('rxnorm').length > 0;
+  }
+
   close(): void {
     this.imported.close();
   }

@@ -37,6 +37,24 @@ test('leaves every name in the drug table alone', () => {
   expect(text.flatMap((line) => mendDrugNames(line).mended)).toEqual([]);
 });
 
+test.each(['selexipag', 'lazertinib', 'Iressa', 'Cefotan'])(
+  'without RxNorm, %s is not taken for a commoner drug',
+  (name) => {
+    const knownDrugs = ['losartan', 'citalopram'];
+    const { mended } = mendDrugNames(`I take ${name} 10 mg.`, { knownDrugs });
+    expect(mended).toEqual([]);
+  },
+);
+
+test('a word that RxNorm lacks is mended from further off', () => {
+  const heard = 'I take ibuprom 400 mg.';
+  const terminology = { knowsWord: () => false, knowsEveryDrug: () => true };
+  expect(mendDrugNames(heard).text).toBe(heard);
+  expect(mendDrugNames(heard, { terminology }).text).toBe(
+    'I take ibuprofen 400 mg.',
+  );
+});
+
 test('a word in the imported tables is a real word', () => {
   const terminology = { knowsWord: (word) => word === 'lysinopro' };
   expect(mendDrugNames('I take Lysinopro.', { terminology }).mended).toEqual(

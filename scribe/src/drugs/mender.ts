@@ -1,12 +1,12 @@
 import { findDrugs } from './lexicon';
 import { isDrugWord, isOrdinaryWord } from './realWords';
-import { closestDrug } from './soundAlike';
+import { closestDrug, type SoundAlike } from './soundAlike';
 
 export interface MendOptions {
   /** Entries of the patient's medication list. */
   knownDrugs?: string[];
   /** Imported tables protect every other drug name and medical term too. */
-  terminology?: { knowsWord(word: string): boolean };
+  terminology?: { knowsWord(word: string): boolean; knowsEveryDrug(): boolean };
 }
 
 export interface Mended {
@@ -20,6 +20,8 @@ interface Word {
   end: number;
   isReal: boolean;
 }
+
+type FindDrug = (heard: string) => SoundAlike | undefined;
 
 interface Mend {
   start: number;
@@ -37,6 +39,10 @@ const LEAST_SCORE = {
   amidDrugTalk: 0.99,
   elsewhere: 1.06,
   joined: 1.06,
+};
+const NEARLY_THE_SAME = {
+  charted: { likeness: 0.75, score: LEAST_SCORE.amidDrugTalk },
+  other: { likeness: 0.8, score: LEAST_SCORE.elsewhere },
 };
 
 const DRUG_TALK =
@@ -80,13 +86,32 @@ function isPersonsName(text: string, { start }: Word): boolean {
   );
 }
 
+/**
+ * Without RxNorm an unknown word may be a rare drug, and a dose beside it is no
+ * sign that it was misheard. It must then sound nearly the same as a known one.
+ */
+function drugFinder({ knownDrugs, terminology }: MendOptions): FindDrug {
+  const chart = new Set(
+    knownDrugs?.flatMap(findDrugs).flatMap((drug) => drug.ingredients),
+  );
+  return (heard) => {
+    const match = closestDrug(heard, chart);
+    if (!match) return undefined;
+    const isCharted = match.drug.ingredients.some((part) => chart.has(part));
+    const { likeness, score } =
+      NEARLY_THE_SAME[isCharted ? 'charted' : 'other'];
+    const isNear = match.likeness >= likeness && match.score >= score;
+    return isNear || terminology?.knowsEveryDrug() ? match : undefined;
+  };
+}
+
 function mendWord(
   text: string,
   word: Word,
-  chart: Set<string>,
+  findDrug: FindDrug,
 ): Mend | undefined {
   if (word.isReal || word.text.length < MIN_LETTERS) return undefined;
-  const match = closestDrug(word.text, chart);
+  const match = findDrug(word.text);
   if (!match || match.score < leastScore(text, word)) return undefined;
   return { ...word, written: match.drug.name, score: match.score };
 }
@@ -94,7 +119,7 @@ function mendWord(
 function mendSplit(
   text: string,
   [first, second]: [Word, Word],
-  chart: Set<string>,
+  findDrug: FindDrug,
 ): Mend | undefined {
   const heard = text.slice(first.start, second.end);
   if (!/^[a-z]+[ -][a-z]+$/i.test(heard)) return undefined;
@@ -106,7 +131,7 @@ function mendSplit(
     return undefined;
   }
   if (findDrugs(heard).length > 0) return undefined;
-  const match = closestDrug(joined, chart);
+  const match = findDrug(joined);
   if (!match || match.score < LEAST_SCORE.joined) return undefined;
   const written = match.drug.name;
   if (isDrugWord(joined) && written.toLowerCase() !== joined) return undefined;
@@ -114,21 +139,16 @@ function mendSplit(
   return { start: first.start, end: second.end, written, score: match.score };
 }
 
-/**
- * Rewrites misheard drug names. Only what is no word at all is changed, so one
- * real drug is never swapped for another.
- */
+/** Rewrites misheard drug names. A word or a drug that is known is never changed. */
 export function mendDrugNames(text: string, options: MendOptions = {}): Mended {
-  const chart = new Set(
-    options.knownDrugs?.flatMap(findDrugs).flatMap((drug) => drug.ingredients),
-  );
+  const findDrug = drugFinder(options);
   const words = wordsOf(text, options);
   const mends: Mend[] = [];
   for (const [at, word] of words.entries()) {
     const next = words[at + 1];
     const candidates = [
-      mendWord(text, word, chart),
-      next && mendSplit(text, [word, next], chart),
+      mendWord(text, word, findDrug),
+      next && mendSplit(text, [word, next], findDrug),
     ];
     for (const mend of candidates) {
       if (!mend || isPersonsName(text, word)) continue;
