@@ -58,17 +58,22 @@ export function visitHandlers(
   }
 
   return {
-    createVisit: ({ body }) =>
-      records.visits.has(body.id) || records.deleted.has(body.id)
-        ? records.requireVisit(body.id)
-        : records.addVisit({
-            id: body.id,
-            patient: chosenPatient(body),
-            appointmentId: body.appointmentId ?? null,
-            templateId: body.templateId ?? records.user.defaultTemplateId,
-            consentAt: body.consentAt,
-            startedAt: body.startedAt,
-          }),
+    createVisit({ body }) {
+      const patient = chosenPatient(body);
+      if (records.visits.has(body.id) || records.deleted.has(body.id)) {
+        const visit = records.requireVisit(body.id);
+        if (visit.patient.key === patient.key) return visit;
+        throw new ChartwrenError('conflict', 'That id is already in use');
+      }
+      return records.addVisit({
+        id: body.id,
+        patient,
+        appointmentId: body.appointmentId ?? null,
+        templateId: body.templateId ?? records.user.defaultTemplateId,
+        consentAt: body.consentAt,
+        startedAt: body.startedAt,
+      });
+    },
     listVisits({ query }) {
       const all = [...records.visits].map(([id, after]) => ({ id, after }));
       const { visits, counts } = withChanges(NO_VISITS, query, all);

@@ -99,6 +99,7 @@ function dictationHandlers(records: Records): Handlers {
     openTake({ params: { id }, body }) {
       const dictation =
         all.get(body.dictationId) ?? emptyDictation(body.dictationId, body);
+      if (dictation.takes.some((take) => take.id === id)) return dictation;
       const take = { id, state: 'open', errorMessage: null } as const;
       return keep({ ...dictation, takes: [...dictation.takes, take] });
     },

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { storedOperationSchema } from '../outbox/operation';
 import type { Outbox } from '../outbox/outbox';
 import type { Vault } from '../storage/vault';
+import { kindOf } from './kinds';
 import { recordingSchema, type Recording } from './types';
 
 const FOLDER = 'recording';
@@ -44,10 +45,14 @@ export class Journal {
    */
   async reopen(id: string): Promise<Recording | undefined> {
     const entry = await this.vault.readJson(`${FOLDER}/${id}`, entrySchema);
-    if (entry?.create && this.outbox.lane(id).length === 0) {
-      await this.outbox.add(entry.create);
+    if (!entry) return undefined;
+    const { recording, create } = entry;
+    // Sent again after a change of patient, it would be refused and stop the lane.
+    const wasSent = kindOf(recording).isOnServer?.(id);
+    if (create && !wasSent && this.outbox.lane(id).length === 0) {
+      await this.outbox.add(create);
     }
-    return entry?.recording;
+    return recording;
   }
 
   /** Sets aside the room that parking will need if the disk fills up. */

@@ -1,7 +1,7 @@
 import type { RouteName } from '@chartwren/core';
 import type { Recording, Take } from './types';
 
-/** What differs between visits and dictations. Each callback queues a write. */
+/** What differs between visits and dictations. Each `on…` queues a write. */
 export interface RecordingKind {
   limitSeconds: number;
   /** How much a kill can cost, and how much is left to send at Finish. */
@@ -9,6 +9,8 @@ export interface RecordingKind {
   audioRoute: RouteName;
   /** After a kill, ask Continue or Discard. Otherwise it is parked. */
   asksToRecover: boolean;
+  /** Whether the server is known to have the record already. */
+  isOnServer?: (id: string) => boolean;
   onResume?: (id: string) => Promise<void>;
   onPause?: (id: string, take: Take) => Promise<void>;
   /** Also at the limit, at sign-out, and when another recording starts. */

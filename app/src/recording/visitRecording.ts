@@ -9,6 +9,7 @@ import {
   queueProcess,
   queueResume,
 } from '../queries/visitActions';
+import { knownVisits } from '../queries/visitCache';
 import { newId } from '../services/ids';
 import type { PickedFile } from '../services/types';
 import { requireWorkspace } from '../services/workspace';
@@ -39,6 +40,7 @@ defineRecordingKind('visit', {
   saveEveryMs: 2_000,
   audioRoute: 'uploadVisitAudio',
   asksToRecover: true,
+  isOnServer: (id) => knownVisits().has(id),
   onResume: (id) => queueResume({ params: { id } }),
   onPark: (id, take) =>
     queuePark({ params: { id }, body: { durationSec: knownDuration(take) } }),
