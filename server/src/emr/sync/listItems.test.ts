@@ -91,6 +91,47 @@ test.each([
   });
 });
 
+test('an allergy is sent though the chart has an intolerance to that drug', () => {
+  const allergies = [{ text: 'Codeine', source: 'X/1', intolerance: true }];
+  const stateOf = (text) =>
+    compareLists({ ...EMPTY, allergies: [text] }, [], {
+      ...EMPTY_CHART,
+      allergies,
+    }).items[0].state;
+  expect(stateOf('Codeine (anaphylaxis)')).toBe('new');
+  expect(stateOf('Codeine (intolerance: nausea)')).toBe('inChart');
+});
+
+test('a medication never takes the code of another strength', () => {
+  const codes = [
+    ['855332', 'warfarin sodium 5 MG Oral Tablet', 'Warfarin 5 mg'],
+    ['855302', 'warfarin sodium 2 MG Oral Tablet'],
+    ['314076', 'lisinopril 10 MG Oral Tablet', 'Lisinopril 10 mg'],
+    [
+      '308189',
+      'amoxicillin 80 MG/ML Oral Suspension',
+      'Amoxicillin 400 mg/5 mL',
+    ],
+    ['6809', 'metformin'],
+  ].map(([code, label, basis]) => ({
+    code,
+    label,
+    basis,
+    kind: 'medication',
+    state: 'accepted',
+  }));
+  const expected = {
+    'Warfarin 2 mg daily': '855302',
+    'Warfarin 5 mg daily': '855332',
+    'Lisinopril 20 mg daily': null,
+    'Amoxicillin 400 mg/5 mL twice daily': '308189',
+    'Metformin 500 mg': '6809',
+  };
+  const note = { ...EMPTY, medications: Object.keys(expected) };
+  const { items } = compareLists(note, codes, EMPTY_CHART);
+  expect(items.map(({ code }) => code)).toEqual(Object.values(expected));
+});
+
 test('a statement that there is nothing never becomes an entry', () => {
   const said = [
     'No known drug allergies',

@@ -9,7 +9,9 @@ import { createHash } from 'node:crypto';
 import {
   allergyKey,
   compareMedication,
+  differsInDose,
   familyKey,
+  isIntolerance,
   namesSameDrug,
   restatesProblem,
 } from './sameEntry';
@@ -42,6 +44,25 @@ function against(entries: Entry[], keyOf: (text: string) => string) {
   return (item: SyncItem) => foundAs(item, sources.get(keyOf(item.text)));
 }
 
+/** One drug may be listed at two strengths, or have had its dose edited. */
+function codeFor(text: string, accepted: CodeSuggestion[]): string | null {
+  const forDrug = accepted.filter(({ label }) => namesSameDrug(label, text));
+  const fits = forDrug.find(
+    ({ label, basis }) => !differsInDose(basis ?? label, text),
+  );
+  return fits?.code ?? null;
+}
+
+/** An allergy is news to a chart that knows only of a side effect. */
+function againstAllergies({ allergies }: Chart) {
+  return (item: SyncItem) => {
+    const alike = allergies.filter(
+      ({ intolerance }) => !intolerance || isIntolerance(item.text),
+    );
+    return against(alike, allergyKey)(item);
+  };
+}
+
 /** The note's lists and accepted codes, each held against the chart. */
 export function compareLists(
   note: Note,
@@ -59,10 +80,7 @@ export function compareLists(
   );
 
   const drugs = listed('med', 'medication', note.medications).map((item) => {
-    const rxnorm = accepted('medication').find(({ label }) =>
-      namesSameDrug(label, item.text),
-    );
-    const coded = { ...item, code: rxnorm?.code ?? null };
+    const coded = { ...item, code: codeFor(item.text, accepted('medication')) };
     const charted = (how: 'same' | 'changed') =>
       chart.medications.filter((one) => compareMedication(coded, one) === how);
     return {
@@ -83,7 +101,7 @@ export function compareLists(
       ),
       ...diagnoses,
       ...listed('allergy', 'allergy', note.allergies).map(
-        against(chart.allergies, allergyKey),
+        againstAllergies(chart),
       ),
       ...drugs.map(({ item }) => item),
       ...listed('family', 'familyHistory', note.familyHistory).map(

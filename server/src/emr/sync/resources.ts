@@ -3,6 +3,7 @@ import type * as fhir from '@medplum/fhirtypes';
 import { SYSTEMS } from '../fhir/values';
 import type { SyncPlan } from './plan';
 import { familyEntry } from './relatives';
+import { isIntolerance } from './sameEntry';
 
 export type ChartEntry =
   | fhir.Encounter
@@ -136,7 +137,7 @@ export function resourceFor(item: SyncItem, plan: SyncPlan): ChartEntry {
         resourceType: 'AllergyIntolerance',
         clinicalStatus: coded(SYSTEMS.allergyStatus, 'active'),
         verificationStatus: coded(SYSTEMS.allergyVerification, 'unconfirmed'),
-        type: /\bintoleran/i.test(text) ? 'intolerance' : undefined,
+        type: isIntolerance(text) ? 'intolerance' : undefined,
         code: { text },
         patient: subject,
         ...recorded,

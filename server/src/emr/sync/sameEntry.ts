@@ -51,6 +51,10 @@ export function allergyKey(text: string): string {
   return (drug?.spoken === substance && drugKey(drug)) || wordsKey(substance);
 }
 
+export function isIntolerance(text: string): boolean {
+  return /\bintoleran/i.test(text);
+}
+
 export function familyKey(text: string): string {
   const { relative, disease } = familyEntry(text);
   return `${relative?.code ?? wordsKey(relative?.text ?? '')} ${wordsKey(disease)}`;
@@ -91,6 +95,11 @@ export function compareMedication(
   const differs = (part: 'dose' | 'frequency') =>
     mine[part] && theirs[part] && mine[part] !== theirs[part];
   return differs('dose') || differs('frequency') ? 'changed' : 'same';
+}
+
+export function differsInDose(one: string, other: string): boolean {
+  const [mine, theirs] = [regimenOf(one).dose, regimenOf(other).dose];
+  return Boolean(mine && theirs) && mine !== theirs;
 }
 
 export function namesSameDrug(one: string, other: string): boolean {
