@@ -4,9 +4,12 @@ import type { Picture } from './picture';
 import { testOf } from './results';
 import { shortName } from './wording';
 
+/** Worded as in a note's list: "Lisinopril (intolerance: cough)". */
 function allergyText({ text, intolerance, reactions }: Allergy): string {
-  const details = [...(intolerance ? ['intolerance'] : []), ...reactions];
-  const aside = details.map(shortName).join(', ').toLowerCase();
+  const effects = reactions.map(shortName).join(', ').toLowerCase();
+  const aside = [intolerance && 'intolerance', effects]
+    .filter(Boolean)
+    .join(': ');
   return aside ? `${shortName(text)} (${aside})` : shortName(text);
 }
 

@@ -70,9 +70,7 @@ export function allergyCautions(patient: Patient): Flag[] {
     const [allergen] = findDrugs(allergy.substance);
     const { status } = allergy;
     if (!allergen || status === 'denied' || status === 'noneKnown') return [];
-    // A list item gives its kind before the reaction: "(intolerance: cough)".
-    const effect = allergy.reaction?.replace(/^intolerance[:,]? ?/i, '');
-    const reaction = effect ? ` (${effect})` : '';
+    const reaction = allergy.reaction ? ` (${allergy.reaction})` : '';
     const stated = withSource(`${allergen.name} ${status}${reaction}`, allergy);
     return patient.drugs.flatMap((taken): Flag | [] => {
       const tie = linkOf(allergy, culprit(allergen), taken);
