@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 import {
+  locateSentences,
   markedSentences,
   pageText,
   toTranscript,
@@ -21,13 +22,18 @@ export interface WrittenNote {
   timings: { audioSeconds: number; transcriptMs: number; totalMs: number };
 }
 
-function withMarks({ body, sentences }: NoteSection): string {
-  return sentences
-    .filter(({ supported }) => !supported)
-    .reduce(
-      (text, sentence) => text.replace(sentence.text, `$& ${MARK}`),
-      body,
-    );
+/** The section's text, with a mark after each sentence that is in doubt. */
+export function withMarks(
+  section: NoteSection,
+  markFor: (sentence: NoteSection['sentences'][number]) => string,
+): string {
+  return locateSentences(section).reduceRight(
+    (body, { sentence, end }) =>
+      sentence.supported
+        ? body
+        : `${body.slice(0, end)} ${markFor(sentence)}${body.slice(end)}`,
+    section.body,
+  );
 }
 
 export function noteAsText({ file, note, codes, insights }: WrittenNote) {
@@ -56,7 +62,7 @@ export function noteAsText({ file, note, codes, insights }: WrittenNote) {
     blocks: [
       ...note.sections.map((section) => ({
         heading: section.title,
-        text: withMarks(section),
+        text: withMarks(section, () => MARK),
       })),
       ...Object.entries(afterwords)
         .filter(([, lines]) => lines.length)
