@@ -12,8 +12,6 @@ import { ChartRepository } from './repository';
 import { sampleDay } from './sampleDay';
 import { TokenStore } from './tokenStore';
 
-export type EmrStandIn = Awaited<ReturnType<typeof startEmr>>;
-
 /**
  * A stand-in for a practice's Medplum, on loopback, holding a day of invented
  * patients. Start Chartwren with its `env`, then `register` that server.

@@ -40,6 +40,11 @@ export function formatDate(date: dayjs.ConfigType): string {
   return dayjs(date).format('D MMM YYYY');
 }
 
+/** "Thursday 14 March" */
+export function formatWeekday(date?: dayjs.ConfigType): string {
+  return dayjs(date).format('dddd D MMMM');
+}
+
 /** "Today", "Yesterday" or the date. */
 export function formatDay(instant: dayjs.ConfigType): string {
   const today = dayjs();

@@ -8,7 +8,6 @@ import {
 } from '../visits/patient';
 
 export const dictationKindSchema = z.enum(['quickNote', 'letter']);
-export type DictationKind = z.infer<typeof dictationKindSchema>;
 
 /** One run of the microphone. Its words are added to the end of the text. */
 export const dictationTakeSchema = z.object({

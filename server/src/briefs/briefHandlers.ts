@@ -14,7 +14,7 @@ import { entry } from '../emr/chart/entries';
 import { readChart } from '../emr/chart/readChart';
 import type { FhirClient } from '../emr/fhir/fhirClient';
 import { toPatient } from '../emr/fhir/values';
-import { todayIn } from '../emr/timeZones';
+import { todayIn } from '../timeZones';
 import type { Handlers } from '../http/handler';
 import type { Owner } from '../storage/owner';
 import {

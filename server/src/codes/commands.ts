@@ -1,7 +1,7 @@
 import { codesFolder } from '@chartwren/scribe/codes/folder';
 import { importFolder } from '@chartwren/scribe/codes/import/importFolder';
 import { openTerminology } from '@chartwren/scribe/codes/terminology';
-import dayjs from 'dayjs';
+import { todayIn } from '../timeZones';
 
 const KNOWN_FILES =
   'icd10cm_order_YEAR.txt, icd10cm_index_YEAR.xml, icd10cm_tabular_YEAR.xml, RXNCONSO.RRF with RXNREL.RRF, cond_proc_download.json or cpt.csv';
@@ -25,7 +25,7 @@ export async function importCodes(folder: string): Promise<void> {
 
 export function showTables(): void {
   const terminology = openTerminology();
-  for (const table of terminology.tables(dayjs().format('YYYY-MM-DD'))) {
+  for (const table of terminology.tables(todayIn())) {
     const { system, source, edition, codes, current } = table;
     const lapse = current ? '' : '; it does not cover today';
     console.log(

@@ -10,6 +10,7 @@ import { download } from '@chartwren/scribe/models/download';
 import dayjs from 'dayjs';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
+import { todayIn } from '../timeZones';
 
 type Addresses = Pick<
   Settings,
@@ -45,7 +46,7 @@ export class TableUpdates {
     this.terminology.close();
   }
 
-  async update(today = dayjs().format('YYYY-MM-DD')): Promise<void> {
+  async update(today = todayIn()): Promise<void> {
     for (const url of this.due(today)) {
       if (this.isStopped) return;
       try {

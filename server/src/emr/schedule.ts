@@ -4,7 +4,7 @@ import type { Owner } from '../storage/owner';
 import { readAppointments } from './appointments';
 import { isEmrError } from './emrErrors';
 import type { FhirClient } from './fhir/fhirClient';
-import { dayBounds } from './timeZones';
+import { dayBounds } from '../timeZones';
 
 const KEPT_DAYS = 7;
 

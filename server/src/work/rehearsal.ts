@@ -1,7 +1,7 @@
 import { SOAP_TEMPLATE, type FactKind, type Utterance } from '@chartwren/core';
 import { NO_HISTORY } from '@chartwren/scribe/history';
 import { draftNote } from '@chartwren/scribe/note/draftNote';
-import dayjs from 'dayjs';
+import { todayIn } from '../timeZones';
 
 const SAID: [FactKind, string][] = [
   ['medication', 'Takes lisinopril 20 mg daily.'],
@@ -35,6 +35,6 @@ export function rehearsal() {
     note,
     utterances,
     history: NO_HISTORY,
-    date: dayjs().format('YYYY-MM-DD'),
+    date: todayIn(),
   };
 }

@@ -1,9 +1,9 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { Mark } from '../../components/mark';
 import { Screen } from '../../components/screen';
 import { useToday } from '../../components/useToday';
 import { useTheme } from '../../constants/useTheme';
+import { formatWeekday } from '../../utils/format';
 import { BriefLink } from '../emr/brief/briefLink';
 import { MicrophoneNotice } from './microphoneNotice';
 import { NewVisitCard } from './newVisitCard';
@@ -17,7 +17,7 @@ export function Today() {
     <Screen
       tab
       title={t('common.tabs.Today')}
-      caption={dayjs(today).format('dddd D MMMM')}
+      caption={formatWeekday(today)}
       actions={!wide && <Mark size={36} />}>
       <MicrophoneNotice />
       <NewVisitCard />

@@ -14,11 +14,11 @@ import { draftNote } from '@chartwren/scribe/note/draftNote';
 import { reviewNote } from '@chartwren/scribe/review';
 import { lazy } from '@chartwren/scribe/tables';
 import { parseTranscript } from '@chartwren/scribe/text/parseTranscript';
-import dayjs from 'dayjs';
 import { eachFile, stopwatch, type Workbench } from './eachFile';
 import { isRecording, readBytes, textOf } from './input';
 import { noteAsJson, noteAsText, type WrittenNote } from './noteOutput';
 import { openRecording } from './transcribeFiles';
+import { todayIn } from '../../timeZones';
 
 async function readTemplate(file: string | undefined): Promise<NoteTemplate> {
   if (file === undefined) return SOAP_TEMPLATE;
@@ -66,7 +66,7 @@ export function writeNotes(
       findings: findingsOf(readings),
       notices: readingNotices(readings),
     });
-    const visit = { note, utterances, date: dayjs().format('YYYY-MM-DD') };
+    const visit = { note, utterances, date: todayIn() };
     return {
       file,
       ...visit,

@@ -9,7 +9,7 @@ import {
 import { judgedLoincCodes } from '@chartwren/scribe/brief/results';
 import { isEmrError } from '../emrErrors';
 import { referenceTo, type FhirClient, type Found } from '../fhir/fhirClient';
-import { calendarIn } from '../timeZones';
+import { calendarIn } from '../../timeZones';
 import * as entries from './entries';
 import { results } from './results';
 

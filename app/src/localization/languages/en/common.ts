@@ -8,7 +8,6 @@ export const common = {
   copied: 'Copied',
   copy: 'Copy',
   delete: 'Delete',
-  deleteNamed: 'Delete {{name}}',
   discard: 'Discard',
   dismiss: 'Dismiss',
   done: 'Done',

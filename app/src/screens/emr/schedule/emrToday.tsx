@@ -1,6 +1,5 @@
 import type { Appointment, Patient } from '@chartwren/core';
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +17,7 @@ import { rememberPatient, usePatientStore } from '../../../store/patientStore';
 import { MicrophoneNotice } from '../../today/microphoneNotice';
 import { SelectedPatient } from '../../today/selectedPatient';
 import { UnfinishedVisits } from '../../today/unfinishedVisits';
+import { formatWeekday } from '../../../utils/format';
 import { ExpiredNotice } from '../connection/expiredNotice';
 import { PatientMatches } from '../patientSearch';
 import { DaySchedule } from './daySchedule';
@@ -53,7 +53,7 @@ export function EmrToday() {
       scroll={false}
       offlineNotice={false}
       title={t('common.tabs.Today')}
-      caption={dayjs().format('dddd D MMMM')}
+      caption={formatWeekday()}
       actions={<LinkTag />}>
       <MicrophoneNotice />
       <SearchField

@@ -10,6 +10,7 @@ import { Panel } from '../../../components/panel';
 import { Touch } from '../../../components/touch';
 import { RADIUS, SIZE, SPACE } from '../../../constants/tokens';
 import { useTheme } from '../../../constants/useTheme';
+import { formatWeekday } from '../../../utils/format';
 import { DatePicker } from './datePicker';
 import { dayOf, weekOf } from './days';
 
@@ -30,7 +31,7 @@ function Day({ day, chosen, onPick }: Props & { chosen: boolean }) {
   const date = dayjs(day);
   const isToday = day === dayOf();
   const look = chosen ? LOOKS.chosen : LOOKS[isToday ? 'today' : 'other'];
-  const spoken = date.format('dddd D MMMM');
+  const spoken = formatWeekday(date);
   return (
     <Touch
       label={isToday ? `${spoken}, ${t('common.time.today')}` : spoken}
