@@ -35,7 +35,7 @@ const origins = (note) =>
 
 describe('editing a section', () => {
   it('keeps the evidence and marks of the sentences that did not change', () => {
-    const note = retyped('Stable.', 'Improving. See Dr. Lee.');
+    const note = retyped('This is stable.', 'Improving. See Dr. Lee.');
 
     expect(origins(note)).toEqual([
       'generated: Gout',
@@ -123,10 +123,12 @@ describe('a marked sentence', () => {
   it('can be removed with its bullet, and a problem with its number', () => {
     const note = change(DRAFT, { type: 'removeSentence', index });
 
-    expect(sectionOf(note).body).toBe('1. Gout\n\n2. Diabetes\nStable.');
+    expect(sectionOf(note).body).toBe(
+      '1. Gout\n\n2. Diabetes\nThis is stable.',
+    );
     expect(
       change(note, { type: 'removeSentence', index: 0 }).assessmentPlan,
-    ).toBe('1. Diabetes\nStable.');
+    ).toBe('1. Diabetes\nThis is stable.');
   });
 });
 

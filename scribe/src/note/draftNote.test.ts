@@ -67,7 +67,7 @@ describe('a SOAP note', () => {
     expect(subjective).toContain(
       'The patient is a 58-year-old male with a past medical history of hypertension who presents with left knee pain. ' +
         'The pain began 3 days ago, after a hike. It is sharp and does not radiate. He tried ice.\n' +
-        'Regarding hypertension, he checks it weekly.',
+        'Regarding his hypertension, he checks it weekly.',
     );
   });
 
@@ -85,7 +85,7 @@ describe('a SOAP note', () => {
       'Vitals: Blood pressure 150/90, pulse 70.',
       'Physical exam:',
       'Cardiovascular: No murmur.',
-      'Respiratory: Lungs clear.',
+      'Respiratory: Lungs are clear.',
       'Musculoskeletal: Knee is tender. Small effusion.',
     ]);
   });
@@ -93,9 +93,9 @@ describe('a SOAP note', () => {
   it('heads each problem once, the main one first, with its side and certainty', () => {
     expect(plan.split(/\n+/)).toEqual([
       '1. Probable left meniscus tear',
-      '• Order MRI this week.',
+      '• Order an MRI this week.',
       '2. Hypertension',
-      'Not at goal.',
+      'This is not at goal.',
       '• Increase lisinopril to 20 mg daily.',
       'Instructions:',
       '• Follow up in 2 weeks.',

@@ -12,7 +12,8 @@ import {
   type Utterance,
 } from '@chartwren/core';
 import type { Finding } from '../findings/finding';
-import { headingOf, problemPieces } from './assembly/byProblem';
+import { headingOf } from './assembly/assessment';
+import { problemPieces } from './assembly/byProblem';
 import { partition, toSectionText, type CheckedFact } from './assembly/pieces';
 import { sectionText } from './assembly/sectionText';
 import { gapNotices } from './gapNotices';

@@ -141,7 +141,7 @@ describe('a brief for a typed identifier', () => {
     expect(summary).toMatch(/Hypertension.* on Losartan 50 mg daily/);
     expect(lines[0].facts[0].sources).toEqual([`Visit/${draft.id}`]);
     expect(checklist.map(({ text }) => text)).toContain(
-      'Check the outcome: Order uric acid level',
+      'Check the outcome: Order a uric acid level',
     );
     expect(site.emr.faults.requests).toEqual([]);
 

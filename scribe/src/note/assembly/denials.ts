@@ -1,13 +1,32 @@
 import type { Sentence } from '@chartwren/core';
-import { findTerms, ideasOf } from '../../checks/terms';
+import { findTerms, ideasOf, SYMPTOMS, termsIn } from '../../checks/terms';
 import { listed, withoutStop } from '../../checks/words';
+import { lazy, readTable } from '../../tables';
 import { said, type Pronoun } from './grammar';
 import { asWritten, partition, sentence, type CheckedFact } from './pieces';
 
 /** Past this, a reader loses hold of the "denies" that a list began with. */
-const LONGEST_LIST = 140;
+const LONGEST_LIST = 160;
 const PLAIN_DENIAL =
   /^Denies ((?:(?!\b(?:but|though|except|other than|apart)\b)[^;:(])+)$/;
+
+const FACULTY =
+  /^(?:appetite|weight|sleep|energy|mood|memory|vision|hearing|smell|taste)$/;
+
+const systems = lazy(() =>
+  readTable('note/systems.tsv', ['name', 'symptoms']).map(
+    ({ symptoms }) => new RegExp(symptoms, 'i'),
+  ),
+);
+
+/** Head to toe. "Other symptoms" and lists of their own come last. */
+function placeOf(item: string): number {
+  const last = systems().length;
+  if (item.includes(',')) return last + 2;
+  const system = systems().findLastIndex((symptoms) => symptoms.test(item));
+  const isOther = /^other\b/.test(item);
+  return (system < 0 ? last : system) + (isOther ? 0.5 : 0);
+}
 
 /** "Fever or chills" is two things; "numbness or tingling in the arms" one. */
 function deniedItems(text: string): string[] {
@@ -15,6 +34,8 @@ function deniedItems(text: string): string[] {
   if (!list) return [];
   const items = list.split(/,? (?:or|and) |, /);
   const standsAlone = (item: string) => {
+    if (items.every((each) => !each.includes(' '))) return true;
+    if (/^\w+ (?:problems|changes|symptoms)$/.test(item)) return true;
     const terms = findTerms(item);
     const last = terms.at(-1);
     if (
@@ -30,15 +51,25 @@ function deniedItems(text: string): string[] {
         !/\b(?:in|of|with|on)\b/.test(item.slice(0, last.start)))
     );
   };
-  return items.every(standsAlone) ? items : [list];
+  // In "appetite or weight changes", the appetite is not denied.
+  const sharesNoun =
+    / (?:problems|changes?|symptoms|loss|gain)$/.test(list) &&
+    items.some(
+      (item) =>
+        !item.includes(' ') &&
+        (FACULTY.test(item) || termsIn(item, ...SYMPTOMS).length === 0),
+    );
+  return !sharesNoun && items.every(standsAlone) ? items : [list];
 }
 
 function denialList(items: string[]): string {
-  const isCompound = items.some((item) => / (?:or|and) /.test(item));
-  if (!isCompound) return listed(items, 'or');
-  return items.length > 1
-    ? `${items.slice(0, -1).join(', ')}, and ${items.at(-1)}`
-    : items.join('');
+  const last = items.at(-1) ?? '';
+  // After "or", a last item's "from ibuprofen" would be said of them all.
+  const isCompound =
+    items.some((item) => / (?:or|and) /.test(item)) ||
+    / (?:from|with|at|on|when|while|after|since|during) /.test(last);
+  if (!isCompound || items.length === 1) return listed(items, 'or');
+  return `${items.slice(0, -1).join(', ')}, and ${items.length === 2 ? 'denies ' : ''}${last}`;
 }
 
 /** Denials merged into as few sentences as stay easy to read. */
@@ -57,22 +88,23 @@ export function denialSentences(
       fact.text.replace(/(?<=Denies |, |or )normal /, 'abnormal '),
     )) {
       const key =
-        [...ideasOf(item.replace(/^skin (?=rash)/, ''))].sort().join() || item;
+        [...ideasOf(item.replace(/^skin (?=rash)/, ''))].sort().join() ||
+        item.replace(/^other /, '');
       const known = byIdea.get(key) ?? { item, facts: [] };
       byIdea.set(key, { ...known, facts: [...known.facts, fact] });
     }
   }
 
   const groups: { items: string[]; facts: Set<CheckedFact> }[] = [];
-  // A qualified item goes last, where its qualifier cannot be taken for a list.
-  const weight = (item: string) =>
-    Number(/ (?:or|and) /.test(item)) + Number(item.includes(','));
   const entries = [...byIdea.values()].sort(
-    (a, b) => weight(a.item) - weight(b.item),
+    (a, b) => placeOf(a.item) - placeOf(b.item),
   );
+  // Sentences of like length, so that the last is not one stray item.
+  const length = entries.map(({ item }) => item).join(', ').length;
+  const share = length / Math.ceil(length / LONGEST_LIST);
   for (const { item, facts: sources } of entries) {
     const last = groups.at(-1)?.items ?? [];
-    const fits = [...last, item].join(', ').length <= LONGEST_LIST;
+    const fits = last.join(', ').length < share;
     const isOwnList = [...last, item].some((each) => each.includes(','));
     if (last.length === 0 || !fits || isOwnList)
       groups.push({ items: [], facts: new Set() });
@@ -80,8 +112,12 @@ export function denialSentences(
     for (const fact of sources) groups.at(-1)?.facts.add(fact);
   }
   const merged = groups.map(({ items, facts: sources }, at) => {
-    const verb = at === 1 ? 'also denies' : 'denies';
-    const text = said(at < 2 ? pronoun : null, `${verb} ${denialList(items)}.`);
+    const list = denialList(items);
+    const text =
+      [
+        said(pronoun, `denies ${list}.`),
+        `${pronoun ?? 'Patient'} also denies ${list}.`,
+      ][at] ?? `Denies ${list}.`;
     return sentence(text, [...sources]);
   });
   return [...merged, ...others.map(asWritten)];

@@ -2,8 +2,8 @@ import { PART_LABELS, topicsOf, type Topic } from '@chartwren/core';
 import { termsIn } from '../../checks/terms';
 import { capitalised, withoutStop } from '../../checks/words';
 import { lowered } from './grammar';
+import { observationSentences, withVerb } from './observations';
 import {
-  asWritten,
   joined,
   paragraph,
   partition,
@@ -13,24 +13,31 @@ import {
   type Pieces,
 } from './pieces';
 
+type System = Topic | 'genitalExam';
+
 /** Head to toe. */
-const SYSTEMS: [Topic, string][] = [
+const SYSTEMS: [System, string][] = [
   ['exam', 'General'],
   ['eyeExam', 'Eyes'],
   ['headExam', 'Head and neck'],
   ['heartExam', 'Cardiovascular'],
   ['lungExam', 'Respiratory'],
   ['abdomenExam', 'Abdomen'],
+  ['genitalExam', 'Genitourinary'],
   ['jointExam', 'Musculoskeletal'],
   ['skinExam', 'Skin'],
   ['nerveExam', 'Neurological'],
   ['mentalStatus', 'Mental status'],
 ];
-const FEWEST_BY_SYSTEM = 4;
+const FEWEST_BY_SYSTEM = 3;
 const SKIN_LESION =
-  /\b(?:rash|lesion|mole|ulcer|wound|plaque|papule|vesicle|abscess)/i;
+  /\b(?:rash|lesion|mole|ulcer|wound|plaque|papule|vesicle|abscess|necro|cellulitis|blister)/i;
+const GENITAL =
+  /\b(?:genital|prostate|testic|testes|scrot|vagin|vulva|cervix|cervical motion|adnex|uter)/i;
+const LIMB =
+  /\b(?:arms?|forearms?|legs?|thighs?|calf|calves|heels?|extremit|bony|muscle|phalan|malleol|patell|epicondyl)/i;
 const GENERAL =
-  /\b(?:distress|appear(?:s|ing|ance)|alert|comfortable|toxic)\b/i;
+  /\b(?:distress|appear(?:s|ing|ance)|alert|comfortable|toxic|nourished)\b/i;
 
 function isVital({ text }: CheckedFact): boolean {
   const [first] = termsIn(text, 'vital');
@@ -49,13 +56,19 @@ function vitalPieces(facts: CheckedFact[]): Pieces {
     ({ text, doubt }) => !doubt && /^[^,;]*\d[^,;]*$/.test(text),
   );
   const values = short.map(({ text }) => lowered(withoutStop(text))).join(', ');
-  const merged = values ? [sentence(`${capitalised(values)}.`, short)] : [];
-  return paragraph([...merged, ...others.map(asWritten)]);
+  const text = `${capitalised(values)}.`;
+  const merged = sentence(short.length > 1 ? text : withVerb(text), short);
+  return paragraph([
+    ...(values ? [merged] : []),
+    ...observationSentences(others),
+  ]);
 }
 
 /** A knee's redness or strength belongs with the knee; its pulses do not. */
-function systemNamed(fact: CheckedFact, current?: Topic): Topic | undefined {
-  const named = topicsOf(fact).filter(
+function systemNamed(fact: CheckedFact, current?: System): System | undefined {
+  if (GENITAL.test(fact.text)) return 'genitalExam';
+  if (/opia\b/.test(fact.text)) return 'eyeExam';
+  const named: System[] = topicsOf(fact).filter(
     (topic) => topic !== 'exam' && SYSTEMS.some(([system]) => system === topic),
   );
   if (current && named.includes(current)) return current;
@@ -65,7 +78,13 @@ function systemNamed(fact: CheckedFact, current?: Topic): Topic | undefined {
     !SKIN_LESION.test(fact.text)
   )
     return 'jointExam';
-  return named[0] ?? (GENERAL.test(fact.text) ? 'exam' : undefined);
+  if (named[0]) return named[0];
+  if (SKIN_LESION.test(fact.text) && !/^No /.test(fact.text)) return 'skinExam';
+  if (LIMB.test(fact.text))
+    return /edema/i.test(fact.text) && current !== 'jointExam'
+      ? 'heartExam'
+      : 'jointExam';
+  return GENERAL.test(fact.text) ? 'exam' : undefined;
 }
 
 /** A finding that names no system is of the one that was being examined. */
@@ -87,9 +106,9 @@ export function examPieces(facts: CheckedFact[], labelled: boolean): Pieces {
   const isLong = findings.length >= FEWEST_BY_SYSTEM && systems.length > 1;
   const lines = isLong
     ? systems.map(([label, found]) =>
-        prefixed(`${label}: `, paragraph(found.map(asWritten))),
+        prefixed(`${label}: `, paragraph(observationSentences(found))),
       )
-    : [paragraph(findings.map(asWritten))];
+    : [paragraph(observationSentences(findings))];
   const needsLabels = labelled || (vitals.length > 0 && findings.length > 0);
   const label = `${PART_LABELS.exam}:${isLong ? '\n' : ' '}`;
   return joined(

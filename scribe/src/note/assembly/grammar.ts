@@ -5,7 +5,30 @@ import { lazy, readTable } from '../../tables';
 export type Pronoun = 'He' | 'She' | null;
 
 /** What a finding lacks to be a whole sentence. */
-export type Shape = 'patientVerb' | 'symptomVerb' | 'state' | 'noun' | 'whole';
+export type Shape =
+  | 'patientVerb'
+  | 'symptomVerb'
+  | 'state'
+  | 'symptomState'
+  | 'passive'
+  | 'noun'
+  | 'whole';
+
+type WordClass =
+  'countable' | 'done to' | 'feeling' | 'describing' | 'owned' | 'observed';
+
+/** Words that end a noun phrase. */
+export const LINK =
+  '(?:about|across|after|along|and|around|as|at|because|before|behind|but|by|during|for|from|if|in|into|near|of|on|or|over|since|that|to|under|until|when|whether|which|while|with|within|without|today|tomorrow|yesterday|this|last|next|every|daily|weekly|twice|once|now|again|lately|recently|regularly|closely)';
+
+const wordClasses = lazy(
+  () =>
+    new Map(
+      readTable('note/wordClasses.tsv', ['name', 'words']).map(
+        ({ name, words }) => [name, new Set(words.split(' '))],
+      ),
+    ),
+);
 
 const verbs = lazy(
   () =>
@@ -19,19 +42,31 @@ const verbs = lazy(
 const EPONYM =
   /^(?:(?!Daughter|Son|Mother|Father|Wife|Husband|Patient|Today|Athlete|Swimmer)[A-Z][a-z]+'s|Graves|Lyme|Achilles|Pap|Down syndrome|Medicare|Holter|Lisfranc|Colles|Epley|Doppler|Tdap|Dr\b|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day)/;
 const ADVERBS =
-  /^(?:(?:sometimes|still|usually|previously|currently|recently|occasionally|often|always|never|normally|also|now|only|first|initially|then|rarely|no longer|last(?= (?:saw|took|had|ate|used)))\s)+/;
+  /^(?:(?:sometimes|still|usually|previously|currently|recently|occasionally|often|always|never|normally|also|now|only|first|initially|then|rarely|maybe(?= (?:lost|gained|had))|probably(?= (?:has|had|does))|no longer|last(?= (?:saw|took|had|ate|used)))\s)+/;
+const DEGREE =
+  /^(?:(?:not|really|very|more|less|pretty|quite|otherwise|sexually|physically|a (?:little bit|bit|little)) )+/;
 const STATE =
-  /^(?:(?:not|very|more|less|pretty|a (?:bit|little)) )?(?:able|unable|unsure|worried|concerned|scared|afraid|interested|short of breath|(?:right|left)-hand(?:ed| dominant)|\d+ weeks pregnant|pregnant|doing|taking|feeling|trying|using|struggling|tolerating|staying|(?:eating|sleeping|drinking) (?:well|like|normally|poorly|less|more|and))\b/;
+  /^(?:short of breath|(?:right|left)-hand(?:ed| dominant)|\d+ weeks (?:\d days? )?pregnant|(?:about )?\d+ (?:year|month|week)s old|under (?:\w+ ){0,4}stress)\b/;
+const ACTIVITY =
+  /^(?:doing|taking|feeling(?! of)|trying|using|struggling|tolerating|staying|studying|training for|(?:coughing|bringing) up|coughing a lot|urinating (?:more|less)|(?:eating|sleeping|drinking) (?:well|like|normally|poorly|less|more|very|and))\b/;
+const STANDS_ALONE = new RegExp(`^\\w+(?:$|[.,;]| ${LINK}\\b)`);
+const HAS_AGENT =
+  /^(?:(?:told|advised|instructed) (?:to|that|by)|(?!told)\w+ (?:by|with|for|in|at|to|on|from))\b/;
+const OF_COURSE =
+  /^(?:(?:much|slightly) )?(?:worse|worst|better) (?:with|when|on|in|at|after|during)\b/;
 /** After a helping verb these are said of the symptom, not of the patient. */
 const OF_SYMPTOM =
-  /^(?:(?:has|had|does|did|is|was|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang|grow|hurt|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|moved?(?! the)\b|help|reliev|wake|bother|interfer|affect|increas|locat)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
+  /^(?:(?:has|had|does|did|is|was|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang|grow|hurt(?! the)|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|moved?(?! the)\b|help|reliev|wake|bother|interfer|affect|increas(?!ingly)|locat|cross|blanch|drain|ooz)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
+/** Verbs that a symptom could take too, in wordings that only a person does. */
+const OF_PATIENT =
+  /^(?:(?:gets|got|became|becomes|seems) (?:\w+ ){0,3}?(?:short of breath|winded|dizzy|lightheaded|tired|nauseated|anxious|confused)|goes to (?:the (?:toilet|bathroom|gym)|bed|school|work)|made an appointment|continues to (?:take|use|smoke|drink|work|have))\b/;
 /** "Coughing produces mucus", "itches a lot". */
 const UNLISTED_VERB =
   /^\w+ing (?!and|episodes|spells|fits|problems|sugars|symptoms)\w+[^su]s\b|\w[^su\W]s (?:a|an|the)\b(?! (?:day|week|month|night|year|few|couple))/;
 const PLURAL_NOUN =
   /^(?:symptom|episode|problem|issue|change|spell|attack|bout|spot|reading)s$/;
 const NOT_A_NOUN =
-  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
+  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|day(?= \d)|painful(?= to)|(?:a (?:little|bit) )?(?:tender|sore|stiff)(?= (?:with|to|in|on|when|after))|(?:itchy|sore|painful|red)(?= and \w+(?:$|[.,])|[.,]|$)|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
 
 /** For the middle of a sentence: names and abbreviations keep their capitals. */
 export function lowered(text: string): string {
@@ -43,8 +78,50 @@ export function lowered(text: string): string {
   return keepsCapital ? text : text.charAt(0).toLowerCase() + text.slice(1);
 }
 
+export function isOfClass(name: WordClass, word: string): boolean {
+  return wordClasses().get(name)?.has(word.toLowerCase()) ?? false;
+}
+
 export function isVerb(word: string): boolean {
   return verbs().has(word) || /^\w{3,}ed$/.test(word);
+}
+
+/** True when it has a verb that could not be a participle or an adjective. */
+export function hasVerb(text: string): boolean {
+  return text
+    .toLowerCase()
+    .replace(/^last |\blast (?=night|week|month|year|visit|time)/g, '')
+    .split(/[^a-z\d'-]+/)
+    .some((word) => verbs().has(word) && !word.endsWith('ed'));
+}
+
+/** The shape of a finding that lacks "is" or "was" as well as a subject. */
+function verblessShape(bare: string): Shape | undefined {
+  const plain = bare.replace(DEGREE, '');
+  const [first = ''] = plain.split(/[^a-z]/);
+  const [head = ''] = plain.split(/[;(]|,? (?:but|though|that|which|when) /);
+  // It is the clinician who was "unable to obtain" a history.
+  if (
+    /^unable to (?:obtain|assess|examine|elicit)|^weight (?:up|down)/.test(
+      plain,
+    )
+  )
+    return 'whole';
+  if (STATE.test(plain)) return 'state';
+  if (isOfClass('feeling', first) && STANDS_ALONE.test(plain)) return 'state';
+  if (isOfClass('done to', first) && HAS_AGENT.test(plain)) return 'passive';
+  if (hasVerb(head)) return undefined;
+  if (ACTIVITY.test(plain))
+    return / \w+ed(?:$|[.,]| a | the )/.test(
+      head.replace(/ as \w+ed|^feeling.*/, ''),
+    )
+      ? 'whole'
+      : 'state';
+  const describes = isOfClass('describing', first) && HAS_AGENT.test(plain);
+  // A patient, too, can be "accompanied by" someone.
+  return OF_COURSE.test(plain) || (describes && first !== 'accompanied')
+    ? 'symptomState'
+    : undefined;
 }
 
 export function shapeOf(text: string): Shape {
@@ -61,12 +138,16 @@ export function shapeOf(text: string): Shape {
   ) {
     return 'patientVerb';
   }
-  if (verbs().get(first) === 'patient') return 'patientVerb';
+  if (/^(?:noticed|felt) (?:when|while|with|by|on|in|after)\b/.test(bare))
+    return 'whole';
+  if (verbs().get(first) === 'patient' || OF_PATIENT.test(bare))
+    return 'patientVerb';
   if (verbs().get(first) === 'symptom') {
     return drugNamed(rest[0] ?? '') ? 'patientVerb' : 'symptomVerb';
   }
-  if (rest.some((word) => verbs().has(word))) return 'whole';
-  if (STATE.test(bare)) return 'state';
+  const verbless = verblessShape(bare);
+  if (verbless) return verbless;
+  if ([first, ...rest].some((word) => verbs().has(word))) return 'whole';
   const mayBeVerb =
     /[^su]s$/.test(first) &&
     !PLURAL_NOUN.test(first) &&
@@ -77,9 +158,7 @@ export function shapeOf(text: string): Shape {
     : 'noun';
 }
 
-/** "He tried ice", or "Tried ice" when the talk gave no sex. */
+/** "He tried ice", or "The patient tried ice" when the talk gave no sex. */
 export function said(pronoun: Pronoun, predicate: string): string {
-  return pronoun
-    ? `${pronoun} ${predicate}`
-    : predicate.charAt(0).toUpperCase() + predicate.slice(1);
+  return `${pronoun ?? 'The patient'} ${predicate}`;
 }

@@ -1,8 +1,9 @@
 import type { Sentence } from '@chartwren/core';
 import { ideasOf, shareWithin } from '../../checks/terms';
-import { capitalised, listed, withoutStop } from '../../checks/words';
+import { capitalised, listed, stemsOf, withoutStop } from '../../checks/words';
+import { withArticle, withIndefinite } from './determiners';
 import { lowered, shapeOf, type Pronoun } from './grammar';
-import { sentence, type CheckedFact } from './pieces';
+import { asWritten, partition, sentence, type CheckedFact } from './pieces';
 
 const MALE = '(?:male|man|gentleman|boy)';
 const FEMALE = '(?:female|woman|lady|girl)';
@@ -12,6 +13,10 @@ const WHO = new RegExp(
 );
 const AN_ERRAND =
   /^(?:\S+ ){0,3}?(?:follow-?up|exam|physical|check(?:-?up)?|visit|review|(?:re)?evaluation|recheck|refill|screening|consult|referral|appointment|removal|clearance|opinion|discussion|cessation|management|vaccin)\w*\b(?! (?:pain|injury))/i;
+
+const GLUE = 'a the is are has in on of located';
+/** The complaint is told again within this many findings, if at all. */
+const RETOLD_WITHIN = 20;
 
 /** The fact that gives only age and sex. */
 export function isWho({ kind, text, doubt }: CheckedFact): boolean {
@@ -41,17 +46,36 @@ export function withItsTelling(
   reason: CheckedFact,
   facts: CheckedFact[],
 ): CheckedFact[] {
-  const telling = facts
+  const story = facts
     .filter((fact) => fact.kind === 'story' && !isWho(fact))
-    .slice(0, 3)
-    .find(
-      ({ text, doubt }) =>
-        !doubt &&
-        !text.includes(';') &&
-        shapeOf(text) === 'noun' &&
-        shareWithin(ideasOf(reason.text), ideasOf(text)) === 1,
-    );
-  return telling ? [reason, telling] : [reason];
+    .slice(0, RETOLD_WITHIN);
+  const isItsOnset = (text: string) =>
+    text.startsWith(withoutStop(reason.text)) && / (?:for|since) /.test(text);
+  const telling = story.find(
+    ({ text, doubt }, at) =>
+      (at < 3 || isItsOnset(text)) &&
+      !doubt &&
+      !text.includes(';') &&
+      shapeOf(text) === 'noun' &&
+      shareWithin(ideasOf(reason.text), ideasOf(text)) === 1,
+  );
+  const fullest = telling ?? reason;
+  const stated = new Set(stemsOf(`${fullest.text} ${GLUE}`));
+  // "Pain is in the right elbow" adds nothing to "right elbow pain".
+  const echoes = story.filter(
+    ({ text, doubt }) =>
+      !doubt && stemsOf(text).every((stem) => stated.has(stem)),
+  );
+  const others = [reason, ...echoes].filter((fact) => fact !== fullest);
+  return [...others, fullest];
+}
+
+/** The reasons for the visit, the unmarked ones in one sentence. */
+export function complaintSentences(reasons: CheckedFact[]): Sentence[] {
+  const [plain, others] = partition(reasons, ({ doubt }) => !doubt);
+  const names = plain.map(({ text }) => lowered(withoutStop(text)));
+  const merged = sentence(`${capitalised(names.join('; '))}.`, plain);
+  return [...(plain.length > 0 ? [merged] : []), ...others.map(asWritten)];
 }
 
 function presenting(reasons: CheckedFact[][]): string {
@@ -66,8 +90,8 @@ function presenting(reasons: CheckedFact[][]): string {
         at === 0 || !/^(?:\w+ )?(?:exam|physical|visit|follow-up)$/.test(text),
     );
   return [
-    complaints.length > 0 ? `with ${listed(complaints)}` : '',
-    errands.length > 0 ? `for ${listed(errands)}` : '',
+    complaints.length > 0 ? `with ${listed(complaints.map(withArticle))}` : '',
+    errands.length > 0 ? `for ${listed(errands.map(withArticle))}` : '',
   ]
     .filter(Boolean)
     .join(' and ');
@@ -85,9 +109,8 @@ export function openingSentence(
   const names = conditions.map(({ text }) =>
     withoutStop(text).replace(/^History of /, ''),
   );
-  const article = /^(?:8|11-|18-)/.test(who.text) ? 'an' : 'a';
   const text = [
-    `the patient is ${article} ${lowered(withoutStop(who.text))}`,
+    `the patient is ${withIndefinite(lowered(withoutStop(who.text)))}`,
     names.length > 0 ? `with a past medical history of ${listed(names)}` : '',
     why && `who ${why}`,
   ];

@@ -56,3 +56,50 @@ export function partition<T>(
   const passed = new Set(items.filter(test));
   return [[...passed], items.filter((item) => !passed.has(item))];
 }
+
+/** Cuts a list wherever an item does not continue the run before it. */
+export function runsOf<T>(
+  items: T[],
+  continues: (run: [T, ...T[]], next: T) => boolean,
+): [T, ...T[]][] {
+  const runs: [T, ...T[]][] = [];
+  for (const item of items) {
+    const run = runs.at(-1);
+    if (run && continues(run, item)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
+/** Groups in the order of their first items. */
+export function groupedBy<T, Key>(
+  items: T[],
+  keyOf: (item: T) => Key,
+): Map<Key, [T, ...T[]]> {
+  const groups = new Map<Key, [T, ...T[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Sorts by rank. An item with none stays behind the one that it followed. */
+export function ranked<T>(
+  items: T[],
+  rankOf: (item: T) => number | undefined,
+): T[] {
+  let rank = 0;
+  return items
+    .map((item) => ({ item, rank: (rank = rankOf(item) ?? rank) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ item }) => item);
+}
+
+/** True when `second` was said with `first`, or just after it. */
+export function areNear(first: Fact, second: Fact, utterances = 2): boolean {
+  const start = second.evidence[0] ?? Infinity;
+  return first.evidence.some((at) => start >= at && start - at <= utterances);
+}

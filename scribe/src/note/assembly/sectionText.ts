@@ -10,11 +10,18 @@ import {
   type SectionText,
   type Sentence,
 } from '@chartwren/core';
-import { backgroundSentences, isPlainHistory, underLabel } from './background';
+import {
+  backgroundSentences,
+  isPlainHistory,
+  socialSentences,
+  underLabel,
+} from './background';
 import { problemPieces, problemSentences } from './byProblem';
 import { denialSentences } from './denials';
 import { examPieces } from './exam';
+import { observationSentences } from './observations';
 import {
+  complaintSentences,
   isPlainReason,
   isWho,
   openingSentence,
@@ -36,7 +43,7 @@ import { storyPieces } from './story';
 const BACKGROUND: FactKind[] = ['history', 'medication', 'allergy', 'family'];
 
 /** With less of a story, a complaint line above it would only repeat it. */
-const FEWEST_UNDER_COMPLAINT = 5;
+const FEWEST_UNDER_COMPLAINT = 3;
 
 const isDecision = ({ kind }: CheckedFact) =>
   ASSESSMENT_PLAN_KINDS.includes(kind);
@@ -94,23 +101,21 @@ function inParts(
     );
 
   const story = ofKind('story');
-  const saysMore = opening.some((it) => it.facts.length > reasons.length);
-  const headsStory =
-    labelled && saysMore && story.length >= FEWEST_UNDER_COMPLAINT;
+  const headsStory = labelled && story.length >= FEWEST_UNDER_COMPLAINT;
   const complaint = [...(headsStory ? reasons : []), ...ofKind('reason')];
   const decisions = facts.filter(isDecision);
   return joined(
     [
-      part('reason', paragraph(complaint.map(asWritten))),
+      part('reason', paragraph(complaintSentences(complaint))),
       part('story', storyPieces(opening, story, pronoun)),
       written('negative', (denials) => denialSentences(denials, pronoun)),
       ...BACKGROUND.map((kind) => written(kind, backgroundSentences)),
-      written('social', (habits) => habits.map(asWritten)),
+      written('social', (habits) => socialSentences(habits, pronoun)),
       examPieces(ofKind('exam'), labelled),
-      written('result', (results) => results.map(asWritten)),
+      written('result', observationSentences),
       reading.layout === 'byProblem'
-        ? problemPieces(decisions, all.filter(isDecision))
-        : paragraph(problemSentences(decisions)),
+        ? problemPieces(decisions, all.filter(isDecision), pronoun)
+        : paragraph(problemSentences(decisions, pronoun)),
     ],
     '\n\n',
   );
@@ -120,16 +125,17 @@ function layOut(
   placed: PlacedSection<CheckedFact>,
   all: CheckedFact[],
 ): Pieces {
+  const { layout } = placed.reading;
+  if (layout !== 'list' && layout !== 'brief') return inParts(placed, all);
   const [decisions, told] = partition(placed.facts, isDecision);
-  const decided = problemSentences(decisions);
-  if (placed.reading.layout === 'list') {
+  const decided = problemSentences(decisions, pronounOf(all));
+  if (layout === 'list') {
     const items = [...told.map(asWritten), ...decided];
     return joined(
       items.map((item) => [BULLET, item]),
       '\n',
     );
   }
-  if (placed.reading.layout !== 'brief') return inParts(placed, all);
   const { opening, ofKind } = introduce(told, placed.facts.length > 1);
   const rest = ofKind(...told.map(({ kind }) => kind));
   return paragraph([...opening, ...rest.map(asWritten), ...decided]);

@@ -75,10 +75,12 @@ export function withWorriesNamed(claims: Claim[]): Claim[] {
             `${other.kind === 'diagnosis' ? other.problem : ''} ${other.text}`,
           ).has(disease.term.name),
       )
-      .map(({ kind }) => kind);
+      .map(({ kind, text }) =>
+        kind === 'history' && /^(?:No|Never)\b/.test(text) ? 'negative' : kind,
+      );
     const isOwn = kinds.includes('diagnosis') || kinds.includes('history');
     const isDoubted = kinds.some((kind) =>
-      ['family', 'reasoning', 'result', 'suspected'].includes(kind),
+      ['family', 'negative', 'reasoning', 'result', 'suspected'].includes(kind),
     );
     return isDoubted && !isOwn
       ? { ...claim, text: `Concern about ${lowered(claim.text)}` }

@@ -1,0 +1,160 @@
+import type { Fact } from '@chartwren/core';
+import { termsIn } from '../../checks/terms';
+import { capitalised, withoutStop } from '../../checks/words';
+import {
+  SOMEONE_ELSE,
+  possessive,
+  withArticle,
+  withArticleAfter,
+  withIndefinite,
+  withPossessives,
+} from './determiners';
+import {
+  hasVerb,
+  isOfClass,
+  isVerb,
+  lowered,
+  said,
+  shapeOf,
+  type Pronoun,
+} from './grammar';
+
+/** A finding cut after its subject, so that several can share one. */
+export interface Clause {
+  /** Empty when the finding has to stand as it was written. */
+  subject: string;
+  predicate: string;
+}
+
+export const PATIENT = 'The patient';
+
+const LONGEST_SUBJECT = 4;
+const SIDE = /^(?:(?:left|right)(?:-sided)? )?(?:(?:low|lower|upper) )?/;
+const TOPIC =
+  /(?:^| )(?:pain|cough|rash|headaches?|swelling|numbness|lump|mole|injury|dizziness|discomfort|spot|area|episodes?|fall|wound)$/;
+const OWN =
+  /^(?:symptoms|(?:home |morning )?blood (?:pressure|sugar)s?|diet|appetite|mood|vision|hearing|weight|sleep|energy|breathing|urine|skin|periods|pcp)$/;
+const HOW_OFTEN = /^(?:sometimes|usually|often|also|still|now|occasionally)$/;
+const HURT_PART =
+  /^(?:twisted|rolled|injured|hit|broke|bumped) (?=(?:left |right )?(?:ankle|knee|wrist|shoulder|elbow|foot|hand|head)\b(?!.(?:on|first)\b))/;
+const SO_FAR =
+  /^[^;,]*\b(?:since|lately|recently|(?:for|over) (?:about |almost )?(?:the (?:last|past)|(?:[\d.-]+|a few|a couple of|several) (?:day|week|month|year)))/i;
+const PAST =
+  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b/;
+const A_PERSON =
+  /^(?:(?:former|current|non-?) ?smoker|\d+-\w+-old (?:[\w-]+ ){0,3}(?:(?:fe)?male|(?:wo)?man|boy|girl|twin|student))\b/;
+const ABSENT =
+  /^no (?!longer|one|better|worse)(?:(?:known |recent )*sick )?(.+)/;
+/** After a semicolon, these may still be said of the first half's subject. */
+const ANYONES_VERB =
+  /^(?:\w+ )??(?:is|was|has|had|does|did|feels|felt|may|can|could|would|hurt|wakes|woke|went|stopped|stays|stayed|works|worked|takes|needs|fell|passed)\b/;
+
+/** "Knee pain" is "The knee pain", and "Appetite" is "Her appetite". */
+function determined(subject: string, pronoun: Pronoun): string {
+  const name = subject.toLowerCase();
+  if (OWN.test(name))
+    return pronoun
+      ? capitalised(`${possessive(pronoun)} ${lowered(subject)}`)
+      : subject;
+  const part = name.replace(SIDE, '').replace(TOPIC, '');
+  const [site] = termsIn(part, 'site');
+  const isPart =
+    /^(?:back|joint|)$/.test(part) ||
+    (site?.start === 0 && site.end === part.length);
+  return isPart ? `The ${lowered(subject)}` : subject;
+}
+
+function cutAtVerb(text: string, pronoun: Pronoun): Clause {
+  const words = text.split(' ');
+  const at = words.findIndex(
+    (word, index) =>
+      index > 0 &&
+      isVerb(HOW_OFTEN.test(word) ? (words[index + 1] ?? '') : word),
+  );
+  const subject = words.slice(0, at).join(' ');
+  if (at < 0 || at > LONGEST_SUBJECT || /[,;:"]|^No/.test(subject))
+    return { subject: '', predicate: text };
+  const verb = words[at] ?? '';
+  const predicate = words.slice(at).join(' ');
+  if (isOfClass('done to', verb)) return { subject: '', predicate: text };
+  const lacksIs =
+    isOfClass('describing', verb) &&
+    /^\w+ (?:by|with|in|to|as|at|\d)/.test(predicate) &&
+    !words.slice(at + 1).some(isVerb);
+  return {
+    subject: determined(subject, pronoun),
+    predicate: lacksIs ? `is ${predicate}` : predicate,
+  };
+}
+
+function withBe(state: string): string {
+  const [adverb = ''] = /^(?:not|never|also|still) /.exec(state) ?? [];
+  return SO_FAR.test(state) || adverb === 'never '
+    ? `has ${adverb}been ${state.slice(adverb.length)}`
+    : `${PAST.test(state) ? 'was' : 'is'} ${state}`;
+}
+
+function firstClause(text: string, pronoun: Pronoun): Clause {
+  const rest = lowered(text);
+  const ofPatient = (predicate: string) => ({
+    subject: PATIENT,
+    predicate: withPossessives(predicate, pronoun).replace(HURT_PART, '$&the '),
+  });
+  if (
+    A_PERSON.test(rest) &&
+    !hasVerb(rest.split(/[;,]/)[0] ?? '') &&
+    !SOMEONE_ELSE.test(rest)
+  )
+    return ofPatient(`is ${withIndefinite(rest)}`);
+  const absent = ABSENT.exec(rest)?.[1];
+  if (absent && shapeOf(absent) === 'noun') return ofPatient(`reports ${rest}`);
+  switch (shapeOf(text)) {
+    case 'patientVerb':
+      return ofPatient(
+        withArticleAfter(
+          /^(?:has had|has(?! \w+(?:ed|en)\b)|had(?! \w+(?:ed|en)\b)|developed|noticed|reports) /,
+          rest,
+        ),
+      );
+    case 'state':
+      return ofPatient(withBe(rest));
+    case 'passive':
+      return ofPatient(`was ${rest}`);
+    case 'noun':
+      return ofPatient(`reports ${withArticle(rest)}`);
+    case 'symptomVerb':
+      return { subject: 'It', predicate: rest };
+    case 'symptomState':
+      return { subject: 'It', predicate: `is ${rest}` };
+    case 'whole':
+      return cutAtVerb(text, pronoun);
+  }
+}
+
+/** Gives a finding the subject, verb and articles that it was written without. */
+export function toClause({ kind, text }: Fact, pronoun: Pronoun): Clause {
+  const finding = withoutStop(text);
+  const clause = firstClause(finding, pronoun);
+  // A trade or a household is not something that one "reports".
+  if (kind === 'social' && /^reports (?!no )/.test(clause.predicate))
+    return { subject: '', predicate: finding };
+  const [first = '', second, ...more] = clause.predicate.split('; ');
+  if (
+    !second ||
+    more.length > 0 ||
+    /["(]/.test(first) ||
+    SOMEONE_ELSE.test(finding)
+  )
+    return clause;
+  const shape = shapeOf(second);
+  const isOfPatient =
+    shape === 'state' ||
+    (shape === 'patientVerb' && !ANYONES_VERB.test(second));
+  if (!isOfPatient) return clause;
+  const { predicate } = firstClause(second, pronoun);
+  const added =
+    !pronoun && clause.subject === PATIENT && !/ (?:and|but) /.test(finding)
+      ? `, and ${predicate}`
+      : `; ${lowered(said(pronoun, predicate))}`;
+  return { ...clause, predicate: first + added };
+}

@@ -1,0 +1,181 @@
+import { topicsOf } from '@chartwren/core';
+import { findSides, sidesOf, type Side } from '../../checks/sides';
+import {
+  CONDITIONS,
+  findTerms,
+  ideasOf,
+  otherWords,
+  shareWithin,
+  SYMPTOMS,
+  termsIn,
+} from '../../checks/terms';
+import { capitalised } from '../../checks/words';
+import { items, lazy, readTable } from '../../tables';
+import { lowered } from './grammar';
+import { partition, type CheckedFact } from './pieces';
+
+/** A problem's name, read once for all the comparisons that it takes part in. */
+export interface ProblemName {
+  text: string;
+  sides: Set<Side>;
+  sites: string[];
+  /** Its ideas, less its side. */
+  ideas: Set<string>;
+  isSymptom: boolean;
+}
+
+const PAIRED =
+  /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|toe|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
+const UNAFFECTED =
+  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good|than the (?:left|right)|exam\w* of both)\b/i;
+
+const impliedSites = lazy(() =>
+  readTable('note/sites.tsv', ['problem', 'sites']).map((row) => ({
+    problem: new RegExp(row.problem, 'i'),
+    sites: items(row.sites),
+  })),
+);
+
+function sitesOf(name: string): string[] {
+  const named = termsIn(name, 'site').map(({ term }) => term.name);
+  const spelled = [
+    name,
+    ...findTerms(name).map(({ term }) => term.name),
+  ].join();
+  const implied = impliedSites().find(({ problem }) => problem.test(spelled));
+  return [
+    ...named,
+    ...(implied?.sites ?? []),
+    ...(/\bback\b/i.test(name) ? ['lumbar'] : []),
+  ];
+}
+
+/** "Right knee pain", as opposed to a disease. */
+export function isSymptomName(name: string): boolean {
+  return (
+    termsIn(name, ...SYMPTOMS).length > 0 &&
+    termsIn(name, ...CONDITIONS).length === 0 &&
+    otherWords(
+      name.replace(
+        /\b(?:left|right|bilateral|acute|chronic|back|low|lower)\b/gi,
+        '',
+      ),
+    ).length === 0
+  );
+}
+
+export function isOfLimb(text: string): boolean {
+  return sitesOf(text).some((site) => PAIRED.test(site));
+}
+
+export function readName(text: string): ProblemName {
+  return {
+    text,
+    sides: sidesOf(text),
+    sites: sitesOf(text),
+    ideas: ideasOf(
+      text.replace(/\b(?:left|right|bilateral|(?<=\w )lesion)\b/gi, ''),
+    ),
+    isSymptom: isSymptomName(text),
+  };
+}
+
+/** True when `name` is another, no fuller, name for the problem `other`. */
+export function givesWayTo(name: ProblemName, other: ProblemName): boolean {
+  const bothSided = name.sides.size > 0 && other.sides.size > 0;
+  if (bothSided && shareWithin(name.sides, other.sides) === 0) return false;
+  if (/\b(?:family|screening|risk)\b/i.test(other.text)) return false;
+  if (shareWithin(name.ideas, other.ideas) === 1) return true;
+  const isSameSite = name.sites.some((site) => other.sites.includes(site));
+  return name.isSymptom && !other.isSymptom && isSameSite;
+}
+
+function affectedParts(facts: CheckedFact[]) {
+  return facts
+    .flatMap(({ text, problem }) => [problem ?? '', ...text.split(';')])
+    .filter((text) => !UNAFFECTED.test(text))
+    .flatMap(findSides);
+}
+
+/** "Tinel positive on the right" gives a side when no other problem could own it. */
+function testedSides(sites: string[], facts: CheckedFact[]): Set<Side> {
+  const isOwn = (text: string) =>
+    sitesOf(text).some((site) => sites.includes(site));
+  if (facts.some(({ problem }) => problem && !isOwn(problem))) return new Set();
+  const tests = facts.filter(
+    (fact) =>
+      /\bpositive\b/i.test(fact.text) &&
+      topicsOf(fact).includes('jointExam') &&
+      sitesOf(fact.text).length === 0,
+  );
+  return new Set(tests.flatMap(({ text }) => [...sidesOf(text)]));
+}
+
+/** Adds a name's side only when the examination, or failing that the story, gives just one. */
+export function sideAdder(facts: CheckedFact[]): (name: string) => string {
+  const sound = facts.filter(
+    ({ kind, doubt }) =>
+      !doubt && !['negative', 'history', 'family'].includes(kind),
+  );
+  const sources = lazy(() =>
+    partition(sound, ({ kind }) => kind !== 'story').map(affectedParts),
+  );
+  return (name) => {
+    if (sidesOf(name).size > 0 || !isOfLimb(name)) return name;
+    const sites = sitesOf(name);
+    const ofSites = sources().map(
+      (parts) =>
+        new Set(
+          parts.flatMap((it) =>
+            it.site && sites.includes(it.site) ? it.side : [],
+          ),
+        ),
+    );
+    const [side, another] =
+      ofSites.find(({ size }) => size > 0) ?? testedSides(sites, sound);
+    if (!side || another) return name;
+    const part =
+      name.includes(' ') || termsIn(name, 'site').length > 0
+        ? ''
+        : `${sites[0]} `;
+    return capitalised(
+      lowered(name).replace(
+        /^(?:(?:acute|chronic|recurrent|mild) )*/,
+        `$&${side} ${part}`,
+      ),
+    );
+  };
+}
+
+/** One name for each real problem, however many ways it was called. */
+export function settledNames(
+  decisions: CheckedFact[],
+  all: CheckedFact[],
+): Map<string, string> {
+  const names = [
+    ...new Set(decisions.flatMap(({ problem }) => problem ?? [])),
+  ].map(readName);
+  const certain = new Set(
+    decisions
+      .filter(({ kind, doubt }) => kind === 'diagnosis' && !doubt)
+      .map(({ problem }) => problem),
+  );
+  // A certain diagnosis never lends its certainty to a fuller, suspected one.
+  const mayMerge = (name: ProblemName, other: ProblemName) =>
+    givesWayTo(name, other) &&
+    (name.isSymptom || !certain.has(name.text) || certain.has(other.text));
+  const mergedInto = new Map<ProblemName, ProblemName>();
+  for (const name of names.toSorted((a, b) => a.text.length - b.text.length)) {
+    const into = names.find(
+      (other) =>
+        other !== name && !mergedInto.has(other) && mayMerge(name, other),
+    );
+    if (into) mergedInto.set(name, into);
+  }
+  const withSide = sideAdder(all);
+  const settle = (name: ProblemName): string => {
+    const into = mergedInto.get(name);
+    return into ? settle(into) : withSide(name.text);
+  };
+  return new Map(names.map((name) => [name.text, settle(name)]));
+}
