@@ -65,6 +65,26 @@ function drugOpening({ text, doubt }: CheckedFact): string | undefined {
     : undefined;
 }
 
+/** Advice on one drug follows the line that prescribes it. */
+function withDrugsTogether(facts: CheckedFact[]): CheckedFact[] {
+  const prescribed = new Map<string, CheckedFact>();
+  const leaderOf = (fact: CheckedFact) => {
+    const [drug, another] = findDrugs(fact.text);
+    if (!drug || another) return fact;
+    const name = drug.spoken.toLowerCase();
+    if (drugOpening(fact)) prescribed.set(name, fact);
+    return /^(?:Advised|Discussed) /.test(fact.text)
+      ? (prescribed.get(name) ?? fact)
+      : fact;
+  };
+  const runs = runsOf(
+    facts,
+    (_, next) =>
+      placeOf(next) === undefined && findDrugs(next.text).length === 0,
+  );
+  return [...groupedBy(runs, ([first]) => leaderOf(first)).values()].flat(2);
+}
+
 /** A drug's duration or purpose, said apart from its dose, joins it. */
 function withDrugDetails(facts: CheckedFact[]): Action[] {
   const groups = groupedBy(facts, (fact) => drugOpening(fact) ?? fact);
@@ -100,7 +120,7 @@ function withThe(topic: string): string {
 
 /** Drugs, orders, lists and conditions keep their own lines. */
 function sharable({ text, facts }: Action) {
-  if (facts.some(({ doubt }) => doubt) || /[,;]| (?:and|but) /.test(text))
+  if (facts.some(({ doubt }) => doubt) || /[,;]| (?:and|or|but) /.test(text))
     return undefined;
   if (findDrugs(text).length > 0) return undefined;
   for (const [pattern, joint] of SHARED) {
@@ -157,8 +177,8 @@ export function actionSentences(
   facts: CheckedFact[],
   pronoun: Pronoun,
 ): Sentence[] {
-  return withOpeningsShared(withDrugDetails(ranked(facts, placeOf))).map(
-    (action, at, all) =>
-      sentence(worded(action.text, pronoun, all[at - 1]?.text), action.facts),
+  const inOrder = withDrugsTogether(ranked(facts, placeOf));
+  return withOpeningsShared(withDrugDetails(inOrder)).map((action, at, all) =>
+    sentence(worded(action.text, pronoun, all[at - 1]?.text), action.facts),
   );
 }

@@ -43,6 +43,7 @@ describe('the history', () => {
       'Dry, barking cough at night.',
       'She reports a dry, barking cough at night.',
     ],
+    ['Chills for the last 2 days.', 'She reports chills for the last 2 days.'],
     ['Nausea.', 'She reports nausea.'],
     ['No prior migraines.', 'She reports no prior migraines.'],
     ['Bitten by a cat on Monday.', 'She was bitten by a cat on Monday.'],
@@ -231,10 +232,12 @@ describe('the assessment and plan', () => {
       'Follow up.',
       'Follow up in 1 week.',
       'Start naproxen for 5 days.',
+      'Advised taking naproxen with food.',
     ];
 
     expect(textsOf('plan', plan)).toEqual([
       'Start naproxen 500 mg twice daily for 5 days.',
+      'Advised taking naproxen with food.',
       'Order an ultrasound.',
       'If positive, refer to urology.',
       'The patient was advised to rest.',

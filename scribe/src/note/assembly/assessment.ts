@@ -1,6 +1,6 @@
 import type { Sentence } from '@chartwren/core';
 import { ideasOf, shareWithin } from '../../checks/terms';
-import { listed, withoutStop } from '../../checks/words';
+import { capitalised, listed, withoutStop } from '../../checks/words';
 import { namesProblem } from '../../findings/format';
 import { hasVerb, LINK, lowered, said, type Pronoun } from './grammar';
 import { withVerb } from './observations';
@@ -92,6 +92,17 @@ function statusOf(fact: CheckedFact): string | undefined {
   return `${hedge.replace(/ble$/, 'bly')} ${link} ${rest}`.trim();
 }
 
+/** Under "Likely strain", "Likely strain; X-ray is normal." is its second half. */
+function remark(fact: CheckedFact, pronoun: Pronoun): string {
+  if (FARING.test(fact.text)) return said(pronoun, `is ${lowered(fact.text)}`);
+  const [, name = '', rest = ''] = /^(.+?); (.+)$/.exec(fact.text) ?? [];
+  const repeats =
+    fact.kind === 'suspected' &&
+    name.replace(HEDGED, '').trim().toLowerCase() ===
+      fact.problem?.toLowerCase();
+  return withVerb(repeats && hasVerb(rest) ? capitalised(rest) : fact.text);
+}
+
 /** The assessment under a heading, less what only repeats the heading. */
 export function assessmentSentences(
   facts: CheckedFact[],
@@ -113,14 +124,7 @@ export function assessmentSentences(
   const statuses = opening.flatMap(({ status }) => status ?? []);
   const rest = told
     .slice(statuses.length)
-    .map(({ fact }) =>
-      sentence(
-        FARING.test(fact.text)
-          ? said(pronoun, `is ${lowered(fact.text)}`)
-          : withVerb(fact.text),
-        [fact],
-      ),
-    );
+    .map(({ fact }) => sentence(remark(fact, pronoun), [fact]));
   if (statuses.length === 0) return rest;
   return [
     sentence(

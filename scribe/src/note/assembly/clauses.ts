@@ -31,7 +31,7 @@ export const PATIENT = 'The patient';
 const LONGEST_SUBJECT = 4;
 const SIDE = /^(?:(?:left|right)(?:-sided)? )?(?:(?:low|lower|upper) )?/;
 const TOPIC =
-  /(?:^| )(?:pain|cough|rash|headaches?|swelling|numbness|lump|mole|injury|dizziness|discomfort|spot|area|episodes?|fall|wound)$/;
+  /(?:^| )(?:pain|cough|rash|headaches?|swelling|numbness|lump|mole|injury|dizziness|discomfort|spot|area|episodes?|fall|wound|runny nose|sore throat|discharge|stiffness|tingling|nausea)$/;
 const OWN =
   /^(?:symptoms|(?:home |morning )?blood (?:pressure|sugar)s?|diet|appetite|mood|vision|hearing|weight|sleep|energy|breathing|urine|skin|periods|pcp)$/;
 const HOW_OFTEN = /^(?:sometimes|usually|often|also|still|now|occasionally)$/;

@@ -119,7 +119,11 @@ function inOrderOfWeight(filed: CheckedFact[], reason: string): CheckedFact[] {
     ...new Set([...planned, ...filed].flatMap(({ problem }) => problem ?? [])),
   ];
   const complaint = readName(reason);
-  const main = names.find((name) => givesWayTo(complaint, readName(name)));
+  const mayLead = (name: string) =>
+    !isSymptomName(name) || planned.some(({ problem }) => problem === name);
+  const main = names.find(
+    (name) => givesWayTo(complaint, readName(name)) && mayLead(name),
+  );
   const under = groupedBy(filed, ({ problem }) => problem);
   // A symptom with nothing to say of it needs no heading beside real problems.
   const isBare = (name: string) =>

@@ -63,10 +63,13 @@ const OF_PATIENT =
 /** "Coughing produces mucus", "itches a lot". */
 const UNLISTED_VERB =
   /^\w+ing (?!and|episodes|spells|fits|problems|sugars|symptoms)\w+[^su]s\b|\w[^su\W]s (?:a|an|the)\b(?! (?:day|week|month|night|year|few|couple))/;
+/** Here "last" is no verb. */
+const LAST_IN_TIME =
+  /(?<=^|\b(?:the|at|since) )last |\blast (?=night|week\b|weekend|month\b|year\b|visit|time|\w+day\b)/g;
 const PLURAL_NOUN =
   /^(?:symptom|episode|problem|issue|change|spell|attack|bout|spot|reading)s$/;
 const NOT_A_NOUN =
-  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|day(?= \d)|painful(?= to)|(?:a (?:little|bit) )?(?:tender|sore|stiff)(?= (?:with|to|in|on|when|after))|(?:itchy|sore|painful|red)(?= and \w+(?:$|[.,])|[.,]|$)|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
+  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|last|day(?= \d)|painful(?= to)|(?:a (?:little|bit) )?(?:tender|sore|stiff)(?= (?:with|to|in|on|when|after))|(?:itchy|sore|painful|red)(?= and \w+(?:$|[.,])|[.,]|$)|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
 
 /** For the middle of a sentence: names and abbreviations keep their capitals. */
 export function lowered(text: string): string {
@@ -90,7 +93,7 @@ export function isVerb(word: string): boolean {
 export function hasVerb(text: string): boolean {
   return text
     .toLowerCase()
-    .replace(/^last |\blast (?=night|week|month|year|visit|time)/g, '')
+    .replace(LAST_IN_TIME, '')
     .split(/[^a-z\d'-]+/)
     .some((word) => verbs().has(word) && !word.endsWith('ed'));
 }
@@ -126,9 +129,11 @@ function verblessShape(bare: string): Shape | undefined {
 
 export function shapeOf(text: string): Shape {
   const bare = text.toLowerCase().replace(ADVERBS, '');
-  const [clause = ''] = bare.split(
-    /[;(]| (?:that|which|when|if|after|since|while|because) /,
-  );
+  const [clause = ''] = bare
+    .replace(LAST_IN_TIME, '')
+    .split(
+      /[;(]|, (?:thought|\w+ed) (?:to|by|with|as) | (?:that|which|when|if|after|since|while|because) /,
+    );
   const [first = '', ...rest] = clause.split(/[^a-z\d'-]+/);
   if (OF_SYMPTOM.test(bare)) return 'symptomVerb';
   if (

@@ -78,6 +78,12 @@ export function complaintSentences(reasons: CheckedFact[]): Sentence[] {
   return [...(plain.length > 0 ? [merged] : []), ...others.map(asWritten)];
 }
 
+function phrased(reasons: string[]): string {
+  const phrases = reasons.map(withArticle);
+  const hasAside = phrases.slice(0, -1).some((phrase) => phrase.includes(','));
+  return hasAside ? phrases.join(', and ') : listed(phrases);
+}
+
 function presenting(reasons: CheckedFact[][]): string {
   const fullest = new Set(reasons.map((told) => told.at(-1)?.text ?? ''));
   const texts = [...fullest].map((text) => lowered(withoutStop(text)));
@@ -90,8 +96,8 @@ function presenting(reasons: CheckedFact[][]): string {
         at === 0 || !/^(?:\w+ )?(?:exam|physical|visit|follow-up)$/.test(text),
     );
   return [
-    complaints.length > 0 ? `with ${listed(complaints.map(withArticle))}` : '',
-    errands.length > 0 ? `for ${listed(errands.map(withArticle))}` : '',
+    complaints.length > 0 ? `with ${phrased(complaints)}` : '',
+    errands.length > 0 ? `for ${phrased(errands)}` : '',
   ]
     .filter(Boolean)
     .join(' and ');

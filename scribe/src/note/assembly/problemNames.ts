@@ -91,10 +91,14 @@ export function givesWayTo(name: ProblemName, other: ProblemName): boolean {
 }
 
 function affectedParts(facts: CheckedFact[]) {
-  return facts
-    .flatMap(({ text, problem }) => [problem ?? '', ...text.split(';')])
-    .filter((text) => !UNAFFECTED.test(text))
-    .flatMap(findSides);
+  return (
+    facts
+      .flatMap(({ text, problem }) => [problem ?? '', ...text.split(';')])
+      .filter((text) => !UNAFFECTED.test(text))
+      // Quoted talk that names both sides may be putting one of them right.
+      .filter((text) => !text.includes('"') || sidesOf(text).size < 2)
+      .flatMap(findSides)
+  );
 }
 
 /** "Tinel positive on the right" gives a side when no other problem could own it. */
