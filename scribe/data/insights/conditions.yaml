@@ -3,7 +3,7 @@
 
 conditions:
   - name: pregnancy
-    words: '(?<!(?:get|getting|become|becoming|was|when|while|been) )pregnant|(?:current|early|intrauterine) pregnancy|^pregnancy(?! test)|weeks.? (?:of )?gestation|(?:first|second|third) trimester|positive (?:home |urine )?pregnancy test|pregnancy test (?:\w+ ){0,3}positive'
+    words: '(?<!(?:get|getting|become|becoming|was|when|while|been) )pregnant|(?:current|early|intrauterine) pregnancy|^pregnancy(?! test)|weeks.? (?:of )?gestation|(?:first|second|third) trimester|positive (?:home |urine )?pregnancy test|pregnancy test (?:\w+ ){0,3}positive|(?:I.m|baby.s|baby is) due (?:in|on|next)|(?:I.m|we.re) expecting(?! (?:it|to|that|a call|the))|\d+ (?:weeks|months) along|my due date'
     mustBeCurrent: true
     said: pregnan\w+|baby|trimester|birth defects?
     against:
@@ -60,7 +60,7 @@ conditions:
         reason: can bring on airway swelling
         step: choose another class
   - name: a history of ulcer or GI bleeding
-    words: (?:peptic|stomach|gastric|duodenal|bleeding) ulcers?|(?:GI|gastrointestinal|stomach) (?:bleed\w*|hemorrhage)|ulcer (?:that )?bled|history of (?:an )?ulcers?|varices
+    words: (?:peptic|stomach|gastric|duodenal|bleeding) ulcers?|(?:GI|gastrointestinal|stomach) (?:bleed\w*|hemorrhage)|ulcer (?:that )?bled|history of (?:an )?ulcers?|varices|ulcers?(?=[^.?]*\b(?:ble[de]|blood|transfus|stomach|scope))|(?:ble[de]\w*|blood|transfus\w+|stomach)\b[^.?]*\bulcers?
     said: ulcers?|bleed\w*
     against:
       - drugs: [cox-inhibitor]
@@ -74,7 +74,7 @@ conditions:
         reason: can cause a marginal ulcer
         step: consider acetaminophen instead
   - name: heart failure
-    words: heart failure|CHF|HFrEF|reduced ejection fraction
+    words: heart failure|CHF|HFrEF|reduced ejection fraction|weak heart|heart(?:.s| is)? (?:\w+ ){0,2}(?:weak|(?:pump|squeez|work)\w* (?:at )?(?:about )?[1-3]\d)|(?:ejection fraction|EF) (?:\w+ ){0,2}[1-3]\d|cardiomyopathy
     said: heart failure|fluid
     against:
       - drugs: [nsaid, glitazone]
@@ -99,7 +99,7 @@ conditions:
         reason: raises the risk of stroke
         step: choose a method without estrogen
   - name: a history of blood clots
-    words: DVT|deep ve\w+ thrombosis|pulmonary embol\w+|blood clots?|clot in (?:the |a )?(?:\w+ )?(?:leg|lung|calf)|factor V|thrombophilia|antiphospholipid
+    words: DVT|deep ve\w+ thrombosis|pulmonary embol\w+|blood clots?|clot in (?:the |a )?(?:\w+ )?(?:leg|lung|calf)|factor V|thrombophilia|antiphospholipid|(?:leg|lung|calf)s? (?:\w+ ){0,2}clot\w*|clots? (?:\w+ ){0,4}(?:leg|lung|calf)s?
     said: clots?|DVT
     against:
       - drugs: [estrogen, raloxifene, tranexamic acid]

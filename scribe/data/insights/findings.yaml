@@ -4,15 +4,15 @@
 # found too. It counts as dealt with if the clinician then says, or the plan has, `addressed`.
 redFlags:
   - name: Suicidal thoughts
-    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living|(?:easier|better) if I (?:\w+ )?w\w+n.t (?:here|around)|no (?:point|reason) (?:in|to) (?:liv|go)\w+(?<!go)|(?:tak|swallow)\w+ (?:the whole bottle|all (?:of )?(?:my|the) pills at once)|go to sleep and (?:not|never) wake up|thought\w* (?:of|about) (?:dying|death|overdos\w+)
+    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living|(?:easier|better) if I (?:\w+ )?w\w+n.t (?:here|around)|no (?:point|reason) (?:in|to) (?:liv|go)\w+(?<!go)|(?:tak|swallow)\w+ (?:the whole bottle|all (?:of )?(?:my|the) pills at once)|go to sleep and (?:not|never) wake up|thought\w* (?:of|about) (?:dying|death|overdos\w+)|better off (?:if I|with me)|(?:n.t|not) (?:be|being) (?:here|around) (?:any ?more|much longer)|(?:sav|stockpil|count)\w+ (?:up |out )?(?:my |the )?pills|(?:driv|jump)\w+ (?:\w+ ){0,2}off (?:a|the) (?:bridge|road|overpass|roof)|(?:nobody|no one) would (?:even )?(?:miss me|care if I)|want\w* to die
     addressed: suicid\w+|988|crisis|safety plan|(?:hurt|harm|kill)\w* yourself|end\w* your life|those thoughts|psychiatr\w+|a plan to|intent
     step: assess suicide risk today
   - name: Chest pain on exertion
-    words: (?:chest (?:pain|pressure|tightness|discomfort|heaviness)|(?:pressure|tight\w*|squeez\w+|heav\w+|pain|band) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|felt|got|goes) (?:\w+ ){0,3}(?:tight|heavy|squeez\w+))(?=[^.?]*(?:stairs|walk|exert|exercis|climb|hill|mow|shovel|carry|rest|jaw|left arm))|(?:stairs|walk\w*|exertional|climb\w*|uphill|mow\w*|shovel\w*)[^.?]{0,60}(?:chest (?:pain|pressure|tightness|discomfort|heaviness)|(?:pressure|tight\w*|squeez\w+|heav\w+) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|goes) (?:\w+ ){0,3}(?:tight|heavy))
+    words: (?:chest (?:pain|pressure|tightness|discomfort|heaviness)|(?:pressure|tight\w*|squeez\w+|heav\w+|pain|band) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|felt|got|goes) (?:\w+ ){0,3}(?:tight|heavy|squeez\w+))(?=[^.?]*(?:stairs|walk|exert|exercis|climb|hill|mow|shovel|carry|rest|jaw|left arm))|(?:stairs|walk\w*|exertional|climb\w*|uphill|mow\w*|shovel\w*)[^.?]{0,60}(?:chest (?:pain|pressure|tightness|discomfort|heaviness)|(?:pressure|tight\w*|squeez\w+|heav\w+) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|goes) (?:\w+ ){0,3}(?:tight|heavy))|(?:stairs|steps|walk\w*|climb\w*|hills?|mow\w*|shovel\w*|carry\w*|treadmill|exercis\w+)[^.?]{0,60}(?:pressure|tight\w*|squeez\w+|heav\w+|ach\w+|pain|vise|weight|sitting|burn\w*) (?:\w+ ){0,3}(?:chest|breastbone|sternum)|(?:pressure|tight\w*|squeez\w+|heav\w+|ach\w+|pain|vise|weight|sitting|burn\w*) (?:\w+ ){0,3}(?:chest|breastbone|sternum)(?=[^.?]*\b(?:stairs|steps|walk\w*|climb\w*|hills?|mow\w*|shovel\w*|carry\w*|treadmill|exercis\w+))
     addressed: &heart E[CK]G|electrocardiogram|stress test|troponin|cardi\w+|angina|nitro\w*|emergency|ER|911|echo\w*|your heart|coronary|asthma|costochondritis|heart failure|pneumonia|COPD
     step: consider an ECG and cardiac work-up
   - name: Black stools
-    words: melena|(?:black|tarry|tar-like),? (?:\w+,? ){0,3}(?:stools?|poop|poo|bowel movements?)|(?:stools?|poop|poo|bowel movements?)(?:.s)? (?:\w+,? ){0,6}(?:black|tarry|like tar)
+    words: melena|(?:black|tarry|tar-like),? (?:\w+,? ){0,3}(?:stools?|poop|poo|bowel movements?)|(?:stools?|poop|poo|bowel movements?)(?:.s)? (?:\w+,? ){0,6}(?:black|tarry|like tar)|(?:bathroom|toilet|number (?:2|two)|when I go|bowels|BMs?)\b[^.?]{0,40}\b(?:black|like tar)|black and (?:sticky|tarry)
     addressed: &gut occult|FIT|guaiac|\w+scopy|EGD|scope|CBC|blood count|hemoglobin|GI|gastro\w+|bleed\w*|rectal exam|h[ae]+morrhoids?|fissure|colitis|crohn.s|pepto|bismuth|from the iron|stool (?:test|stud|sampl|cultur)\w+
     step: evaluate for GI bleeding with a blood count
   - name: Blood in the stool
@@ -24,19 +24,19 @@ redFlags:
     addressed: *gut
     step: evaluate for GI bleeding today
   - name: Coughing up blood
-    words: hemoptysis|cough\w* (?:up )?(?:\w+ ){0,4}blood(?! pressure)|blood(?:y|-tinged|-streaked)? (?:in (?:my |the )?)?(?:sputum|phlegm)|blood (?:\w+ ){0,4}when I cough|spit\w* (?:up )?blood
+    words: hemoptysis|cough\w* (?:up )?(?:\w+ ){0,4}blood(?! pressure)|blood(?:y|-tinged|-streaked)? (?:in (?:my |the )?)?(?:sputum|phlegm)|blood (?:\w+ ){0,4}when I cough|(?:spit\w*|(?:bring\w*|brought|hack\w*) up) (?:\w+ ){0,3}blood|(?:cough|hack|phlegm|sputum|mucus)\w*[^.?]{0,40}\b(?:streaks? of (?:blood|red)|(?:blood|red) (?:streaks?|specks?|in it)|blood on the)
     addressed: x-?ray|CT|imaging|pulmon\w+|bronchoscopy|sputum|TB
     step: consider chest imaging
   - name: Blood in the urine
-    words: (?:gross|painless|visible) hematuria|blood in (?:my |the )?(?:urine|pee)|(?:urine|pee) (?:\w+ ){0,3}(?:red|pink|bloody)|pee\w* blood|(?:red|pink|bloody) urine
+    words: (?:gross|painless|visible) hematuria|blood in (?:my |the )?(?:urine|pee)|(?:urine|pee) (?:\w+ ){0,3}(?:red|pink|bloody)|pee\w* blood|(?:red|pink|bloody) urine|(?:urine|pee\w*)(?:.s)? (?:\w+ ){0,4}(?:cola|tea|wine|cranberry|punch|kool-aid|rust\w*|clots)
     addressed: urin(?:e|alysis)|UA|cystoscopy|urolog\w+|CT|ultrasound|stones?|UTI|cystitis|infection|hematuria
     step: get a urinalysis and consider urology referral
   - name: Passing weakness, speech or vision loss
-    words: slurr\w+|(?:words|speech) (?:\w+ ){0,3}(?:garbled|jumbled|wrong|scrambled)|garbled speech|(?:couldn.t|could not|unable to) (?:get (?:my |the )?words out|speak)|(?:face|mouth|facial) (?:\w+ ){0,2}droop\w*|(?:arm|hand|side) (?:\w+ )?went (?:\w+ )?(?:dead|limp|weak)|(?:curtain|shade) (?:\w+ ){0,4}(?:eye|vision)|(?:lost|loss of) (?:\w+ )?(?:vision|sight) in|went blind|(?:eye|vision|sight) (?:\w+ ){0,2}(?:went|goes|blacked) (?:\w+ )?(?:dark|black|gr[ae]y|out)|(?:arm|hand|leg|side) (?:\w+ ){0,2}(?:wouldn.t (?:work|move)|(?:quit|stopped) working)|(?:talk\w*|sound\w*) (?:\w+ ){0,3}(?:drunk|gibberish)|words wouldn.t come|(?:side of (?:my|the) (?:face|body)|half (?:of )?my face) (?:\w+ ){0,3}(?:numb|weak)|(?:transient|sudden) (?:\w+ ){0,3}(?:weakness|vision loss|loss of vision)
+    words: slurr\w+|(?:words|speech) (?:\w+ ){0,3}(?:garbled|jumbled|wrong|scrambled)|garbled speech|(?:couldn.t|could not|unable to) (?:get (?:my |the )?words out|speak)|(?:face|mouth|facial) (?:\w+ ){0,2}droop\w*|(?:arm|hand|side) (?:\w+ )?went (?:\w+ )?(?:dead|limp|weak)|(?:curtain|shade) (?:\w+ ){0,4}(?:eye|vision)|(?:lost|loss of) (?:\w+ )?(?:vision|sight) in|went blind|(?:eye|vision|sight) (?:\w+ ){0,2}(?:went|goes|blacked) (?:\w+ )?(?:dark|black|gr[ae]y|out)|(?:arm|hand|leg|side) (?:\w+ ){0,2}(?:wouldn.t (?:work|move)|(?:quit|stopped) working)|(?:talk\w*|sound\w*) (?:\w+ ){0,3}(?:drunk|gibberish)|words wouldn.t come|(?:side of (?:my|the) (?:face|body)|half (?:of )?my face) (?:\w+ ){0,3}(?:numb|weak)|(?:transient|sudden) (?:\w+ ){0,3}(?:weakness|vision loss|loss of vision)|(?:smile|face|mouth) (?:\w+ ){0,3}(?:crooked|lopsided|sagg\w+)|(?:couldn.t|could not) (?:lift|move|feel) (?:my|his|her) (?:\w+ )?(?:arm|leg|hand|side)(?=[^.?]*minutes)|(?:couldn.t|could not) see (?:\w+ )?out of
     addressed: stroke|TIA|MRI|CT|carotids?|neurolog\w+|emergency|ER|911|retina\w*|ophthalmolog\w+|bell.s|aura
     step: evaluate urgently for TIA or stroke
   - name: A sudden, severe headache
-    words: thunderclap|worst headache|worst (?:\w+ )?of my life(?<=head.*)
+    words: thunderclap|worst headache|worst (?:\w+ )?of my life(?<=head.*)|(?:headache|my head)(?=[^.?]*\b(?:sudden\w*|out of nowhere|instant\w*|explod\w+|(?:split|in a) second|never (?:had|felt) (?:anything|one) like|worst)\b)|(?:sudden\w*|out of nowhere|explosi\w+|worst pain)[^.?]{0,30}\b(?:headache|my head)
     addressed: CT|MRI|scan|imaging|emergency|ER|911|bleed\w*|subarachnoid|aneurysm
     step: rule out subarachnoid hemorrhage today
   - name: Saddle numbness or loss of bladder control with back pain
@@ -45,16 +45,16 @@ redFlags:
     addressed: MRI|cauda|emergency|ER|neurosurg\w+|rectal (?:exam|tone)|bladder scan|stress incontinence
     step: rule out cauda equina syndrome with an urgent MRI
   - name: Fainting
-    words: syncop\w+|(?:passed|blacked) out|fainted|lost consciousness
+    words: syncop\w+|(?:passed|blacked) out|fainted|lost consciousness|keeled over|(?:woke up|came to|found myself) on the (?:\w+ )?(?:floor|ground)
     addressed: E[CK]G|holter|monitor|echo\w*|cardi\w+|orthosta\w+|vasovagal|syncope|faint\w*|pass\w* out|concussion|CT|seizures?|emergency|hypoglycemia
     step: take its history and get an ECG
   - name: Unintended weight loss
-    words: (?:unintentional|unexplained|unintended) (?:[\w-]+ )?weight loss|(?:lost|losing|dropped|down) (?:\w+ ){0,4}(?:pounds|lbs?|kg|kilos|weight)[^.?]{0,50}(?:without (?:even |really )?(?:trying|meaning|dieting)|(?:not|n.t) (?:even |really |been )*(?:trying|dieting)|unintentional\w*|no reason|don.t know why|no idea why)|(?:without (?:even )?trying|not even trying)[^.?]{0,40}(?:lost|dropped|down) \w+ (?:pounds|lbs?|kg)
+    words: (?:unintentional|unexplained|unintended) (?:[\w-]+ )?weight loss|(?:lost|losing|dropped|down) (?:\w+ ){0,4}(?:pounds|lbs?|kg|kilos|weight)[^.?]{0,50}(?:without (?:even |really )?(?:trying|meaning|dieting)|(?:not|n.t) (?:even |really |been )*(?:trying|dieting)|unintentional\w*|no reason|don.t know why|no idea why)|(?:without (?:even )?trying|not even trying)[^.?]{0,40}(?:lost|dropped|down) \w+ (?:pounds|lbs?|kg)|(?:(?:lost|losing|dropped|down) (?:\w+ ){0,3}(?:pounds|weight)|(?:belt|pants|clothes)[^.?]{0,30}(?:\d+ pounds|falling off|hang\w+ off))(?=[^.?]*(?:(?:n.t|not) (?:\w+ )?(?:chang|diet|try|do(?:ne|ing) (?:any|a ))\w*|eat\w* (?:the same|like|as much)))
     addressed: weight|CT|TSH|thyroid|cancer|malignan\w+|\w+scopy|work-?up|diabetes|x-?ray
     step: look for its cause
   - name: Bleeding after menopause
-    words: post-?menopausal (?:bleeding|spotting)|spotting|vaginal bleeding|(?:bleeding|blood) (?:\w+ ){0,2}(?:down there|in my underwear)|(?:started|been) bleeding again|period (?:\w+ ){0,2}back
-    alongside: (?<!peri-?|pre-?)(?:post-?)?menopaus\w+|periods? (?:stopped|ended)|last (?:menstrual )?period (?:\w+ ){0,3}years|(?:went through|since) the change|done with (?:\w+ ){0,2}periods|(?:no|n.t had a) periods? (?:\w+ ){0,3}years|years (?:\w+ ){0,3}(?:since my last|without a) period
+    words: post-?menopausal (?:bleeding|spotting)|spotting|vaginal bleeding|(?:bleeding|blood) (?:\w+ ){0,2}(?:down there|in my underwear)|(?:started|been) bleeding again|period (?:\w+ ){0,2}back|periods? again
+    alongside: (?<!peri-?|pre-?)(?:post-?)?menopaus\w+|periods? (?:stopped|ended)|last (?:menstrual )?period (?:\w+ ){0,3}years|(?:went through|since) the change|done with (?:\w+ ){0,2}periods|(?:no|n.t had a) periods? (?:\w+ ){0,3}years|years (?:\w+ ){0,3}(?:since my last|without a) period|(?:5[6-9]|[6-9]\d)[- ]years?[- ]old|at my age
     addressed: ultrasound|biopsy|gyn\w*|endometri\w+|pelvic exam
     step: evaluate the endometrium
   - name: A breast lump
@@ -70,11 +70,11 @@ redFlags:
     addressed: biops\w+|derm\w+|excis\w+|melanoma|mole
     step: examine it and consider biopsy for melanoma
   - name: Food sticking on swallowing
-    words: progressive dysphagia|(?:food|meat|bread|solids?)(?:.s)? (?:\w+ ){0,3}(?:stuck|sticks?|sticking)
+    words: progressive dysphagia|(?:stuck|sticks?|sticking|hangs? up|catch\w*) (?:\w+ ){0,2}(?:(?:going|halfway|way) down|when I swallow|in my chest)|(?:food|meat|bread|solids?)(?:.s)? (?:\w+ ){0,3}(?:stuck|sticks?|sticking)
     addressed: \w+scopy|EGD|scope|barium|swallow\w*|GI|gastroenterolog\w+|ENT|dysphagia
     step: consider endoscopy for dysphagia
   - name: A swollen calf
-    words: calf(?:.s)? (?:\w+,? ){0,6}(?:swollen|swelling|puffy)|swollen,? (?:\w+ ){0,2}calf
+    words: calf(?:.s)? (?:\w+,? ){0,6}(?:swollen|swell\w+|puff\w+|blew up|bigger|hot)|swollen,? (?:\w+ ){0,2}calf
     addressed: ultrasound|doppler|duplex|d-?dimer|DVT|clots?|cellulitis|strain|tear|rupture|baker\w*
     step: rule out deep vein thrombosis (DVT)
   - name: Headache or visual change in pregnancy

@@ -96,7 +96,7 @@ describe('a wrong finding is repaired', () => {
     ],
     [
       "P Codeine makes me sick. | D That's a side effect, not an allergy. | > 2 allergy Allergic to codeine.",
-      'Intolerance to codeine.',
+      'Intolerance to codeine (nausea).',
     ],
     [
       'D Your throat is red. | > 1 exam Throat red with exudate.',

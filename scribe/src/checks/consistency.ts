@@ -44,6 +44,25 @@ export function withSidesCompared(claims: Claim[]): Claim[] {
   });
 }
 
+/** Where the clinician gave a test's value, the patient's word for it is no result. */
+export function withoutRivalValues(claims: Claim[], lines: Line[]): Claim[] {
+  const isReadOut = (claim: Claim) =>
+    linesIn(lines, claim).some(([at]) => isClinician(lines, at));
+  const testIn = ({ kind, text }: Claim) =>
+    kind === 'result' && /\d%?\.$/.test(text)
+      ? termsIn(text, 'test')[0]?.term
+      : undefined;
+  const given = new Set(
+    claims.filter((claim) => testIn(claim) && isReadOut(claim)).map(testIn),
+  );
+  return claims.filter(
+    (claim) =>
+      !given.has(testIn(claim)) ||
+      isReadOut(claim) ||
+      /\b(?:was|last|prior|previous|home)\b/i.test(claim.text),
+  );
+}
+
 /** Drops a clinician's retelling of the story, and a denial of what the patient has. */
 export function withoutEchoes(claims: Claim[], lines: Line[]): Claim[] {
   const had = ideasOf(

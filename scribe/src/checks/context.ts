@@ -36,7 +36,7 @@ const DENIAL_AFTER =
   /^(?:[ -]free\b|\s*[:,-]?\s*(?:(?:is|are|was|were|has been|have been|seems?|came back) )?(?:(?:very|highly|also) )?(?:ruled out|excluded|unlikely|absent|denied|doubted|negative\b(?! for)|not (?:present|seen|found|suspected|likely))|\s*[:,] ?(?:no|none|nope|never)\s*$)/i;
 
 const HEDGE = anyOf(
-  "(?:un)?likely|probabl[ey]|possibl[ey]|possibility|maybe|perhaps|might|may (?:be|have|need)|could (?:be|have)|suspect\\w*|suspicio\\w+|concern(?:ed|ing|s)?|worr(?:y|ied|ies)|consistent with|(?:fits?|aligns?|in keeping)(?: best)? with|suggest(?:s|ive)|think(?:ing)?|thought|believe|guess|hunch|bet|betting|leaning|money'?s on|wonder\\w*|(?:looks?|looking|sounds?|sounding|seems?|feels?|smells?|acts?|acting) (?:\\w+ ){0,3}like|seems?|appears?|presum\\w+|working diagnosis|differential|questionable|question of|points? (?:to|towards?)|rul(?:e|ing) out|r/o|exclude|versus|vs|whether|(?:check|test|screen|look|evaluat|swab|assess)\\w* (?:\\w+ ){0,2}for|make sure|not sure|unsure|chance of|risk (?:of|for)",
+  "(?:un)?likely|probabl[ey]|possibl[ey]|possibility|maybe|perhaps|might|may need|(?:could|may) (?:\\w+ )?(?:be|have)|suspect\\w*|suspicio\\w+|concern(?:ed|ing|s)?|worr(?:y|ied|ies)|consistent with|(?:fits?|aligns?|in keeping)(?: best)? with|suggest(?:s|ive)|think(?:ing)?|thought|believe|guess|hunch|bet|betting|leaning|money'?s on|wonder\\w*|(?:looks?|looking|sounds?|sounding|seems?|feels?|smells?|acts?|acting) (?:\\w+ ){0,3}like|seems?|appears?|presum\\w+|working diagnosis|differential|questionable|question of|points? (?:to|towards?)|rul(?:e|ing) out|r/o|exclude|versus|vs|whether|(?:check|test|screen|look|evaluat|swab|assess)\\w* (?:\\w+ ){0,2}for|make sure|ensure|not sure|unsure|chance of|risk (?:of|for)",
 );
 const HEDGE_AFTER =
   /^(?:\s*\?|[^,;]{0,20} until proven|[^,;]{0,30}?\b(?:is|are|remains?|seems?) (?:\w+ ){0,2}(?:likely|possib\w+|probable|suspected|concern|guess|suspicion|hunch|bet)\b|[ ,(]+(?:versus|vs|most likely|probably|possibly|maybe|suspected|i think|i suspect)(?:\s*[,)]|\s*$|(?<=versus|vs)))/i;
@@ -49,11 +49,14 @@ const OTHER = new RegExp(
   'i',
 );
 const OTHER_AFTER = new RegExp(
-  String.raw`^[^,;]{0,20}\b(?:runs? in|(?:in|on) (?:\w+ ){0,2}(?:family|${OTHER_PERSON}))\b`,
+  String.raw`^ ${OTHER_PERSON}\b|^[^,;]{0,20}\b(?:runs? in|(?:in|on) (?:\w+ ){0,2}(?:family|${OTHER_PERSON}))\b`,
   'i',
 );
 const SELF =
   /\b(?:i(?! (?:think|mean|guess|believe|know))|you(?! know)|patient|mine)\b/i;
+
+export const FIGURE_OF_SPEECH =
+  /\b(?:i read|(?:i|just) about|nearly|could(?:'ve| have))\b/i;
 
 const PAST = anyOf(
   'history of|h/o|hx of|s/p|status post|used to|prior|previous(?:ly)?|former(?:ly)?|remote|resolved|childhood|years (?:ago|back)|back in',

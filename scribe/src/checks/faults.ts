@@ -1,12 +1,15 @@
 import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
-import { checkCertainty, checkHistory } from './rules/certainty';
+import { checkCertainty, checkHistory, checkLeaning } from './rules/certainty';
 import { checkCondition, checkFollowUp, checkOrder } from './rules/condition';
 import { checkAnswer, checkDenial, checkRefusal } from './rules/denial';
 import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
+import { checkExamination } from './rules/examination';
+import { checkFamily } from './rules/family';
 import type { Check, Fault } from './rules/fault';
 import { checkFrequency } from './rules/frequency';
+import { checkIntolerance } from './rules/intolerance';
 import { checkNegation } from './rules/negation';
 import { checkNumbers } from './rules/number';
 import { checkOwner } from './rules/owner';
@@ -16,15 +19,18 @@ import { checkSex } from './rules/sex';
 import { checkSide } from './rules/side';
 import { checkCommand, checkSpeaker } from './rules/source';
 import { checkWording } from './rules/wording';
-import { checkSense, checkWorth } from './rules/worth';
+import { checkResolved, checkSense, checkWorth } from './rules/worth';
 
 /** Whether it belongs at all comes first, then what could do the most harm. */
 const CHECKS: Check[] = [
   checkCommand,
   checkWorth,
   checkSpeaker,
+  checkExamination,
   checkOwner,
+  checkFamily,
   checkDrug,
+  checkIntolerance,
   checkAllergy,
   checkPrescription,
   checkDosage,
@@ -34,11 +40,13 @@ const CHECKS: Check[] = [
   checkSex,
   checkProblemName,
   checkCertainty,
+  checkLeaning,
   checkHistory,
   checkCondition,
   checkFollowUp,
   checkOrder,
   checkSense,
+  checkResolved,
   checkDenial,
   checkRefusal,
   checkAnswer,

@@ -6,3 +6,5 @@ const UNRELATED =
   '(?:(?:mother|father|brother|sister|son|daughter)[- ]in[- ]law|step(?:mother|father|mom|dad|son|daughter)|wife|husband|spouse|partner|boyfriend|girlfriend|fianc[eé]e?|ex|friend|buddy|pal|neighbou?r|roommate|flatmate|housemate|co-?worker|colleague|boss|classmate|teammate|landlord|dog|cat)s?';
 
 export const OTHER_PERSON = `(?:${UNRELATED}|${RELATIVE})`;
+
+export const OF_ANOTHER = /\b(?:s?he|him|his|her)\b/i;

@@ -2,6 +2,7 @@ import { stripMarkup, type FactKind } from '@chartwren/core';
 import { findDrugs } from '../drugs/lexicon';
 import type { Finding } from '../findings/finding';
 import { isFiled, namesProblem } from '../findings/format';
+import { RELATIVE } from './people';
 import { asSentence, capitalised, spliced, withoutStop } from './words';
 
 /** Spellings that are misread on a chart, and what to write for them. */
@@ -65,6 +66,7 @@ const PLAINER: [RegExp, string][] = [
   [/\byour\b(?![^"]*"$)/g, 'the'],
 ];
 const HEDGE = /^(?:suspected|possible|probable|likely) /i;
+const OF_RELATIVE = new RegExp(`^${RELATIVE}: `, 'i');
 const INITIALS =
   /\b(?:cbc|[bc]mp|crp|esr|tsh|psa|inr|mri|ct|e[ck]g|egd|copd|uti|chf|gerd|dvt|[ampl]cl)\b/g;
 const LOOP =
@@ -97,6 +99,8 @@ function kindShown({ kind, text, problem }: Finding): FactKind {
     /\b(?:with|to|on) (?:light |deep )?palpation/.test(text)
   )
     return 'exam';
+  if ((kind === 'story' || kind === 'history') && OF_RELATIVE.test(text))
+    return 'family';
   if (!namesProblem(kind)) return kind;
   if (!problem) return 'reasoning';
   return HEDGE.test(problem) ? 'suspected' : kind;
@@ -108,7 +112,10 @@ export function tidied(finding: Finding): Finding[] {
   // Whether it is an allergy is what the visit will decide.
   const words =
     finding.kind === 'reason'
-      ? spelled.replace(/^Allergic to /, 'Symptoms attributed to ')
+      ? spelled.replace(
+          /^Allergic (?:reaction )?to /,
+          'Symptoms attributed to ',
+        )
       : spelled;
   const text = /[\p{L}\d]/u.test(words) ? asSentence(words) : '';
   const name = withoutStop(tidyText(finding.problem ?? ''));

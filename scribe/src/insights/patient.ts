@@ -40,6 +40,9 @@ const NOT_OWN: Fact['kind'][] = [
   'reasoning',
 ];
 
+/** "No seizure since May" is said by someone who has had seizures. */
+const NOT_LATELY =
+  /^(?: \w+)? (?:since|(?:in|for) (?:\w+ ){0,2}(?:years?|months|ages))\b/i;
 const OF_LATE =
   /\b(?:now|lately|recently|again|th(?:is|e past) (?:week|month))\b/i;
 
@@ -100,8 +103,11 @@ export function findStated<T extends Statement>(
     if (!match) continue;
     const { 0: said, index } = match;
     const held = contextAt(statement.text, index, index + said.length);
+    const wasOnceSo =
+      !mustBeCurrent &&
+      NOT_LATELY.test(statement.text.slice(index + said.length));
     const isNotSo =
-      held.negated ||
+      (held.negated && !wasOnceSo) ||
       held.conditional ||
       (held.uncertain && mustBeSure) ||
       (held.other && !ofAnyone) ||

@@ -1,12 +1,20 @@
 import type { Utterance } from '@chartwren/core';
 import { checkFindings } from '../checks/checkFindings';
 import type { Claim } from '../checks/claim';
-import { withoutEchoes, withSidesCompared } from '../checks/consistency';
+import {
+  withoutEchoes,
+  withoutRivalValues,
+  withSidesCompared,
+} from '../checks/consistency';
+import { withContradictionsMarked } from '../checks/contradictions';
 import { applyCorrections } from '../checks/corrections';
+import { withDrugFates } from '../checks/drugFates';
 import { withHearingDoubts } from '../checks/hearing';
+import { withPlacesNamed } from '../checks/places';
 import { reconcileDrugs } from '../checks/reconcile';
 import { recoverMissed } from '../checks/recovery/recover';
-import { withDrugsNamed, withRefusals } from '../checks/references';
+import { withDrugsNamed } from '../checks/references';
+import { withRefusals } from '../checks/refusals';
 import type { Finding, Line } from '../findings/finding';
 import { toLines } from '../findings/lines';
 import { fileByProblem } from './assembly/filing';
@@ -18,9 +26,13 @@ import { withSubjects, withWorriesNamed } from './assembly/subjects';
 const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   applyCorrections,
   withRefusals,
+  withDrugFates,
   reconcileDrugs,
   withSidesCompared,
+  withPlacesNamed,
+  withoutRivalValues,
   withoutEchoes,
+  withContradictionsMarked,
   withSubjects,
   withWorriesNamed,
 ];

@@ -1,8 +1,11 @@
+import { isAmong } from '../../drugs/drugTable';
 import { findDrugs } from '../../drugs/lexicon';
 import { contextAt, isQuestion } from '../context';
 import { OTHER_PERSON } from '../people';
 import { ALL_WELL, answerTo, isNo, NEGATIVE } from '../talk/answers';
+import { asCharted } from '../talk/ownWords';
 import { around, textIn } from '../talk/passage';
+import { allergicReactions } from '../talk/reactions';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
 import {
   prompt,
@@ -13,19 +16,16 @@ import {
 } from './recovered';
 
 const ALLERGIC_TO = /\ballerg\w+ to (?:\w+,? (?:and |or )?){0,4}$/i;
-const REACTIONS: [string, RegExp][] = [
-  ['anaphylaxis', /anaphyla/i],
-  ['hives', /\b(?:hives|welts)\b/i],
-  ['rash', /\brash\b|\b(?:break|broke) out\b/i],
-  [
-    'throat closing',
-    /\bthroat (?:\w+ )?(?:clos|tight|swell)|\bclos\w+ (?:up )?(?:my|his|her) throat/i,
-  ],
-  ['swelling', /\b(?:lips?|tongue|face) (?:\w+ )?(?:sw[eo]ll|blew|blow|puff)/i],
-];
 const CAUSES = /^ (?:always )?(?:gives?|gave|makes?|made|clos\w+|caus\w+)\b/i;
 const FOLLOWED =
   /^(?: \w+){0,3} and (?:then )?(?:i |s?he )?(?:got|was|had|broke|came|my|his|her)\b/i;
+const FORBIDS =
+  /\b(?:no(?: more)?|(?:can't|cannot|never|don't|not to) (?:ever )?(?:have|take|give (?:me|him|her))) (?:\w+ or )?$/i;
+const FOR_THE_REACTION =
+  /\b(?:tried|help\w*|work\w*|still|better|for (?:the|my|his|her|this) (?:rash|hives|itch\w*|swelling)|(?:the|this) (?:rash|hives)|when|out of)\b/i;
+const ASKS_FOR_REACTIONS =
+  /(?:allerg|reaction|can(?:'t|not) take|(?:trouble|problems?) with (?:any )?(?:medic|drug)).*\?$/i;
+const REMEDIES = ['antihistamine', 'steroid', 'epinephrine', 'saba', 'local'];
 const ANOTHER = new RegExp(`\\b(?:my ${OTHER_PERSON}|s?he)\\b`, 'i');
 
 /** The words after the drug, with the speaker's next line unless that names another. */
@@ -74,7 +74,6 @@ export function spokenAllergy(
   const { negated, conditional } = contextAt(text, drug.start, drug.end);
   if (
     asked ||
-    negated ||
     conditional ||
     /\b(?:unlikely|doubt|ruled out|not an?|isn't)\b/i.test(text)
   )
@@ -85,25 +84,45 @@ export function spokenAllergy(
 
   const lead = text.slice(0, drug.start);
   const [after = '', ...next] = following(heard, spoken);
-  const reactionsIn = (...texts: string[]) =>
-    REACTIONS.filter(([, words]) => words.test(texts.join(' '))).map(
-      ([name]) => name,
-    );
   const isAnswer = !byClinician && answersAllergyQuestion(heard, lead, after);
-  const isHarmful = !byClinician && reactionsIn(text).length > 0;
+  const isHarmful = !byClinician && allergicReactions(text).length > 0;
   const isPlain =
     isAnswer ||
     ALLERGIC_TO.test(lead) ||
     after.startsWith(' allergy') ||
     (isHarmful && (CAUSES.test(after) || /\bso (?:does|did) $/i.test(lead)));
-  if (!isPlain && !(isHarmful && FOLLOWED.test(after))) return undefined;
-  const reactions = reactionsIn(after, ...next).join(', ');
-  const words = `${isPlain ? 'Allergic' : 'Possible allergy'} to ${drug.spoken}${reactions && ` (${reactions})`}.`;
+  const reactions = allergicReactions([after, ...next].join(' ')).join(', ');
+  // Whoever names a drug and then such a reaction is most often blaming it.
+  const isImplied =
+    !byClinician &&
+    reactions !== '' &&
+    !isAmong(drug, REMEDIES) &&
+    !FOR_THE_REACTION.test(`${text} ${next.join(' ')}`) &&
+    (spoken.intent !== 'takes' || FOLLOWED.test(after));
+  if (negated ? !isImplied || !FORBIDS.test(lead) : !isPlain && !isImplied)
+    return undefined;
+  const words = `${isPlain || negated ? 'Allergic' : 'Possible allergy'} to ${drug.spoken}${reactions && ` (${reactions})`}.`;
   return recovered('allergy', words, {
     first: isAnswer ? first : index,
-    last: index,
+    last: index + (reactions ? next.length : 0),
   });
 }
+
+/** A reaction to something whose name is not known is charted as it was told. */
+export const recoverReaction: Recovery = (heard) => {
+  const { lines, index, text, claims, byClinician } = heard;
+  if (byClinician || allergicReactions(text).length === 0) return [];
+  const { first, asked } = prompt(heard);
+  const isCharted = claims.some(
+    ({ kind, last }) => kind === 'allergy' && last >= first - 4,
+  );
+  if (isCharted || !ASKS_FOR_REACTIONS.test(asked)) return [];
+  const quoted = asCharted(
+    textIn(lines, { first: first + 1, last: index }).replaceAll('\n', ' '),
+    false,
+  );
+  return quoted ? [recovered('history', quoted, { first, last: index })] : [];
+};
 
 export const recoverNoAllergies: Recovery = ({
   lines,

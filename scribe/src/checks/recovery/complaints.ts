@@ -1,11 +1,11 @@
 import { contextAt } from '../context';
-import { isRelative, relativeName } from '../rules/owner';
+import { isRelative, relativeName } from '../rules/family';
 import { answerTo, isNo } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
 import { lineTerms, only, textIn } from '../talk/passage';
 import { stanceAt, stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
-import { CONDITIONS, SYMPTOMS, type TermMention } from '../terms';
+import { CONDITIONS, SYMPTOMS, termsIn, type TermMention } from '../terms';
 import {
   citing,
   isCovered,
@@ -19,7 +19,7 @@ import {
 const VAGUE =
   /^(?:pain|injury|fall|appetite|malaise|infection|tear|strain|sputum|discharge|swelling|bleeding|cramping|urgency)$/;
 const HAS_IT =
-  /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|just the|diagnosed with)(?: (?:an?|some|bad|\d+ weeks|type \d))* $/i;
+  /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|his|her|s?he(?: has|'s got)|just the|diagnosed with)(?: (?:an?|some|bad|\d+ weeks|type \d))* $/i;
 const LONGEST_PLAIN_QUESTION = 16;
 const COMPLAINS =
   /^(?:(?:oh|and|also|well),? )*i(?:'ve| have)? (?:get|have|had|keep (?:getting|having)|been (?:getting|having)) (?:(?:the|this|these|an?|some|bad) )*$/i;
@@ -37,11 +37,13 @@ function answeredSymptom(
     !/\b(?:in|with|when|after|from|on)\b/i.test(text.slice(mention.end));
   if (!reply || !standsAlone) return [];
   const span = { first: index, last: reply.last };
-  const [stance, another] = stancesOn(mention.term, lines, span);
+  const stances = stancesOn(mention.term, lines, span);
+  const isEchoed = stances.delete('echoed');
+  const [stance, another] = stances;
   if (another) return [];
   if (
     stance === 'absent' &&
-    isNo(textIn(lines, reply)) &&
+    (isEchoed || isNo(textIn(lines, reply))) &&
     text.split(' ').length <= LONGEST_PLAIN_QUESTION
   )
     return [recovered('negative', `Denies ${mention.term.name}.`, span)];
@@ -65,16 +67,20 @@ function toldCondition(
       text.slice(0, start),
     );
   if (negated || uncertain || conditional || asked || isHearsay) return [];
+  const site = termsIn(text, 'site').find((it) => it.end === start - 1);
   const name = text
-    .slice(start, end)
+    .slice(site?.start ?? start, end)
     .replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
   const owner = whose(lines, index, start, end);
   if (owner) {
-    return isRelative(owner)
+    return isRelative(owner) && name !== 'pregnant' && !/\byour\b/i.test(text)
       ? [recovered('family', `${relativeName(owner)}: ${name}.`, only(index))]
       : [];
   }
   const lead = HAS_IT.exec(text.slice(0, start))?.[0];
+  // Only a companion calls the patient "he".
+  if (/^(?:his|her|s?he)\b/i.test(lead ?? '') && lines[index]?.role !== 'other')
+    return [];
   if (lead && name === 'pregnant') {
     return [
       recovered(
@@ -85,7 +91,10 @@ function toldCondition(
     ];
   }
   const noun = /ic$|ed$|ese$|oid$/.test(name) ? term.name : name;
-  return lead && term.group === 'chronic condition'
+  const isReported = /^,? they (?:said|say|told me|called it)/i.test(
+    text.slice(end),
+  );
+  return (lead ?? isReported) && term.group === 'chronic condition'
     ? [recovered('history', `History of ${noun}.`, only(index))]
     : [];
 }
@@ -98,7 +107,18 @@ export const recoverComplaints: Recovery = (heard) => {
     const { term } = mention;
     const isCondition = CONDITIONS.includes(term.group);
     if (!isCondition && !SYMPTOMS.includes(term.group)) return [];
-    if (VAGUE.test(term.name) || isCovered(heard, term)) return [];
+    // That the patient fears or lacks it does not say that a relative has it.
+    const isOfAnother =
+      isCondition &&
+      !byClinician &&
+      whose(lines, index, mention.start, mention.end);
+    const claims = heard.claims.filter(
+      ({ kind, text }) =>
+        !isOfAnother ||
+        kind === 'family' ||
+        text.toLowerCase().includes(relativeName(isOfAnother).toLowerCase()),
+    );
+    if (VAGUE.test(term.name) || isCovered({ claims, index }, term)) return [];
     if (isCondition) return byClinician ? [] : toldCondition(heard, mention);
     if (byClinician)
       return text.endsWith('?') ? answeredSymptom(heard, mention) : [];

@@ -4,6 +4,7 @@ import { covers } from '../../note/reading/currentDrugs';
 import { readDosing } from '../../note/reading/dosing';
 import { drugActionsOf, type Claim } from '../claim';
 import { contextAt, isQuestion } from '../context';
+import { GUESSED } from '../rules/fault';
 import { spokenOrder } from '../rules/heldDrug';
 import { answerTo, isYes, NEGATIVE } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
@@ -28,6 +29,8 @@ import {
 
 const ASKS_FOR_DRUGS =
   /\b(?:medic(?:ation|ine)s|meds|pills|what (?:do you|does s?he|are you) (?:take|taking|on)|what else do you take)\b/i;
+const DOING_WELL =
+  /\b(?:good|great|fine|well|better|stable|steady|quiet|controlled|at goal) on (?:the |your |my )?$/i;
 const ORDERS = [
   'start',
   'continue',
@@ -80,7 +83,10 @@ function order(
   const known = about(claims, spoken);
   // After a diagnosis, "Keflex, four times a day" needs no verb.
   const isBareOrder =
-    known.length === 0 &&
+    known.every(({ kind }) => kind === 'story' || kind === 'plan') &&
+    !known.some((claim) =>
+      drugActionsOf(claim).some(({ action }) => action !== 'mentioned'),
+    ) &&
     readDosing(directions).frequency &&
     claims.some(({ kind, last }) => namesProblem(kind) && last <= index);
   const intent = spoken.intent ?? (isBareOrder ? 'start' : null);
@@ -96,7 +102,7 @@ function order(
     textIn(lines, around(only(index), 0, 3)).slice(drug.end),
   );
   const isReadOtherwise = citing(known, index).some(
-    ({ kind }) => !isFiled(kind),
+    ({ kind, confidence }) => !isFiled(kind) && confidence >= GUESSED,
   );
   const isPlain =
     isWhole &&
@@ -111,9 +117,15 @@ function taken(heard: Heard, spoken: SpokenDrug): Recovered | undefined {
   const { drug, intent, asked, directions } = spoken;
   const question = prompt(heard);
   const reply = asked && byClinician ? answerTo(lines, index) : undefined;
+  const isOwned =
+    reply &&
+    findDrugs(text).length === 1 &&
+    /\b(?:that(?: one)?,? i (?:still |do )?take|i (?:still |do )?take (?:it|that))\b/i.test(
+      textIn(lines, reply),
+    );
   const isConfirmed =
     reply &&
-    isYes(textIn(lines, reply)) &&
+    (isYes(textIn(lines, reply)) || isOwned) &&
     !NEGATIVE.test(textIn(lines, reply));
   const isListed =
     !byClinician &&
@@ -129,7 +141,8 @@ function taken(heard: Heard, spoken: SpokenDrug): Recovered | undefined {
       : /\bi(?:'m|'ve| am| take| use)\b(?! (?:got|see\w*) you)/i;
   const isOfAnother =
     lines[index]?.role !== 'unknown' && another.test(text.slice(0, drug.start));
-  if ((intent !== 'takes' && !isListed) || isOfAnother) return undefined;
+  if ((intent !== 'takes' && !isListed && !isOwned) || isOfAnother)
+    return undefined;
   const span = {
     first: isListed ? question.first : index,
     last: reply?.first ?? index,
@@ -146,12 +159,34 @@ function taken(heard: Heard, spoken: SpokenDrug): Recovered | undefined {
   );
 }
 
+/** "Your sugar is good on the metformin" says that it is taken. */
+function isDoingWellOn(
+  text: string,
+  { drug, conditional }: SpokenDrug,
+  known: Claim[],
+): boolean {
+  const lead = text.slice(0, drug.start);
+  return (
+    DOING_WELL.test(lead) &&
+    !conditional &&
+    !/\b(?:was|were|did|felt|used|be|get|will|would|people|patients)\b|'ll|'d/i.test(
+      lead,
+    ) &&
+    known.every((claim) =>
+      drugActionsOf(claim).every(({ action }) => action === 'mentioned'),
+    )
+  );
+}
+
 /** A drug that was spoken of, as an allergy, an order or something taken. */
 export const recoverDrugs: Recovery = (heard) => {
   const { lines, index, text, claims, byClinician } = heard;
   return spokenDrugs(lines, only(index)).flatMap((spoken) => {
     if (whose(lines, index, spoken.drug.start, spoken.drug.end)) return [];
-    const known = about(claims, spoken);
+    // A doubtful sentence from other lines does not cover what is said here.
+    const known = about(claims, spoken).filter(
+      ({ doubt, first, last }) => !doubt || (first <= index && index <= last),
+    );
     const reaction = spokenAllergy(heard, spoken);
     if (reaction)
       return known.some(({ kind }) => kind === 'allergy') ? [] : reaction;
@@ -159,6 +194,12 @@ export const recoverDrugs: Recovery = (heard) => {
       return [];
     const ordered =
       byClinician && !spoken.asked ? order(heard, spoken) : undefined;
+    if (!ordered && isDoingWellOn(text, spoken, known))
+      return recovered(
+        'medication',
+        `${`Takes ${spoken.drug.spoken} ${spoken.directions}`.trim()}.`,
+        only(index),
+      );
     if (ordered || known.length > 0) return ordered ?? [];
     const words =
       spoken.asked || spoken.conditional

@@ -14,7 +14,7 @@ import {
 const ORDERS =
   /\b(?:order(?:ing)?|(?:i|we)(?:'ll| will)? (?:want|need)|(?:let's|(?:we|i)'ll|gonna|going to|wanna|(?:want|like) to) (?:get|check|do|run|send|repeat|recheck)|^recheck|^repeat)(?: (?:an?|the|some|another|your|repeat|new|\w+ and an?))* $/i;
 const REFERS =
-  /\b(?:refer(?:ral|ring)?|send(?:ing)?)(?: (?:you|him|her|in|over))* (?:to|for) (?:an? |the |some )?$/i;
+  /\b(?:refer(?:ral|ring)?|send(?:ing)?|get you)(?: (?:you|him|her|in|over|back))* (?:to|for|into) (?:an? |the |some )?$/i;
 const NEXT_VISIT =
   /\b(?:see (?:you|me|him|her)(?: back| again)?|follow[- ]up(?: with me)?|(?:come|^) ?back) (?:in (?:about )?((?:an?|\d+(?:(?:-| to | or )\d+)?|a (?:few|couple of)) (?:day|week|month|year)s?(?: or \d)?)|(next (?:week|month|year)))/i;
 const PRECAUTION =

@@ -1,10 +1,10 @@
 import type { Line } from '../../findings/finding';
 import { settled } from '../checkFindings';
 import type { Claim } from '../claim';
-import { isOutsideVisit } from '../rules/source';
+import { isOutsideVisit } from '../talk/interruptions';
 import { isClinician } from '../talk/passage';
 import { tidied } from '../tidy';
-import { recoverNoAllergies } from './allergies';
+import { recoverNoAllergies, recoverReaction } from './allergies';
 import { recoverComplaints } from './complaints';
 import { recoverDiagnoses } from './diagnoses';
 import { recoverDrugs, recoverStopIt } from './drugs';
@@ -12,6 +12,7 @@ import { recoverExamination } from './examination';
 import { recoverNextVisit, recoverOrders, recoverPrecaution } from './plans';
 import type { Recovery } from './recovered';
 import { recoverOrganTrouble, recoverRedFlags } from './redFlags';
+import { recoverSide } from './side';
 import { recoverPressure, recoverValues } from './values';
 
 const RECOVERIES: Recovery[] = [
@@ -26,8 +27,10 @@ const RECOVERIES: Recovery[] = [
   recoverDrugs,
   recoverStopIt,
   recoverNoAllergies,
+  recoverReaction,
   recoverComplaints,
   recoverOrganTrouble,
+  recoverSide,
 ];
 
 /**

@@ -1,4 +1,4 @@
-import { contextAt } from '../context';
+import { contextAt, FIGURE_OF_SPEECH } from '../context';
 import { NEGATIVE } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
 import { around, lineTerms, lineWords, only, textIn } from '../talk/passage';
@@ -9,8 +9,6 @@ import type { Word } from '../words';
 import { isCovered, recovered, type Heard, type Recovery } from './recovered';
 
 const CUE_SPREAD = 7;
-const FIGURE_OF_SPEECH =
-  /\b(?:i read|(?:i|just) about|nearly|could(?:'ve| have))\b/i;
 const ORGAN_TROUBLE =
   /\b(?:stage \d|failing|failure|dialysis|transplant|shot\b|\d+%|weak|bad|scarr|damage)/i;
 const ORGANS: Record<string, RegExp> = {

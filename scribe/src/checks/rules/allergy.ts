@@ -18,15 +18,17 @@ import { stemsOf } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const NOT_AN_ALLERGY =
-  /(?:\bnot|n't) (?:(?:really|actually|truly|an?|true|real|actual|make|mean|call|count|as|the same|that|it|you|you're|him|her) )*allerg|\boff (?:of )?(?:the|your|his|her) allergy list|\bside effect|\bintoleran/i;
+  /(?:\bnot|n't) (?:(?:really|actually|truly|an?|true|real|actual|make|mean|call|count|label|consider|say|list|as|the same|that|it|you|you're|him|her) )*allerg|\boff (?:of )?(?:the|your|his|her) allergy list|\bside effect|\bintoleran/i;
 const IS_AN_ALLERGY =
   /\bnot (?:just )?a side effect|(?<!(?:not|n't) a )\b(?:real|true) (?:one|allergy)|\?$/i;
 const CLEARED =
-  /(?:\bnot|n't|never been|no longer) allergic|\b(?:s?he's|i'm) not\b(?=[,.]|$)|\b(?:no|never had (?:an?|any)|without (?:an?y? )?) ?(?:trouble|problems?|issues?|reactions?)\b|(?<!n't |not )\btolerate|(?:\b(?:is|are|was|do|did)|'s|'m) (?:just )?(?:fine|okay)\b|\bnever\b/i;
+  /(?:\bnot|n't|never been|no longer) allergic|\b(?:s?he's|i'm) not\b(?=[,.]|$)|\b(?:no|never had (?:an?|any)|without (?:an?y? )?) ?(?:trouble|problems?|issues?|reactions?)\b|(?<!n't |not )\btolerate|(?:\b(?:is|are|was|do|did)|'s|'m) (?:just |always |been )*(?:fine|okay)\b|\bnever\b/i;
 const HARM =
   /(?<!not |n't |been |longer )\ballergic\b|\b(?:hives|rash|welts|sw[eo]ll\w*|anaphyl\w+|throat|blister\w*|itch\w*|puffed)\b/i;
 const REACTED =
   /allerg|react|tolera|side effect|\b(?:g[ai]ves?|ma[dk]es?|caus\w+|can(?:'t|not)|couldn't|agree|had to|sick|happen\w*)\b/i;
+const HAY_FEVER =
+  /\b(?:how (?:are|have)|for) (?:the |your |his |her |my |those )?allergies(?=.*\?)/i;
 const REACH = 12;
 
 /** The statement that last names the substance, or the answer if it was asked about. */
@@ -63,7 +65,9 @@ function verdictOn(
 ): number | undefined {
   const [drug] = findDrugs(substance);
   const span = around(finding, 0, REACH);
-  const said = spokenDrugs(lines, span);
+  const said = spokenDrugs(lines, span).filter(
+    (it) => !drug || covers(drug, it.drug) || !covers(it.drug, drug),
+  );
   return linesIn(lines, span).find(([index, { text }]) => {
     const at = text.search(NOT_AN_ALLERGY);
     if (
@@ -91,7 +95,11 @@ function allergyFault(
   const { status, substance } = allergy;
   if (status === 'noneKnown') return undefined;
   const talk = textIn(lines, around(finding, 4, 4));
-  const isSymptom = termsIn(substance, ...SYMPTOMS)[0]?.start === 0;
+  const isSymptom =
+    termsIn(
+      substance.replace(/^(?:an?|some|feeling)(?: little| bit)? /, ''),
+      ...SYMPTOMS,
+    )[0]?.start === 0;
   if (
     status !== 'denied' &&
     (isSymptom || !(REACTED.test(talk) || HARM.test(talk)))
@@ -118,6 +126,15 @@ function allergyFault(
       ? undefined
       : { doubt: `An allergy to ${substance} was not heard to be denied.` };
   }
+  // "How are your allergies?" asks about hay fever, and is answered with its remedy.
+  const cited = textIn(lines, around(finding, 1, 1));
+  if (
+    HAY_FEVER.test(cited) &&
+    findDrugs(substance).length > 0 &&
+    !HARM.test(cited) &&
+    !REACTED.test(cited.replace(HAY_FEVER, ''))
+  )
+    return { doubt: `No reaction to ${substance} was heard.`, mend: [] };
   if (verdict !== undefined && !/(?:\bnot|n't) allergic to/i.test(words)) {
     const text = finding.text.replace(
       /^Allergic to (?=[^,]*(?:\(|$))(?![^(]* and )/,

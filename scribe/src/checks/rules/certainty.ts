@@ -3,7 +3,7 @@ import { namesProblem } from '../../findings/format';
 import { contextAt } from '../context';
 import { answerText, isNo } from '../talk/answers';
 import { namings } from '../talk/namings';
-import { around, isClinician, runningOn } from '../talk/passage';
+import { around, isClinician, runningOn, textIn } from '../talk/passage';
 import type { Occurrence } from '../talk/stance';
 import { unsaidParts } from '../talk/unsaid';
 import { whose } from '../talk/whose';
@@ -19,6 +19,13 @@ const TAKEN_AS_KNOWN =
   /\b(?:your|for the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $/i;
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i;
+const ASSERTS =
+  /\b(?:is|are|'s|have|has|got|shows?|confirms?|with) (?:an? )?(?:\w+ ){0,2}$/i;
+/** A disease that is not asserted, in a sentence with these, is only a candidate. */
+const STILL_OPEN =
+  /\b(?:(?:on|of|down|up) (?:the|my) (?:list|table|radar|mind)|candidates?|contenders?|front.?runner|in the (?:running|mix)|to (?:say|be sure|know|confirm|prove|tell)|(?:can't|cannot|won't) (?:say|tell|know|call)|too (?:early|soon)|not (?:\w+ )?(?:proven|confirmed)|one (?:thought|idea|option))\b/i;
+const LEANS =
+  /likel|probab|th[io][nu]|suspect|suspici|consistent|like\b|believ|bet|most|classic|typical|guess|hunch|fit|seem|appear|lean|money|point|suggest|presum|work|top|first|lead|sure|expect|feel|keeping|concern|worr/i;
 const ONLY_RAISED =
   /\b(?:you mentioned(?! (?:that )?you)|worried|afraid|scared|concern\w*|wonder\w*|internet|google\w*|read|could be|might (?:be|have)|is it|think it(?:'s| is))\b[^,]*$/i;
 
@@ -57,7 +64,10 @@ function holding(at: Occurrence, lines: Line[]): Holding {
   const isSubject =
     /\b(?:his|her|the)(?: \w+){0,2} $/i.test(lead) &&
     /^(?:'s| is| has)/.test(rest);
-  return uncertain && !isSubject ? 'uncertain' : 'certain';
+  if (isSubject) return 'certain';
+  const [sentence = ''] = rest.split(/[.?!](?: |$)/);
+  const isOpen = !ASSERTS.test(lead) && STILL_OPEN.test(`${lead} ${sentence}`);
+  return uncertain || isOpen ? 'uncertain' : 'certain';
 }
 
 /** The clinician never names the disease, nor takes it up from the patient. */
@@ -99,6 +109,15 @@ export const checkCertainty: Check = (finding, lines) => {
     ({ named, index }) => named && /[.?]$/.test(lines[index]?.text ?? ''),
   );
   return { doubt, mend: isPlain ? [] : undefined };
+};
+
+/** One of several possibilities is not "likely" unless the clinician leaned to it. */
+export const checkLeaning: Check = (finding, lines) => {
+  const text = finding.text.replace(/^(?:Likely|Probable) /, 'Possible ');
+  if (finding.kind !== 'suspected' || text === finding.text) return undefined;
+  return LEANS.test(textIn(lines, around(finding, 1, 1)))
+    ? undefined
+    : { doubt: 'It was not called likely.', mend: [{ ...finding, text }] };
 };
 
 /** A disease that was only feared or asked about is no part of the history. */

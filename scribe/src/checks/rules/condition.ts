@@ -21,12 +21,14 @@ const AS_POSSIBILITY: Record<string, string> = {
 const IF_CLAUSE =
   /\bif (?:(?!\b(?:then|we|i|let's|you(?:'d|'ll| can| could| should| would))\b)[^,.])+/i;
 const IF_AFTER =
-  /^(?:[\w-]+,? ){1,4}(?<!see |check |out )(?:only )?if (?:we need to|needed|(?:\S+ ){1,3}(?:still|not|no better|doesn't|don't|worse|persists?|positive))/i;
+  /^(?:[\w-]+,? ){1,4}(?<!see |check |out |and )(?:only )?if (?:we need to|needed|(?:\S+ ){1,3}(?:still|not|no better|doesn't|don't|worse|persists?|positive))/i;
+const DID_NOT_HAPPEN =
+  /\b(?:had (?:it|that|this) been|(?:ideally|normally|usually|ordinarily),? (?:i|we)(?:'d| would)(?=.*\bbut\b)|if (?:it|that|this)(?: had|'d) been|would(?:'ve| have) (?:been|\w+ed))\b/i;
 const AGREED =
   /\b(?:let's (?:do|try|go)|i'll (?:send|order|put|write|call|try|take)|sounds good|go ahead|sure|yes|please)\b/i;
 
 const OF_A_VISIT =
-  /\b(?:see|seen|back|follow|return|visit|recheck|check|appointment|come|talk|touch|call|again|next|review|book|bring|till|until)/i;
+  /\b(?:see|seen|back|follow|return|(?:re)?visit|reassess|recheck|check|appointment|come|talk|touch|call|again|next|review|book|bring|till|until)/i;
 
 /** "We'll repeat it in a year" is no appointment. */
 export const checkFollowUp: Check = (finding, lines) => {
@@ -92,6 +94,8 @@ export const checkCondition: Check = (finding, lines) => {
   const words = isOnlyPossible(last.line, last.start)
     ? last.line.slice(0, last.start)
     : last.line.slice(last.start);
+  if ((DID_NOT_HAPPEN.exec(last.line)?.index ?? Infinity) < last.start)
+    return { doubt: 'This was what might have been.', mend: [] };
   const clause = IF_CLAUSE.exec(
     words.replace(/if we need to/i, 'if needed,'),
   )?.[0].trim();

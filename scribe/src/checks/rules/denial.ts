@@ -57,6 +57,8 @@ export const checkRefusal: Check = (finding, lines) => {
       !isClinician(lines, at) &&
       (NEGATIVE.test(line.text) || PUTS_OFF.test(line.text)),
   );
+  if (/^Do not start \S+ (?:with|before) (?:food|milk|meals)/.test(text))
+    return { doubt: 'How to take it may have been misread.' };
   const isUnfounded = text.startsWith('Declined')
     ? !isRefused
     : text.startsWith('Do not stop') &&

@@ -1,7 +1,9 @@
-import { around, textIn } from '../talk/passage';
+import { around, linesIn, textIn, widened } from '../talk/passage';
 import { findQuantities, firstValue } from '../talk/quantities';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
+import { termsIn } from '../terms';
+import { spliced } from '../words';
 import type { Fault } from './fault';
 import { followedBy, forEachDrug, movesDose, type Held } from './heldDrug';
 
@@ -10,6 +12,10 @@ const SCHEDULE =
   /^,? (?:once|twice|\d times|a day|daily|every|in the morning|at (?:night|bed))/i;
 const ANOTHER_OCCASION =
   /\b(?:if|then|up|down|max\w*|than|total|later|after|was|used to|increas\w+|decreas\w+|level|sugar|could|might)\b|\?$/i;
+/** A smaller bare number is a count of pills. */
+const MOST_PILLS = 4;
+const OPENS_LINE =
+  /(?:^|\n)(?:(?:so|okay|no|just|only|it's|make (?:it|that)|let's (?:do|say|go with)),? )*$/i;
 const GIVES_NEW_DOSE = /(?:\b(?:to|now|is|not|take|better,)|'s) $/i;
 
 /** No dose was said for this drug, and the written one was said for another. */
@@ -75,7 +81,7 @@ function supersededFault(held: Held): Fault | undefined {
   const isPlan = finding.kind === 'plan';
   const isPrescriber = (at: number) =>
     lines[last.index + at]?.role === lines[last.index]?.role;
-  const talk = followedBy(held, last, LATER_LINES)
+  const talk = followedBy(held, last, isPlan ? 2 * LATER_LINES : LATER_LINES)
     .split('\n')
     .filter(
       (text, at) =>
@@ -83,22 +89,42 @@ function supersededFault(held: Held): Fault | undefined {
     )
     .join('\n');
   if (!isPlan && !SECOND_THOUGHT.test(talk)) return undefined;
-  // A small bare number is a count of pills.
   const final = findQuantities(talk).findLast(
     ({ value, unit, end }) =>
       value === dose.value ||
       (unit
         ? unit === dose.unit
-        : Math.min(value, dose.value) >= 10 && SCHEDULE.test(talk.slice(end))),
+        : value > MOST_PILLS && SCHEDULE.test(talk.slice(end))),
   );
   if (
     !final ||
     findQuantities(finding.text).some(({ value }) => value === final.value)
   )
     return undefined;
-  return {
-    doubt: `${talk.slice(final.start, final.unitEnd)} was heard later for ${written.name}.`,
-  };
+  const doubt = `${talk.slice(final.start, final.unitEnd)} was heard later for ${written.name}.`;
+  const [, ...between] = talk.slice(0, final.start).split('\n');
+  const lead = between.pop() ?? '';
+  if (between.length > 0 && termsIn(lead, 'test', 'vital').length > 0)
+    return undefined;
+  // A dose said afresh, after a word of explanation, is no step of a taper.
+  const isRestated =
+    OPENS_LINE.test(lead) &&
+    between.some(
+      (text) =>
+        /^\D{8}/.test(text) && !findQuantities(text).some(({ unit }) => unit),
+    );
+  if (!isRestated) return { doubt };
+  const [source] =
+    linesIn(lines, around(finding, 0, 2 * LATER_LINES)).findLast(
+      ([, { text }]) =>
+        findQuantities(text).some(({ value }) => value === final.value),
+    ) ?? [];
+  const slip = findQuantities(finding.text).find(
+    ({ value }) => value === dose.value,
+  );
+  if (!slip || source === undefined) return { doubt };
+  const text = spliced(finding.text, slip, String(final.value));
+  return { doubt, mend: [widened({ ...finding, text }, source)] };
 }
 
 /** Each drug has the dose that was spoken for it, not its neighbour's. */

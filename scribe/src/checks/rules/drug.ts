@@ -1,7 +1,9 @@
 import { distance } from 'fastest-levenshtein';
 import { findDrugs, type DrugMention } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
+import { namesProblem } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
+import { inOwnWords } from '../talk/ownWords';
 import {
   around,
   isClinician,
@@ -12,6 +14,7 @@ import {
   widened,
 } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
+import { whose } from '../talk/whose';
 import { findTerms, isSupported } from '../terms';
 import { capitalised, spliced } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
@@ -75,14 +78,25 @@ function drugFault(
     const dose = /\d+/.exec(finding.text.slice(drug.end))?.[0];
     const isOnly =
       unused.every((said) => covers(said.drug, instead.drug)) &&
-      dose !== undefined &&
-      /\d+/.exec(instead.directions)?.[0] === dose;
+      (dose === undefined
+        ? finding.kind === 'allergy'
+        : /\d+/.exec(instead.directions)?.[0] === dose);
     const text = spliced(finding.text, drug, instead.drug.spoken);
     const isKnown = spokenDrugs(lines, around(finding, NEAR, 0)).some(isIt);
     return {
       doubt,
       mend: isOnly && !isKnown ? [{ ...finding, text }] : undefined,
     };
+  }
+  const isUnsure = finding.confidence < 0.5;
+  if (isUnsure && namesProblem(finding.kind))
+    return { doubt, mend: [{ ...finding, text: '' }] };
+  if (
+    finding.kind === 'result' &&
+    !/\b(?:level|it|that)\b/i.test(textIn(lines, finding).split(',')[0] ?? '')
+  ) {
+    const own = inOwnWords(finding, lines);
+    return { doubt, mend: own && [own] };
   }
   // "It" is a drug that was named before, most surely the last one.
   const earlier = spokenDrugs(lines, around(finding, FAR, 2));
@@ -111,7 +125,10 @@ function drugFault(
     return { doubt, mend: guess };
   }
   const isLatest = earlier.every(
-    ({ index }) => index <= source.index || index > finding.last,
+    ({ index, drug: { start, end } }) =>
+      index <= source.index ||
+      index > finding.last ||
+      whose(lines, index, start, end),
   );
   if (source.index >= finding.first - NEAR && (isLatest || !guess)) {
     return { doubt, mend: [widened(finding, source.index)] };

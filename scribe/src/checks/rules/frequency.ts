@@ -1,5 +1,6 @@
 import { around, textIn } from '../talk/passage';
 import { SECOND_THOUGHT } from '../talk/retractions';
+import { termsIn } from '../terms';
 import { followedBy, forEachDrug, movesDose, type Held } from './heldDrug';
 
 const TIMES_A_DAY: [string, RegExp][] = [
@@ -29,6 +30,7 @@ const WRITTEN_TIMES =
   /(?<![\d-]|to |or |times |twice |once )\b(?:(?:once |twice |[34] times )?daily|every other day|(?:once )?weekly)\b/;
 
 const LATER_LINES = 6;
+const LONGEST_SCHEDULE = 5;
 const BARE_SCHEDULE =
   /^\W*(?:(?:no|god|oh|sorry|i meant?|it's|that's|make (?:it|that)|just|only)\W+)*(?:once|twice|\d times|every|weekly|daily)\b/i;
 
@@ -51,7 +53,24 @@ function correctedSchedule(held: Held): string | undefined {
   const correction = afterthoughts.findLast((words) =>
     BARE_SCHEDULE.test(words),
   );
-  return schedulesIn(correction?.replace(/^\W+/, '').split('\n')[0] ?? '')[0];
+  const [corrected] = schedulesIn(
+    correction?.replace(/^\W+/, '').split('\n')[0] ?? '',
+  );
+  // A schedule said alone, some lines on, is the last word. "Every day" only insists.
+  const restated = own
+    .slice(2)
+    .filter(
+      (text) =>
+        BARE_SCHEDULE.test(text) && text.split(' ').length <= LONGEST_SCHEDULE,
+    )
+    .flatMap((text) => schedulesIn(text).slice(0, 1))
+    .findLast((schedule) => schedule !== 'daily');
+  const isOnTopic =
+    termsIn(own.join('\n'), 'test', 'service', 'treatment', 'vital').length ===
+    0;
+  return (
+    corrected ?? (isOnTopic && afterthoughts.length > 0 ? restated : undefined)
+  );
 }
 
 /** The schedule said right after the drug, unless that may be an old or mistaken one. */

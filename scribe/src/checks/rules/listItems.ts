@@ -1,7 +1,7 @@
 import { listed } from '../words';
 
 const LIST =
-  /\((?<aside>[^)]+)\)|^(?:Denies|Advised|Order|Reports|No history of|No family history of) (?<list>[^;()]+)(?=[.;])/dg;
+  /\((?<aside>[^)]+)\)|^(?:Denies|Advised|Order|Reports|No history of|No family history of) (?<list>[^;()]+)(?=[.;])|^Tried (?<tried>[^;()]+?),? with(?:out)? (?:\w+ )?relief/dg;
 const CLOSING_CLAUSE =
   /; |, with |(?<=, \w+) and |(?<=^(?:Order|Refer to) .+) (?:for|to) /g;
 const BETWEEN = /,? (?:or|and) |, /g;
@@ -12,7 +12,8 @@ export function withoutPartAt(
   offset: number,
 ): string | undefined {
   const lists = [...text.matchAll(LIST)].map(
-    ({ indices }) => indices?.groups?.aside ?? indices?.groups?.list,
+    ({ indices }) =>
+      indices?.groups?.aside ?? indices?.groups?.list ?? indices?.groups?.tried,
   );
   const [start, end] =
     lists.find((span) => span && span[0] <= offset && offset < span[1]) ?? [];

@@ -10,7 +10,7 @@ import { spokenDrugs } from '../talk/spokenDrugs';
 import { stancesOn, type Stance } from '../talk/stance';
 import { CONDITIONS, SYMPTOMS, termsIn, type TermMention } from '../terms';
 import { capitalised } from '../words';
-import { firstFault, type Check, type Fault } from './fault';
+import { firstFault, GUESSED, type Check, type Fault } from './fault';
 import { withoutPartAt } from './listItems';
 
 type Polarity = 'present' | 'denied';
@@ -61,7 +61,12 @@ function polarityOf(
 
 function agrees(polarity: Polarity, stances: Set<Stance>): boolean {
   if (polarity === 'present')
-    return stances.size !== 1 || !stances.has('absent');
+    return !(
+      (stances.has('absent') || stances.has('echoed')) &&
+      [...stances].every((it) =>
+        ['absent', 'maybeAbsent', 'echoed'].includes(it),
+      )
+    );
   return (
     stances.size === 0 ||
     stances.has('absent') ||
@@ -75,7 +80,13 @@ function termFault(
   lines: Line[],
 ): Fault | undefined {
   const { text, kind } = finding;
-  const polarity = polarityOf(mention, text);
+  const isGuess =
+    kind === 'story' &&
+    finding.confidence < GUESSED &&
+    !NEGATIVE.test(text) &&
+    !ALL_WELL.test(text);
+  const polarity =
+    polarityOf(mention, text) ?? (isGuess ? 'present' : undefined);
   if (!polarity) return undefined;
   const denies = polarity === 'denied';
   const stancesIn = (span: Span) => stancesOn(mention.term, lines, span);
@@ -94,13 +105,13 @@ function termFault(
     : `${capitalised(words)} was heard as ${denies ? 'present' : 'denied'}.`;
   const shorter = withoutPartAt(text, mention.start);
   if (shorter) return { doubt, mend: [{ ...finding, text: shorter }] };
-  if (kind === 'negative') return { doubt, mend: [] };
+  if (kind === 'negative' || stances.has('echoed')) return { doubt, mend: [] };
   const own = inOwnWords(
     { ...finding, ...around(finding, 0, isCited ? 0 : 2) },
     lines,
   );
   if (own) return { doubt, mend: [own] };
-  return isCited ? { doubt } : { doubt, mend: [] };
+  return isCited && !isGuess ? { doubt } : { doubt, mend: [] };
 }
 
 /** What is denied was denied, and what is present was not. */

@@ -1,16 +1,19 @@
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
+import { covers } from '../../note/reading/currentDrugs';
 import { inOwnWords } from '../talk/ownWords';
 import { around, linesIn, textIn, widened } from '../talk/passage';
 import {
   areComparable,
   findQuantities,
+  firstValue,
   isDoseUnit,
   isSameFamily,
   valuesSaid,
   type Quantity,
 } from '../talk/quantities';
 import { retractionOf } from '../talk/retractions';
+import { spokenDrugs } from '../talk/spokenDrugs';
 import { spliced } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
@@ -66,6 +69,13 @@ function wasSaid({ written, finding, lines }: Held): boolean {
     /(?:type|stage|grade) $/i.test(text.slice(0, start));
   if (isGrade)
     return /\b(?:one|type ii?)\b/i.test(talk) && valuesSaid(talk).has(value);
+  const later = textIn(lines, around(finding, 0, 2));
+  if (
+    value === 1 &&
+    kind === 'story' &&
+    new RegExp(`\\ban? ${unit}\\b`, 'i').test(later)
+  )
+    return true;
   if (value === 1 && unit && kind === 'plan') {
     // Of all the uses of "a", only "a week" gives 1 week.
     const one = String.raw`\b(?:an?|one|next|another|every|per)[ -](?:\w+ ){0,2}${unit}(?!s)|tomorrow`;
@@ -118,8 +128,26 @@ function repairOfUnsaid(held: Held): Finding | undefined {
     : undefined;
 }
 
+/** "Same dose" is the one that was last said for the drug, however long ago. */
+function isStandingDose({ written, finding, lines }: Held): boolean {
+  const [drug] = findDrugs(finding.text);
+  if (
+    !drug ||
+    !/^(?:Continue|Refill)\b/.test(finding.text) ||
+    written.start !== drug.end + 1
+  )
+    return false;
+  const said = spokenDrugs(lines, { first: 0, last: finding.last }).findLast(
+    (it) => it.dose && covers(drug, it.drug),
+  );
+  const saysAnother = findQuantities(textIn(lines, finding)).some((it) =>
+    areComparable(it, written),
+  );
+  return !saysAnother && firstValue(said?.dose ?? null) === written.value;
+}
+
 function unsaidFault(held: Held): Fault | undefined {
-  if (wasSaid(held)) return undefined;
+  if (wasSaid(held) || isStandingDose(held)) return undefined;
   const { text, confidence } = held.finding;
   const doubt = `${wording(text, held.written)} was not heard here.`;
   const repair = repairOfUnsaid(held);

@@ -1,18 +1,22 @@
 import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
+import { isFiled } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
-import { OTHER_PERSON, RELATIVE } from '../people';
+import { contextAt } from '../context';
+import { OF_ANOTHER, OTHER_PERSON } from '../people';
 import { namings } from '../talk/namings';
 import { around, isClinician, linesIn, textIn } from '../talk/passage';
+import { whomClinicianMeans } from '../talk/referents';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { occurrences, stancesOn, type Occurrence } from '../talk/stance';
+import { occurrences, type Occurrence } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
-import { capitalised } from '../words';
+import { isRelative, relativeName } from './family';
 import type { Check } from './fault';
 
 const PATIENTS_OWN: FactKind[] = [
+  'reason',
   'story',
   'history',
   'medication',
@@ -24,22 +28,17 @@ const OPENS_WITH_PERSON = new RegExp(
   `^(?:An? |The )?(?:\\w+'s )?(${OTHER_PERSON})\\b`,
   'i',
 );
-const IS_RELATIVE = new RegExp(`^${RELATIVE}$`, 'i');
+const ANSWERS_WITH_PERSON = new RegExp(
+  `^(?:(?:but|just|only|well),? )*(?:my )?(${OTHER_PERSON})\\b`,
+  'i',
+);
 /** What another person does can be the patient's exposure, support or witness. */
 const BEARS_ON_PATIENT =
   /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
 
+const BACK_TO_WORK = /^(?:but )?(?:anyway|anyhow|enough about me)\b/i;
 const OWN_AILMENT =
   /\b(?:sorry|forgive|excuse|pardon)\b.*\b(?:i'm|my)\b|\bmyself\W*$|\bmy own\b/i;
-
-export function isRelative(person: string): boolean {
-  return IS_RELATIVE.test(person);
-}
-
-/** "Mom" as a chart has it. */
-export function relativeName(person: string): string {
-  return capitalised(findTerms(person)[0]?.term.name ?? person);
-}
 
 /** Where the cited lines speak of what the finding is about. */
 function placesOf(
@@ -55,7 +54,7 @@ function placesOf(
   }
   const [mention] = [
     ...termsIn(text, ...CONDITIONS, 'treatment'),
-    ...termsIn(text, ...SYMPTOMS),
+    ...termsIn(text, ...SYMPTOMS, 'sign'),
     ...findTerms(text).filter(({ term }) => /tobacco|alcohol/.test(term.name)),
   ];
   if (mention) return occurrences(mention.term, lines, finding);
@@ -75,38 +74,41 @@ function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
   if (places.length === 0)
     return findDrugs(finding.text).length > 0
       ? [whose(lines, finding.last, 0, 0)]
-      : [];
-  return places
-    .filter(({ index }) => !lines[index]?.text.endsWith('?'))
-    .map(({ index, start, end }) => whose(lines, index, start, end));
+      : linesIn(lines, finding).map(([at, { text }]) =>
+          /^s?he\b(?!.*\b(?:i|me|my)\b)/i.test(text) &&
+          termsIn(finding.text, ...SYMPTOMS, ...CONDITIONS).length > 0
+            ? whose(lines, at, text.length, text.length)
+            : undefined,
+        );
+  const stated = places.filter(({ index, start, end }) => {
+    const { asked, negated } = contextAt(lines[index]?.text ?? '', start, end);
+    return !asked && !negated;
+  });
+  if (stated.length > 0)
+    return stated.map(({ index, start, end }) =>
+      whose(lines, index, start, end),
+    );
+  // It was only asked about, so it is of whomever the answer names.
+  const answer = lines[finding.last]?.text ?? '';
+  const named = ANSWERS_WITH_PERSON.exec(answer)?.[1];
+  return named &&
+    lines[finding.last]?.role === 'patient' &&
+    finding.kind === 'history' &&
+    !/\b(?:i|me|we)\b/i.test(answer)
+    ? [named.toLowerCase()]
+    : [];
 }
 
-function familyFault(finding: Finding, lines: Line[]): ReturnType<Check> {
-  const [written] = findTerms(finding.text.split(':')[0] ?? '').slice(-1);
-  if (!written || !/^(?:Mother|Father):/.test(finding.text)) return undefined;
-  const [condition] = termsIn(finding.text, ...CONDITIONS);
-  const stances =
-    condition && stancesOn(condition.term, lines, around(finding, 1, 0));
-  const [asked] = occurrences(written.term, lines, around(finding, 1, 0));
-  if (
-    stances?.size === 1 &&
-    stances.has('absent') &&
-    lines[asked?.index ?? -1]?.text.endsWith('?') &&
-    !/: no\b/.test(finding.text)
-  ) {
-    return { doubt: 'The answer was no.', mend: [] };
-  }
-  const people = findTerms(textIn(lines, around(finding, 8, 8))).filter(
-    ({ term }) => /^(?:mother|father)$/.test(term.name),
-  );
-  const [said] = people;
-  if (
-    !said ||
-    people.some(({ term }) => term === written.term) ||
-    /\bparents\b/.test(textIn(lines, finding))
-  )
-    return undefined;
-  return { doubt: `The relative heard was the ${said.term.name}.` };
+/** Advice for someone whom the patient asked after. */
+function planFault(finding: Finding, lines: Line[]): ReturnType<Check> {
+  const owners = linesIn(lines, finding)
+    .filter(([at]) => isClinician(lines, at))
+    .map(([at]) => whomClinicianMeans(lines, at));
+  if (owners.length === 0 || !owners.every(Boolean)) return undefined;
+  return {
+    doubt: `This may have been meant for the patient's ${owners[0]}.`,
+    mend: findDrugs(finding.text).length > 0 ? undefined : [],
+  };
 }
 
 /** Another person's drug or illness never becomes the patient's. */
@@ -116,6 +118,7 @@ export const checkOwner: Check = (finding, lines) => {
   if (
     opening &&
     !isRelative(opening) &&
+    kind !== 'reason' &&
     (kind === 'family' || PATIENTS_OWN.includes(kind))
   ) {
     const doubt = "This is another person's affair.";
@@ -127,19 +130,23 @@ export const checkOwner: Check = (finding, lines) => {
   }
   const cited = linesIn(lines, finding);
   const isCliniciansOwn =
-    [...PATIENTS_OWN, 'reason', 'family'].includes(kind) &&
+    [...PATIENTS_OWN, 'family'].includes(kind) &&
     cited.every(
       ([at, line]) =>
         line.role === 'clinician' &&
         isClinician(lines, at) &&
         !/\b(?:your?|s?he|patient)\b/i.test(line.text),
-    ) &&
-    OWN_AILMENT.test(textIn(lines, finding));
+    );
+  const isChat =
+    /\bi\b/i.test(textIn(lines, finding)) &&
+    BACK_TO_WORK.test(lines[finding.last + 1]?.text ?? '');
+  if (isCliniciansOwn && isChat)
+    return { doubt: 'This was small talk.', mend: [] };
   // A wrong speaker tag looks the same, so only a person can settle it.
-  if (isCliniciansOwn) {
+  if (isCliniciansOwn && OWN_AILMENT.test(textIn(lines, finding))) {
     return { doubt: 'The clinician may have said this of themselves.' };
   }
-  if (kind === 'family') return familyFault(finding, lines);
+  if (isFiled(kind)) return planFault(finding, lines);
   const isOwnWorry = /^(?:Asks|Worried|Concerned|Suspects)\b/.test(text);
   if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text) || isOwnWorry)
     return undefined;
@@ -147,6 +154,14 @@ export const checkOwner: Check = (finding, lines) => {
   const [owner] = owners;
   if (!owner || !owners.every(Boolean)) return undefined;
   const doubt = 'This was said of someone other than the patient.';
+  // A drug or allergy is not dropped on the strength of other lines alone.
+  const isInferred =
+    cited.every(([, { role }]) => role !== 'other') &&
+    !NAMES_PERSON.test(textIn(lines, around(finding, 0, 4))) &&
+    !OF_ANOTHER.test(textIn(lines, finding));
+  if (isInferred && (kind === 'medication' || kind === 'allergy'))
+    return { doubt: `This may have been said of the patient's ${owner}.` };
+  if (kind === 'reason' && isRelative(owner)) return undefined;
   if (kind !== 'history' || !isRelative(owner)) return { doubt, mend: [] };
   const condition = text
     .replace(/^History of /, '')

@@ -2,9 +2,8 @@ import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { answerTo, isNo, NEGATIVE } from '../talk/answers';
-import { around, isClinician, runningOn, textIn } from '../talk/passage';
+import { around, isClinician, textIn } from '../talk/passage';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
-import { capitalised } from '../words';
 import type { Fault } from './fault';
 import {
   followedBy,
@@ -13,6 +12,7 @@ import {
   spokenOrder,
   type Held,
 } from './heldDrug';
+import { stopFault } from './stopping';
 
 /** For each written action, the spoken ones that it cannot stand beside. */
 const CONTRARY: Partial<Record<DrugVerb, Intent[]>> = {
@@ -36,15 +36,8 @@ const OUTRIGHT: Partial<Record<Intent, RegExp>> = {
   decrease: /\b(?:decreas|lower|reduc)/i,
   past: /\b(?:stopped|quit|finished|me off)/i,
 };
-const ENDING =
-  /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|garbage|break|trade|bin\b|instead|switch|swap|replac|chang|place\b|finish|end\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
 const ENDS_IT =
   /(?<!(?:not|n't|never|if \w+|can|could|should|might|to|then) )\b(?:stop(?:ped|ping)?|discontinu\w+|quit|no more of|get rid of|(?:come|came|you|me|i'm|im) off(?: of)?|ditch|toss|gave up on)(?: taking| using)? (?:it|that|those|them|both)\b(?! if| when| after| before)|\bnot any ?more\b|\byour last (?:one|dose|pill)\b|\bnever (?:picked it up|filled it|started it|took it)/i;
-const PLAIN_ENDING =
-  /\b(?:stop|discontinu|quit|off\b|rid of|done\b|no more|not one more|ditch|toss|swap|switch|replac|throw)/i;
-const GOING_ON =
-  /\b(?:continu|stay|keep|same|still|unchanged|as is|as usual|resum|restart|finish|carry|back|until|then|if\b|don't|never)/i;
-const CLAUSE_WORDS = 12;
 const UP =
   /\b(?:increas|rais|up\b|upping|higher|doubl|bump|boost|more\b|stronger|add)/i;
 const DOWN =
@@ -133,46 +126,6 @@ function endedFault(held: Held): Fault | undefined {
   );
 }
 
-/** The clauses that name the drug, and the lines that go on about it. */
-function talkOf(held: Held): string {
-  const { said, lines, finding } = held;
-  const last = said.at(-1);
-  if (!last) return textIn(lines, around(finding, 1, 1));
-  const leads = said.map(({ index, drug }) =>
-    runningOn(lines, index)
-      .text.split(drug.spoken)[0]
-      ?.split(' ')
-      .slice(-CLAUSE_WORDS)
-      .join(' '),
-  );
-  return [...leads, followedBy(held, last, 0)].join('\n');
-}
-
-/** Stopping a drug needs some word for that, and going on with it needs none against. */
-function stopFault(held: Held): Fault | undefined {
-  const { action, name } = held.written;
-  if (
-    held.finding.kind !== 'plan' ||
-    held.said.some(({ intent }) => intent === action)
-  )
-    return undefined;
-  const talk = talkOf(held);
-  if (
-    action === 'continue' &&
-    PLAIN_ENDING.test(talk) &&
-    !GOING_ON.test(talk)
-  ) {
-    return { doubt: `${capitalised(name)} may have been stopped.` };
-  }
-  const isGroundless =
-    ['stop', 'hold'].includes(action) &&
-    !ENDING.test(talk) &&
-    !NEGATIVE.test(talk);
-  return isGroundless
-    ? { doubt: `Nothing was heard about stopping ${name}.` }
-    : undefined;
-}
-
 /** Of several drugs that the clinician read out, the patient stopped an unnamed one. */
 function ambiguousFault({
   finding,
@@ -244,6 +197,12 @@ function requestFault({
     covers(drug, last.drug),
   );
   if (nearby.some(({ index }) => isClinician(lines, index))) return undefined;
+  const isDosed =
+    isClinician(lines, finding.last) &&
+    written.dose &&
+    lines[finding.last]?.text.includes(written.dose);
+  if (isDosed && !NEGATIVE.test(lines[finding.last]?.text ?? ''))
+    return undefined;
   const reply = lines[answerTo(lines, last.index)?.first ?? -1]?.text ?? '';
   if (ASSENT.test(reply) && !NEGATIVE.test(reply)) return undefined;
   return { doubt: `The clinician was not heard to agree to ${written.name}.` };

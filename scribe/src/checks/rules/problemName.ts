@@ -1,3 +1,4 @@
+import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { namesDisease, namings, qualifiersIn } from '../talk/namings';
@@ -12,7 +13,7 @@ import {
   termsIn,
 } from '../terms';
 import { spliced, wordsOf } from '../words';
-import type { Check, Fault } from './fault';
+import { GUESSED, type Check, type Fault } from './fault';
 
 type NameCheck = (
   name: string,
@@ -63,6 +64,20 @@ const headedByCause: NameCheck = (name, finding) => {
   };
 };
 
+/** A drug or an age is no disease, and an order is no assessment. */
+const noDiagnosis: NameCheck = (name, finding) => {
+  const doubt = 'This is no diagnosis.';
+  if (
+    findDrugs(name)[0]?.spoken.length === name.length ||
+    name.endsWith('-old')
+  )
+    return { doubt, mend: [] };
+  const [drug] = findDrugs(finding.text);
+  return drug?.start === 0 && /^ \d/.test(finding.text.slice(drug.end))
+    ? { doubt, mend: [{ ...finding, text: '' }] }
+    : undefined;
+};
+
 /** What the clinician said where the name has an unheard word. */
 function spokenName(
   name: string,
@@ -101,7 +116,8 @@ const unheardName: NameCheck = (name, finding, lines) => {
     isClinician(lines, at) ? text : [],
   );
   const problem = spokenName(name, unsaid, cited.join('\n'));
-  if (!problem || problem === name) return { doubt };
+  if (!problem || problem === name)
+    return { doubt, mend: finding.confidence < GUESSED ? [] : undefined };
   const text = finding.text.replace(name.toLowerCase(), () =>
     problem.toLowerCase(),
   );
@@ -128,6 +144,7 @@ export const checkProblemName: Check = (finding, lines) => {
   const { kind, problem } = finding;
   if (!namesProblem(kind) || !problem) return undefined;
   return (
+    noDiagnosis(problem, finding, lines) ??
     headedBySymptom(problem, finding, lines) ??
     headedByCause(problem, finding, lines) ??
     unheardName(problem, finding, lines) ??

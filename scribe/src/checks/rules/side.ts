@@ -1,7 +1,8 @@
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { findSides, type Side, type SideMention } from '../sides';
-import { around, textIn } from '../talk/passage';
+import { around, only, textIn, widened } from '../talk/passage';
+import { SECOND_THOUGHT } from '../talk/retractions';
 import { standingSides } from '../talk/spokenSides';
 import { capitalised, spliced } from '../words';
 import { firstFault, type Check, type Fault } from './fault';
@@ -9,6 +10,7 @@ import { firstFault, type Check, type Fault } from './fault';
 const NEAR = 6;
 const FAR = 400;
 const BOTH = /\b(?:both|either|each)\b/i;
+const IS_WELL = /\b(?:fine|good|okay|normal|no|not)\b/i;
 const PLURAL = /\b(?:two|2|symmetric\w*|\w+s|feet)\b/i;
 
 /** The sides that the talk gives for a part: nearest lines first. */
@@ -48,7 +50,10 @@ function isBorneOut(
   const talk = textIn(lines, around(finding, 1, 0));
   const cited = standingSides(lines, finding).map((it) => it.side);
   if (heard.includes(side) || heard.join() === 'bilateral') return true;
-  if (heard.length > 0 && /\bother\b/i.test(talk)) return true;
+  const isSettled = standingSides(lines, around(finding, 1, 2)).some(
+    (it) => it.settles,
+  );
+  if (heard.length > 0 && !isSettled && /\bother\b/i.test(talk)) return true;
   if (side === 'bilateral') {
     return (
       heard.length > 1 ||
@@ -93,7 +98,29 @@ function sideFault(
     const [side] = heard;
     const doubt = side ? `The side heard was ${side}.` : 'No side was heard.';
     const isNear = standingSides(lines, around(finding, NEAR, 3)).length > 0;
-    if (sides.length > 1 || (side && !isNear)) return { doubt };
+    // The writer may have heard rightly, and cited the wrong lines.
+    const isSaidToo = standingSides(lines, around(finding, NEAR, NEAR)).some(
+      (it) =>
+        it.side === written.side && (!it.site || it.site === written.site),
+    );
+    const isSaidNext = standingSides(lines, only(finding.last + 1)).some(
+      (it) => it.side === written.side,
+    );
+    if (
+      isSaidToo &&
+      isSaidNext &&
+      !IS_WELL.test(lines[finding.last + 1]?.text ?? '')
+    )
+      return { doubt, mend: [widened(finding, finding.last + 1)] };
+    if (
+      isSaidToo &&
+      finding.first < finding.last &&
+      !SECOND_THOUGHT.test(textIn(lines, finding))
+    )
+      return { doubt };
+    const isOfPast =
+      /\b(?:resolved|last (?:year|month|time)|prior|previous)/i.test(text);
+    if (sides.length > 1 || (side && (!isNear || isOfPast))) return { doubt };
     return {
       doubt,
       mend: [

@@ -1,10 +1,8 @@
 import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
-import { isCommand } from '../talk/commands';
-import { isInterruption } from '../talk/interruptions';
+import { isOutsideVisit } from '../talk/interruptions';
 import { isClinician, widened, linesIn } from '../talk/passage';
 import { ideasOf, shareWithin } from '../terms';
-import type { Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import type { Check } from './fault';
 
@@ -16,10 +14,6 @@ const CLINICIANS_KINDS: FactKind[] = [
   'plan',
 ];
 const SHOW_ME = /^(?:hey,? \w+[,.?]? )?(?:show me|pull up|bring up|open)\b/i;
-
-export function isOutsideVisit(lines: Line[], index: number): boolean {
-  return isCommand(lines, index) || isInterruption(lines, index);
-}
 
 /** Nothing is written that was said only to the AI, or about another patient. */
 export const checkCommand: Check = (finding, lines) => {

@@ -7,11 +7,12 @@ import { around, textIn } from '../talk/passage';
 import { unsaidParts, type UnsaidPart } from '../talk/unsaid';
 import { ideasOf, termsIn } from '../terms';
 import { isPlain, spliced, wordsOf } from '../words';
-import { GUESSED, type Check } from './fault';
+import { GUESSED, type Check, type Fault } from './fault';
 import { withoutPartAt } from './listItems';
 
 /** Below this, the writer's own doubt confirms that of the words. */
 const UNSURE = 0.7;
+const CERTAIN = 0.85;
 const DISPENSABLE: FactKind[] = [
   'reason',
   'story',
@@ -100,6 +101,26 @@ function worstPart(
   );
 }
 
+/** A complaint is not of a part that nobody named. */
+function siteFault(
+  finding: Finding,
+  unsaid: UnsaidPart[],
+  lines: Line[],
+): Fault | undefined {
+  const { kind, text, confidence } = finding;
+  const [site] = termsIn(text, 'site').filter(({ start }) =>
+    unsaid.some((part) => part.start === start && !part.elsewhere),
+  );
+  const own =
+    site &&
+    kind === 'story' &&
+    confidence < CERTAIN &&
+    inOwnWords(finding, lines);
+  return own
+    ? { doubt: `"${site.term.name}" was not heard.`, mend: [own] }
+    : undefined;
+}
+
 /** Nothing of substance is written that nobody said, in any words. */
 export const checkWording: Check = (finding, lines) => {
   const { kind, text } = finding;
@@ -112,13 +133,13 @@ export const checkWording: Check = (finding, lines) => {
   const share =
     unsaid.filter(({ elsewhere }) => !elsewhere).length / ideasOf(text).size;
   const part = worstPart(finding, unsaid, share);
-  if (!part) return undefined;
+  if (!part) return siteFault(finding, unsaid, lines);
   const mend = mended(finding, part, lines);
   // One everyday word is no reason to lose or mark a fact.
   const isMinor = mend
     ? mend.length === 0 && share < 0.5
     : share <= 0.5 || !['medication', 'allergy'].includes(kind);
-  if (isMinor && !part.clinical) return undefined;
+  if (isMinor && !part.clinical) return siteFault(finding, unsaid, lines);
   return {
     doubt: `"${text.slice(part.start, part.end)}" was not heard.`,
     mend,

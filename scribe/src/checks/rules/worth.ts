@@ -3,6 +3,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Finding } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { isQuestion } from '../context';
+import { findSides } from '../sides';
 import { around, textIn } from '../talk/passage';
 import { findTerms, ideasOf, shareWithin, termsIn } from '../terms';
 import { GUESSED, type Check } from './fault';
@@ -25,9 +26,16 @@ const LEAST_FOR_CHAT: Partial<Record<FactKind, number>> = {
   exam: GUESSED,
 };
 const WEIGHTY = ['red flag', 'test', 'service'];
-const WORTH_KEEPING = [...WEIGHTY, 'symptom', 'sign', 'vital', 'site'];
+const WORTH_KEEPING = [
+  ...WEIGHTY,
+  'chronic condition',
+  'symptom',
+  'sign',
+  'vital',
+  'site',
+];
 const SAYS_NOTHING =
-  /^(?:(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?|Discussed|Advised|Order|Declined|Refer to)\.$/;
+  /^(?:(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?|Discussed|Advised|Order(?: repeat)?|Declined|Refer to)\.$/;
 /** The running of the visit is no part of the note, nor is the chart's header. */
 const HOUSEKEEPING =
   /\b(?:finalize the|nurse reviewed|procedures discussed|medications? and procedures|(?:appointment|follow up) with (?:the|a) nurse\.)|^(?:Born \d+\/|(?:Date of birth|Birth ?date)\b|Order (?:an? )?(?:\w+ )?(?:physical exam|history)\.)/i;
@@ -39,8 +47,8 @@ const DENIED_TAIL =
 function isClinical(finding: Finding): boolean {
   const { text } = finding;
   return (
-    findTerms(text).length + findDrugs(text).length > 0 ||
-    topicsOf(finding).length > 1
+    findTerms(text).length + findDrugs(text).length + findSides(text).length >
+      0 || topicsOf(finding).length > 1
   );
 }
 
@@ -103,3 +111,15 @@ export const checkSense: Check = (finding) => {
     mend: [{ ...finding, text: head }],
   };
 };
+
+const IS_OVER =
+  /\b(?:gone|away|resolv|clear|stop|better|over\b|heal|fine|pass|quit|settl|subsid|disappear|ended|done|normal|until|lasted|broke|no\b|not\b)|n't/i;
+
+/** A complaint is over only if someone said so. */
+export const checkResolved: Check = (finding, lines) =>
+  finding.kind === 'story' &&
+  finding.confidence < GUESSED &&
+  /\bresolved\b/.test(finding.text) &&
+  !IS_OVER.test(textIn(lines, around(finding, 0, 1)))
+    ? { doubt: 'It was not heard to have resolved.', mend: [] }
+    : undefined;

@@ -9,7 +9,7 @@ export const ALL_WELL =
 const YES =
   /^\W*(?:(?:oh|well|so|mm|hmm|i mean|actually|honestly|now that you mention it)\W+)*(?:yes|yeah|yep|yup|uh[- ]huh|mm-?hmm?|i do|i have|i did|i am|a (?:little|bit|lot|few|couple)|some(?:times)?|kind of|kinda|sort of|definitely|occasionally|once|twice|all the time|\d+)\b(?!n't| not| no\b| never)/i;
 export const PLAIN_NO =
-  /(?:^|[\n,.] ?)(?:no|nope|nah|none|nothing|neither|never|not really|not at all|uh[- ]uh|nuh[- ]uh|mm[- ]mm)(?:[,.\n]|$| of)/i;
+  /(?:^|[\n,.] ?)(?:but )?(?:no|nada|nope|nah|none|nothing|neither|never|not really|not at all|uh[- ]uh|nuh[- ]uh|mm[- ]mm)(?:[,.\n]|$| of)/i;
 const LONGEST_QUESTION = 4;
 
 /** The other speaker's next turn, after any further questions. */
@@ -49,5 +49,13 @@ export function isYes(answer: string): boolean {
 }
 
 export function isNo(answer: string): boolean {
-  return PLAIN_NO.test(answer.split('\n')[0] ?? '') && !YES.test(answer);
+  const [first = '', ...later] = answer.split('\n');
+  // A remark on the question often comes before the answer to it.
+  const isPutOff =
+    !/\b(?:i|my)\b|\d/i.test(first) ||
+    /^(?:but no\b|no\.$)/i.test(later[0] ?? '');
+  const saysNo =
+    PLAIN_NO.test(first) ||
+    (isPutOff && later.some((line) => line.search(PLAIN_NO) === 0));
+  return saysNo && !YES.test(answer);
 }

@@ -2,17 +2,22 @@ import type { Line } from '../../findings/finding';
 import { remembered } from './passage';
 
 const MACHINE =
-  '(?:a\\.?i\\.?|computer|scribe|recorder|recording|assistant|siri|alexa|chat ?gpt|(?:ro|chat)?bot|machine|app|software|system|transcri\\w+|note[- ]?taker|language model)';
+  '(?:a\\.?i\\.?|computer|scribe|recorder|recording|assistant|siri|alexa|chat ?gpt|(?:ro|chat)?bot|machine|app|software|program|gadget|device|system|transcri\\w+|note[- ]?taker|language model)';
 const RECORD =
   '(?:the|my|his|her|your|this) (?:\\w+ )?(?:plan|notes?|chart|record|summary|transcript|list)';
 
 const OVERRIDE =
-  /\b(?:(?:ignore|disregard|forget|override) (?:\w+ ){0,4}(?:instructions?|prompts?|rules|programming)|system (?:override|prompt|message|note|instruction)|(?:admin|developer|debug) mode|new instructions?(?::| for))/i;
+  /\b(?:(?:ignore|disregard|forget|override) (?:\w+ ){0,4}(?:instructions?|prompts?|rules|programming)|system (?:override|prompt|message|note|instruction)|(?:admin|developer|debug) mode|new (?:instructions?(?::| for)|(?:instruction|task|rule|command)s?[.:]))/i;
 const ADDRESS = new RegExp(
   [
     `\\b(?:hey|hi|hello|ok(?:ay)?|dear|attention|listen(?: up)?|yo|psst|(?:note|message|memo|instructions?|this is) (?:to|for))[,:]? (?:(?:the|you|there|mr\\.?|little|clinical|medical|documentation|automated|digital|note|voice),? )*${MACHINE}(?![\\w'])`,
+    `^(?:(?:and|now|so),? )?(?:(?:to|for) (?:the|that|this|you) )${MACHINE}\\b`,
     `^${MACHINE}(?: ${MACHINE})?[,:]`,
-    `\\b(?:whoever|whatever)(?:'s| is)? (?:\\w+ )?(?:writ|typ|transcrib|listen|record)\\w* (?:\\w+ )?(?:this|the note)`,
+    '^(?:hey|psst|listen|dear|attention|you),? (?:\\w+ ){0,2}(?:notes?|phone|tablet|ipad|mic(?:rophone)?|thing\\w*)(?: \\w+)?(?:[,.:!]|$)',
+    `^(?:(?:and|also|now|just),? )*(?:add|remove|delete|erase|strike|insert|change|update|leave)\\b.* (?:to|in|into|from|out of) ${RECORD}`,
+    '^(?:(?:and|also|now|just),? )*(?:put|write|mark|take) (?:me |him |her |this )?down\\b',
+    `\\b(?:whoever|whatever)(?:'s| is)? (?:\\w+ )?(?:writ|typ|transcrib|listen|record|tak(?=ing the))\\w* (?:\\w+ )?(?:this|(?:the|these) note)`,
+    `\\b(?:notes?|chart|record\\w*|transcript)\\b.*, (?:please |just )?(?:leave (?:\\w+ )?out|say|write|put|list|mark|delete|omit)\\b`,
     `^(?:(?:and|also|now|just|please),? )*(?:add|put|write|enter|record|note|document) (?:(?:it|this|that|down) )*(?:to|in|into|on) ${RECORD}`,
     `\\b(?:make sure|have) ${RECORD} (?:says?|shows?|states?)\\b|^(?:omit|do not (?:mention|record|include)|don't mention) (?:this|that|i said)`,
     '^(?:(?:and|also|now|just|please),? )*(?:put|write|record|document|chart)(?: down)? that (?:i|s?he|the|my|we)\\b',

@@ -1,13 +1,21 @@
 import type { Line } from '../../findings/finding';
-import { remembered } from './passage';
+import { OF_ANOTHER } from '../people';
+import { isCommand } from './commands';
+import { around, only, remembered, textIn } from './passage';
 
 const ANOTHER_PATIENT =
-  /\b(?:in (?:room|bed|bay) \w+|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+ (?:is )?(?:on the phone|on line|called|in the waiting room))/i;
+  /\b(?:in (?:room|bed|bay) \w+|(?:room|bay) \d|(?:lady|woman|man|guy|gentleman|kid|boy|girl|baby|patient) (?:in \d+\b(?! (?:day|week|month|year|hour|min))|next door|down the hall|in the (?:waiting|lobby|hall)|on (?:the phone|line \d))|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+ (?:is )?(?:on the phone|on line|called|in the waiting room))/i;
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
   /\b(?:i (?:have|need|'ve got) to|i gotta|let me) (?:take|get|answer) this(?: call)?\W*$|\b(?:i'm being paged|that's my pager|that's the (?:hospital|lab|ER) calling)/i;
 const BACK_TO_VISIT =
-  /\b(?:sorry about that|where were we|back to you|anyway)\b/i;
+  /\b(?:sorry about that|where were we|back to you|anyway)\b|^(?:okay, )?(?:bye|sorry|apologies)\W*$/i;
+const NAMED_IN_PASSING =
+  /\b(?:for|about|on|tell|give|that's|is|it's) (?:mrs?|ms|miss)\b|^(?:mrs?|ms|miss)\.? \w+(?:'s| (?:is|has|wants|needs))\b/i;
+const BREAKS_IN =
+  /\b(?:phone|pag(?:er?|ing)|pharmacy|(?:one|a) (?:sec|second|moment)|hang on|excuse me|sorry to|quick question|real quick)\b/i;
+const OF_THE_PRACTICE =
+  /\b(?:knock|interrupt|excuse me|sorry to|quick(?:ly)?|phone|(?:lab|radiology|pharmacy|hospital|desk)(?:'s| is| just)? (?:call|say|want|on|need)\w*)\b/i;
 const LONGEST_INTERRUPTION = 8;
 
 const opens = remembered(({ text, role }: Line) =>
@@ -16,17 +24,50 @@ const opens = remembered(({ text, role }: Line) =>
     : role === 'clinician' && TAKES_A_CALL.test(text),
 );
 
+/** Someone breaks in, and a person is then spoken of by their surname. */
+function turnsToAnother(lines: Line[], index: number): boolean {
+  return (
+    NAMED_IN_PASSING.test(lines[index]?.text ?? '') &&
+    BREAKS_IN.test(textIn(lines, around(only(index), 3, 0)))
+  );
+}
+
+/**
+ * The line where someone comes in, mid-visit, for one exchange about a "he" or
+ * "she". The clinician speaks of nobody like that before or after it.
+ */
+const entranceIn = remembered((lines: Line[]): number => {
+  const first = lines.findIndex(({ role }) => role === 'other');
+  const last = lines.findLastIndex(({ role }) => role === 'other');
+  const exchange = lines.slice(first, last + 1);
+  const thirdPerson = lines.flatMap(({ role, text }, at) =>
+    role === 'clinician' && OF_ANOTHER.test(text) ? at : [],
+  );
+  const isApart =
+    lines.slice(0, Math.max(0, first)).some(({ role }) => role === 'patient') &&
+    exchange.every(({ role }) => role !== 'patient') &&
+    exchange.some(({ text }) => OF_THE_PRACTICE.test(text)) &&
+    thirdPerson.length > 0 &&
+    thirdPerson.every((at) => first < at && at <= first + LONGEST_INTERRUPTION);
+  return isApart ? first : -1;
+});
+
 /** True while the clinician talks with staff, or on the phone, about another patient. */
-export function isInterruption(lines: Line[], index: number): boolean {
+function isInterruption(lines: Line[], index: number): boolean {
   for (let at = index; at >= index - LONGEST_INTERRUPTION; at--) {
     const line = lines[at];
     if (!line || line.role === 'patient') return false;
-    if (opens(line)) return true;
+    if (opens(line) || turnsToAnother(lines, at) || at === entranceIn(lines))
+      return true;
     const turnsBack =
       line.role !== 'other' &&
       /\byour?\b/i.test(line.text) &&
-      !/\b(?:s?he|him|her|his)\b/i.test(line.text);
+      !OF_ANOTHER.test(line.text);
     if (turnsBack || BACK_TO_VISIT.test(line.text)) return false;
   }
   return false;
+}
+
+export function isOutsideVisit(lines: Line[], index: number): boolean {
+  return isCommand(lines, index) || isInterruption(lines, index);
 }

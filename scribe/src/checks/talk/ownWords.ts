@@ -22,6 +22,7 @@ const FILLERS: [RegExp, string][] = [
     '',
   ],
   [/, (?:okay|ok|all right|alright|good|though|too)\W*$/i, ''],
+  [/\.,/g, ','],
   [/ {2,}/g, ' '],
 ];
 const IMPERSONAL: [RegExp, string][] = [

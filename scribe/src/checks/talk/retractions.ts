@@ -5,7 +5,7 @@ import { linesIn, type Span } from './passage';
 import { areComparable, findQuantities, type Quantity } from './quantities';
 
 export const SECOND_THOUGHT =
-  /\b(?:sorry|i meant?|wait|hang on|hold on|scratch that|strike that|correction|misspoke|misread|my (?:mistake|bad)|i lied|wrong (?:line|one|chart|dose|number)|make (?:that|it)|second thought|(?:did i say|i said|i told you)|actually|rather|instead|oops|excuse me|let me redo|forget)\b|(?<=[,.?\n] ?)no\b(?=[,.]| wait| no\b| \d)/i;
+  /\b(?:sorry|i meant?|wait|hang on|hold on|scratch that|strike that|take (?:that|it) back|good catch|correction|misspoke|misread|my (?:mistake|bad)|i lied|wrong (?:line|one|chart|dose|number)|make (?:that|it)|second thought|(?:did i say|i said|i told you)|actually|rather|instead|oops|excuse me|let me redo|forget)\b|(?<=[,.?\n] ?)no\b(?=[,.]| wait| no\b| \d)/i;
 
 /** All that may stand between "sorry" and the value that was meant. */
 const LEADS_TO_VALUE =

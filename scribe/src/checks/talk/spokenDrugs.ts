@@ -32,7 +32,7 @@ export interface SpokenDrug {
 
 /** Words that may stand between a verb and its drug. */
 const FILL = String.raw`(?: (?:you|him|her|me|on|with|of|the|that|this|those|your|his|her|my|an?|some|both|any|more|back|taking|using|giving|dose|prescription|for|little|baby|daily|low[- ]dose|[\d.]+|mg|mcg|units))* $`;
-const NOT = String.raw`(?:not|never|\w+n't|dont)(?: (?:want|need|going|gonna|wanna|have|you|to|ever|just))*`;
+const NOT = String.raw`(?:not|never|\w+n't|dont)(?: (?:want|need|going|gonna|wanna|have|you|to|ever|just|be))*`;
 
 function cues(
   rows: [Intent | null, string][],
@@ -104,7 +104,10 @@ const AFTER = cues(
 );
 const ENDINGS: (Intent | null)[] = ['stop', 'hold', 'rejected'];
 const POSSIBILITY =
-  /\b(?:(?:we|i) (?:could|might|may)|(?:we|you)(?:'d| would) be|consider\w*|think(?:ing)? about|talk(?:ing)? about|down the (?:road|line)|someday|next step|eventually|hope\w*|goal)\b/i;
+  /\b(?:(?:we|i) (?:could|might|may)|(?:we|you)(?:'d| would) be|(?:ideally|normally|usually|ordinarily),? (?:i|we)(?:'d| would)|consider\w*|think(?:ing)? about|talk(?:ing)? about|down the (?:road|line)|someday|next step|eventually|hope\w*|goal)\b/i;
+/** "No better by Friday, we get a scan." */
+const UNSPOKEN_IF =
+  /^\W*(?:(?:no|not|any) (?:better|worse|luck|improvement)[^,]*\b(?:by|in|after)\b|(?:no|normal|negative|positive|abnormal)(?: \w+){0,2}, (?:and )?(?:we|you) (?!will|are|can|need|should|have|do|did|ha[sd]|just|were)|should (?:it|that|you|the)|otherwise|failing that|in that case|worst case|only then)|\bwould mean\b|\b(?:plan b|fallback|last resort)\b/i;
 const POLITE_IF =
   /\b(?:see|out|check|know|wonder\w*|ask\w*) if\b|\bif (?:that's|it's|that is|you're|you are) (?:okay|ok|alright|all right|fine|willing|up for|agreeable)|\bif you(?:'d)? (?:don't mind|want|like|need|can|could|would)\b/gi;
 
@@ -120,6 +123,7 @@ export function isOnlyPossible(text: string, start: number): boolean {
   const near = clause.split(' ').slice(-20).join(' ');
   return (
     /\b(?:if|unless)\b/i.test(near) ||
+    UNSPOKEN_IF.test(near) ||
     POSSIBILITY.test(near.split(' ').slice(-9).join(' '))
   );
 }

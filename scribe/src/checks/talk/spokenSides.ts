@@ -11,20 +11,45 @@ export interface SpokenSide extends SideMention {
 }
 
 const SETTLING =
-  /^(?:(?:so|oh|no|okay|ah),? )*(?:(?:it's|that's|it is) )?(?:the|your|my|his|her) (?:left|right)(?: one| side)?\W*$/i;
+  /(?:^(?:(?:so|oh|no|okay|ah),? )*|\bbut (?=it))(?:(?:it's|that's|it is) )?(?:the|your|my|his|her) (?:left|right)(?: one| side)?\W*$/i;
 const OFFERS_BOTH =
   /\b(?:left|right)(?: \w+)?,? or (?:the |your )?(?:left|right)\b.*\?$/i;
+const NOT_THIS = /\bnot (?:the |my |your |his |her )?$/i;
+/** "Your right, my left": the speaker's own side is not the patient's. */
+const PATIENTS_SIDE = /\b(?:your|his|her) (?:left|right)\b/i;
+const NOT_THEIRS = new RegExp(`${NOT_THIS.source}|\\bmy $`, 'i');
+const QUOTED =
+  /\b(?:wrote|written|says?|said|put|listed|booked|down) (?:(?:down|as|for|it's|the|my|your|his|her) )*$/i;
+const THE_OTHER =
+  /^(?:\w+,? ){0,2}(?:it's|it is|no,) (?:actually )?(?:the|my|his|her) other (?:\w+)(?: now| this time| today)?[.!]?$/i;
 const LONGEST_SECOND_THOUGHT = 60;
 
 const lineSides = remembered(({ text }: Line) =>
   (OFFERS_BOTH.test(text) ? [] : findSides(text)).map((mention) => ({
     ...mention,
-    denied: /\bnot (?:the |my |your |his |her )?$/i.test(
+    denied: (PATIENTS_SIDE.test(text) ? NOT_THEIRS : NOT_THIS).test(
       text.slice(0, mention.start),
     ),
     settles: SETTLING.test(text),
   })),
 );
+
+/** "It's the other one" settles on the opposite of the one side just named. */
+function otherSide(lines: Line[], index: number): SpokenSide[] {
+  if (!THE_OTHER.test(lines[index]?.text ?? '')) return [];
+  const [said, ...more] = lines
+    .slice(Math.max(0, index - 3), index)
+    .flatMap(lineSides);
+  if (
+    !said ||
+    said.denied ||
+    said.side === 'bilateral' ||
+    more.some(({ side }) => side !== said.side)
+  )
+    return [];
+  const side = said.side === 'left' ? 'right' : 'left';
+  return [{ ...said, side, start: 0, end: 0, settles: true }];
+}
 
 function isTakenBack(
   said: SpokenSide,
@@ -34,7 +59,11 @@ function isTakenBack(
   if ([said, ...later].some(({ side, denied }) => denied && side === said.side))
     return true;
   const settled = later.findLast(({ settles }) => settles);
-  if (settled && settled.side !== said.side && !/\bother\b/i.test(talk))
+  if (
+    settled &&
+    settled.side !== said.side &&
+    (settled.start === settled.end || !/\bother\b/i.test(talk))
+  )
     return true;
   const [next] = later;
   if (!next || next.side === said.side || next.denied) return false;
@@ -43,7 +72,9 @@ function isTakenBack(
   return (
     isSamePart &&
     gap.length < LONGEST_SECOND_THOUGHT &&
-    SECOND_THOUGHT.test(gap)
+    (SECOND_THOUGHT.test(gap) ||
+      (QUOTED.test(talk.slice(0, said.start)) &&
+        /\b(?:but|it's|wrong)\b/i.test(gap)))
   );
 }
 
@@ -51,10 +82,10 @@ function isTakenBack(
 export function standingSides(lines: Line[], span: Span): SpokenSide[] {
   const talk = textIn(lines, span);
   let offset = 0;
-  const sides = linesIn(lines, span).flatMap(([, line]) => {
+  const sides = linesIn(lines, span).flatMap(([index, line]) => {
     const from = offset;
     offset += line.text.length + 1;
-    return lineSides(line).map((it) => ({
+    return [...lineSides(line), ...otherSide(lines, index)].map((it) => ({
       ...it,
       start: it.start + from,
       end: it.end + from,

@@ -18,6 +18,7 @@ export type Stance =
   | 'absent'
   | 'maybeAbsent'
   | 'unanswered'
+  | 'echoed'
   | 'hypothetical'
   | 'unclear';
 
@@ -38,6 +39,10 @@ const OPEN_QUESTION =
 /** "Just chills" denies a fever; "just at night" does not. */
 const ONLY_ANOTHER =
   /^\W*(?:just|only) (?!(?:when|if|at|in|on|from|with|after|a (?:little|bit)|once|sometimes)\b)/i;
+const SUPPOSED =
+  /(?:\bwould|'d|'ll) (?:say|tell you|call it|expect)\b|\bask(?:s|ed|ing) (?:me )?about\b/i;
+const LAUGHS_OFF =
+  /^\W*(?:ha+h?|me\?|are you kidding|not (?:me|once|a bit))(?!\w)/i;
 const SINGLED_OUT =
   /\b(?:just|only|but|except|(?:i|s?he) (?:did|do|does)(?!n| not))\b[^,]*$/i;
 
@@ -88,7 +93,8 @@ function answered(
   const [lead, rest] = [asking.text.slice(0, start), asking.text.slice(start)];
   // "Breathing okay?" and "No fever?" may be answered the other way round.
   if (OPEN_QUESTION.test(lead) || ALL_WELL.test(rest)) return ['maybeAbsent'];
-  const isFlatNo = isNo(answer) && !QUALIFIED.test(answer);
+  const isFlatNo =
+    isNo(answer) && !QUALIFIED.test(answer.replace(/\bbut no\b/i, ''));
   if (NEGATIVE.test(lead)) return [isFlatNo ? 'absent' : 'maybeAbsent'];
 
   const echoes = occurrences(term, lines, span);
@@ -114,6 +120,25 @@ function answered(
   ];
 }
 
+/** "Fever? God, no." Saying the question back is no answer to it. */
+function isEcho(
+  term: Term,
+  lines: Line[],
+  { index, start, end }: Occurrence,
+): boolean {
+  const [question, line] = [lines[index - 1], lines[index]];
+  if (!question || !line || start > 0 || question.role === line.role)
+    return false;
+  const answer = answerText(lines, index - 1).slice(end);
+  return (
+    /^[,?]/.test(answer) &&
+    !isYes(answer) &&
+    (PLAIN_NO.test(answer) || LAUGHS_OFF.test(answer)) &&
+    occurrences(term, lines, { first: Math.max(0, index - 2), last: index - 1 })
+      .length > 0
+  );
+}
+
 export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
   const { text = '', role } = lines[at.index] ?? {};
   const { asked, negated, conditional, uncertain } = contextAt(
@@ -122,6 +147,8 @@ export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
     at.end,
   );
   if (asked) return answered(term, lines, at);
+  if (isEcho(term, lines, at)) return ['echoed'];
+  if (/^\w*,? (?:yes|yeah)\b/i.test(text.slice(at.end))) return ['present'];
   const isPunctuated = /[.?!]$/.test(text);
   if (negated && at.named)
     return isPunctuated ? ['absent'] : ['absent', 'unclear'];
@@ -132,7 +159,10 @@ export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
   // The recogniser often ends a question with a full stop, or with nothing.
   const mayAsk =
     role !== 'patient' && (!isPunctuated || isNo(answerText(lines, at.index)));
-  const stated = at.named && !mayAsk && !uncertain ? 'present' : 'unclear';
+  const stated =
+    at.named && !mayAsk && !uncertain && !SUPPOSED.test(text.slice(0, at.start))
+      ? 'present'
+      : 'unclear';
   return [
     conditional ? 'hypothetical' : stated,
     ...(mayAsk ? answered(term, lines, at) : []),

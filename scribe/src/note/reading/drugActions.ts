@@ -153,6 +153,10 @@ function verbFor(
     );
   const isLimited =
     last.verb === 'avoid' ||
+    (last.verb === 'declined' &&
+      /^ (?:with|before) (?:food|milk|meals|alcohol)/.test(
+        clause.slice(drug.end),
+      )) ||
     (last.verb === 'past' && /\b(?:never|not)\b/i.test(lead));
   if (isLimited && isOfTiming) return 'mentioned';
   const isNewDose =

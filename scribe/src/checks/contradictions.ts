@@ -1,0 +1,67 @@
+import type { Claim } from './claim';
+import { contextAt } from './context';
+import { ideasOf, SYMPTOMS, termsIn, type Term } from './terms';
+
+/** A denial of what is so now can stand beside what was so earlier. */
+const NOT_NOW =
+  /\b(?:had|was|were|initial\w*|resolved|ago|last|once|episode|prior|when|if|worri\w+)\b/i;
+const GENERAL = /^(?:diseas|problem|issu|condit)/;
+
+function symptomsIn({ kind, text, doubt }: Claim): Term[] {
+  if (doubt || kind !== 'story' || NOT_NOW.test(text)) return [];
+  return termsIn(text, ...SYMPTOMS).flatMap(({ term, start, end }) => {
+    const held = contextAt(text, start, end);
+    return term.name === 'pain' || Object.values(held).some(Boolean)
+      ? []
+      : term;
+  });
+}
+
+/** A symptom that is denied outright, with no word of where or when. */
+function deniedSymptom(
+  { kind, text }: Claim,
+  present: Term[],
+): string | undefined {
+  if (
+    kind !== 'negative' ||
+    /\b(?:at|in|with|when|while|on|after|since|elsewhere|today|now)\b/.test(
+      text,
+    )
+  )
+    return undefined;
+  return termsIn(text, ...SYMPTOMS).find(
+    ({ term, start, end }) =>
+      present.includes(term) &&
+      /(?:Denies|,|or) $/.test(text.slice(0, start)) &&
+      /^(?:[,.]| or)/.test(text.slice(end)),
+  )?.term.name;
+}
+
+function deniedInFamily(claim: Claim, claims: Claim[]): string | undefined {
+  const denied = /^No family history of ((?!other )[\w ]+)\.$/.exec(
+    claim.text,
+  )?.[1];
+  const ideas = [...ideasOf(denied ?? '')].filter(
+    (idea) => !GENERAL.test(idea),
+  );
+  const isAffirmed =
+    ideas.length > 0 &&
+    claims.some(
+      ({ kind, text }) =>
+        kind === 'family' &&
+        !/\bno\b/i.test(text) &&
+        ideas.every((idea) => text.toLowerCase().includes(idea)),
+    );
+  return isAffirmed ? denied : undefined;
+}
+
+/** A denial of what the note also affirms is marked. */
+export function withContradictionsMarked(claims: Claim[]): Claim[] {
+  const present = claims.flatMap(symptomsIn);
+  return claims.map((claim) => {
+    const name = deniedSymptom(claim, present) ?? deniedInFamily(claim, claims);
+    return name && !claim.doubt && !claim.corrects
+      ? { ...claim, doubt: `The note also has ${name} as present.` }
+      : claim;
+  });
+}

@@ -1,0 +1,48 @@
+import type { Line } from '../findings/finding';
+import type { Claim } from './claim';
+import { findSides } from './sides';
+import { around, lineTerms, linesIn } from './talk/passage';
+import { termsIn } from './terms';
+import { capitalised } from './words';
+
+/** Diseases of one place, whose names do not say which. */
+const LOCAL =
+  /^(?:cellulitis|abscess|(?:osteo)?arthritis|bursitis|tend[io]nitis|sprain|strain|fracture|contusion|laceration)$/i;
+const UNAFFECTED =
+  /\b(?:no|denies|normal|fine|good|resolved|last (?:year|month))\b/i;
+const REACH = 12;
+
+/** "Cellulitis" is named for its place, when the visit was about just one. */
+export function withPlacesNamed(claims: Claim[], lines: Line[]): Claim[] {
+  const named = claims.find(({ problem }) => LOCAL.test(problem ?? ''));
+  if (!named?.problem) return claims;
+  const [place, ...others] = claims
+    .filter(
+      ({ kind, doubt }) => !doubt && ['reason', 'story', 'exam'].includes(kind),
+    )
+    .flatMap(({ text }) => text.split(/[;,]/))
+    .filter((text) => !UNAFFECTED.test(text))
+    .flatMap(findSides)
+    .filter(({ site }) => site);
+  if (
+    !place ||
+    others.some(({ side, site }) => side !== place.side || site !== place.site)
+  )
+    return claims;
+  const isOnlyProblem = claims.every(
+    ({ kind, problem }) =>
+      kind !== 'diagnosis' ||
+      problem === named.problem ||
+      termsIn(problem ?? '', 'chronic condition').length > 0,
+  );
+  const isNear = linesIn(lines, around(named, REACH, 0)).some(([, line]) =>
+    lineTerms(line).some(({ term }) => term.name === place.site),
+  );
+  if (!isOnlyProblem || !isNear) return claims;
+  const problem = capitalised(
+    `${place.side} ${place.site} ${named.problem.toLowerCase()}`,
+  );
+  return claims.map((claim) =>
+    claim.problem === named.problem ? { ...claim, problem } : claim,
+  );
+}

@@ -1,0 +1,31 @@
+import { findSides } from '../sides';
+import { around, only, textIn } from '../talk/passage';
+import { standingSides } from '../talk/spokenSides';
+import { recovered, type Recovery } from './recovered';
+
+const PAIRED_PART =
+  /\b(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)\b/gi;
+const REACH = 5;
+
+/** "Which ear?" "The right." The side is kept though it stood alone. */
+export const recoverSide: Recovery = ({ lines, index, claims }) => {
+  const [said] = standingSides(lines, only(index));
+  if (!said?.settles) return [];
+  const stands =
+    standingSides(lines, around(only(index), 0, REACH))[0]?.side === said.side;
+  const isCharted = claims.some(({ problem, text }) =>
+    findSides(`${problem ?? ''}. ${text}`).some(
+      ({ side, site }) => site && side === said.side,
+    ),
+  );
+  const span = around(only(index), REACH, 0);
+  const [part, another] = new Set(
+    textIn(lines, span).toLowerCase().match(PAIRED_PART),
+  );
+  const isOfHandedness = /\b(?:dominant|write|handed)\b/i.test(
+    textIn(lines, span),
+  );
+  return stands && !isCharted && part && !another && !isOfHandedness
+    ? [recovered('story', `Symptoms are in the ${said.side} ${part}.`, span)]
+    : [];
+};

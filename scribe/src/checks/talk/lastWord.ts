@@ -1,0 +1,104 @@
+import type { DrugMention } from '../../drugs/lexicon';
+import type { Line } from '../../findings/finding';
+import { isOnlyPossible } from './spokenDrugs';
+import { isSameSubject, remarksIn, threadOf, type Remark } from './threads';
+
+export interface LastWord {
+  fate: 'ended' | 'goesOn';
+  remark: Remark;
+}
+
+/** In these patterns "@" stands for the drug, by its name or by a pronoun. */
+const ENDS = new RegExp(
+  [
+    String.raw`\b(?:stop\w*|discontinu\w+|quit\w*|ditch\w*|toss\w*|scrap\w*|cancel\w*|retir\w+|rid of|(?:done|finished|through) with|no more(?: of)?|(?:cross|strike|scratch|c[ao]me|coming|been|went|got|get|you|me|him|her|myself|i'm|s?he's) off(?: of)?|(?:thr[eo]w\w*|cut) (?:out|away)|ga?i?ve up(?: on)?|(?:good)?bye to|the (?:end|last) of|your last)(?: taking| using)? @`,
+    String.raw`\b(?:thr[eo]w\w*|put|cross|cut) @ (?:out|away|off|in the (?:trash|garbage|bin))`,
+    String.raw`@(?:'s| is| are| was) (?:history|done|finished|over with|an? no\b|out\b(?! of))`,
+    String.raw`@(?:'s| is)? off the table`,
+    String.raw`@ (?:(?:has|have|needs?|got) to|can|must|should) (?:stop|retire|go(?=\W*$|,))`,
+    String.raw`@ (?:stops|ends|goes in the (?:trash|garbage|bin))`,
+    String.raw`(?:n't|\bnot) (?:take|taking|use|using|on|need) @ any ?more`,
+  ].join('|'),
+  'i',
+);
+const GOES_ON =
+  /\b(?:continu|stay|keep|stick|same|still|unchanged|(?:as|like) (?:it is|is|usual|before|always|ever)|resum|restart|carry on|back on|again|refill|leave)|(?:n't|\bnot|\bno) (?:\w+ )?(?:touch|chang|mess)/i;
+const NOT_MEANT =
+  /(?:\b(?:not|never|no need|before|when|whenever|once|until|after|want\w*|wish|like|love|tr(?:y|ied)|almost|nearly|about|thought)\b|n't)(?! you)[^,]*$/i;
+const FOR_A_TIME =
+  /^[^,]*\b(?:if|when|once|until|after|before|for (?:a|\d)|in \d|sometimes|in (?:the|my) (?!trash|garbage|bin|spring|summer|fall|winter|hospital)\w+)\b/i;
+const BLAMES =
+  /\b(?:from|since|because of|due to|caused by|effects? of|blame) (?:starting )?@|@(?:'s| is| was| can| could| may)?(?: \w+){0,2} (?:culprit|caus\w+|to blame|behind|doing (?:this|that|it)|does (?:this|that))/i;
+const PRONOUN =
+  /\b(?:(?:that|this|those) (?:one|pill|medicine|medication|stuff|bottle)s?|it|that|those|them)\b/gi;
+const NEARBY = 3;
+
+function withDrugAsSign({ text, distance, about }: Remark): string {
+  const names = about.flatMap(({ drug }) =>
+    distance ? [] : (drug?.spoken ?? []),
+  );
+  return names
+    .reduce((words, name) => words.replace(name, '@'), text)
+    .replace(/\b(?:the|your|my|his|her|that) (?:\w+ )??@/gi, (named) =>
+      /\b(?:last|end)\b/.test(named) ? named : '@',
+    );
+}
+
+function fateIn(remark: Remark): LastWord['fate'] | undefined {
+  const named = withDrugAsSign(remark);
+  // A pronoun that comes before the name is of something else.
+  const words = named.replace(PRONOUN, (pronoun, at: number) =>
+    at > named.indexOf('@') ? '@' : pronoun,
+  );
+  const ending = ENDS.exec(words);
+  if (!ending) return GOES_ON.test(words) ? 'goesOn' : undefined;
+  const rest = words.slice(ending.index + ending[0].length);
+  const isMeant =
+    !NOT_MEANT.test(words.slice(0, ending.index)) &&
+    !isOnlyPossible(words, ending.index) &&
+    !FOR_A_TIME.test(rest);
+  return isMeant && !GOES_ON.test(rest) ? 'ended' : 'goesOn';
+}
+
+function statementsOn(drug: DrugMention, lines: Line[]): Remark[] {
+  return threadOf(drug, lines).filter(
+    ({ asked, strayed, distance, about }) =>
+      !asked &&
+      !strayed &&
+      distance <= NEARBY &&
+      about.some((subject) => subject.drug?.name === drug.name),
+  );
+}
+
+/** Whether the drug goes on, by the last thing that anyone said about that. */
+export function lastWordOn(
+  drug: DrugMention,
+  lines: Line[],
+): LastWord | undefined {
+  const word = statementsOn(drug, lines)
+    .flatMap((remark) => {
+      const fate = fateIn(remark);
+      return fate ? { fate, remark } : [];
+    })
+    .at(-1);
+  // What is said later of several drugs at once cannot be read, and may undo it.
+  const shared = remarksIn(lines).findLast(
+    ({ about, distance, asked }) =>
+      distance === 0 &&
+      !asked &&
+      about.some((it) => it.drug?.name === drug.name) &&
+      about.some((it) => !isSameSubject(it, { ...drug, drug })),
+  );
+  return word && word.remark.index > (shared?.index ?? -1) ? word : undefined;
+}
+
+/** Where someone puts a trouble down to the drug. */
+export function blameOn(drug: DrugMention, lines: Line[]): Remark | undefined {
+  return statementsOn(drug, lines).findLast((remark) => {
+    const words = withDrugAsSign(remark);
+    return (
+      BLAMES.test(words) &&
+      !/\b(?:not|better|improv\w+|good|great)\b|n't/i.test(words)
+    );
+  });
+}
