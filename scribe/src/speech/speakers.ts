@@ -7,7 +7,7 @@ const LEARNING_SENTENCES = 60;
 const REVIEW_EVERY = 40;
 const REMEMBERED = 140;
 /** How much the flow of the talk counts for, beside a whole sentence's sound. */
-const FLOW = 0.05;
+const FLOW = 0.02;
 const FULL_WEIGHT = 20;
 
 interface Labelled extends Spoken {

@@ -38,10 +38,14 @@ function standardise<T extends Voiced>(items: T[]): (Voiced & { item: T })[] {
   }));
 }
 
-function divide<T extends Voiced>(points: T[], axis: Float32Array): [T[], T[]] {
+function divide<T extends Voiced>(
+  points: T[],
+  axis: Float32Array,
+  border: number,
+): [T[], T[]] {
   const sides: [T[], T[]] = [[], []];
   for (const point of points) {
-    sides[dot(point.voice, axis) > 0 ? 0 : 1].push(point);
+    sides[dot(point.voice, axis) > border ? 0 : 1].push(point);
   }
   return sides;
 }
@@ -85,20 +89,24 @@ export function splitVoices<T extends Voiced>(
     const pulls = shaping.map(({ voice, weight }) => weight * dot(voice, axis));
     axis = unit(combine(voicesOf(shaping), pulls));
   }
-  let sides = divide(shaping, axis);
+  // Midway between the centres, since one voice may do nearly all the talking.
+  let border = 0;
+  let sides = divide(shaping, axis, border);
   for (let round = 0; round < MEANS_ROUNDS; round++) {
-    axis = subtract(unit(centre(sides[0])), unit(centre(sides[1])));
-    sides = divide(shaping, axis);
+    const [a, b] = [centre(sides[0]), centre(sides[1])];
+    axis = subtract(a, b);
+    border = (dot(a, axis) + dot(b, axis)) / 2;
+    sides = divide(shaping, axis, border);
   }
   if (sides.some((side) => side.length < least)) return undefined;
-  const [a, b] = divide(points, axis);
+  const [a, b] = divide(points, axis, border);
   return {
     groups: [a.map(({ item }) => item), b.map(({ item }) => item)],
     separation: separationOf(sides),
   };
 }
 
-/** For each of `items`, its cosine with the centre of each group. */
+/** For each of `items`, how near it is to the centre of each group. */
 export function likenesses<T extends Voiced>(
   items: T[],
   groups: T[][],
@@ -106,9 +114,14 @@ export function likenesses<T extends Voiced>(
   const all = standardise([...new Set([...groups.flat(), ...items])]);
   const points = new Map(all.map((point) => [point.item, point]));
   const centres = groups.map((group) =>
-    unit(centre(group.map((item) => points.get(item)!))),
+    centre(group.map((item) => points.get(item)!)),
   );
-  return items.map((item) =>
-    centres.map((middle) => dot(points.get(item)!.voice, middle)),
-  );
+  return items.map((item) => {
+    // A short sentence shows only part of its voice.
+    const shown = Math.min(1, item.weight / (2 * LONG_FRAMES));
+    const { voice } = points.get(item)!;
+    return centres.map(
+      (middle) => dot(voice, middle) - (shown * dot(middle, middle)) / 2,
+    );
+  });
 }
