@@ -122,23 +122,25 @@ function Remarks({ suggestion, onDecide }: Props) {
           <AppText variant="caption" weight={600}>
             {question.text}
           </AppText>
-          {question.choices.map(({ answer, code }) => {
-            const isChosen = origin === 'chosen' && code === suggestion.code;
-            return (
-              <Chip
-                key={code}
-                text={answer}
-                label={t('codes.answer', {
-                  question: question.text,
-                  answer,
-                  code,
-                })}
-                icon={isChosen ? Check : undefined}
-                selected={isChosen}
-                onPress={() => onDecide({ type: 'answer', id, code })}
-              />
-            );
-          })}
+          <Row wrap gap={SPACE.xs}>
+            {question.choices.map(({ answer, code }) => {
+              const isChosen = origin === 'chosen' && code === suggestion.code;
+              return (
+                <Chip
+                  key={code}
+                  text={answer}
+                  label={t('codes.answer', {
+                    question: question.text,
+                    answer,
+                    code,
+                  })}
+                  icon={isChosen ? Check : undefined}
+                  selected={isChosen}
+                  onPress={() => onDecide({ type: 'answer', id, code })}
+                />
+              );
+            })}
+          </Row>
         </Row>
       )}
     </>

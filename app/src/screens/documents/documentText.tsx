@@ -1,11 +1,11 @@
-import { countBlanks, documentBlocks } from '@chartwren/core';
+import { BULLET, countBlanks, documentBlocks } from '@chartwren/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/appText';
 import { IconButton } from '../../components/iconButton';
 import { Pencil } from '../../components/icons';
-import { Column } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { LinkButton } from '../../components/linkButton';
 import { Panel } from '../../components/panel';
 import { PhraseField } from '../../components/phraseField';
@@ -17,6 +17,28 @@ interface Props {
   text: string;
   error: unknown;
   onChange: (text: string) => void;
+}
+
+/** In a list, an item's second line starts under its first word. */
+function BlockText({ text }: { text: string }) {
+  const lines = text.split('\n');
+  if (!lines.every((line) => line.startsWith(BULLET))) {
+    return (
+      <AppText variant="prose" selectable>
+        {text}
+      </AppText>
+    );
+  }
+  return lines.map((line, index) => (
+    <Row key={index} gap={SPACE.xs} style={styles.item}>
+      <AppText variant="prose" tone="inkSoft" aria-hidden>
+        {BULLET}
+      </AppText>
+      <AppText variant="prose" selectable fill>
+        {line.slice(BULLET.length)}
+      </AppText>
+    </Row>
+  ));
 }
 
 /** The document as it will be printed, with a pencil that opens it in place. */
@@ -63,9 +85,7 @@ export function DocumentText({ name, text, error, onChange }: Props) {
               {block.heading}
             </AppText>
           )}
-          <AppText variant="prose" selectable>
-            {block.text}
-          </AppText>
+          <BlockText text={block.text} />
         </Column>
       ))}
     </Panel>
@@ -75,5 +95,6 @@ export function DocumentText({ name, text, error, onChange }: Props) {
 const styles = StyleSheet.create({
   page: { gap: SPACE.lg },
   pencil: { position: 'absolute', top: SPACE.xs, right: SPACE.xs, zIndex: 1 },
+  item: { alignItems: 'flex-start' },
   besidePencil: { paddingRight: SPACE.xl },
 });

@@ -104,13 +104,13 @@ export function SectionCard({
             style={styles.summary}>
             <AppText weight={600}>{name}</AppText>
             {!!section.instruction && (
-              <AppText variant="caption" tone="inkSoft" numberOfLines={3}>
+              <AppText variant="caption" tone="inkSoft" numberOfLines={2}>
                 {section.instruction}
               </AppText>
             )}
           </Touch>
         )}
-        <AppText variant="caption" tone="link" weight={500}>
+        <AppText variant="caption" tone="link">
           {joinCaption(
             describeReading(reading),
             section.override && t('templates.section.chosen'),

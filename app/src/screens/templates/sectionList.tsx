@@ -4,10 +4,10 @@ import {
   type NoteTemplate,
   type TemplateSection,
 } from '@chartwren/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Plus } from '../../components/icons';
@@ -34,7 +34,21 @@ export function SectionList({ sections, errors, onChange, scroller }: Props) {
   const [openKey, setOpenKey] = useState(
     () => sections.find(({ title }) => !title)?.key,
   );
-  const change = (next: TemplateSection[]) => onChange(renumbered(next));
+  const listEnd = useRef(0);
+  const added = useRef<{ key: string; top: number }>(undefined);
+
+  function change(next: TemplateSection[]): void {
+    added.current = undefined;
+    onChange(renumbered(next));
+  }
+
+  /** A section that was just added would lie behind the buttons below. */
+  function showAdded({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    listEnd.current = layout.y + layout.height;
+    if (!added.current || added.current.key !== openKey) return;
+    const y = added.current.top - SPACE.xxxl;
+    scroller.current?.scrollTo({ y, animated: false });
+  }
 
   function move(from: number, to: number): void {
     const section = sections[from];
@@ -67,6 +81,7 @@ export function SectionList({ sections, errors, onChange, scroller }: Props) {
       ...sections,
       { key, title: '', instruction: '', order: sections.length },
     ]);
+    added.current = { key, top: listEnd.current };
   }
 
   return (
@@ -78,36 +93,38 @@ export function SectionList({ sections, errors, onChange, scroller }: Props) {
           most: MOST,
         })}
       />
-      <Sortable.Grid
-        customHandle
-        columns={1}
-        rowGap={SPACE.sm}
-        data={sections}
-        keyExtractor={({ key }) => key}
-        scrollableRef={scroller}
-        overDrag="vertical"
-        activeItemScale={1.02}
-        inactiveItemOpacity={1}
-        dragActivationDelay={0}
-        itemEntering={null}
-        itemExiting={null}
-        onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
-        renderItem={({ item, index }) => (
-          <SectionCard
-            section={item}
-            errors={errors?.[index]}
-            index={index}
-            count={sections.length}
-            open={item.key === openKey || !!errors?.[index]}
-            onOpen={() => setOpenKey(item.key)}
-            onChange={(fields) => edit(item.key, fields)}
-            onMove={(to) => move(index, to)}
-            onRemove={() =>
-              change(sections.filter(({ key }) => key !== item.key))
-            }
-          />
-        )}
-      />
+      <View onLayout={showAdded}>
+        <Sortable.Grid
+          customHandle
+          columns={1}
+          rowGap={SPACE.sm}
+          data={sections}
+          keyExtractor={({ key }) => key}
+          scrollableRef={scroller}
+          overDrag="vertical"
+          activeItemScale={1.02}
+          inactiveItemOpacity={1}
+          dragActivationDelay={0}
+          itemEntering={null}
+          itemExiting={null}
+          onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
+          renderItem={({ item, index }) => (
+            <SectionCard
+              section={item}
+              errors={errors?.[index]}
+              index={index}
+              count={sections.length}
+              open={item.key === openKey || !!errors?.[index]}
+              onOpen={() => setOpenKey(item.key)}
+              onChange={(fields) => edit(item.key, fields)}
+              onMove={(to) => move(index, to)}
+              onRemove={() =>
+                change(sections.filter(({ key }) => key !== item.key))
+              }
+            />
+          )}
+        />
+      </View>
       <PushButton
         small
         kind="soft"
