@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TINTS, type ColourName, type Tone } from '../constants/tokens';
 import { useTheme } from '../constants/useTheme';
@@ -12,14 +13,18 @@ interface Props {
 }
 
 /** Always ornament: the words beside it, or its control's label, are read. */
-export function Icon({ of: Drawing, size = 20, tone = 'ink' }: Props) {
+export const Icon = memo(function Icon({
+  of: Drawing,
+  size = 20,
+  tone = 'ink',
+}: Props) {
   const { colours } = useTheme();
   return (
     <View aria-hidden>
       <Drawing size={size} color={colours[tone]} />
     </View>
   );
-}
+});
 
 export function IconDisc({
   of,

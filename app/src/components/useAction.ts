@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 /**
  * Runs work on the device for a button: `busy` while it lasts, `error` if it
@@ -11,7 +12,7 @@ export function useAction<Args extends unknown[]>(
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
-  function run(...args: Args): void {
+  const run = useLatestCallback((...args: Args): void => {
     if (running.current) return;
     running.current = true;
     setBusy(true);
@@ -22,7 +23,7 @@ export function useAction<Args extends unknown[]>(
         running.current = false;
         setBusy(false);
       });
-  }
+  });
 
   return { run, busy, error, reset: () => setError(null) };
 }

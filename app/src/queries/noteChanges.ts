@@ -1,6 +1,7 @@
 import {
   applyNoteChange,
   markedSentences,
+  type Note,
   type NoteChange,
   type NoteSection,
 } from '@chartwren/core';
@@ -9,6 +10,17 @@ import { CANCELLED_BY_EDIT, defineVisitOperation } from './visitOperation';
 import { shownVisit } from './visits';
 
 export type SectionEdit = Extract<NoteChange, { type: 'editSection' }>;
+
+const applied = new WeakMap<NoteChange, { before: Note; after: Note }>();
+
+/** The open note and each list of visits all replay the same queued change. */
+function appliedOnce(before: Note, change: NoteChange): Note {
+  const known = applied.get(change);
+  if (known?.before === before) return known.after;
+  const after = applyNoteChange(before, change);
+  applied.set(change, { before, after });
+  return after;
+}
 
 export const queueNoteChange = defineVisitOperation('changeNote', {
   cancels: CANCELLED_BY_EDIT,
@@ -21,7 +33,7 @@ export const queueNoteChange = defineVisitOperation('changeNote', {
       : undefined,
   replay(visit, { body }) {
     if (!visit.note) return visit;
-    const note = applyNoteChange(visit.note, body);
+    const note = appliedOnce(visit.note, body);
     return { ...visit, note, toCheck: markedSentences(note).length };
   },
 });

@@ -1,5 +1,6 @@
 import {
   ChartwrenError,
+  ROUTES,
   visitDetailSchema,
   type RouteInput,
   type RouteName,
@@ -32,6 +33,13 @@ const replays = new Map<RouteName, Replay>();
 /** Grows as operations are defined. Edits name it as what they cancel. */
 export const CANCELLED_BY_EDIT: RouteName[] = [];
 
+/** The client has checked the reply, and hours of transcript are slow to check. */
+function visitIn(route: RouteName, reply: unknown): VisitDetail | undefined {
+  return ROUTES[route].reply === visitDetailSchema
+    ? (reply as VisitDetail)
+    : visitDetailSchema.safeParse(reply).data;
+}
+
 /** A queued write to a visit, which every screen shows as if it were done. */
 export function defineVisitOperation<N extends RouteName>(
   route: N,
@@ -46,7 +54,7 @@ export function defineVisitOperation<N extends RouteName>(
     ...rules,
     lane,
     onSent(reply, input) {
-      const visit = visitDetailSchema.safeParse(reply).data;
+      const visit = visitIn(route, reply);
       if (visit) storeVisit(visit);
       rules.onSent?.(reply, input);
     },

@@ -1,5 +1,9 @@
-import { CODE_KINDS, type CodeEntry, type VisitDetail } from '@chartwren/core';
-import { Fragment, useState } from 'react';
+import {
+  CODE_KINDS,
+  type CodeEntry,
+  type CodeSuggestion,
+} from '@chartwren/core';
+import { Fragment, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/appText';
 import { ErrorNotice } from '../../components/errorNotice';
@@ -17,15 +21,23 @@ import { Coverage } from './coverage';
 import { useDecide } from './useDecide';
 
 interface Props {
-  visit: VisitDetail;
+  visitId: string;
+  codes: CodeSuggestion[];
+  /** The day of the visit, on which its codes must be valid. */
+  date: string;
   editable: boolean;
 }
 
-export function CodesPanel({ visit, editable }: Props) {
+export const CodesPanel = memo(function CodesPanel({
+  visitId,
+  codes,
+  date,
+  editable,
+}: Props) {
   const { t } = useTranslation();
   const online = useOnline();
   const [searching, setSearching] = useState(false);
-  const { onDecide, error } = useDecide(visit.id);
+  const { onDecide, error } = useDecide(visitId);
 
   function add(entry: CodeEntry) {
     setSearching(false);
@@ -38,20 +50,20 @@ export function CodesPanel({ visit, editable }: Props) {
     <>
       <SectionHeading title={t('codes.title')} caption={t('codes.caption')} />
       <ErrorNotice title={t('codes.notSaved')} error={error} />
-      {visit.codes.length === 0 && (
+      {codes.length === 0 && (
         <Panel>
           <AppText tone="inkSoft">{t('codes.empty')}</AppText>
         </Panel>
       )}
       {Object.values(CODE_KINDS).map((kind) => {
-        const codes = visit.codes.filter((code) => code.kind === kind);
-        if (codes.length === 0) return null;
+        const ofKind = codes.filter((code) => code.kind === kind);
+        if (ofKind.length === 0) return null;
         return (
           <Panel key={kind}>
             <AppText variant="caption" weight={600} tone="inkSoft">
               {t(`codes.kinds.${kind}`)}
             </AppText>
-            {codes.map((code, at) => (
+            {ofKind.map((code, at) => (
               <Fragment key={code.id}>
                 {at > 0 && <Divider />}
                 <CodeRow
@@ -74,16 +86,16 @@ export function CodesPanel({ visit, editable }: Props) {
             onPress={() => setSearching(true)}
           />
           {!online && <Hint icon={WifiOff} text={t('codes.search.offline')} />}
-          <Coverage date={visit.localDate} />
+          <Coverage date={date} />
         </>
       )}
       {editable && searching && (
         <CodeSearchSheet
-          date={visit.localDate}
+          date={date}
           onAdd={add}
           onClose={() => setSearching(false)}
         />
       )}
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
-import type { VisitDetail } from '@chartwren/core';
+import type { Insight } from '@chartwren/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/appText';
 import { ErrorNotice } from '../../components/errorNotice';
@@ -8,9 +9,19 @@ import { SectionHeading } from '../../components/sectionHeading';
 import { InsightCard } from './insightCard';
 import { useDecide } from './useDecide';
 
-export function InsightsPanel({ visit }: { visit: VisitDetail }) {
+interface Props {
+  visitId: string;
+  insights: Insight[];
+  readOnly: boolean;
+}
+
+export const InsightsPanel = memo(function InsightsPanel({
+  visitId,
+  insights,
+  readOnly,
+}: Props) {
   const { t } = useTranslation();
-  const { onDecide, error } = useDecide(visit.id);
+  const { onDecide, error } = useDecide(visitId);
   return (
     <>
       <SectionHeading
@@ -18,7 +29,7 @@ export function InsightsPanel({ visit }: { visit: VisitDetail }) {
         caption={t('insights.caption')}
       />
       <ErrorNotice title={t('codes.notSaved')} error={error} />
-      {visit.insights.length === 0 && (
+      {insights.length === 0 && (
         <Panel>
           <Column>
             <AppText weight={600}>{t('insights.empty')}</AppText>
@@ -28,13 +39,13 @@ export function InsightsPanel({ visit }: { visit: VisitDetail }) {
           </Column>
         </Panel>
       )}
-      {visit.insights.map((insight) => (
+      {insights.map((insight) => (
         <InsightCard
           key={insight.id}
           insight={insight}
-          onDecide={visit.status === 'synced' ? undefined : onDecide}
+          onDecide={readOnly ? undefined : onDecide}
         />
       ))}
     </>
   );
-}
+});

@@ -2,11 +2,11 @@ import {
   documentKindSchema,
   type DocumentKind,
   type LetterDetails,
-  type VisitDetail,
 } from '@chartwren/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import {
   BriefcaseBusiness,
   Check,
@@ -18,7 +18,7 @@ import { Column } from '../../components/layout';
 import { ListRow } from '../../components/listRow';
 import { Loadable } from '../../components/loadable';
 import { SectionHeading } from '../../components/sectionHeading';
-import { Tag, type TagProps } from '../../components/tag';
+import { Tag } from '../../components/tag';
 import { SPACE } from '../../constants/tokens';
 import { usePaperwork } from '../../queries/documents';
 import { saveSectionDrafts } from '../../queries/sectionDraft';
@@ -32,48 +32,68 @@ const ICONS = {
   absence: BriefcaseBusiness,
 };
 
-export function DocumentsPanel({
-  visit: { id, note },
-}: {
-  visit: VisitDetail;
-}) {
+const STATES = {
+  written: { tone: 'good', icon: Check },
+  outdated: { tone: 'warn', icon: TriangleAlert },
+} as const;
+
+interface RowProps {
+  kind: DocumentKind;
+  state?: keyof typeof STATES;
+  onPress: (kind: DocumentKind) => void;
+}
+
+const DocumentRow = memo(function DocumentRow({
+  kind,
+  state,
+  onPress,
+}: RowProps) {
+  const { t } = useTranslation();
+  const title = t(`documents.kinds.${kind}`);
+  const tag = state && { ...STATES[state], text: t(`documents.${state}`) };
+  return (
+    <ListRow
+      icon={ICONS[kind]}
+      title={title}
+      caption={t(`documents.hints.${kind}`)}
+      label={joinCaption(title, tag?.text)}
+      tag={tag && <Tag {...tag} />}
+      onPress={() => onPress(kind)}
+    />
+  );
+});
+
+interface Props {
+  visitId: string;
+  noteRevision: number;
+}
+
+export const DocumentsPanel = memo(function DocumentsPanel({
+  visitId,
+  noteRevision,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const paperwork = usePaperwork(id, note?.revision);
+  const paperwork = usePaperwork(visitId, noteRevision);
   const [addressing, setAddressing] = useState(false);
 
-  function statusOf(kind: DocumentKind): TagProps | undefined {
+  function stateOf(kind: DocumentKind): RowProps['state'] {
     const written = paperwork.data?.documents.find(
       (each) => each.kind === kind,
     );
     if (!written) return undefined;
-    return written.noteRevision === note?.revision
-      ? { tone: 'good', icon: Check, text: t('documents.written') }
-      : { tone: 'warn', icon: TriangleAlert, text: t('documents.outdated') };
+    return written.noteRevision === noteRevision ? 'written' : 'outdated';
   }
 
   async function open(kind: DocumentKind, details?: LetterDetails) {
     await saveSectionDrafts();
-    navigation.navigate('Document', { visitId: id, kind, details });
+    navigation.navigate('Document', { visitId, kind, details });
   }
 
-  function row(kind: DocumentKind) {
-    const status = statusOf(kind);
-    const title = t(`documents.kinds.${kind}`);
-    return (
-      <ListRow
-        key={kind}
-        icon={ICONS[kind]}
-        title={title}
-        caption={t(`documents.hints.${kind}`)}
-        label={joinCaption(title, status?.text)}
-        tag={status && <Tag {...status} />}
-        onPress={() =>
-          kind === 'referral' && !status ? setAddressing(true) : void open(kind)
-        }
-      />
-    );
-  }
+  const choose = useLatestCallback((kind: DocumentKind) => {
+    if (kind === 'referral' && !stateOf(kind)) setAddressing(true);
+    else void open(kind);
+  });
 
   return (
     <>
@@ -85,9 +105,16 @@ export function DocumentsPanel({
         {({ todos }) => (
           <>
             <Column gap={SPACE.sm}>
-              {documentKindSchema.options.map(row)}
+              {documentKindSchema.options.map((kind) => (
+                <DocumentRow
+                  key={kind}
+                  kind={kind}
+                  state={stateOf(kind)}
+                  onPress={choose}
+                />
+              ))}
             </Column>
-            <TodoList visitId={id} todos={todos} />
+            <TodoList visitId={visitId} todos={todos} />
           </>
         )}
       </Loadable>
@@ -99,4 +126,4 @@ export function DocumentsPanel({
       )}
     </>
   );
-}
+});

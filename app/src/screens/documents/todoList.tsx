@@ -1,4 +1,5 @@
 import type { Todo } from '@chartwren/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/appText';
 import { CheckRow } from '../../components/checkRow';
@@ -9,7 +10,7 @@ import { useAction } from '../../components/useAction';
 import { tickTodo } from '../../queries/documents';
 import { joinCaption } from '../../utils/format';
 
-export function TodoList({
+export const TodoList = memo(function TodoList({
   visitId,
   todos,
 }: {
@@ -48,4 +49,4 @@ export function TodoList({
       </Column>
     </Panel>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { listNameSchema, type ListEdit, type ListName } from '@chartwren/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/appText';
@@ -11,21 +11,32 @@ import { Panel } from '../../../components/panel';
 import { SPACE } from '../../../constants/tokens';
 import { useTheme } from '../../../constants/useTheme';
 import { ListItemSheet } from './listItemSheet';
-import type { Review } from './useReview';
+import type { Review, ReviewControls } from './useReview';
 
-interface ListProps {
-  review: Review;
+/** An item of a list, or a new one. */
+interface Entry {
   list: ListName;
-  /** Opens an item, or a new one. */
-  onOpen: (item?: string) => void;
+  item?: string;
 }
 
-function ChartList({ review, list, onOpen }: ListProps) {
+interface ListProps {
+  review: ReviewControls;
+  list: ListName;
+  items: string[];
+  stopped?: string[];
+  onOpen: (entry: Entry) => void;
+}
+
+const ChartList = memo(function ChartList({
+  review,
+  list,
+  items,
+  stopped = [],
+  onOpen,
+}: ListProps) {
   const { t } = useTranslation();
   const { wide } = useTheme();
-  const { note, editable } = review;
-  const items = note[list];
-  const stopped = list === 'medications' ? note.stoppedMedications : [];
+  const { editable } = review;
   const remove = (item: string) => {
     const edit: ListEdit = { list, item, action: 'remove' };
     review.change({ type: 'editLists', edits: [edit] });
@@ -42,7 +53,7 @@ function ChartList({ review, list, onOpen }: ListProps) {
             icon={Plus}
             text={t('common.add')}
             label={t(`review.lists.${list}.add`)}
-            onPress={() => onOpen()}
+            onPress={() => onOpen({ list })}
           />
         )}
       </Row>
@@ -52,7 +63,7 @@ function ChartList({ review, list, onOpen }: ListProps) {
             key={item}
             text={item}
             label={t('common.editNamed', { name: item })}
-            onPress={editable ? () => onOpen(item) : undefined}
+            onPress={editable ? () => onOpen({ list, item }) : undefined}
             onRemove={editable ? () => remove(item) : undefined}
           />
         ))}
@@ -67,20 +78,25 @@ function ChartList({ review, list, onOpen }: ListProps) {
       )}
     </View>
   );
-}
+});
 
 export function ChartLists({ review }: { review: Review }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<{ list: ListName; item?: string }>();
+  const [open, setOpen] = useState<Entry>();
+  const { note } = review;
   return (
     <Panel title={t('review.lists.title')} style={styles.panel}>
       <View style={styles.lists}>
         {listNameSchema.options.map((list) => (
           <ChartList
             key={list}
-            review={review}
+            review={review.controls}
             list={list}
-            onOpen={(item) => setOpen({ list, item })}
+            items={note[list]}
+            stopped={
+              list === 'medications' ? note.stoppedMedications : undefined
+            }
+            onOpen={setOpen}
           />
         ))}
       </View>

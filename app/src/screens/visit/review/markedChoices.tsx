@@ -6,10 +6,10 @@ import { Check, Pencil, Trash2 } from '../../../components/icons';
 import { Row } from '../../../components/layout';
 import { PushButton } from '../../../components/pushButton';
 import { useTheme } from '../../../constants/useTheme';
-import type { Review } from './useReview';
+import type { ReviewControls } from './useReview';
 
 export interface MarkedProps {
-  review: Review;
+  review: ReviewControls;
   marked: MarkedSentence;
 }
 

@@ -1,12 +1,10 @@
 import { markedSentences, type Note, type Utterance } from '@chartwren/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionDock } from '../../../components/actionDock';
 import { Column, Content } from '../../../components/layout';
 import { Page } from '../../../components/screen';
-import { Segments } from '../../../components/segments';
 import { TopBar } from '../../../components/topBar';
 import { SPACE } from '../../../constants/tokens';
 import { useTheme } from '../../../constants/useTheme';
@@ -14,19 +12,19 @@ import type { VisitView } from '../../../queries/visits';
 import { EvidenceContext } from './evidence';
 import { EvidenceSheet } from './evidenceSheet';
 import { MarkedSheet } from './markedSheet';
+import { PartSegments } from './partSegments';
 import { ReviewDock } from './reviewDock';
 import { ReviewPanels } from './reviewPanels';
 import { TranscriptList } from './transcriptList';
 import { TranscriptPane } from './transcriptPane';
 import { useReview } from './useReview';
 import { useReviewBar } from './useReviewBar';
-import { useReviewScroll, type Part } from './useReviewScroll';
+import { useReviewScroll } from './useReviewScroll';
 
 const NO_LINES: Utterance[] = [];
 
 /** A note with all that belongs to it: one scroll, or two panes when wide. */
 export function NoteDesk({ visit, note }: { visit: VisitView; note: Note }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { colours, twoPanes, largeText } = useTheme();
   const review = useReview(visit, note);
@@ -58,25 +56,13 @@ export function NoteDesk({ visit, note }: { visit: VisitView; note: Note }) {
     else void scroll.list.current?.scrollToIndex({ index, animated: false });
   }
 
-  const segment = (value: Part, count?: number) => ({
-    value,
-    count,
-    text: t(`review.parts.${value}`),
-  });
   const segments = (
-    <Content style={[styles.segments, twoPanes && styles.underBar]}>
-      <Segments
-        label={t('review.parts.label')}
-        options={[
-          segment('note'),
-          segment('codes', visit.codes.length),
-          segment('insights', visit.insights.length),
-          ...(twoPanes ? [] : [segment('transcript')]),
-        ]}
-        value={scroll.part}
-        onChange={scroll.jumpTo}
-      />
-    </Content>
+    <PartSegments
+      codes={visit.codes.length}
+      insights={visit.insights.length}
+      value={scroll.part}
+      onChange={scroll.jumpTo}
+    />
   );
   const ruled = { backgroundColor: colours.card, borderColor: colours.line };
 
@@ -138,6 +124,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   panes: { flex: 1, flexDirection: 'row' },
-  segments: { paddingBottom: SPACE.sm },
-  underBar: { paddingTop: SPACE.lg },
 });

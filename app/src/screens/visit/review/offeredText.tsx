@@ -6,12 +6,12 @@ import { Row } from '../../../components/layout';
 import { PushButton } from '../../../components/pushButton';
 import { Well } from '../../../components/well';
 import { SectionProse } from './sectionProse';
-import type { Review } from './useReview';
+import type { ReviewControls } from './useReview';
 
 const CHOICES = ['dropOffered', 'takeOffered'] as const;
 
 interface Props {
-  review: Review;
+  review: ReviewControls;
   section: NoteSection;
 }
 

@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { sectionsInOrder } from '@chartwren/core';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Hint } from '../../../components/hint';
 import { Pointer } from '../../../components/icons';
 import { Content } from '../../../components/layout';
@@ -19,10 +20,6 @@ import { SectionCard } from './sectionCard';
 import type { Review } from './useReview';
 import type { Block, ReviewScroll } from './useReviewScroll';
 
-const Codes = memo(CodesPanel);
-const Insights = memo(InsightsPanel);
-const Documents = memo(DocumentsPanel);
-
 interface Props {
   review: Review;
   scroll: ReviewScroll;
@@ -30,19 +27,55 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Everything above the transcript, in order. */
-export function ReviewPanels({ review, scroll, children }: Props) {
+/** Codes, insights and documents, and the heading of the transcript. */
+function AfterNote({ review, scroll }: Props) {
   const { t } = useTranslation();
   const { twoPanes } = useTheme();
-  const { visit, note } = review;
-  // Each autosave changes the visit. The keys that follow it come first.
-  const deferred = useDeferredValue(visit);
-  const shown = review.editor ? deferred : visit;
-  const sections = [...note.sections].sort((a, b) => a.order - b.order);
+  const { visit, note, editable } = review;
   const block = (name: Block) => ({
     onLayout: scroll.measure(name),
     style: styles.block,
   });
+
+  return (
+    <>
+      <Content {...block('codes')}>
+        <CodesPanel
+          visitId={visit.id}
+          codes={visit.codes}
+          date={visit.localDate}
+          editable={editable}
+        />
+      </Content>
+      <Content {...block('insights')}>
+        <InsightsPanel
+          visitId={visit.id}
+          insights={visit.insights}
+          readOnly={visit.status === 'synced'}
+        />
+      </Content>
+      <Content {...block('rest')}>
+        <DocumentsPanel visitId={visit.id} noteRevision={note.revision} />
+      </Content>
+      {!twoPanes && (
+        <Content style={styles.block}>
+          <SectionHeading
+            title={t('review.parts.transcript')}
+            caption={editable ? t('review.transcript.hint') : undefined}
+          />
+        </Content>
+      )}
+    </>
+  );
+}
+
+/** Everything above the transcript, in order. The note is painted first. */
+export function ReviewPanels({ review, scroll, children }: Props) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const notePainted = useDeferredValue(true, false);
+  const { visit, note, editor } = review;
+  const place = review.selection?.place;
 
   return (
     <>
@@ -52,11 +85,15 @@ export function ReviewPanels({ review, scroll, children }: Props) {
           <NoteNotices review={review} />
           <SyncNotice visit={visit} />
           <Hint icon={Pointer} text={t('review.tapHint')} />
-          {sections.map((section) => (
+          {sectionsInOrder(note.sections).map((section) => (
             <SectionCard
               key={section.key}
-              review={review}
+              review={review.controls}
               section={section}
+              editor={editor?.sectionKey === section.key ? editor : undefined}
+              selected={
+                place?.sectionKey === section.key ? place.index : undefined
+              }
               onReveal={scroll.reveal}
             />
           ))}
@@ -65,22 +102,10 @@ export function ReviewPanels({ review, scroll, children }: Props) {
           <ChartLists review={review} />
         </Content>
       </View>
-      <Content {...block('codes')}>
-        <Codes visit={shown} editable={review.editable} />
-      </Content>
-      <Content {...block('insights')}>
-        <Insights visit={shown} />
-      </Content>
-      <Content {...block('rest')}>
-        <Documents visit={shown} />
-      </Content>
-      {!twoPanes && (
-        <Content style={styles.block}>
-          <SectionHeading
-            title={t('review.parts.transcript')}
-            caption={review.editable ? t('review.transcript.hint') : undefined}
-          />
-        </Content>
+      {notePainted ? (
+        <AfterNote review={review} scroll={scroll} />
+      ) : (
+        <View style={{ height }} />
       )}
     </>
   );

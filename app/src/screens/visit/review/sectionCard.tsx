@@ -1,5 +1,5 @@
 import { problemBlocks, type NoteSection } from '@chartwren/core';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { IconButton } from '../../../components/iconButton';
@@ -14,20 +14,30 @@ import { OfferedText } from './offeredText';
 import { SectionEditor } from './sectionEditor';
 import { SectionProse } from './sectionProse';
 import { SourcesSheet } from './sourcesSheet';
-import type { Review } from './useReview';
+import type { ReviewControls, Span } from './useReview';
 
 interface Props {
-  review: Review;
+  review: ReviewControls;
   section: NoteSection;
+  /** Set while this section is being edited. */
+  editor?: { span?: Span };
+  /** The place of its selected sentence. */
+  selected?: number;
   onReveal: (pageY: number) => void;
 }
 
-export function SectionCard({ review, section, onReveal }: Props) {
+export const SectionCard = memo(function SectionCard({
+  review,
+  section,
+  editor,
+  selected,
+  onReveal,
+}: Props) {
   const { t } = useTranslation();
   const { twoPanes } = useTheme();
   const [listingSources, setListingSources] = useState(false);
   const { key: sectionKey, title } = section;
-  const editing = review.editor?.sectionKey === sectionKey;
+  const editing = editor !== undefined;
 
   // Done disappears with its editor, so the keyboard's focus needs a new home.
   const pencil = useRef<View>(null);
@@ -40,16 +50,14 @@ export function SectionCard({ review, section, onReveal }: Props) {
   if (editing) {
     return (
       <SectionEditor
-        visitId={review.visit.id}
+        visitId={review.visitId}
         section={section}
-        span={review.editor?.span}
+        span={editor.span}
         onDone={() => review.closeEditor(() => (pressedDone.current = true))}
       />
     );
   }
 
-  const place = review.selection?.place;
-  const selected = place?.sectionKey === sectionKey ? place.index : undefined;
   const menu: MenuItem[] = [
     {
       text: t('review.section.sources'),
@@ -120,7 +128,7 @@ export function SectionCard({ review, section, onReveal }: Props) {
       )}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { marginRight: -SPACE.md },

@@ -1,6 +1,6 @@
 import type { Utterance } from '@chartwren/core';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { AppText } from '../../../components/appText';
@@ -24,23 +24,29 @@ export function TranscriptList({ review, lines, header, ...list }: Props) {
   const [correcting, setCorrecting] = useState<number>();
   const corrected = correcting === undefined ? undefined : lines[correcting];
 
+  const { selection, editable } = review;
+  const renderLine = useCallback<ListRenderItem<Utterance>>(
+    ({ item, index }) => (
+      <Content style={styles.line}>
+        <TranscriptLine
+          line={item}
+          index={index}
+          source={selection?.evidence.includes(index)}
+          doubted={selection?.sentence?.supported === false}
+          onCorrect={editable ? setCorrecting : undefined}
+        />
+      </Content>
+    ),
+    [selection, editable],
+  );
+
   return (
     <>
       <LongList
         {...list}
         data={lines}
         ListHeaderComponent={header}
-        renderItem={({ item, index }) => (
-          <Content style={styles.line}>
-            <TranscriptLine
-              line={item}
-              index={index}
-              source={review.selection?.evidence.includes(index)}
-              doubted={review.selection?.sentence?.supported === false}
-              onCorrect={review.editable ? setCorrecting : undefined}
-            />
-          </Content>
-        )}
+        renderItem={renderLine}
         ListFooterComponent={
           lines.length > 0 ? (
             <AppText variant="caption" tone="inkSoft" center style={styles.end}>

@@ -4,6 +4,7 @@ import {
   type NoteExport,
   type NotePart,
 } from '@chartwren/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/toast';
 import { useAction } from '../../../components/useAction';
@@ -39,14 +40,17 @@ export function useNoteExport(visitId: string) {
     },
   );
 
-  return {
-    error,
-    copy: (part?: NotePart) =>
-      run(async (source) => {
-        await copyText(exportText(source, part));
-        showToast(t('common.copied'));
-      }),
-    pdf: () =>
-      run((source) => printHtml(exportHtml(source), t('review.pdfTitle'))),
-  };
+  const exporter = useMemo(
+    () => ({
+      copy: (part?: NotePart) =>
+        run(async (source) => {
+          await copyText(exportText(source, part));
+          showToast(t('common.copied'));
+        }),
+      pdf: () =>
+        run((source) => printHtml(exportHtml(source), t('review.pdfTitle'))),
+    }),
+    [run, t],
+  );
+  return { exporter, error };
 }

@@ -5,7 +5,8 @@ import {
   type NoteSection,
   type Sentence,
 } from '@chartwren/core';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAction } from '../../../components/useAction';
 import { changeNote, saveSectionDrafts } from '../../../queries/notes';
 import type { VisitView } from '../../../queries/visits';
@@ -29,6 +30,8 @@ export interface Selection extends Evidence {
   sentence?: Sentence;
 }
 
+type Settlement = 'keepSentence' | 'removeSentence';
+
 /** A selected sentence that has since changed or moved is let go. */
 function current(note: Note, selection?: Selection): Selection | undefined {
   if (!selection?.place) return selection;
@@ -48,22 +51,30 @@ export function useReview(visit: VisitView, note: Note) {
   const [selection, select] = useState<Selection>();
   const [editor, setEditor] = useState<{ sectionKey: string; span?: Span }>();
   const [checkingAll, setCheckingAll] = useState(false);
-  const exporter = useNoteExport(visit.id);
+  const { exporter, error: exportError } = useNoteExport(visit.id);
   const editable = visit.status === 'draft' && !visit.regenerating;
 
   // Typing is saved first. If it cannot be, its editor stays open and says so.
   const afterTyping = useAction(async (work: () => unknown) => {
     if (await saveSectionDrafts()) await work();
   });
-  const change = (made: NoteChange) =>
-    afterTyping.run(() => changeNote(visit.id, made));
+  const change = useLatestCallback((made: NoteChange) =>
+    afterTyping.run(() => changeNote(visit.id, made)),
+  );
+  /** `then` runs once what was typed is saved. */
+  const closeEditor = useLatestCallback((then?: () => unknown) =>
+    afterTyping.run(() => {
+      setEditor(undefined);
+      return then?.();
+    }),
+  );
 
   function deselect() {
     select(undefined);
     setCheckingAll(false);
   }
 
-  function edit(sectionKey: string, index?: number) {
+  const edit = useLatestCallback((sectionKey: string, index?: number) => {
     const section = sectionOf(note, sectionKey);
     const span =
       section && locateSentences(section).find((at) => at.index === index);
@@ -72,49 +83,63 @@ export function useReview(visit: VisitView, note: Note) {
     afterTyping.run(() =>
       requestAnimationFrame(() => setEditor({ sectionKey, span })),
     );
-  }
+  });
 
-  function selectSentence(place: SentencePlace) {
+  const selectSentence = useLatestCallback((place: SentencePlace) => {
     const sentence = sectionOf(note, place.sectionKey)?.sentences[place.index];
     select(
       sentence && { place, title: sentence.text, evidence: sentence.evidence },
     );
-  }
+  });
 
-  function settle(
-    { sectionKey, index }: SentencePlace,
-    type: 'keepSentence' | 'removeSentence',
-  ) {
-    const section = sectionOf(note, sectionKey);
-    select(undefined);
-    if (section)
-      change({ type, sectionKey, index, baseRevision: section.revision });
-  }
+  const settle = useLatestCallback(
+    ({ sectionKey, index }: SentencePlace, type: Settlement) => {
+      const section = sectionOf(note, sectionKey);
+      select(undefined);
+      if (section)
+        change({ type, sectionKey, index, baseRevision: section.revision });
+    },
+  );
+
+  const controls = useMemo(
+    () => ({
+      visitId: visit.id,
+      editable,
+      exporter,
+      select,
+      selectSentence,
+      edit,
+      closeEditor,
+      change,
+      settle,
+    }),
+    [
+      visit.id,
+      editable,
+      exporter,
+      selectSentence,
+      edit,
+      closeEditor,
+      change,
+      settle,
+    ],
+  );
 
   return {
+    ...controls,
+    /** Outlasts each autosave, so a part that takes only this is not redrawn. */
+    controls,
     visit,
     note,
-    editable,
-    exporter,
-    error: afterTyping.error ?? exporter.error,
+    error: afterTyping.error ?? exportError,
     selection: current(note, selection),
-    select,
-    selectSentence,
     deselect,
     /** The marked sentences are being gone through, one after another. */
     checkingAll,
     setCheckingAll,
     editor: editable ? editor : undefined,
-    edit,
-    /** `then` runs once what was typed is saved. */
-    closeEditor: (then?: () => unknown) =>
-      afterTyping.run(() => {
-        setEditor(undefined);
-        return then?.();
-      }),
-    change,
-    settle,
   };
 }
 
 export type Review = ReturnType<typeof useReview>;
+export type ReviewControls = Review['controls'];

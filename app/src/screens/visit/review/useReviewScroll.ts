@@ -8,6 +8,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { SPACE } from '../../../constants/tokens';
 import { useTheme } from '../../../constants/useTheme';
 
@@ -33,6 +34,8 @@ export function useReviewScroll() {
   const heights = useRef<Partial<Record<Block, number>>>({});
   const offset = useRef(0);
   const jumped = useRef(false);
+  /** A jump made before every block had a height. It is made again. */
+  const early = useRef<Part>(undefined);
   const [part, setPart] = useState<Part>('note');
   const { twoPanes } = useTheme();
   const animated = !useReducedMotion();
@@ -45,11 +48,33 @@ export function useReviewScroll() {
     return above.reduce((top, [name]) => top + (heights.current[name] ?? 0), 0);
   }
 
+  const jumpTo = useLatestCallback((chosen: Part) => {
+    jumped.current = true;
+    setPart(chosen);
+    list.current?.scrollToOffset({ offset: topOf(chosen), animated: false });
+    const measured = BLOCKS.slice(0, -1).every(
+      ([name]) => name in heights.current,
+    );
+    early.current = measured ? undefined : chosen;
+  });
+
+  /** Brings what is now at `pageY` in the window into the clear. */
+  const reveal = useLatestCallback((pageY: number) => {
+    const { height } = Dimensions.get('window');
+    const to = twoPanes ? IN_VIEW.toDock : IN_VIEW.toSheet;
+    if (pageY > height * IN_VIEW.from && pageY < height * to) return;
+    const wanted = offset.current + pageY - height * IN_VIEW.best;
+    list.current?.scrollToOffset({ offset: Math.max(0, wanted), animated });
+  });
+
   return {
     list,
     part,
+    jumpTo,
+    reveal,
     measure: (block: Block) => (event: LayoutChangeEvent) => {
       heights.current[block] = event.nativeEvent.layout.height;
+      if (early.current) jumpTo(early.current);
     },
     onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
       const moved = nativeEvent.contentOffset.y !== offset.current;
@@ -63,19 +88,6 @@ export function useReviewScroll() {
         );
       }
       jumped.current = false;
-    },
-    jumpTo: (chosen: Part) => {
-      jumped.current = true;
-      setPart(chosen);
-      list.current?.scrollToOffset({ offset: topOf(chosen), animated: false });
-    },
-    /** Brings what is now at `pageY` in the window into the clear. */
-    reveal: (pageY: number) => {
-      const { height } = Dimensions.get('window');
-      const to = twoPanes ? IN_VIEW.toDock : IN_VIEW.toSheet;
-      if (pageY > height * IN_VIEW.from && pageY < height * to) return;
-      const wanted = offset.current + pageY - height * IN_VIEW.best;
-      list.current?.scrollToOffset({ offset: Math.max(0, wanted), animated });
     },
   };
 }
