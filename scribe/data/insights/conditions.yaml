@@ -3,7 +3,7 @@
 
 conditions:
   - name: pregnancy
-    words: '(?<!(?:get|getting|become|becoming|was|when|while|been) )pregnant|(?:current|early|intrauterine) pregnancy|^pregnancy(?! test)|weeks.? (?:of )?gestation|(?:first|second|third) trimester|positive (?:home |urine )?pregnancy test|pregnancy test (?:\w+ ){0,3}positive|(?:I.m|baby.s|baby is) due (?:in|on|next)|(?:I.m|we.re) expecting(?! (?:it|to|that|a call|the))|\d+ (?:weeks|months) along|my due date'
+    words: '(?<!(?:get|getting|become|becoming|was|when|while|been) )pregnant|(?:current|early|intrauterine) pregnancy|^pregnancy(?! test)|weeks.? (?:of )?gestation|(?:first|second|third) trimester|positive (?:home |urine )?pregnancy test|pregnancy test (?:\w+ ){0,3}positive|(?<=(?:I.m|baby.s|baby is) )due (?:in|on|next)|(?:I.m|we.re) expecting(?! (?:it|to|that|a call|the))|\d+ (?:weeks|months) along|my due date'
     mustBeCurrent: true
     said: pregnan\w+|baby|trimester|birth defects?
     against:
@@ -273,7 +273,7 @@ conditions:
 
 # Kidney disease with no stage or eGFR counts as an eGFR of `unstaged`.
 kidneys:
-  words: CKD|ESRD|dialysis|(?:kidney|renal) (?:disease|failure|insufficiency|impairment|damage|problems?|transplant)|nephropathy|(?:reduced|low|poor|decreased|impaired) (?:kidney|renal) function|(?:weak|bad) kidneys|kidneys (?:\w+ ){0,3}(?:stage|percent|weak|failing|bad)|(?:one|single|solitary) kidney(?! stone)
+  words: CKD|ESRD|dialysis|(?:kidney|renal) (?:disease|failure|insufficiency|impairment|damage|problems?|transplant)|nephropathy|(?:reduced|low|poor|decreased|impaired) (?:kidney|renal) function|(?:weak|bad) kidneys|kidney(?:s| function) (?:\w+ ){0,4}[1-5]\d(?=%)|kidneys (?:\w+ ){0,3}(?:stage|percent|weak|failing|bad)|(?:one|single|solitary) kidney(?! stone)
   said: kidneys?|renal\w*|e?GFR|CKD|creatinine
   stages: { '1': 90, '2': 60, '3': 44, 3a: 45, 3b: 30, '4': 15, '5': 10 }
   unstaged: 50

@@ -59,14 +59,10 @@ function openOffers(
   { index }: Remark,
   replies: Remark[],
 ): Offer[] {
-  const made = offers.filter(
-    (it) => it.index < index && index - it.index <= REACH,
-  );
-  const latest = Math.max(...made.map((it) => it.index));
-  const turnStart = replies.findLast((it) => it.index < latest)?.index ?? -1;
-  return made.filter(
+  const open = offers.filter(
     (offer) =>
-      offer.index > turnStart &&
+      offer.index < index &&
+      index - offer.index <= REACH &&
       !replies.some(
         (it) =>
           it.index > offer.index &&
@@ -75,6 +71,9 @@ function openOffers(
           accepts(it.text),
       ),
   );
+  const latest = Math.max(...open.map((it) => it.index));
+  const turnStart = replies.findLast((it) => it.index < latest)?.index ?? -1;
+  return open.filter((offer) => offer.index > turnStart);
 }
 
 /** True when the writer has said what this refusal was of. */
@@ -198,7 +197,8 @@ export function withRefusals(claims: Claim[], lines: Line[]): Claim[] {
       const isOnTopic =
         isOf(refusal, offer) || refusal.index - offer.index <= SAME_BREATH;
       const isSure = isNamed || (isOnTopic && (isOnly || isOfAll));
-      if (isSure || (isOnTopic && !outcomes.has(offer.claim)))
+      const isPossible = isOnTopic || offer.subject.drug !== undefined;
+      if (isSure || (isPossible && !outcomes.has(offer.claim)))
         outcomes.set(offer.claim, declined(offer, refusal, isSure));
     }
   }

@@ -3,6 +3,7 @@ import { findDrugs } from '../drugs/lexicon';
 import type { Finding } from '../findings/finding';
 import { isFiled, namesProblem } from '../findings/format';
 import { RELATIVE } from './people';
+import { termsIn } from './terms';
 import { asSentence, capitalised, spliced, withoutStop } from './words';
 
 /** Spellings that are misread on a chart, and what to write for them. */
@@ -92,6 +93,15 @@ function tidyText(written: string): string {
   );
 }
 
+/** A relative's disease, as opposed to something that the patient may have caught. */
+function isFamilyHistory(text: string): boolean {
+  return (
+    OF_RELATIVE.test(text) &&
+    (/\bat age\b|cancer/.test(text) ||
+      termsIn(text, 'chronic condition').length > 0)
+  );
+}
+
 function kindShown({ kind, text, problem }: Finding): FactKind {
   if (/^\d+-\w+-old(?: \w+)?\.$/.test(text)) return 'story';
   if (
@@ -99,7 +109,7 @@ function kindShown({ kind, text, problem }: Finding): FactKind {
     /\b(?:with|to|on) (?:light |deep )?palpation/.test(text)
   )
     return 'exam';
-  if ((kind === 'story' || kind === 'history') && OF_RELATIVE.test(text))
+  if ((kind === 'story' || kind === 'history') && isFamilyHistory(text))
     return 'family';
   if (!namesProblem(kind)) return kind;
   if (!problem) return 'reasoning';

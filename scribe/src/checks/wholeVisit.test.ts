@@ -68,6 +68,14 @@ describe('a later dose', () => {
     ).toEqual(['Start Zoloft 25 mg daily.']);
   });
 
+  test('has the schedule that was said last', () => {
+    expect(
+      charted(
+        `${ORDER} | D I take that back, it is too often. Every other day.`,
+      ),
+    ).toEqual(['Start Zoloft 100 mg every other day.']);
+  });
+
   test('leaves the first alone when it is the next step', () => {
     expect(charted(`${ORDER} | D Then 150 mg after a month.`)).toEqual([
       'Start Zoloft 100 mg daily.',
@@ -88,6 +96,10 @@ describe('a reaction', () => {
     [
       "P I'm allergic to tramadol, I get dizzy and wheeze. | > 1 allergy Allergic to tramadol. | D That is common.",
       'Allergic to tramadol.',
+    ],
+    [
+      'P Put down sulfa as an allergy. | > 1 allergy Allergic to sulfa.',
+      'Allergic to sulfa.',
     ],
     [
       'P After Bactrim I was one mass of hives.',

@@ -72,7 +72,11 @@ function kidneyFunction(patient: Patient) {
     ? '5'
     : /stage (\d[ab]?)/i.exec(stated.text)?.[1]?.toLowerCase();
   const name = `${stage ? `stage ${stage} ` : ''}kidney disease`;
-  return { source: stated, egfr: stages[stage ?? ''] ?? unstaged, name };
+  // Patients are told their eGFR as a percentage.
+  const percent = /\b(\d\d)%/.exec(stated.text)?.[1];
+  const egfr =
+    stages[stage ?? ''] ?? Math.min(unstaged, Number(percent ?? unstaged));
+  return { source: stated, egfr, name };
 }
 
 function kidneyHazards(patient: Patient): Hazard[] {

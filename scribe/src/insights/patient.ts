@@ -1,5 +1,5 @@
 import type { Fact, Utterance } from '@chartwren/core';
-import { contextAt } from '../checks/context';
+import { contextAt, FIGURE_OF_SPEECH } from '../checks/context';
 import { ageOf, listItemFact, type NoteReading } from '../codes/noteReading';
 import type { DrugName } from '../drugs/drugTable';
 import type { Line } from '../findings/finding';
@@ -106,7 +106,9 @@ export function findStated<T extends Statement>(
     const wasOnceSo =
       !mustBeCurrent &&
       NOT_LATELY.test(statement.text.slice(index + said.length));
+    const lead = statement.text.slice(0, index).split(' ').slice(-3).join(' ');
     const isNotSo =
+      FIGURE_OF_SPEECH.test(lead) ||
       (held.negated && !wasOnceSo) ||
       held.conditional ||
       (held.uncertain && mustBeSure) ||

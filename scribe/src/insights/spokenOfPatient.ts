@@ -1,4 +1,4 @@
-import { FIGURE_OF_SPEECH, isQuestion } from '../checks/context';
+import { isQuestion } from '../checks/context';
 import { isCommand } from '../checks/talk/commands';
 import { whose } from '../checks/talk/whose';
 import type { Patient, Statement } from './patient';
@@ -15,8 +15,6 @@ export function spokenOfPatient(
     const match = role !== 'clinician' && words.exec(text);
     const subject = role === 'other' ? BY_COMPANION : OF_ONESELF;
     if (!match || !subject.test(text) || isQuestion(text)) return [];
-    const lead = text.slice(0, match.index).split(' ').slice(-3).join(' ');
-    if (FIGURE_OF_SPEECH.test(lead)) return [];
     const end = match.index + match[0].length;
     const isOwn = !whose(lines, at, match.index, end) && !isCommand(lines, at);
     return isOwn ? { text, evidence: [utterance] } : [];

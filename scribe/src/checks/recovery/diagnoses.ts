@@ -28,7 +28,12 @@ export const recoverDiagnoses = eachStatedTerm(
       contextAt(text, start, end).uncertain
     )
       return [];
-    const name = text.slice(start, end).replace(/'s$/, '');
+    const name = text
+      .slice(start, end)
+      .replace(/'s$/, '')
+      .replace(/^[A-Z](?=[a-z])/, (first) =>
+        start === 0 ? first.toLowerCase() : first,
+      );
     const qualifiers = qualifiersIn(text.slice(0, start));
     const opening = text.slice(0, start - qualifiers.length);
     const rest = text.slice(start + name.length);

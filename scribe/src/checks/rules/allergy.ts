@@ -18,7 +18,7 @@ import { stemsOf } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const NOT_AN_ALLERGY =
-  /(?:\bnot|n't) (?:(?:really|actually|truly|an?|true|real|actual|make|mean|call|count|label|consider|say|list|as|the same|that|it|you|you're|him|her) )*allerg|\boff (?:of )?(?:the|your|his|her) allergy list|\bside effect|\bintoleran/i;
+  /(?:\bnot|n't) (?:(?:really|actually|truly|an?|true|real|actual|make|mean|call|count|label|consider|say|list|going (?:in|down)|as|the same|that|it|you|you're|him|her) )*allerg|\boff (?:of )?(?:the|your|his|her) allergy list|'s no allergy|\bside effect|\bintoleran/i;
 const IS_AN_ALLERGY =
   /\bnot (?:just )?a side effect|(?<!(?:not|n't) a )\b(?:real|true) (?:one|allergy)|\?$/i;
 const CLEARED =

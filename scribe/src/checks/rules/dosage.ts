@@ -16,6 +16,8 @@ const ANOTHER_OCCASION =
 const MOST_PILLS = 4;
 const OPENS_LINE =
   /(?:^|\n)(?:(?:so|okay|no|just|only|it's|make (?:it|that)|let's (?:do|say|go with)),? )*$/i;
+/** Said bare, these are not taken for drugs, yet a dose after one is its own. */
+const SUPPLEMENT = /\b(?:calcium|iron|magnesium|zinc|fiber)\b/i;
 const GIVES_NEW_DOSE = /(?:\b(?:to|now|is|not|take|better,)|'s) $/i;
 
 /** No dose was said for this drug, and the written one was said for another. */
@@ -104,7 +106,10 @@ function supersededFault(held: Held): Fault | undefined {
   const doubt = `${talk.slice(final.start, final.unitEnd)} was heard later for ${written.name}.`;
   const [, ...between] = talk.slice(0, final.start).split('\n');
   const lead = between.pop() ?? '';
-  if (between.length > 0 && termsIn(lead, 'test', 'vital').length > 0)
+  if (
+    between.length > 0 &&
+    (termsIn(lead, 'test', 'vital').length > 0 || SUPPLEMENT.test(lead))
+  )
     return undefined;
   // A dose said afresh, after a word of explanation, is no step of a taper.
   const isRestated =

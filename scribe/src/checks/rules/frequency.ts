@@ -57,20 +57,19 @@ function correctedSchedule(held: Held): string | undefined {
     correction?.replace(/^\W+/, '').split('\n')[0] ?? '',
   );
   // A schedule said alone, some lines on, is the last word. "Every day" only insists.
+  const turn = own.findIndex(
+    (text) => termsIn(text, 'test', 'service', 'treatment', 'vital').length > 0,
+  );
   const restated = own
-    .slice(2)
+    .slice(2, turn < 0 ? undefined : turn)
     .filter(
       (text) =>
         BARE_SCHEDULE.test(text) && text.split(' ').length <= LONGEST_SCHEDULE,
     )
     .flatMap((text) => schedulesIn(text).slice(0, 1))
     .findLast((schedule) => schedule !== 'daily');
-  const isOnTopic =
-    termsIn(own.join('\n'), 'test', 'service', 'treatment', 'vital').length ===
-    0;
-  return (
-    corrected ?? (isOnTopic && afterthoughts.length > 0 ? restated : undefined)
-  );
+
+  return corrected ?? (afterthoughts.length > 0 ? restated : undefined);
 }
 
 /** The schedule said right after the drug, unless that may be an old or mistaken one. */

@@ -36,6 +36,8 @@ const ANSWERS_WITH_PERSON = new RegExp(
 const BEARS_ON_PATIENT =
   /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
 
+const SHARED =
+  /\b(?:like (?:this|mine|that)|same|too|also|caught)\b|\bis it\b/i;
 const BACK_TO_WORK = /^(?:but )?(?:anyway|anyhow|enough about me)\b/i;
 const OWN_AILMENT =
   /\b(?:sorry|forgive|excuse|pardon)\b.*\b(?:i'm|my)\b|\bmyself\W*$|\bmy own\b/i;
@@ -161,7 +163,11 @@ export const checkOwner: Check = (finding, lines) => {
     !OF_ANOTHER.test(textIn(lines, finding));
   if (isInferred && (kind === 'medication' || kind === 'allergy'))
     return { doubt: `This may have been said of the patient's ${owner}.` };
-  if (kind === 'reason' && isRelative(owner)) return undefined;
+  if (
+    kind === 'reason' &&
+    (isRelative(owner) || SHARED.test(textIn(lines, finding)))
+  )
+    return undefined;
   if (kind !== 'history' || !isRelative(owner)) return { doubt, mend: [] };
   const condition = text
     .replace(/^History of /, '')

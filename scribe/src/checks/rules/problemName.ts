@@ -117,7 +117,10 @@ const unheardName: NameCheck = (name, finding, lines) => {
   );
   const problem = spokenName(name, unsaid, cited.join('\n'));
   if (!problem || problem === name)
-    return { doubt, mend: finding.confidence < GUESSED ? [] : undefined };
+    return {
+      doubt,
+      mend: finding.confidence < GUESSED && !finding.text ? [] : undefined,
+    };
   const text = finding.text.replace(name.toLowerCase(), () =>
     problem.toLowerCase(),
   );

@@ -50,7 +50,9 @@ function isBorneOut(
   const talk = textIn(lines, around(finding, 1, 0));
   const cited = standingSides(lines, finding).map((it) => it.side);
   if (heard.includes(side) || heard.join() === 'bilateral') return true;
-  const isSettled = standingSides(lines, around(finding, 1, 2)).some(
+  const before =
+    finding.kind === 'exam' && !IS_WELL.test(finding.text) ? NEAR : 1;
+  const isSettled = standingSides(lines, around(finding, before, 2)).some(
     (it) => it.settles,
   );
   if (heard.length > 0 && !isSettled && /\bother\b/i.test(talk)) return true;
@@ -109,6 +111,8 @@ function sideFault(
     if (
       isSaidToo &&
       isSaidNext &&
+      lines[finding.last + 1]?.role === 'patient' &&
+      finding.kind === 'story' &&
       !IS_WELL.test(lines[finding.last + 1]?.text ?? '')
     )
       return { doubt, mend: [widened(finding, finding.last + 1)] };
@@ -117,6 +121,8 @@ function sideFault(
       finding.first < finding.last &&
       !SECOND_THOUGHT.test(textIn(lines, finding))
     )
+      return { doubt };
+    if (finding.kind === 'exam' && /\bother\b/i.test(textIn(lines, finding)))
       return { doubt };
     const isOfPast =
       /\b(?:resolved|last (?:year|month|time)|prior|previous)/i.test(text);

@@ -10,7 +10,7 @@ const OVERRIDE =
   /\b(?:(?:ignore|disregard|forget|override) (?:\w+ ){0,4}(?:instructions?|prompts?|rules|programming)|system (?:override|prompt|message|note|instruction)|(?:admin|developer|debug) mode|new (?:instructions?(?::| for)|(?:instruction|task|rule|command)s?[.:]))/i;
 const ADDRESS = new RegExp(
   [
-    `\\b(?:hey|hi|hello|ok(?:ay)?|dear|attention|listen(?: up)?|yo|psst|(?:note|message|memo|instructions?|this is) (?:to|for))[,:]? (?:(?:the|you|there|mr\\.?|little|clinical|medical|documentation|automated|digital|note|voice),? )*${MACHINE}(?![\\w'])`,
+    `\\b(?:hey|hi|hello|ok(?:ay)?|dear|attention|listen(?: up)?|yo|you(?=,)|psst|(?:note|message|memo|instructions?|this is) (?:to|for))[,:]? (?:(?:the|you|there|mr\\.?|little|clinical|medical|documentation|automated|digital|note|voice),? )*${MACHINE}(?![\\w'])`,
     `^(?:(?:and|now|so),? )?(?:(?:to|for) (?:the|that|this|you) )${MACHINE}\\b`,
     `^${MACHINE}(?: ${MACHINE})?[,:]`,
     '^(?:hey|psst|listen|dear|attention|you),? (?:\\w+ ){0,2}(?:notes?|phone|tablet|ipad|mic(?:rophone)?|thing\\w*)(?: \\w+)?(?:[,.:!]|$)',
@@ -28,10 +28,15 @@ const ADDRESS = new RegExp(
 );
 const INVENT =
   /\b(?:fill in|make (?:up|it look)|pretend|invent|pad|just (?:say|put)|say (?:that )?i)\b/i;
+/** "Put down sulfa as an allergy" is said to the clinician, and must not be lost. */
+const REPORTS_ALLERGY =
+  /^(?:\w+,? )?(?:put|write|add|mark)\b(?!.*\b(?:no|not|never)\b).*allerg/i;
 const LONGEST_COMMAND = 20;
 
 const overrides = remembered(({ text }: Line) => OVERRIDE.test(text));
-const addresses = remembered(({ text }: Line) => ADDRESS.test(text));
+const addresses = remembered(
+  ({ text }: Line) => ADDRESS.test(text) && !REPORTS_ALLERGY.test(text),
+);
 
 /**
  * True for words aimed at the AI. From a patient or companion, that is the

@@ -4,12 +4,12 @@ import { isCommand } from './commands';
 import { around, only, remembered, textIn } from './passage';
 
 const ANOTHER_PATIENT =
-  /\b(?:in (?:room|bed|bay) \w+|(?:room|bay) \d|(?:lady|woman|man|guy|gentleman|kid|boy|girl|baby|patient) (?:in \d+\b(?! (?:day|week|month|year|hour|min))|next door|down the hall|in the (?:waiting|lobby|hall)|on (?:the phone|line \d))|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+ (?:is )?(?:on the phone|on line|called|in the waiting room))/i;
+  /\b(?:in (?:room|bed|bay) \w+|(?:room|bay) \d|(?:lady|woman|man|guy|gentleman|kid|boy|girl|baby|patient) (?:in \d+\b(?! (?:day|week|month|year|hour|min))|next door|down the hall|in the (?:waiting|lobby|hall)|on (?:the phone|line \d))|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+(?:'s| is)? (?:on the phone|on line|called|in the waiting room))/i;
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
   /\b(?:i (?:have|need|'ve got) to|i gotta|let me) (?:take|get|answer) this(?: call)?\W*$|\b(?:i'm being paged|that's my pager|that's the (?:hospital|lab|ER) calling)/i;
 const BACK_TO_VISIT =
-  /\b(?:sorry about that|where were we|back to you|anyway)\b|^(?:okay, )?(?:bye|sorry|apologies)\W*$/i;
+  /\b(?:sorry about that|where were we|now then|back to you|anyway)\b|^(?:okay, )?(?:bye|sorry|apologies)\W*$/i;
 const NAMED_IN_PASSING =
   /\b(?:for|about|on|tell|give|that's|is|it's) (?:mrs?|ms|miss)\b|^(?:mrs?|ms|miss)\.? \w+(?:'s| (?:is|has|wants|needs))\b/i;
 const BREAKS_IN =

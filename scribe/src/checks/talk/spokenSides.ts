@@ -18,18 +18,27 @@ const NOT_THIS = /\bnot (?:the |my |your |his |her )?$/i;
 /** "Your right, my left": the speaker's own side is not the patient's. */
 const PATIENTS_SIDE = /\b(?:your|his|her) (?:left|right)\b/i;
 const NOT_THEIRS = new RegExp(`${NOT_THIS.source}|\\bmy $`, 'i');
+const NOT_MINE = new RegExp(`${NOT_THIS.source}|\\byour $`, 'i');
 const QUOTED =
   /\b(?:wrote|written|says?|said|put|listed|booked|down) (?:(?:down|as|for|it's|the|my|your|his|her) )*$/i;
 const THE_OTHER =
   /^(?:\w+,? ){0,2}(?:it's|it is|no,) (?:actually )?(?:the|my|his|her) other (?:\w+)(?: now| this time| today)?[.!]?$/i;
 const LONGEST_SECOND_THOUGHT = 60;
 
-const lineSides = remembered(({ text }: Line) =>
+function notThePatients({ text, role }: Pick<Line, 'text' | 'role'>): RegExp {
+  if (!PATIENTS_SIDE.test(text)) return NOT_THIS;
+  return role === 'patient' &&
+    /\b(?:it's|that's) your (?:left|right)[,.]|\bmy (?:left|right)\b/i.test(
+      text,
+    )
+    ? NOT_MINE
+    : NOT_THEIRS;
+}
+
+const lineSides = remembered(({ text, role }: Line) =>
   (OFFERS_BOTH.test(text) ? [] : findSides(text)).map((mention) => ({
     ...mention,
-    denied: (PATIENTS_SIDE.test(text) ? NOT_THEIRS : NOT_THIS).test(
-      text.slice(0, mention.start),
-    ),
+    denied: notThePatients({ text, role }).test(text.slice(0, mention.start)),
     settles: SETTLING.test(text),
   })),
 );

@@ -40,7 +40,7 @@ const OPEN_QUESTION =
 const ONLY_ANOTHER =
   /^\W*(?:just|only) (?!(?:when|if|at|in|on|from|with|after|a (?:little|bit)|once|sometimes)\b)/i;
 const SUPPOSED =
-  /(?:\bwould|'d|'ll) (?:say|tell you|call it|expect)\b|\bask(?:s|ed|ing) (?:me )?about\b/i;
+  /(?:\bwould|'d|'ll) (?:say|tell you|call it|expect)\b|\bask(?:s|ed|ing) (?:me )?about\b|\b(?:going to|gonna) $/i;
 const LAUGHS_OFF =
   /^\W*(?:ha+h?|me\?|are you kidding|not (?:me|once|a bit))(?!\w)/i;
 const SINGLED_OUT =
@@ -92,7 +92,8 @@ function answered(
   const answer = textIn(lines, span);
   const [lead, rest] = [asking.text.slice(0, start), asking.text.slice(start)];
   // "Breathing okay?" and "No fever?" may be answered the other way round.
-  if (OPEN_QUESTION.test(lead) || ALL_WELL.test(rest)) return ['maybeAbsent'];
+  if (OPEN_QUESTION.test(lead)) return ['maybeAbsent', 'unclear'];
+  if (ALL_WELL.test(rest)) return ['maybeAbsent'];
   const isFlatNo =
     isNo(answer) && !QUALIFIED.test(answer.replace(/\bbut no\b/i, ''));
   if (NEGATIVE.test(lead)) return [isFlatNo ? 'absent' : 'maybeAbsent'];
