@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AppText } from './appText';
 import { Icon, type LucideIcon } from './icon';
 import { Row } from './layout';
@@ -9,7 +10,7 @@ interface Props {
 }
 
 /** A quiet line of help or reassurance. */
-export function Hint({ icon, text, center }: Props) {
+export const Hint = memo(function Hint({ icon, text, center }: Props) {
   return (
     <Row center={center}>
       <Icon of={icon} size={16} tone="inkSoft" />
@@ -18,4 +19,4 @@ export function Hint({ icon, text, center }: Props) {
       </AppText>
     </Row>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { VisitStatus } from '@chartwren/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Check,
@@ -21,7 +22,11 @@ const LOOKS: Record<VisitStatus, Omit<TagProps, 'text'>> = {
   failed: { tone: 'bad', icon: CircleAlert },
 };
 
-export function StatusTag({ status }: { status: VisitStatus }) {
+export const StatusTag = memo(function StatusTag({
+  status,
+}: {
+  status: VisitStatus;
+}) {
   const { t } = useTranslation();
   return <Tag {...LOOKS[status]} text={t(`common.status.${status}`)} />;
-}
+});

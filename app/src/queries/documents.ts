@@ -5,6 +5,7 @@ import type {
   VisitDocument,
 } from '@chartwren/core';
 import { useEffect, useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
 import { defineOperation } from '../outbox/defineOperation';
 import type { Operation } from '../outbox/operation';
 import { api } from '../services/api';
@@ -13,6 +14,9 @@ import { invalidateRoute, setRouteData, useRouteQuery } from './routeQuery';
 import { mergeEdits } from './textEdits';
 
 type Paperwork = RouteReply<'listDocuments'>;
+
+/** Longer than the time between two autosaves. */
+const SETTLED_AFTER_MS = 1_000;
 
 /** Apart from the visit's own lane, where a refusal would hold up Finalise. */
 export const paperworkLane = (visitId: string) => `doc-${visitId.slice(-60)}`;
@@ -99,9 +103,13 @@ export function usePaperwork(id: string, noteRevision?: number) {
     error,
     refetch,
   } = useRouteQuery('listDocuments', { params: { id } }, { persist: true });
+  const [settled] = useDebounce(
+    useMemo(() => ({ noteRevision, noteUnsent }), [noteRevision, noteUnsent]),
+    SETTLED_AFTER_MS,
+  );
   useEffect(() => {
-    if (!noteUnsent) void refetch({ cancelRefetch: false });
-  }, [noteRevision, noteUnsent, refetch]);
+    if (!settled.noteUnsent) void refetch({ cancelRefetch: false });
+  }, [settled, refetch]);
   const data = useMemo(
     () =>
       stored &&

@@ -154,6 +154,19 @@ function listPollMs(pages: VisitPage[] = [NO_VISITS]): number {
   return pages.length * (pages[0]?.counts.processing ? POLL_MS : IDLE_POLL_MS);
 }
 
+const NO_OPERATIONS: Operation[] = [];
+
+/** An autosave that is about to be answered must not redraw every list. */
+function useListedOperations(online: boolean): Operation[] {
+  return useOutboxStore(({ operations, delays }) => {
+    const passing = operations.every(
+      ({ route, refusal, lane }) =>
+        route === 'changeNote' && !refusal && !delays[lane],
+    );
+    return online && passing ? NO_OPERATIONS : operations;
+  });
+}
+
 export function useVisits(
   { status, q, patientKey, order }: VisitFilter = {},
   { enabled = true } = {},
@@ -162,8 +175,8 @@ export function useVisits(
     () => ({ status, q: q?.trim() || undefined, patientKey, order }),
     [status, q, patientKey, order],
   );
-  const operations = useOutboxStore((state) => state.operations);
   const online = useOnline();
+  const operations = useListedOperations(online);
   const flagsOf = useFlags();
   const query = useInfiniteQuery({
     queryKey: routeKey('listVisits', { query: filter }),

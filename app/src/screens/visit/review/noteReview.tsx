@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { VisitView } from '../../../queries/visits';
@@ -7,7 +7,7 @@ import { VisitGate } from '../visitGate';
 import { NoteDesk } from './noteDesk';
 import { NoteProgress } from './noteProgress';
 
-function VisitReview({ visit }: { visit: VisitView }) {
+const VisitReview = memo(function VisitReview({ visit }: { visit: VisitView }) {
   const { t } = useTranslation();
   const { status, note } = visit;
   const announced = useRef(status);
@@ -22,7 +22,7 @@ function VisitReview({ visit }: { visit: VisitView }) {
   ) : (
     <NoteProgress visit={visit} />
   );
-}
+});
 
 export function NoteReview({ route }: ScreenProps<'NoteReview'>) {
   return (
