@@ -27,6 +27,7 @@ const CONVERSIONS = [
   ['it began at six thirty', 'it began at 6:30'],
   ['vision is twenty twenty', 'vision is 20/20'],
   ['take .5 milligrams', 'take 0.5 mg'],
+  ['a . 5 centimeter stone', 'a 0.5 cm stone'],
   ['101 point four', '101.4'],
   ['128 over 82', '128/82'],
   ['four to six hundred milligrams', '400 to 600 mg'],

@@ -40,6 +40,9 @@ const COUNT_OR_HUNDREDS = {
   after:
     /^(?:milligram|ounce) (?!once|twice|daily|nightly|every|each|three|four|with|before|after|dose)\w{4}/,
 };
+/** Transcripts that space out punctuation give "a . 5 cm stone". */
+const SPACED_POINT =
+  /(?<=\b(?:an?|the|of|to|at|about|takes?|measures|measuring) )\. (?=\d+ (?:mg|mcg|mL|g|cm|mm)\b)/gi;
 const FRACTION_OR_ORDINAL =
   /^(?:first|third|fourth|fifth|sixth|seventh|eighth|ninth|half|quarter|hundred)s?\b/;
 const DECADE = /^(?:teens|(?:twen|thir|for|fif|six|seven|eigh|nine)ties)\b/;
@@ -178,6 +181,7 @@ export function toDigits(text: string): string {
       '0.',
     )
     .replace(/(?<=^|[\s(])\.(?=\d)/g, '0.')
+    .replace(SPACED_POINT, '0.')
     .replace(/(?<=\d) per ?cent\b/gi, '%')
     .replace(/\b(?:b 12|o 2)\b(?!\.\d)/gi, (name) =>
       name.replace(' ', '').toUpperCase(),
