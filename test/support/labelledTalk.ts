@@ -2,6 +2,7 @@ import { factKindSchema, SOAP_TEMPLATE, type Note } from '@chartwren/core';
 import type { Finding } from '@chartwren/scribe/findings/finding';
 import { toLines } from '@chartwren/scribe/findings/lines';
 import { draftNote } from '@chartwren/scribe/note/draftNote';
+import { gatherFacts } from '@chartwren/scribe/note/gatherFacts';
 import { parseTranscript } from '@chartwren/scribe/text/parseTranscript';
 
 const SPEAKERS: Record<string, string> = {
@@ -45,6 +46,14 @@ export function labelledTalk(script: string) {
     });
   }
   return { utterances: parseTranscript(turns.join('\n')), findings };
+}
+
+/** Each fact's words, after a "?" if it is marked. */
+export function charted(script: string): string[] {
+  const { utterances, findings } = labelledTalk(script.replaceAll(' | ', '\n'));
+  return gatherFacts(utterances, findings).facts.map(
+    ({ text, problem, doubt }) => `${doubt ? '? ' : ''}${text || problem}`,
+  );
 }
 
 export function noteFrom(script: string, template = SOAP_TEMPLATE): Note {

@@ -30,6 +30,7 @@ interface Read {
 
 const BEGINS = ['start', 'increase', 'decrease', 'continue', 'refill'];
 const ENDS = ['stop', 'declined', 'avoid'];
+const ROUTE = /\b(?:IV\b|intravenous|inject|infus|topical|inhaled|nasal)/;
 
 function admittedIn({ kind, text, corrects }: Claim): Term[] {
   if (kind !== 'story') return [];
@@ -60,6 +61,9 @@ function read(claim: Claim): Read {
 function endsItsClass(old: DrugAction, { fact }: DrugAction): boolean {
   if (old.action === 'takes')
     return fact.text.startsWith('No longer takes the ');
+  // To refuse steroid injections is not to refuse prednisone.
+  const route = ROUTE.exec(fact.text.split(';')[0] ?? '')?.[0];
+  if (route && !old.fact.text.includes(route)) return false;
   return old.action === 'start' && /^(?:Declined|Do not start)/.test(fact.text);
 }
 

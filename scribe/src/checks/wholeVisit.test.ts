@@ -1,14 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { labelledTalk } from '../../../test/support/labelledTalk';
-import { gatherFacts } from '../note/gatherFacts';
-
-/** Each fact's words, after a "?" if it is marked. */
-function charted(script) {
-  const { utterances, findings } = labelledTalk(script.replaceAll(' | ', '\n'));
-  return gatherFacts(utterances, findings).facts.map(
-    ({ text, problem, doubt }) => `${doubt ? '? ' : ''}${text || problem}`,
-  );
-}
+import { charted } from '../../../test/support/labelledTalk';
 
 describe('an offer', () => {
   const OFFER =

@@ -15,6 +15,7 @@ import { reconcileDrugs } from '../checks/reconcile';
 import { recoverMissed } from '../checks/recovery/recover';
 import { withDrugsNamed } from '../checks/references';
 import { withRefusals } from '../checks/refusals';
+import { withThinGroundMarked } from '../checks/thinGround';
 import type { Finding, Line } from '../findings/finding';
 import { toLines } from '../findings/lines';
 import { fileByProblem } from './assembly/filing';
@@ -35,6 +36,7 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withContradictionsMarked,
   withSubjects,
   withWorriesNamed,
+  withThinGroundMarked,
 ];
 
 function toFact(claim: Claim, lines: Line[]): CheckedFact {

@@ -15,6 +15,9 @@ const ORDERS =
   /\b(?:order(?:ing)?|(?:i|we)(?:'ll| will)? (?:want|need)|(?:let's|(?:we|i)'ll|gonna|going to|wanna|(?:want|like) to) (?:get|check|do|run|send|repeat|recheck)|^recheck|^repeat)(?: (?:an?|the|some|another|your|repeat|new|\w+ and an?))* $/i;
 const REFERS =
   /\b(?:refer(?:ral|ring)?|send(?:ing)?|get you)(?: (?:you|him|her|in|over|back))* (?:to|for|into) (?:an? |the |some )?$/i;
+const SUPPORTS = ['splint', 'cast', 'brace', 'sling', 'crutches'];
+const FITS =
+  /\b(?:(?:i|we)(?:'ll| will)|let's|recommend|gonna|going to|wanna|(?:want|like) to)(?: \w+){0,3} (?:(?:get|give) (?:you|him|her)|(?:put|place|fit) (?:you|him|her|it|that) (?:in|into|with|for|on))(?: (?:an?|some)(?: \S+){0,3})? $/i;
 const NEXT_VISIT =
   /\b(?:see (?:you|me|him|her)(?: back| again)?|follow[- ]up(?: with me)?|(?:come|^) ?back) (?:in (?:about )?((?:an?|\d+(?:(?:-| to | or )\d+)?|a (?:few|couple of)) (?:day|week|month|year)s?(?: or \d)?)|(next (?:week|month|year)))/i;
 const PRECAUTION =
@@ -24,7 +27,7 @@ const PRECAUTION_VERBS: Record<string, string> = {
   go: 'Seek emergency care',
 };
 
-/** Tests and referrals. */
+/** Tests, supports and referrals. */
 export const recoverOrders = eachStatedTerm(
   ({ text, index, claims }, { term, start, end }) => {
     const [lead, name] = [text.slice(0, start), text.slice(start, end)];
@@ -38,6 +41,8 @@ export const recoverOrders = eachStatedTerm(
       const isPlain = term.name !== 'blood work' && !isIn('result');
       return [recovered('plan', `Order ${name}.`, only(index), isPlain)];
     }
+    if (SUPPORTS.includes(term.name) && FITS.test(lead) && !isIn('plan'))
+      return [recovered('plan', `Advised ${name}.`, only(index))];
     const refers =
       term.group === 'service' && REFERS.test(lead) && !isIn('plan');
     return refers ? [recovered('plan', `Refer to ${name}.`, only(index))] : [];

@@ -26,7 +26,7 @@ const CLEARED =
 const HARM =
   /(?<!not |n't |been |longer )\ballergic\b|\b(?:hives|rash|welts|sw[eo]ll\w*|anaphyl\w+|throat|blister\w*|itch\w*|puffed)\b/i;
 const REACTED =
-  /allerg|react|tolera|side effect|\b(?:g[ai]ves?|ma[dk]es?|caus\w+|can(?:'t|not)|couldn't|agree|had to|sick|happen\w*)\b/i;
+  /allerg(?!ist)|react|tolera|side effect|\b(?:g[ai]ves?|ma[dk]es?|caus\w+|can(?:'t|not)|couldn't|agree|had to|sick|happen\w*)\b/i;
 const HAY_FEVER =
   /\b(?:how (?:are|have)|for) (?:the |your |his |her |my |those )?allergies(?=.*\?)/i;
 const REACH = 12;

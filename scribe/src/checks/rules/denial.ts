@@ -1,6 +1,7 @@
 import { ALL_WELL, answerTo, NEGATIVE } from '../talk/answers';
 import { inOwnWords } from '../talk/ownWords';
 import { around, isClinician, linesIn, textIn } from '../talk/passage';
+import { PUTS_OFF } from '../talk/replies';
 import { ideasOf, shareWithin } from '../terms';
 import type { Check } from './fault';
 
@@ -18,7 +19,6 @@ const HELPED =
   /(?<!\b(?:but|still|barely|hardly)\b.*)\b(?:help|work)(?:s|ed)\b(?!.*(?:\?|\bbut\b))/i;
 const ACKNOWLEDGEMENT =
   /^(?:(?:okay|ok|good|great|all ?right|well|perfect)\b\W*)+/i;
-const PUTS_OFF = /\b(?:rather|pass|skip|later|think about)\b/i;
 const BARE_NO = /^(?:(?:no|nope|none|never|not at all|and)\b\W*)+$/i;
 
 function addsDenial(text: string, talk: string): boolean {

@@ -1,10 +1,11 @@
 import { topicsOf, type FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
-import type { Finding } from '../../findings/finding';
+import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { isQuestion } from '../context';
 import { findSides } from '../sides';
-import { around, textIn } from '../talk/passage';
+import { around, linesIn, textIn } from '../talk/passage';
+import { unsaidParts } from '../talk/unsaid';
 import { findTerms, ideasOf, shareWithin, termsIn } from '../terms';
 import { GUESSED, type Check } from './fault';
 
@@ -52,6 +53,27 @@ function isClinical(finding: Finding): boolean {
   );
 }
 
+/** The direct answer to a clinical question, in words that were said, is no small talk. */
+function answersClinician(finding: Finding, lines: Line[]): boolean {
+  const asked = linesIn(lines, around(finding, 1, 0)).findLast(
+    ([, { role }]) => role !== lines[finding.last]?.role,
+  );
+  const question = asked?.[1].text ?? '';
+  return (
+    (ABOUT_HEALTH.test(question) || findTerms(question).length > 0) &&
+    unsaidParts(finding.text, finding, lines).length === 0
+  );
+}
+
+/** A reading, count or time amid clinical talk is too likely to matter to be dropped. */
+function isMeasureOfIllness(finding: Finding, lines: Line[]): boolean {
+  return (
+    finding.kind === 'story' &&
+    /\d/.test(finding.text) &&
+    findTerms(textIn(lines, around(finding, 8, 0))).length > 0
+  );
+}
+
 /** Small talk, sentences that say nothing, and the writer's wildest guesses. */
 export const checkWorth: Check = (finding, lines) => {
   const { kind, text, confidence } = finding;
@@ -70,9 +92,10 @@ export const checkWorth: Check = (finding, lines) => {
     confidence < least &&
     !ABOUT_HEALTH.test(text) &&
     (kind !== 'story' ||
-      findTerms(textIn(lines, around(finding, 1, 0))).every(
+      (findTerms(textIn(lines, around(finding, 1, 0))).every(
         ({ term }) => term.group === 'word',
-      )) &&
+      ) &&
+        !answersClinician(finding, lines))) &&
     !isClinical({ ...finding, text: text.replace(/^Discussed/, '') });
   const isGarbled =
     confidence < (LEAST_SURE[kind] ?? 0) &&
@@ -84,11 +107,12 @@ export const checkWorth: Check = (finding, lines) => {
       0 &&
     !/^Follow up (?:in|next) /.test(text);
   if (
-    !isChat &&
-    !isGarbled &&
     ![SAYS_NOTHING, HOUSEKEEPING, IDENTITY].some((words) => words.test(text))
-  )
-    return undefined;
+  ) {
+    if (!isChat && !isGarbled) return undefined;
+    if (isMeasureOfIllness(finding, lines))
+      return { doubt: 'It is unclear what this number was said of.' };
+  }
   return {
     doubt: 'This says nothing clinical.',
     mend: namesProblem(kind) ? [{ ...finding, text: '' }] : [],

@@ -21,6 +21,8 @@ const CONCEDES =
   /\b(?:(?:it's|that's|it is) your (?:call|choice|decision|body|right)|(?:if|when|should) you (?:ever )?(?:change your mind|reconsider)|(?:won't|can't|not (?:going to|gonna)) (?:push|force|twist|make you)|offer (?:still )?stands|i respect (?:that|your)|then i won't|you(?:'re| are)? (?:declin|refus)\w+|against my advice)/i;
 const AGREES =
   /\b(?:i'll (?:try|take|do|give|start)|i'd do|i can (?:do|try|live with)|go ahead|send it|let's (?:try|do)|(?:okay|ok|all right|alright),? (?:fine|then)|convinced me|you win)\b/i;
+export const PUTS_OFF =
+  /\b(?:rather|prefer|pass|skip|later|think about|hold off|(?:like|want) to wait)\b/i;
 const ASKS_A_FACT =
   /\b(?:else|questions|mind|any\w*|allerg\w+|ever|before|problem|(?:do|did|does|have|has|had|is|are|was) (?:you|it|that|s?he)(?! (?:want|like|willing|okay|ok|open|up for|ready|interested|sound)))\b.*\?$/i;
 

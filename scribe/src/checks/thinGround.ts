@@ -1,0 +1,202 @@
+import type { FactKind } from '@chartwren/core';
+import { findDrugs } from '../drugs/lexicon';
+import type { Line } from '../findings/finding';
+import { namesProblem } from '../findings/format';
+import { isSameDrug } from '../note/reading/currentDrugs';
+import { drugActionsOf, type Claim } from './claim';
+import { GUESSED } from './rules/fault';
+import { isYes, NEGATIVE } from './talk/answers';
+import {
+  around,
+  isClinician,
+  linesIn,
+  textIn,
+  type Span,
+} from './talk/passage';
+import { PUTS_OFF, refusalsIn } from './talk/replies';
+import { unsaidParts } from './talk/unsaid';
+import { ideasOf, shareWithin } from './terms';
+
+/** Why a claim is to be marked, if it is. */
+type Sign = (
+  claim: Claim,
+  lines: Line[],
+  claims: Claim[],
+) => string | undefined;
+
+/** A writer that is surer than this is seldom wrong in these ways. */
+const UNSURE = 0.5;
+const DOUBTFUL = 0.4;
+const BARELY_SURE = 0.25;
+/** With less than this share of its ideas in any one line, a claim was pieced together. */
+const FROM_ONE_LINE = 2 / 3;
+const RUN_ON_WORDS = 12;
+
+const RECORDS: FactKind[] = ['result', 'medication', 'allergy', 'family'];
+const UNWILLING =
+  /\b(?:won't|(?:not|\w+n't) (?:\w+ ){0,3}(?:want|wanna|need|going|gonna|doing|taking|having|ready|keen|afford))\b/i;
+const DECIDES_AGAINST =
+  /^No\b|\b(?:ruled out|unlikely|low (?:likelihood|suspicion)|not (?:expected|needed|likely))\b/i;
+const ENDED = /\b(?:complet|finish|stopp?|discontinu)(?:e|ed)?\b/i;
+const OVER = /\b(?:done|quit|off|out|ended|over|all|last|used to|until)\b/i;
+const ALREADY_SENT = /\b(?:sent|referred) (?:me|us)\b/i;
+const THE_REST = /\b(?:other\w*|rest|else|remain\w+)\b[^.,\n]* normal/i;
+const EXCEPTION = /\b(?:but|except|other than|apart from)\b \w+ \w+/i;
+
+function patientsWords(span: Span, lines: Line[]): string {
+  return linesIn(lines, span)
+    .flatMap(([at, { text }]) => (isClinician(lines, at) ? [] : text))
+    .join('\n');
+}
+
+function isPiecedTogether(claim: Claim, lines: Line[]): boolean {
+  const ideas = ideasOf(claim.text);
+  return linesIn(lines, claim).every(
+    ([, { text }]) => shareWithin(ideas, ideasOf(text)) <= FROM_ONE_LINE,
+  );
+}
+
+function runsOn(claim: Claim, lines: Line[]): boolean {
+  return linesIn(lines, claim).some(
+    ([, { text }]) =>
+      !/[.?!,](?!\d)/.test(text) && text.split(' ').length >= RUN_ON_WORDS,
+  );
+}
+
+/** A "no" to a question of fact turns nothing down. */
+const unheardRefusal: Sign = (claim, lines) => {
+  if (!claim.text.startsWith('Declined')) return undefined;
+  const near = around(claim, 1, 1);
+  const reply = patientsWords(near, lines);
+  const isRefused =
+    refusalsIn(lines).some(
+      ({ index }) => near.first <= index && index <= near.last,
+    ) ||
+    UNWILLING.test(reply) ||
+    PUTS_OFF.test(reply);
+  return isRefused ? undefined : 'No plain refusal was heard.';
+};
+
+const unheardUnit: Sign = (claim, lines) => {
+  const { text } = claim;
+  if (!/\d/.test(text)) return undefined;
+  const unit = unsaidParts(text, claim, lines).find(
+    ({ start, elsewhere }) => !elsewhere && /\d $/.test(text.slice(0, start)),
+  );
+  const [word] =
+    /^(?![ap]m\b)[\w/]+/i.exec(unit ? text.slice(unit.start) : '') ?? [];
+  return word && `"${word}" was not heard with this number.`;
+};
+
+/** "Did you finish them?" is no word that they were finished. */
+const unheardEnding: Sign = (claim, lines) => {
+  const { kind, text } = claim;
+  if (!['story', 'medication'].includes(kind) || !ENDED.test(text))
+    return undefined;
+  const answer = patientsWords(claim, lines);
+  const isOnlyAsked =
+    answer !== '' &&
+    ENDED.test(textIn(lines, claim)) &&
+    !isYes(answer) &&
+    ![ENDED, OVER, NEGATIVE].some((words) => words.test(answer));
+  return isOnlyAsked
+    ? 'This was asked, but not heard to have ended.'
+    : undefined;
+};
+
+const pastReferral: Sign = (claim, lines) =>
+  claim.text.startsWith('Refer ') && ALREADY_SENT.test(textIn(lines, claim))
+    ? 'This may be the referral that brought the patient here.'
+    : undefined;
+
+/** "Not there, but it does go…" is more than a denial. */
+const lostException: Sign = (claim, lines) =>
+  claim.kind === 'story' &&
+  /\b(?:does|do|is|has) not\b/.test(claim.text) &&
+  !/[,;]|\b(?:but|help)\b/.test(claim.text) &&
+  runsOn(claim, lines) &&
+  EXCEPTION.test(patientsWords(claim, lines))
+    ? 'The answer made an exception that this leaves out.'
+    : undefined;
+
+const guessedAgainst: Sign = ({ kind, text }) =>
+  ['plan', 'reasoning'].includes(kind) && DECIDES_AGAINST.test(text)
+    ? 'It is unclear what was ruled out or decided against.'
+    : undefined;
+
+/** A dose that is marked in one sentence does not stand in another from the same lines. */
+const doubtedDose: Sign = (claim, _, claims) => {
+  const [own] = drugActionsOf(claim);
+  if (!own?.dose) return undefined;
+  const marked = claims.find(
+    (other) =>
+      other.doubt &&
+      other.first <= claim.last &&
+      claim.first <= other.last &&
+      drugActionsOf(other).some(
+        (it) => isSameDrug(it, own) && it.dose === own.dose,
+      ),
+  );
+  return marked?.doubt ?? undefined;
+};
+
+/** "The rest were normal" is not said of the whole, and nobody denies what is normal. */
+const misplacedNormal: Sign = (claim, lines) => {
+  const { kind, text } = claim;
+  const isOverstated =
+    kind === 'result' &&
+    text.endsWith(' normal.') &&
+    !THE_REST.test(text) &&
+    THE_REST.test(textIn(lines, claim));
+  return isOverstated || text.startsWith('Denies normal')
+    ? 'It is unclear what was called normal.'
+    : undefined;
+};
+
+const piecedFromRunOn = (claim: Claim, lines: Line[]) =>
+  runsOn(claim, lines) && isPiecedTogether(claim, lines)
+    ? 'This was pieced together from run-on talk, and may be joined wrongly.'
+    : undefined;
+
+const piecedRecord: Sign = (claim, lines) =>
+  RECORDS.includes(claim.kind) ? piecedFromRunOn(claim, lines) : undefined;
+
+const piecedDetail: Sign = (claim, lines) => {
+  const { kind, text } = claim;
+  const isWeighty =
+    /\d/.test(text) ||
+    findDrugs(text).length > 0 ||
+    (kind === 'plan' && !text.startsWith('Discussed'));
+  return isWeighty && !namesProblem(kind)
+    ? piecedFromRunOn(claim, lines)
+    : undefined;
+};
+
+/** Each sign counts below this confidence of the writer's. */
+const SIGNS: [Sign, number][] = [
+  [pastReferral, 1],
+  [unheardRefusal, UNSURE],
+  [unheardUnit, UNSURE],
+  [unheardEnding, UNSURE],
+  [lostException, UNSURE],
+  [doubtedDose, UNSURE],
+  [misplacedNormal, UNSURE],
+  [piecedRecord, DOUBTFUL],
+  [guessedAgainst, GUESSED],
+  [piecedDetail, BARELY_SURE],
+];
+
+/**
+ * Marks what passed every check of its words, but bears a sign of being
+ * misread. It runs last, so such a mark undoes no correction.
+ */
+export function withThinGroundMarked(claims: Claim[], lines: Line[]): Claim[] {
+  return claims.map((claim) => {
+    if (claim.doubt || !claim.text) return claim;
+    for (const [sign, below] of SIGNS) {
+      const doubt = claim.confidence < below && sign(claim, lines, claims);
+      if (doubt) return { ...claim, doubt };
+    }
+    return claim;
+  });
+}
