@@ -31,8 +31,9 @@ test('check 2: a parked visit keeps its audio, and resuming appends', async ({
     patientKey: 'local:PT-0043',
     status: 'parked',
   });
+  // Each visit's length may be rounded up by half a second.
   expect(await storedAudioSeconds(page)).toBeGreaterThanOrEqual(
-    first.durationSec + 7 + second.durationSec,
+    first.durationSec + 7 + second.durationSec - 1,
   );
 });
 
