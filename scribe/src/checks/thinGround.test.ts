@@ -118,3 +118,22 @@ describe('what is not lost', () => {
     expect(charted(`P We were in Spain. | D Go on. | ${told}`)).toEqual([]);
   });
 });
+
+test('what the patient cannot do is not taken for advice', () => {
+  const talk = "D So you can't climb stairs now. | P Right. | > 2 plan";
+  expect(charted(`${talk} Advised climbing stairs.`)).not.toContain(
+    'Advised climbing stairs.',
+  );
+  const advice = 'D I want you to keep climbing stairs. | > 1 plan';
+  expect(charted(`${advice} Advised climbing stairs.`)).toContain(
+    'Advised climbing stairs.',
+  );
+});
+
+test('a disease that is named as an example is no diagnosis', () => {
+  const named = (said) => String(charted(`D ${said} | > 1 diagnosis [Gout]`));
+  expect(named('Many things swell a toe. Gout, for example.')).not.toMatch(
+    /gout/i,
+  );
+  expect(named('This is gout.')).toMatch(/gout/i);
+});

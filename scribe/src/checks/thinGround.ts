@@ -109,6 +109,15 @@ const pastReferral: Sign = (claim, lines) =>
     ? 'This may be the referral that brought the patient here.'
     : undefined;
 
+/** "So you can't walk on it" is no advice to walk. */
+const advisedInability: Sign = (claim, lines) => {
+  const [, stem] = /^Advised (?:to )?([a-z]{4})/.exec(claim.text) ?? [];
+  const unable = new RegExp(`\\b(?:can't|cannot|unable to) ${stem}`, 'i');
+  return stem && unable.test(textIn(lines, claim))
+    ? 'This was heard as something the patient cannot do.'
+    : undefined;
+};
+
 /** "Not there, but it does go…" is more than a denial. */
 const lostException: Sign = (claim, lines) =>
   claim.kind === 'story' &&
@@ -175,6 +184,7 @@ const piecedDetail: Sign = (claim, lines) => {
 /** Each sign counts below this confidence of the writer's. */
 const SIGNS: [Sign, number][] = [
   [pastReferral, 1],
+  [advisedInability, 1],
   [unheardRefusal, UNSURE],
   [unheardUnit, UNSURE],
   [unheardEnding, UNSURE],

@@ -19,6 +19,7 @@ const TAKEN_AS_KNOWN =
   /\b(?:your|for the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $/i;
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i;
+const AS_AN_EXAMPLE = /^,? for (?:instance|example)\b/i;
 const ASSERTS =
   /\b(?:is|are|'s|have|has|got|shows?|confirms?|with) (?:an? )?(?:\w+ ){0,2}$/i;
 /** A disease that is not asserted, in a sentence with these, is only a candidate. */
@@ -58,6 +59,7 @@ function holding(at: Occurrence, lines: Line[]): Holding {
   const isHypothetical =
     (conditional && !uncertain) ||
     PREVENTED.test(lead) ||
+    AS_AN_EXAMPLE.test(rest) ||
     /^ (?:screen|vaccine|shot|test)/i.test(rest);
   if (isOfAnother || isDenied || isHypothetical) return 'unfounded';
   // In "I think the asthma is better", only the "better" is hedged.
