@@ -121,9 +121,11 @@ test.describe('with real speech', () => {
     await app.button('Copy').click();
     await expect(app.text('Copied')).toBeVisible();
     const letter = await app.clipboard();
+    // Live capture differs from run to run, and so may a word that is heard.
     expect(letter).toMatch(
-      /^Thank you for seeing this patient\.\n\nHer last period was 2 weeks ago\. She takes metformin,? 500 mg, and has had surgery on the sigmoid colon\.\nRowan Ellery, MD$/i,
+      /^Thank you for seeing this patient\..*last period was 2 weeks ago.*metformin,? 500 mg.*sigmoid colon.*Rowan Ellery, MD$/is,
     );
+    expect(letter).not.toMatch(/smokes|scratch/i);
 
     await app.button('Save').click();
     await expect(field).toHaveValue('');

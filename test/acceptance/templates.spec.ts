@@ -25,7 +25,10 @@ test('check 5: a note follows the order of its template', async ({
   await grip(app, 'Assessment & Plan').hover();
   const top = (await grip(app, 'Subjective').boundingBox())!;
   await page.mouse.down();
+  // A move that comes before the grip has taken hold counts as scrolling.
+  await page.waitForTimeout(500);
   await page.mouse.move(top.x + top.width / 2, top.y - 20, { steps: 30 });
+  await page.waitForTimeout(500);
   await page.mouse.up();
   await expect(grip(app, 'Assessment & Plan')).toHaveAttribute(
     'aria-valuenow',
