@@ -6,11 +6,11 @@ import {
 } from '@chartwren/core';
 import type { Listener, SpeechOutput } from './speech/step';
 
-/** Runs the speech steps over a file. `onHeard` gets the transcript so far. */
+/** Runs the speech steps over a file. `onHeard` is told how far it has got. */
 export async function transcribeRecording(
   listener: Listener,
   bytes: Uint8Array,
-  onHeard?: (utterances: Utterance[]) => void,
+  onHeard?: (seconds: number) => void,
 ): Promise<{ utterances: Utterance[]; audioSeconds: number }> {
   const pieces = [{ segment: 0, format: 'file' as const, bytes }];
   const utterances: Utterance[] = [];
@@ -19,7 +19,7 @@ export async function transcribeRecording(
     const checkpoint: Uint8Array | null = last?.checkpoint ?? null;
     last = await listener.step(
       { checkpoint, pieces, final: true, mode: 'visit' },
-      (latest) => onHeard?.(utterances.concat(latest)),
+      (latest) => onHeard?.((latest.at(-1) ?? utterances.at(-1))?.end ?? 0),
     );
     for (const { index, ...label } of last.relabelled) {
       Object.assign(utterances[index]!, label);

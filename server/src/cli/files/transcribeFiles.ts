@@ -20,9 +20,7 @@ export async function openRecording(file: string, bytes: Uint8Array) {
     const show = (done: number, total = seconds || 2 * done + 1) =>
       bench.bars.show({ label, done: (100 * done) / total, total: 100 });
     const listener = await bench.listener();
-    const result = await transcribeRecording(listener, bytes, (heard) => {
-      show(heard.at(-1)?.end ?? 0);
-    });
+    const result = await transcribeRecording(listener, bytes, show);
     show(1, 1);
     return result;
   };
