@@ -2,7 +2,7 @@
 //   node --import tsx training/writeTables.ts DATA_FOLDER
 
 import { writeFile } from 'node:fs/promises';
-import { isPlain } from '@chartwren/scribe/checks/words';
+import { isPlain } from '@chartwren/scribe/checks/plainWords';
 import { dataFile } from '@chartwren/scribe/dataFile';
 import { drugNamed } from '@chartwren/scribe/drugs/lexicon';
 import { targetText } from '@chartwren/scribe/findings/format';

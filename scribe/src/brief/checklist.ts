@@ -1,6 +1,7 @@
 import { LIMITS, type ChecklistItem } from '@chartwren/core';
 import { createHash } from 'node:crypto';
-import { capitalised, isPlain, listed, stemsOf } from '../checks/words';
+import { isPlain } from '../checks/plainWords';
+import { capitalised, listed, stemsOf } from '../text/words';
 import { firstOfEach } from './chart';
 import { drugLabel } from './drugNames';
 import { drugTasks } from './drugTasks';

@@ -1,8 +1,8 @@
-import { capitalised, listed } from '../checks/words';
 import { findDrugs } from '../drugs/lexicon';
 import type { HistoryItem } from '../history';
 import { chartInsights } from '../insights/chartInsights';
 import { drugKey } from '../note/reading/currentDrugs';
+import { capitalised, listed } from '../text/words';
 import { drugLabel } from './drugNames';
 import { historyOf } from './history';
 import type { Picture } from './picture';

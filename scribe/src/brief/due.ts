@@ -1,5 +1,5 @@
-import { capitalised } from '../checks/words';
 import { items, lazy, readTable } from '../tables';
+import { capitalised } from '../text/words';
 import { firstOfEach, newestFirst, type Chart, type Entry } from './chart';
 import type { Picture } from './picture';
 import { problemOfKind } from './problems';

@@ -1,5 +1,5 @@
 import { LIMITS, type BriefLine } from '@chartwren/core';
-import { capitalised } from '../checks/words';
+import { capitalised } from '../text/words';
 import { wordsOf } from './wording';
 
 /** What stays when there is not room for everything: the highest. */

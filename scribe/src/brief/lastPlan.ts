@@ -1,5 +1,5 @@
 import { splitSentences } from '@chartwren/core';
-import { capitalised } from '../checks/words';
+import { capitalised } from '../text/words';
 import type { Entry } from './chart';
 import { clipped } from './wording';
 

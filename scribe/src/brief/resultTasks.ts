@@ -1,4 +1,4 @@
-import { capitalised } from '../checks/words';
+import { capitalised } from '../text/words';
 import type { Picture } from './picture';
 import type { Concern } from './results';
 import type { Task } from './task';

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import { capitalised, withoutStop } from '../checks/words';
 import { lazy, readTable } from '../tables';
+import { capitalised, withoutStop } from '../text/words';
 
 const LONGEST_FACT = 20;
 const MOST_NAMED = 5;

@@ -1,9 +1,9 @@
 import type { Line } from '../findings/finding';
 import { isSameDrug } from '../note/reading/currentDrugs';
 import type { DrugAction } from '../note/reading/drugActions';
+import { capitalised } from '../text/words';
 import { drugActionsOf, type Claim } from './claim';
 import { blameOn, lastWordOn } from './talk/lastWord';
-import { capitalised } from './words';
 
 const IN_USE = ['takes', 'continue', 'refill'];
 const SETTLED = [

@@ -3,11 +3,11 @@ import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import { namesProblem } from '../findings/format';
 import { toDigits } from '../text/numbers';
+import { spliced } from '../text/words';
 import { drugActionsOf, type Claim } from './claim';
 import { findSides } from './sides';
 import { linesIn } from './talk/passage';
 import { findTerms, otherWords } from './terms';
-import { spliced } from './words';
 
 const SHORTEST_DOUBTED = 5;
 const EVERYDAY_REMEDY =

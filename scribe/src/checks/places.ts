@@ -1,9 +1,9 @@
 import type { Line } from '../findings/finding';
+import { capitalised } from '../text/words';
 import type { Claim } from './claim';
 import { findSides } from './sides';
 import { around, lineTerms, linesIn } from './talk/passage';
 import { termsIn } from './terms';
-import { capitalised } from './words';
 
 /** Diseases of one place, whose names do not say which. */
 const LOCAL =

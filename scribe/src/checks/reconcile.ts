@@ -1,12 +1,12 @@
 import type { Line } from '../findings/finding';
 import { covers, isSameDrug } from '../note/reading/currentDrugs';
 import type { DrugAction } from '../note/reading/drugActions';
+import { capitalised } from '../text/words';
 import { drugActionsOf, type Claim } from './claim';
 import { around, isClinician, only } from './talk/passage';
 import { findQuantities, firstValue } from './talk/quantities';
 import { retractionOf } from './talk/retractions';
 import { spokenDrugs } from './talk/spokenDrugs';
-import { capitalised } from './words';
 
 const UNNAMED_ORDER = /^(?:Start|Stop|Hold|Increase|Decrease) the medication\b/;
 const REACH = 10;

@@ -1,4 +1,5 @@
 import type { Line } from '../findings/finding';
+import { capitalised } from '../text/words';
 import type { Claim } from './claim';
 import { NEGATIVE } from './talk/answers';
 import { around, isClinician, linesIn, textIn } from './talk/passage';
@@ -11,7 +12,6 @@ import {
   type Subject,
 } from './talk/threads';
 import { ideasOf, shareWithin } from './terms';
-import { capitalised } from './words';
 
 interface Offer {
   claim: Claim;

@@ -1,5 +1,6 @@
 import { lazy } from '../tables';
-import { isPlain, stemsOf, tableRows, wordsOf } from './words';
+import { stemsOf, wordsOf } from '../text/words';
+import { isPlain, tableRows } from './plainWords';
 
 export interface Term {
   /** The name that a chart uses. */

@@ -2,9 +2,9 @@ import { stripMarkup, type FactKind } from '@chartwren/core';
 import { findDrugs } from '../drugs/lexicon';
 import type { Finding } from '../findings/finding';
 import { isFiled, namesProblem } from '../findings/format';
+import { asSentence, capitalised, spliced, withoutStop } from '../text/words';
 import { RELATIVE } from './people';
 import { termsIn } from './terms';
-import { asSentence, capitalised, spliced, withoutStop } from './words';
 
 /** Spellings that are misread on a chart, and what to write for them. */
 const SAFE_SPELLING: [RegExp, string][] = [

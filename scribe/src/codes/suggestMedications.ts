@@ -1,6 +1,6 @@
 import { suggestCode, type CodeSuggestion } from '@chartwren/core';
-import { capitalised } from '../checks/words';
 import type { DrugAction } from '../note/reading/drugActions';
+import { capitalised } from '../text/words';
 import { spokenProduct } from './products';
 import type { Row } from './tables/diagnosisTable';
 import { starterProducts } from './tables/starterDrugs';

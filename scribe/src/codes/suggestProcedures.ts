@@ -1,5 +1,5 @@
 import { suggestCode, type CodeSuggestion, type Fact } from '@chartwren/core';
-import { withoutStop } from '../checks/words';
+import { withoutStop } from '../text/words';
 import { starterProcedures } from './tables/starterProcedures';
 import type { Terminology } from './terminology';
 

@@ -1,5 +1,5 @@
 import { ChartwrenError, type CodeSuggestion } from '@chartwren/core';
-import { listed } from '../checks/words';
+import { listed } from '../text/words';
 import { codingRules, isUnder } from './diagnoses/codingRules';
 import type { DiagnosisTable } from './tables/diagnosisTable';
 import type { Terminology } from './terminology';

@@ -1,5 +1,5 @@
 import type { Insertion } from '@chartwren/core';
-import { capitalised } from '../checks/words';
+import { capitalised } from '../text/words';
 import { toPieces, type Piece } from './pieces';
 import type { SpokenTriggers } from './spokenTriggers';
 import { spokenWords, type Spoken } from './spokenWords';

@@ -1,6 +1,7 @@
+import { isPlain } from '../checks/plainWords';
 import { termsIn } from '../checks/terms';
-import { isPlain, stemsOf } from '../checks/words';
 import { findDrugs } from '../drugs/lexicon';
+import { stemsOf } from '../text/words';
 import { commandAt } from './commands';
 import type { SpokenTriggers } from './spokenTriggers';
 import type { SpokenWord } from './spokenWords';

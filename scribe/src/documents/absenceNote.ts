@@ -1,8 +1,8 @@
 import type { Fact } from '@chartwren/core';
 import dayjs from 'dayjs';
 import { CONDITIONS, termsIn } from '../checks/terms';
-import { asSentence, spliced } from '../checks/words';
 import { findDrugs } from '../drugs/lexicon';
+import { asSentence, spliced } from '../text/words';
 import { headedList, paragraphs, signature } from './layout';
 import { planSteps } from './planSteps';
 

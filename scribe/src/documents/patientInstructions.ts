@@ -1,6 +1,6 @@
 import type { Fact, Topic } from '@chartwren/core';
-import { asSentence } from '../checks/words';
 import { readProblems } from '../note/reading/problems';
+import { asSentence } from '../text/words';
 import { headedList, paragraphs } from './layout';
 import { explainedOnce, inPlainTerms } from './plainTerms';
 import { doesAny, isPromised, planSteps, type PlanStep } from './planSteps';

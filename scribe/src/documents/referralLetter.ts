@@ -7,8 +7,9 @@ import {
   type Note,
   type Topic,
 } from '@chartwren/core';
-import { asSentence, isPlain, stemsOf } from '../checks/words';
+import { isPlain } from '../checks/plainWords';
 import { readProblems } from '../note/reading/problems';
+import { asSentence, stemsOf } from '../text/words';
 import { headedList, paragraphs, signature } from './layout';
 import { isPromised, planSteps } from './planSteps';
 

@@ -1,4 +1,4 @@
-import { asSentence } from '../checks/words';
+import { asSentence } from '../text/words';
 import { inPlainTerms } from './plainTerms';
 
 type Rewording = [from: RegExp, to: string];

@@ -1,8 +1,8 @@
-import { capitalised } from '../checks/words';
 import { isAmong, type DrugName } from '../drugs/drugTable';
 import { findDrugs } from '../drugs/lexicon';
 import type { Allergy } from '../note/reading/allergies';
 import { covers, drugKey } from '../note/reading/currentDrugs';
+import { capitalised } from '../text/words';
 import { passagesOn } from './discussed';
 import { withSource, type Flag, type Sourced } from './insight';
 import { drugRules } from './insightRules';

@@ -1,6 +1,6 @@
-import { capitalised } from '../checks/words';
 import { isAmong } from '../drugs/drugTable';
 import { drugKey } from '../note/reading/currentDrugs';
+import { capitalised } from '../text/words';
 import { wasWeighed } from './discussed';
 import { withSource, type Flag, type Sourced } from './insight';
 import { conditionRules } from './insightRules';

@@ -1,11 +1,11 @@
-import { capitalised } from '../checks/words';
 import { contextAt } from '../checks/context';
 import { termsIn } from '../checks/terms';
 import { findDrugs } from '../drugs/lexicon';
 import { milligramsIn } from '../drugs/strength';
+import type { HistoryItem } from '../history';
 import { covers, drugKey } from '../note/reading/currentDrugs';
 import { readDrugActions } from '../note/reading/drugActions';
-import type { HistoryItem } from '../history';
+import { capitalised } from '../text/words';
 import { recordName, type Flag, type Sourced } from './insight';
 import { recordedAllergies, type Patient } from './patient';
 import { recordedDrugs } from './takenDrugs';

@@ -1,5 +1,5 @@
-import { capitalised } from '../checks/words';
 import { milligramsIn } from '../drugs/strength';
+import { capitalised } from '../text/words';
 import type { Flag } from './insight';
 import { drugRules } from './insightRules';
 import type { Patient } from './patient';

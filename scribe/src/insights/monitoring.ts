@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { findConcerns } from '../brief/results';
-import { capitalised } from '../checks/words';
 import { isAmong } from '../drugs/drugTable';
+import { capitalised } from '../text/words';
 import { clinicianTalk, decisions } from './discussed';
 import { withSource, type Flag } from './insight';
 import { drugRules, findingRules } from './insightRules';

@@ -1,7 +1,7 @@
 import { termsIn } from '../checks/terms';
-import { capitalised } from '../checks/words';
 import { isAmong } from '../drugs/drugTable';
 import { drugKey } from '../note/reading/currentDrugs';
+import { capitalised } from '../text/words';
 import { names, passagesOn } from './discussed';
 import { withSource, type Flag } from './insight';
 import { drugRules } from './insightRules';

@@ -1,7 +1,7 @@
 import { editedLists, type Fact, type Note } from '@chartwren/core';
 import { contextAt } from '../checks/context';
 import { CONDITIONS, SYMPTOMS, termsIn } from '../checks/terms';
-import { capitalised, withoutStop } from '../checks/words';
+import { capitalised, withoutStop } from '../text/words';
 import { readAllergies } from './reading/allergies';
 import { currentDrugs, stoppedDrugs } from './reading/currentDrugs';
 import type { DrugAction } from './reading/drugActions';

@@ -7,8 +7,8 @@ import {
 import { contextAt } from '../checks/context';
 import { RELATIVE } from '../checks/people';
 import { CONDITIONS, termsIn } from '../checks/terms';
-import { capitalised, withoutStop } from '../checks/words';
 import { findDrugs } from '../drugs/lexicon';
+import { capitalised, withoutStop } from '../text/words';
 import { shapeOf } from './assembly/grammar';
 import { readDosing } from './reading/dosing';
 

@@ -1,8 +1,8 @@
+import { stemsOf } from '../../text/words';
 import { contextAt } from '../context';
 import { asCharted } from '../talk/ownWords';
 import { lineTerms, only } from '../talk/passage';
 import { ideasOf, isSupported, shareWithin, SYMPTOMS } from '../terms';
-import { stemsOf } from '../words';
 import { citing, namesTerm, recovered, type Recovery } from './recovered';
 
 const A_FINDING =

@@ -1,11 +1,11 @@
 import type { FactKind } from '@chartwren/core';
 import type { Finding, Line } from '../../findings/finding';
+import { stemsOf } from '../../text/words';
 import type { Claim } from '../claim';
 import { contextAt, isQuestion } from '../context';
 import { lineTerms, remembered, type Span } from '../talk/passage';
 import { isOnlyPossible } from '../talk/spokenDrugs';
 import { findTerms, isSupported, type Term, type TermMention } from '../terms';
-import { stemsOf } from '../words';
 
 /** A finding that code read from the talk. */
 export interface Recovered extends Finding {

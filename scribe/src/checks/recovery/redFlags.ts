@@ -1,3 +1,4 @@
+import type { Word } from '../../text/words';
 import { contextAt, FIGURE_OF_SPEECH } from '../context';
 import { NEGATIVE } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
@@ -5,7 +6,6 @@ import { around, lineTerms, lineWords, only, textIn } from '../talk/passage';
 import { stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { termsOfGroup, type Term } from '../terms';
-import type { Word } from '../words';
 import { isCovered, recovered, type Heard, type Recovery } from './recovered';
 
 const CUE_SPREAD = 7;

@@ -2,6 +2,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { readAllergies, type Allergy } from '../../note/reading/allergies';
 import { covers } from '../../note/reading/currentDrugs';
+import { stemsOf } from '../../text/words';
 import { isQuestion } from '../context';
 import { answerTo, isNo } from '../talk/answers';
 import {
@@ -14,7 +15,6 @@ import {
 } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { SYMPTOMS, termsIn } from '../terms';
-import { stemsOf } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const NOT_AN_ALLERGY =

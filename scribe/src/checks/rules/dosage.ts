@@ -1,9 +1,9 @@
+import { spliced } from '../../text/words';
 import { around, linesIn, textIn, widened } from '../talk/passage';
 import { findQuantities, firstValue } from '../talk/quantities';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
 import { termsIn } from '../terms';
-import { spliced } from '../words';
 import type { Fault } from './fault';
 import { followedBy, forEachDrug, movesDose, type Held } from './heldDrug';
 

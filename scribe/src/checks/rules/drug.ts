@@ -3,6 +3,7 @@ import { findDrugs, type DrugMention } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
+import { capitalised, spliced } from '../../text/words';
 import { inOwnWords } from '../talk/ownWords';
 import {
   around,
@@ -16,7 +17,6 @@ import {
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { whose } from '../talk/whose';
 import { findTerms, isSupported } from '../terms';
-import { capitalised, spliced } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const NEAR = 8;

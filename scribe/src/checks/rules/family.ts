@@ -1,11 +1,11 @@
 import type { Finding, Line } from '../../findings/finding';
+import { capitalised } from '../../text/words';
 import { RELATIVE } from '../people';
 import { NEGATIVE } from '../talk/answers';
 import { around, textIn } from '../talk/passage';
 import { occurrences, stancesOn } from '../talk/stance';
 import { OF_FAMILY_ONLY } from '../talk/whose';
 import { CONDITIONS, findTerms, ideasOf, shareWithin, termsIn } from '../terms';
-import { capitalised } from '../words';
 import type { Check, Fault } from './fault';
 
 const IS_RELATIVE = new RegExp(`^${RELATIVE}$`, 'i');

@@ -2,10 +2,10 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugAction } from '../../note/reading/drugActions';
+import { capitalised } from '../../text/words';
 import { drugActionsOf } from '../claim';
 import { textIn } from '../talk/passage';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
-import { capitalised } from '../words';
 import { firstFault, type Check, type Fault } from './fault';
 
 /** One drug of a finding, beside what was said of it. */

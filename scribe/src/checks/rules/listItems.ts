@@ -1,4 +1,4 @@
-import { listed } from '../words';
+import { listed } from '../../text/words';
 
 const LIST =
   /\((?<aside>[^)]+)\)|^(?:Denies|Advised|Order|Reports|No history of|No family history of) (?<list>[^;()]+)(?=[.;])|^Tried (?<tried>[^;()]+?),? with(?:out)? (?:\w+ )?relief/dg;

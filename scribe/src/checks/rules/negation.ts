@@ -2,6 +2,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { isFiled } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
+import { capitalised } from '../../text/words';
 import { contextAt } from '../context';
 import { ALL_WELL, NEGATIVE } from '../talk/answers';
 import { inOwnWords } from '../talk/ownWords';
@@ -9,7 +10,6 @@ import { around, type Span } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { stancesOn, type Stance } from '../talk/stance';
 import { CONDITIONS, SYMPTOMS, termsIn, type TermMention } from '../terms';
-import { capitalised } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 import { withoutPartAt } from './listItems';
 

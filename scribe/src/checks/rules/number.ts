@@ -1,6 +1,7 @@
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
+import { spliced } from '../../text/words';
 import { inOwnWords } from '../talk/ownWords';
 import { around, linesIn, textIn, widened } from '../talk/passage';
 import {
@@ -14,7 +15,6 @@ import {
 } from '../talk/quantities';
 import { retractionOf } from '../talk/retractions';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { spliced } from '../words';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 /** One number of a finding. */

@@ -1,6 +1,7 @@
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
+import { spliced, wordsOf } from '../../text/words';
 import { namesDisease, namings, qualifiersIn } from '../talk/namings';
 import { isClinician, linesIn, textIn } from '../talk/passage';
 import { unsaidParts, type UnsaidPart } from '../talk/unsaid';
@@ -12,7 +13,6 @@ import {
   shareWithin,
   termsIn,
 } from '../terms';
-import { spliced, wordsOf } from '../words';
 import { GUESSED, type Check, type Fault } from './fault';
 
 type NameCheck = (

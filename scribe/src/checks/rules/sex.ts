@@ -1,5 +1,5 @@
+import { capitalised } from '../../text/words';
 import { around, textIn } from '../talk/passage';
-import { capitalised } from '../words';
 import type { Check } from './fault';
 
 const SEXES = [

@@ -1,10 +1,10 @@
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
+import { capitalised, spliced } from '../../text/words';
 import { findSides, type Side, type SideMention } from '../sides';
 import { around, only, textIn, widened } from '../talk/passage';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import { standingSides } from '../talk/spokenSides';
-import { capitalised, spliced } from '../words';
 import { firstFault, type Check, type Fault } from './fault';
 
 const NEAR = 6;

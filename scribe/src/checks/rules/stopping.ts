@@ -1,7 +1,7 @@
+import { capitalised } from '../../text/words';
 import { NEGATIVE } from '../talk/answers';
 import { blameOn } from '../talk/lastWord';
 import { around, isClinician, runningOn, textIn } from '../talk/passage';
-import { capitalised } from '../words';
 import type { Fault } from './fault';
 import { followedBy, type Held } from './heldDrug';
 

@@ -2,11 +2,12 @@ import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
+import { spliced, wordsOf } from '../../text/words';
+import { isPlain } from '../plainWords';
 import { inOwnWords } from '../talk/ownWords';
 import { around, textIn } from '../talk/passage';
 import { unsaidParts, type UnsaidPart } from '../talk/unsaid';
 import { ideasOf, termsIn } from '../terms';
-import { isPlain, spliced, wordsOf } from '../words';
 import { GUESSED, type Check, type Fault } from './fault';
 import { withoutPartAt } from './listItems';
 

@@ -1,8 +1,8 @@
 import type { FactKind } from '@chartwren/core';
 import type { Finding, Line } from '../../findings/finding';
+import { asSentence, withoutStop } from '../../text/words';
 import { isQuestion } from '../context';
 import { CONDITIONS, ideasOf, shareWithin, SYMPTOMS, termsIn } from '../terms';
-import { asSentence, withoutStop } from '../words';
 import { isClinician, linesIn, only } from './passage';
 import { whose } from './whose';
 

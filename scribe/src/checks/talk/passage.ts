@@ -1,6 +1,6 @@
 import type { Finding, Line } from '../../findings/finding';
+import { wordsOf } from '../../text/words';
 import { findTerms } from '../terms';
-import { wordsOf } from '../words';
 
 /** A run of lines, both ends included. */
 export type Span = Pick<Finding, 'first' | 'last'>;

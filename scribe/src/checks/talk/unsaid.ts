@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
+import { stemsOf } from '../../text/words';
 import { findTerms, isSupported, otherWords } from '../terms';
-import { stemsOf } from '../words';
 import { around, stemsIn, type Span } from './passage';
 
 export interface UnsaidPart {

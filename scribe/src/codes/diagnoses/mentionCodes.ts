@@ -1,5 +1,5 @@
 import type { Fact, FactKind } from '@chartwren/core';
-import { withoutStop } from '../../checks/words';
+import { withoutStop } from '../../text/words';
 import { citedSentences, isClinician } from './asserted';
 import { codedFrom, type Coded, type Visit } from './coded';
 import { codeSentence } from './codeName';

@@ -1,6 +1,6 @@
 import type { CodeQuestion } from '@chartwren/core';
 import type { Side } from '../../checks/sides';
-import { capitalised } from '../../checks/words';
+import { capitalised } from '../../text/words';
 import type { DiagnosisTable, Row, Term } from '../tables/diagnosisTable';
 import { sideOfTitle, spokenPart, withoutSide } from './titles';
 import { weightOf, wordsOf } from './vocabulary';

@@ -1,6 +1,6 @@
-import { capitalised, withoutStop } from '../../checks/words';
 import { isAmong } from '../../drugs/drugTable';
 import { findDrugs } from '../../drugs/lexicon';
+import { capitalised, withoutStop } from '../../text/words';
 import { codedFrom, type Coded, type Visit } from './coded';
 import { codeName } from './codeName';
 import { codingRules, isUnder } from './codingRules';

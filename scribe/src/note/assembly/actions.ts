@@ -1,6 +1,6 @@
 import { topicsOf, type Sentence, type Topic } from '@chartwren/core';
-import { listed, withoutStop } from '../../checks/words';
 import { findDrugs } from '../../drugs/lexicon';
+import { listed, withoutStop } from '../../text/words';
 import { withArticle, withArticleAfter, withPossessives } from './determiners';
 import { lowered, said, type Pronoun } from './grammar';
 import {

@@ -1,7 +1,7 @@
 import type { Sentence } from '@chartwren/core';
 import { ideasOf, shareWithin } from '../../checks/terms';
-import { capitalised, listed, withoutStop } from '../../checks/words';
 import { namesProblem } from '../../findings/format';
+import { capitalised, listed, withoutStop } from '../../text/words';
 import { hasVerb, LINK, lowered, said, type Pronoun } from './grammar';
 import { withVerb } from './observations';
 import { partition, runsOf, sentence, type CheckedFact } from './pieces';

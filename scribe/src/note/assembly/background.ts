@@ -1,5 +1,5 @@
 import { topicsOf, type Sentence, type Topic } from '@chartwren/core';
-import { capitalised, listed, withoutStop } from '../../checks/words';
+import { capitalised, listed, withoutStop } from '../../text/words';
 import type { Pronoun } from './grammar';
 import {
   asWritten,

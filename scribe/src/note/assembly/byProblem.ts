@@ -5,8 +5,8 @@ import {
   topicsOf,
   type Sentence,
 } from '@chartwren/core';
-import { withoutStop } from '../../checks/words';
 import { namesProblem } from '../../findings/format';
+import { withoutStop } from '../../text/words';
 import { actionSentences, CLOSING } from './actions';
 import { assessmentSentences, headingOf } from './assessment';
 import type { Pronoun } from './grammar';

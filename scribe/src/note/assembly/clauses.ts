@@ -1,6 +1,6 @@
 import type { Fact } from '@chartwren/core';
 import { termsIn } from '../../checks/terms';
-import { capitalised, withoutStop } from '../../checks/words';
+import { capitalised, withoutStop } from '../../text/words';
 import {
   SOMEONE_ELSE,
   possessive,

@@ -1,7 +1,7 @@
 import type { Sentence } from '@chartwren/core';
 import { findTerms, ideasOf, SYMPTOMS, termsIn } from '../../checks/terms';
-import { listed, withoutStop } from '../../checks/words';
 import { lazy, readTable } from '../../tables';
+import { listed, withoutStop } from '../../text/words';
 import { said, type Pronoun } from './grammar';
 import { asWritten, partition, sentence, type CheckedFact } from './pieces';
 

@@ -1,6 +1,6 @@
 import { PART_LABELS, topicsOf, type Topic } from '@chartwren/core';
 import { termsIn } from '../../checks/terms';
-import { capitalised, withoutStop } from '../../checks/words';
+import { capitalised, withoutStop } from '../../text/words';
 import { lowered } from './grammar';
 import { observationSentences, withVerb } from './observations';
 import {

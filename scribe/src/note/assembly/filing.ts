@@ -8,10 +8,10 @@ import {
   SYMPTOMS,
   termsIn,
 } from '../../checks/terms';
-import { capitalised, stemsOf, withoutStop } from '../../checks/words';
 import { findDrugs } from '../../drugs/lexicon';
 import { namesProblem } from '../../findings/format';
 import { lazy, readTable } from '../../tables';
+import { capitalised, stemsOf, withoutStop } from '../../text/words';
 import { isPlainReason } from './opening';
 import { groupedBy, partition, type CheckedFact } from './pieces';
 import {

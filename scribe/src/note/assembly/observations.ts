@@ -1,6 +1,6 @@
 import type { Sentence } from '@chartwren/core';
 import { findTerms } from '../../checks/terms';
-import { listed, withoutStop } from '../../checks/words';
+import { listed, withoutStop } from '../../text/words';
 import { withArticleAfter } from './determiners';
 import { hasVerb, isOfClass } from './grammar';
 import { runsOf, sentence, type CheckedFact } from './pieces';

@@ -1,6 +1,6 @@
 import type { Sentence } from '@chartwren/core';
 import { ideasOf, shareWithin } from '../../checks/terms';
-import { capitalised, listed, stemsOf, withoutStop } from '../../checks/words';
+import { capitalised, listed, stemsOf, withoutStop } from '../../text/words';
 import { withArticle, withIndefinite } from './determiners';
 import { lowered, shapeOf, type Pronoun } from './grammar';
 import { asWritten, partition, sentence, type CheckedFact } from './pieces';

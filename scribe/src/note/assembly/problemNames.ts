@@ -9,8 +9,8 @@ import {
   SYMPTOMS,
   termsIn,
 } from '../../checks/terms';
-import { capitalised } from '../../checks/words';
 import { items, lazy, readTable } from '../../tables';
+import { capitalised } from '../../text/words';
 import { lowered } from './grammar';
 import { partition, type CheckedFact } from './pieces';
 

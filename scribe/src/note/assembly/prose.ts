@@ -1,5 +1,5 @@
 import type { Sentence } from '@chartwren/core';
-import { asSentence, listed } from '../../checks/words';
+import { asSentence, listed } from '../../text/words';
 import { PATIENT, toClause } from './clauses';
 import type { Pronoun } from './grammar';
 import { areNear, runsOf, sentence, type CheckedFact } from './pieces';

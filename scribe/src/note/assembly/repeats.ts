@@ -1,7 +1,7 @@
 import type { FactKind } from '@chartwren/core';
 import { findTerms, ideasOf, shareWithin } from '../../checks/terms';
-import { stemsOf } from '../../checks/words';
 import { findDrugs } from '../../drugs/lexicon';
+import { stemsOf } from '../../text/words';
 import { evidenceOf } from '../reading/problems';
 import type { CheckedFact } from './pieces';
 

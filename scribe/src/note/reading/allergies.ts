@@ -1,7 +1,7 @@
 import type { Fact } from '@chartwren/core';
 import { contextAt } from '../../checks/context';
-import { withoutStop } from '../../checks/words';
 import { findDrugs } from '../../drugs/lexicon';
+import { withoutStop } from '../../text/words';
 
 export interface Allergy {
   /** A side effect is an `intolerance`; `denied` is "not allergic to it". */

@@ -1,7 +1,7 @@
 import type { Fact } from '@chartwren/core';
 import { contextAt } from '../../checks/context';
-import { withoutStop } from '../../checks/words';
 import { findDrugs, type DrugMention } from '../../drugs/lexicon';
+import { withoutStop } from '../../text/words';
 import { readDosing, type Dosing } from './dosing';
 
 export type DrugVerb =

@@ -1,7 +1,7 @@
 import type { Fact } from '@chartwren/core';
 import { contextAt } from '../../checks/context';
 import { RELATIVE } from '../../checks/people';
-import { capitalised, withoutStop } from '../../checks/words';
+import { capitalised, withoutStop } from '../../text/words';
 
 export interface FamilyCondition {
   /** As written: "Father", "Maternal aunt"; "Family" when nobody is named. */

@@ -1,7 +1,7 @@
 import type { Fact } from '@chartwren/core';
 import { contextAt } from '../../checks/context';
 import { CONDITIONS, ideasOf, shareWithin, termsIn } from '../../checks/terms';
-import { capitalised, withoutStop } from '../../checks/words';
+import { capitalised, withoutStop } from '../../text/words';
 
 export interface Problem {
   name: string;

@@ -1,15 +1,9 @@
 import { stemmer } from 'stemmer';
-import { lazy, readTable } from '../tables';
 
 export interface Word {
   stem: string;
   start: number;
   end: number;
-}
-
-/** The rows of a one-column table under `data/note/`. */
-export function tableRows(name: string): string[] {
-  return readTable(`note/${name}`, ['row']).map(({ row }) => row);
 }
 
 export function wordsOf(text: string): Word[] {
@@ -25,14 +19,6 @@ export function wordsOf(text: string): Word[] {
 
 export function stemsOf(text: string): string[] {
   return wordsOf(text).map(({ stem }) => stem);
-}
-
-const plainStems = lazy(
-  () => new Set(stemsOf(tableRows('plainWords.txt').join(' '))),
-);
-
-export function isPlain(stem: string): boolean {
-  return plainStems().has(stem);
 }
 
 export function capitalised(text: string): string {
