@@ -8,12 +8,16 @@ const STEP_MS = Number(process.env.SCRIPTED_STEP_MS ?? 0);
 serveSteps(async () => ({
   ...scriptedModels(),
   listener: {
-    async step(input) {
+    async step(input, onHeard) {
       await sleep(STEP_MS);
       const output = await scriptedListener.step(input);
       const heard = output.utterances.map(({ text }) => text);
       if (heard.includes('The model hangs.')) {
         Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
+      }
+      while (heard.includes('The talk never ends.')) {
+        onHeard?.([]);
+        await sleep(10);
       }
       return output;
     },

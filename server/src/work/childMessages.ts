@@ -5,7 +5,8 @@ import type { StepInput, StepKind } from './steps';
 
 export type ToChild =
   | { type: 'load'; settings: Settings }
-  | { type: 'step'; id: number; kind: StepKind; input: StepInput };
+  | { type: 'step'; id: number; kind: StepKind; input: StepInput }
+  | { type: 'cancel'; id: number };
 
 /** What there is to tell the operator while the models load. */
 export type ModelNews =

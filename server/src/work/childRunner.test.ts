@@ -1,10 +1,11 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   eventually,
   scriptedAudio,
   startTestServer,
 } from '../../../test/support/server';
 import { freePort } from '../../../test/support/site';
+import { StepInterrupted } from './steps';
 
 async function start(options) {
   const server = await startTestServer({ models: 'child', ...options });
@@ -36,6 +37,27 @@ test('a model process that is killed is replaced, and the visit goes on', async 
   process.kill(runner.pid, 'SIGKILL');
   expect((await user.settled(id)).transcript.text).toBe('I noticed a rash.');
 });
+
+test.each(['is running', 'waits for the models'])(
+  'deleting a visit ends its step that %s, and the process goes on',
+  async (stage) => {
+    const { server, user } = await start();
+    const { runner } = server.services;
+    const { pid } = runner;
+    if (stage === 'is running') await user.draft();
+    const run = vi.spyOn(runner, 'run');
+    const { id } = await user.startVisit();
+    await user.upload(id, scriptedAudio('doctor: The talk never ends.'));
+    await user.call('processVisit', { params: { id } });
+    await eventually(() => run.mock.calls.length);
+
+    await user.call('deleteVisit', { params: { id } });
+    await expect(run.mock.results[0].value).rejects.toThrow(StepInterrupted);
+    expect((await user.draft()).status).toBe('draft');
+    expect(runner.pid).toBe(pid);
+    expect(server.logs.join()).not.toContain('A step failed');
+  },
+);
 
 test('with no models the API works, and Retry finds them once they are there', async () => {
   const { server, user } = await start();

@@ -8,6 +8,7 @@ import { outputOf, type Outcome } from './outcome';
 import {
   StepInterrupted,
   type Readiness,
+  type RunOptions,
   type StepInput,
   type StepKind,
   type StepOutput,
@@ -88,10 +89,12 @@ export class ChildRunner implements StepRunner {
   async run<K extends StepKind>(
     kind: K,
     input: StepInput<K>,
+    { signal }: Pick<RunOptions, 'signal'> = {},
   ): Promise<StepOutput<K>> {
-    if (this.#stopped) throw new StepInterrupted();
+    if (this.#stopped || signal?.aborted) throw new StepInterrupted();
     this.start();
     const id = (this.#lastId += 1);
+    signal?.addEventListener('abort', () => this.#cancel(id));
     const outcome = await new Promise<Outcome>((settle) => {
       const message = { type: 'step', id, kind, input } as const;
       this.#pending.set(id, { message, settle });
@@ -141,6 +144,12 @@ export class ChildRunner implements StepRunner {
       }, stepTimeoutSeconds * 1000);
       this.#send(pending.message);
     }
+  }
+
+  /** A step that has begun keeps its slot and its time limit until it ends. */
+  #cancel(id: number): void {
+    if (this.#pending.get(id)?.timer) this.#send({ type: 'cancel', id });
+    else this.#settle(id, { interrupted: true });
   }
 
   #send(message: ToChild): void {

@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { inClear } from '../../../test/support/inClear';
 import { chartwren, startRedis } from '../../../test/support/processes';
-import { eventually, startTestServer } from '../../../test/support/server';
+import {
+  eventually,
+  scriptedAudio,
+  startTestServer,
+} from '../../../test/support/server';
 import { checkQueue } from '../doctor/serviceChecks';
 
 const TALK = 'patient: I noticed a rash after spironolactone.';
@@ -67,6 +71,20 @@ test("a killed worker's step goes to another", async () => {
   await startWorker();
   expect((await drafting).transcript.utterances).toHaveLength(1);
 });
+
+test.each(['prioritized', 'active'])(
+  "a deleted visit's %s job leaves the queue",
+  async (state) => {
+    if (state === 'active') await startWorker();
+    const { id } = await user.startVisit();
+    await user.upload(id, scriptedAudio('doctor: The talk never ends.'));
+    await eventually(() => has(`*:${state}`));
+    await user.call('deleteVisit', { params: { id } });
+    await expect
+      .poll(() => client.keys('*:????????-????-*'), { timeout: 20_000 })
+      .toEqual([]);
+  },
+);
 
 test('a queue that restarts empty loses no visit', async () => {
   const drafting = user.draft(TALK);

@@ -17,6 +17,9 @@ interface Cargo {
   outcome: Outcome;
 }
 
+/** What server and workers tell each other about a job. Either may be missed. */
+type Notice = 'finished' | 'cancelled';
+
 export function requireQueue({ queueUrl, queueSecret }: Settings) {
   if (queueUrl && queueSecret) return { queueUrl, queueSecret };
   throw settingsError([`${settingName('queueUrl')}: must be set for a worker`]);
@@ -28,8 +31,13 @@ export class QueueLink {
   /** Follows from the secret, so a worker with a wrong one is given no job. */
   readonly name: string;
   readonly #cipher: Cipher;
+  /** QueueEvents would serve, but cannot be closed in an outage. */
+  readonly #notices: Redis;
 
-  constructor(settings: Settings, log: Log) {
+  constructor(
+    settings: Settings,
+    private readonly log: Log,
+  ) {
     const { queueUrl, queueSecret } = requireQueue(settings);
     this.#cipher = new Cipher(queueSecret);
     this.name = `chartwren-${this.#cipher.match('queue').toString('hex', 0, 4)}`;
@@ -38,6 +46,30 @@ export class QueueLink {
     this.connection.on('error', (err) =>
       log.warn({ err }, 'The queue cannot be reached'),
     );
+    this.#notices = this.connection.duplicate().on('error', this.noteError);
+  }
+
+  /** For errors that would only repeat the warning of an outage. */
+  readonly noteError = (err: unknown): void =>
+    this.log.debug({ err }, 'Queue error');
+
+  tell(notice: Notice, jobId: string): void {
+    this.connection
+      .publish(`${this.name} ${notice}`, jobId)
+      .catch(this.noteError);
+  }
+
+  on(notice: Notice, listener: (jobId: string) => void): void {
+    const channel = `${this.name} ${notice}`;
+    this.#notices.on('message', (from, jobId) => {
+      if (from === channel) listener(jobId);
+    });
+    this.#notices.subscribe(channel).catch(this.noteError);
+  }
+
+  close(): void {
+    this.#notices.disconnect();
+    this.connection.disconnect();
   }
 
   pack<K extends keyof Cargo>(jobId: string, part: K, cargo: Cargo[K]): string {

@@ -1,5 +1,4 @@
 import { Queue } from 'bullmq';
-import type { Redis } from 'ioredis';
 import { randomUUID } from 'node:crypto';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
@@ -8,11 +7,11 @@ import { QueueLink, type JobData } from './queueLink';
 import {
   URGENCIES,
   type Readiness,
+  type RunOptions,
   type StepInput,
   type StepKind,
   type StepOutput,
   type StepRunner,
-  type Urgency,
 } from './steps';
 
 /** In case a notice was missed, or the queue restarted without its jobs. */
@@ -25,8 +24,6 @@ export class QueueRunner implements StepRunner {
   readonly slots = 32;
   readonly #link: QueueLink;
   readonly #queue: Queue<JobData>;
-  /** Told of each finished job. QueueEvents cannot be closed in an outage. */
-  readonly #notices: Redis;
   /** For each job that is out, how to end the wait for it. */
   readonly #waiting = new Map<string, (outcome: Outcome) => void>();
   #cleared: Promise<unknown> = Promise.resolve();
@@ -39,13 +36,8 @@ export class QueueRunner implements StepRunner {
     this.#link = new QueueLink(settings, log);
     const { name, connection } = this.#link;
     this.#queue = new Queue(name, { connection });
-    this.#notices = connection.duplicate();
-    // The link logs an outage; these would only repeat it.
-    const note = (err: unknown): void => log.debug({ err }, 'Queue error');
-    this.#queue.on('error', note);
-    this.#notices.on('error', note);
-    this.#notices.on('message', (_channel, jobId) => this.#lookAt(jobId));
-    this.#notices.subscribe(name).catch(note);
+    this.#queue.on('error', this.#link.noteError);
+    this.#link.on('finished', (jobId) => this.#lookAt(jobId));
   }
 
   /** Jobs from before a restart are void: the database says what is due. */
@@ -59,18 +51,21 @@ export class QueueRunner implements StepRunner {
   async run<K extends StepKind>(
     kind: K,
     input: StepInput<K>,
-    urgency: Urgency,
+    { urgency, signal }: RunOptions,
   ): Promise<StepOutput<K>> {
-    if (this.#stopped) return outputOf(INTERRUPTED);
+    if (this.#stopped || signal?.aborted) return outputOf(INTERRUPTED);
     const jobId = randomUUID();
     const step = this.#link.pack(jobId, 'step', { kind, input });
     const priority = URGENCIES.indexOf(urgency) + 1;
 
     let added = false;
-    const timer = setInterval(
-      () => added && this.#lookAt(jobId),
-      LOOK_AGAIN_MS,
-    );
+    const look = (): void => {
+      if (!added || !this.#waiting.has(jobId)) return;
+      if (signal?.aborted) this.#withdraw(jobId);
+      else this.#lookAt(jobId);
+    };
+    const timer = setInterval(look, LOOK_AGAIN_MS);
+    signal?.addEventListener('abort', look);
     const outcome = await new Promise<Outcome>((settle) => {
       this.#waiting.set(jobId, settle);
       this.#cleared
@@ -97,6 +92,15 @@ export class QueueRunner implements StepRunner {
     await this.#queue.close();
     this.#notices.disconnect();
     this.#link.connection.disconnect();
+  }
+
+  /** A job in a worker's hands cannot be removed, so it is stopped and awaited. */
+  #withdraw(jobId: string): void {
+    this.#link.tell('cancelled', jobId);
+    this.#queue.remove(jobId).then(
+      () => this.#lookAt(jobId),
+      (err: unknown) => this.#giveUp(jobId, err),
+    );
   }
 
   #lookAt(jobId: string): void {

@@ -19,11 +19,17 @@ export function startQueueWorker(
 ): RunningWorker {
   const link = new QueueLink(settings, log);
 
-  async function work(job: Job<JobData>): Promise<void> {
+  async function work(
+    job: Job<JobData>,
+    _token?: string,
+    signal?: AbortSignal,
+  ): Promise<void> {
     const { id = '', data } = job;
     if ('outcome' in data) return;
     const { kind, input } = link.unpack(id, 'step', data.step);
-    const outcome = await outcomeOf(() => runner.run(kind, input, 'backlog'));
+    const outcome = await outcomeOf(() =>
+      runner.run(kind, input, { urgency: 'backlog', signal }),
+    );
     await job.updateData({ outcome: link.pack(id, 'outcome', outcome) });
   }
 
@@ -35,17 +41,15 @@ export function startQueueWorker(
     lockDuration: 5000,
     stalledInterval: 2000,
   });
-  const note = (err: unknown): void => log.debug({ err }, 'Queue error');
-  worker.on('error', note);
-  worker.on('completed', ({ id = '' }) => {
-    link.connection.publish(link.name, id).catch(note);
-  });
+  worker.on('error', link.noteError);
+  worker.on('completed', ({ id = '' }) => link.tell('finished', id));
+  link.on('cancelled', (id) => worker.cancelJob(id));
 
   return {
     queueName: link.name,
     stop: async () => {
       await worker.close(link.connection.status !== 'ready');
-      link.connection.disconnect();
+      link.close();
     },
   };
 }

@@ -20,7 +20,7 @@ const findingsSchema = factSchema
   .extend({ first: countSchema, last: countSchema })
   .array();
 
-/** Called now and then by a long step, to show that it has not hung. */
+/** A long step calls this to show that it has not hung, and ends if it throws. */
 type OnAlive = () => void;
 
 /** Runs steps in this process. Junk is never stored, or Retry would reuse it. */

@@ -4,6 +4,7 @@ import type { FromChild, ToChild } from './childMessages';
 import { outcomeOf } from './outcome';
 import { rehearsal } from './rehearsal';
 import { runStepsOn, type Models } from './runSteps';
+import { StepInterrupted } from './steps';
 
 type LoadModels = (
   settings: Settings,
@@ -20,17 +21,11 @@ function send(message: FromChild): void {
 /** The child's side of ChildRunner. It lives only as long as its parent. */
 export function serveSteps(loadModels: LoadModels): void {
   let runStep: ReturnType<typeof runStepsOn>;
+  const wanted = new Set<number>();
 
-  async function answer(message: ToChild): Promise<FromChild> {
-    if (message.type === 'step') {
-      const { id, kind, input } = message;
-      const outcome = await outcomeOf(() =>
-        runStep(kind, input, () => send({ type: 'alive', id })),
-      );
-      return { type: 'done', id, outcome };
-    }
+  async function load(settings: Settings): Promise<FromChild> {
     try {
-      const models = await loadModels(message.settings, (progress) =>
+      const models = await loadModels(settings, (progress) =>
         send({ type: 'progress', progress }),
       );
       runStep = runStepsOn(models);
@@ -41,7 +36,27 @@ export function serveSteps(loadModels: LoadModels): void {
     }
   }
 
-  process.on('message', (message: ToChild) => void answer(message).then(send));
+  async function step({
+    id,
+    kind,
+    input,
+  }: Extract<ToChild, { type: 'step' }>): Promise<FromChild> {
+    wanted.add(id);
+    const outcome = await outcomeOf(() =>
+      runStep(kind, input, () => {
+        if (!wanted.has(id)) throw new StepInterrupted();
+        send({ type: 'alive', id });
+      }),
+    );
+    wanted.delete(id);
+    return { type: 'done', id, outcome };
+  }
+
+  process.on('message', (message: ToChild) => {
+    if (message.type === 'cancel') wanted.delete(message.id);
+    else if (message.type === 'step') void step(message).then(send);
+    else void load(message.settings).then(send);
+  });
   process.on('disconnect', die);
   // A terminal or systemd signals the whole group; the parent decides when.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

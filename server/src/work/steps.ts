@@ -31,6 +31,12 @@ export type Urgency = (typeof URGENCIES)[number];
 
 export type Readiness = 'ready' | 'loading' | 'unavailable';
 
+export interface RunOptions {
+  urgency: Urgency;
+  /** Once it aborts, a step is not begun, and speech ends at its next window. */
+  signal?: AbortSignal;
+}
+
 /** Where steps run: in a child process, or on the workers of a queue. */
 export interface StepRunner {
   /** How many steps are worth running at once. */
@@ -39,7 +45,7 @@ export interface StepRunner {
   run<K extends StepKind>(
     kind: K,
     input: StepInput<K>,
-    urgency: Urgency,
+    options: RunOptions,
   ): Promise<StepOutput<K>>;
   readiness(): Promise<Readiness>;
   stop(): Promise<void>;

@@ -25,6 +25,11 @@ export interface TaskSource {
   due(): Task[];
 }
 
+interface Running extends Task {
+  done: Promise<void>;
+  cancel: AbortController;
+}
+
 const MOST_INTERRUPTIONS = 5;
 const INTERRUPTED_PAUSE_MS = 200;
 const STORAGE_PAUSE_MS = 5000;
@@ -41,10 +46,11 @@ const rank = ({ urgency }: Task): number =>
 
 /**
  * Runs whatever the database says is due. It holds no queue of its own, so a
- * restart resumes the work, and nothing can be queued twice.
+ * restart resumes the work, and nothing can be queued twice. A task that is no
+ * longer due, as when its visit is deleted, is cancelled.
  */
 export class WorkLoop {
-  readonly #running = new Map<string, Task & { done: Promise<void> }>();
+  readonly #running = new Map<string, Running>();
   readonly #stopping = new AbortController();
   #woken = false;
 
@@ -79,16 +85,21 @@ export class WorkLoop {
 
   #startDueTasks(): void {
     const tasks = this.sources.flatMap((source) => source.due());
+    const due = new Set(tasks.map(({ key }) => key));
+    for (const { key, cancel } of this.#running.values()) {
+      if (!due.has(key)) cancel.abort();
+    }
     for (const task of tasks.sort((a, b) => rank(a) - rank(b))) {
       const running = this.#running.get(task.key);
       // A step of a live visit becomes an awaited one at Finish.
       if (running) running.urgency = task.urgency;
       if (running || !this.#hasSlotFor(task)) continue;
-      const done = this.#perform(task).finally(() => {
+      const cancel = new AbortController();
+      const done = this.#perform(task, cancel.signal).finally(() => {
         this.#running.delete(task.key);
         this.wake();
       });
-      this.#running.set(task.key, { ...task, done });
+      this.#running.set(task.key, { ...task, done, cancel });
     }
   }
 
@@ -103,25 +114,27 @@ export class WorkLoop {
     return taken < this.runner.slots + EXTRA_SLOTS[urgency];
   }
 
-  async #perform(task: Task): Promise<void> {
+  async #perform(task: Task, signal: AbortSignal): Promise<void> {
     try {
-      await this.#runOrFail(task);
+      await this.#runOrFail(task, signal);
     } catch (err) {
       this.log.error({ err, task: task.key }, 'Work could not be stored');
       await this.#pause(STORAGE_PAUSE_MS);
     }
   }
 
-  async #runOrFail(task: Task): Promise<void> {
+  async #runOrFail(task: Task, signal: AbortSignal): Promise<void> {
     const { key, urgency = 'live' } = task;
     for (let tries = 1; !this.#stopping.signal.aborted; tries += 1) {
       try {
         const began = performance.now();
-        await task.run((kind, input) => this.runner.run(kind, input, urgency));
+        await task.run((kind, input) =>
+          this.runner.run(kind, input, { urgency, signal }),
+        );
         const ms = Math.round(performance.now() - began);
         return this.log.debug({ task: key, urgency, ms }, 'Step');
       } catch (err) {
-        if (this.#stopping.signal.aborted) return;
+        if (this.#stopping.signal.aborted || signal.aborted) return;
         if (isDiskFull(err)) throw err;
         this.log.warn({ err, task: key, tries }, 'A step failed');
         if (!(err instanceof StepInterrupted) || tries > MOST_INTERRUPTIONS) {
