@@ -1,5 +1,6 @@
 import { openTerminology } from '@chartwren/scribe/codes/terminology';
 import { assertCodesValid } from '@chartwren/scribe/codes/validity';
+import { mendDrugNames } from '@chartwren/scribe/drugs/mender';
 import { reviewNote } from '@chartwren/scribe/review';
 import type { Router } from 'express';
 import { accountHandlers } from './accounts/accountHandlers';
@@ -90,6 +91,8 @@ export function createServices(foundation: Foundation) {
       findBrief(owner, id)?.patientLabel ??
       findDictation(owner, id)?.dictation.patient?.displayLabel ??
       null,
+    mend: (text, knownDrugs) =>
+      mendDrugNames(text, { knownDrugs, terminology }),
     review: (input) => reviewNote({ ...input, terminology }),
     reviewFailed: (err) => log.error({ err }, 'A note could not be reviewed'),
     requireValidCodes: (codes, date) =>
@@ -139,6 +142,7 @@ export function createServices(foundation: Foundation) {
       after: (owner) => {
         audioFiles.sweep();
         visits.search.forget(owner);
+        work.wake();
       },
     }),
     ...accessLogHandlers((owner, id) => links.patientLabel(owner, id)),

@@ -106,13 +106,20 @@ export class SpeechWork implements TaskSource {
     const recording = findRecording(owner, id);
     const plan = recording && planSpeech(owner, recording);
     if (!recording || !plan) return setSpeechDue(owner, id, false);
+    const charted = (): string[] =>
+      this.users[recording.mode].knownDrugs?.(owner, id) ?? [];
     try {
-      const output = await runStep('speech', {
-        ...(await loadSpeechInput(owner, this.files, recording, plan)),
-        knownDrugs: this.users[recording.mode].knownDrugs?.(owner, id),
-      });
-      await this.files.write(owner, output.checkpoint, (file) =>
-        this.#commit(owner, recording, plan, output, file),
+      const input = await loadSpeechInput(owner, this.files, recording, plan);
+      const knownDrugs = charted();
+      const output = await runStep('speech', { ...input, knownDrugs });
+      // If the visit has moved to another patient meanwhile, it is heard again.
+      const isSameChart = (now = charted()): boolean =>
+        knownDrugs.every((drug) => now.includes(drug));
+      await this.files.write(
+        owner,
+        output.checkpoint,
+        (file) =>
+          isSameChart() && this.#commit(owner, recording, plan, output, file),
       );
     } catch (error) {
       if (!(error instanceof FileGone)) throw error;

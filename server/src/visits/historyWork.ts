@@ -50,6 +50,11 @@ function findHistory(owner: Owner, id: string): VisitHistory | null {
 export const storedHistory = (owner: Owner, id: string): VisitHistory =>
   findHistory(owner, id) ?? { ...NO_HISTORY, incomplete: true };
 
+export function chartedDrugs(owner: Owner, id: string): string[] {
+  const { medications, allergies } = storedHistory(owner, id);
+  return [...medications, ...allergies].map(({ text }) => text);
+}
+
 /** Keeps with each visit what was known of its patient, for edits to use too. */
 export class HistoryWork implements TaskSource {
   constructor(

@@ -6,6 +6,7 @@ import type {
 } from '@chartwren/core';
 import type { PatientHistory } from '@chartwren/scribe/history';
 import type { ReviewSource } from '@chartwren/scribe/review';
+import type { Mender } from '@chartwren/scribe/speech/talk';
 import type { Owner } from '../storage/owner';
 
 export type ReviewInput = Omit<ReviewSource, 'terminology'>;
@@ -19,6 +20,7 @@ export interface VisitHistory extends PatientHistory {
 export interface VisitLinks {
   /** That template, or the clinician's default if there is no such one. */
   template(owner: Owner, id?: string): Template;
+  mend: Mender;
   review(input: ReviewInput): Suggestions;
   reviewFailed(error: unknown): void;
   /** Throws unless the accepted codes may be signed for that date. */

@@ -18,7 +18,7 @@ import {
   rewindReadings,
   setDueStep,
 } from './draftingRows';
-import { storedHistory } from './historyWork';
+import { chartedDrugs } from './historyWork';
 import type { VisitLinks } from './links';
 import { readFindings, writeDraft } from './noteSteps';
 import {
@@ -40,16 +40,13 @@ const TOO_SHORT: Failure = { code: 'too_short', message: TOO_SHORT_MESSAGE };
 
 /** Turns a visit's utterances into findings as they come, then into a draft. */
 export class NoteWork implements TaskSource, RecordingUser {
+  readonly knownDrugs = chartedDrugs;
+
   constructor(
     private readonly storage: Storage,
     private readonly changes: Changes,
     private readonly links: VisitLinks,
   ) {}
-
-  knownDrugs(owner: Owner, id: string): string[] {
-    const { medications, allergies } = storedHistory(owner, id);
-    return [...medications, ...allergies].map(({ text }) => text);
-  }
 
   heard(owner: Owner, id: string, { added, changedFrom }: Heard): void {
     const recording = findRecording(owner, id);

@@ -17,8 +17,10 @@ import type { Owner } from '../storage/owner';
 import { findDrafting } from './draftingRows';
 import { fetchHistory, saveHistory } from './historyWork';
 import type { VisitLinks } from './links';
+import { mendAgain } from './mendAgain';
 import { findNote, findUndo, forgetUndo, saveNote } from './noteRows';
 import { PatientSearch } from './patientSearch';
+import { respelledNote } from './respelledNote';
 import { saveReviewed } from './reviewed';
 import {
   moveVisit,
@@ -137,9 +139,11 @@ export class Visits {
       saveHistory(caller, id, history);
       // What Undo would bring back was checked against the other chart.
       forgetUndo(caller, id);
+      const spellings = mendAgain(this.links, caller, id);
       const content = findNote(caller, id);
       if (content) {
-        saveReviewed(this.links, caller, visit, content.note, content);
+        const note = respelledNote(content.note, spellings);
+        saveReviewed(this.links, caller, visit, note, content);
       }
       caller.audit('edit', id);
     });
