@@ -3,6 +3,7 @@ import {
   chosenPatient,
   type ByteRange,
   type ChunkPlace,
+  type Dictation,
   type RouteName,
   type RouteReply,
   type RouteRequest,
@@ -24,6 +25,7 @@ type Upload = ChunkPlace & { bytes: Uint8Array };
 /** One clinician's records. */
 export class Records {
   readonly visits = new Map<string, VisitDetail>();
+  readonly dictations = new Map<string, Dictation>();
   readonly uploads = new Map<string, Upload[]>();
   readonly deleted = new Set<string>();
   deviceId = 'device';

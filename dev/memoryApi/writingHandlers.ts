@@ -62,9 +62,16 @@ function phraseHandlers(): Handlers {
 }
 
 function dictationHandlers(records: Records): Handlers {
-  const all = new Map<string, Dictation>();
+  const all = records.dictations;
+  const withTake = (takeId: string) =>
+    found(
+      [...all.values()].find(({ takes }) =>
+        takes.some(({ id }) => id === takeId),
+      ),
+    );
   function keep(dictation: Dictation): Dictation {
-    all.set(dictation.id, { ...dictation, revision: dictation.revision + 1 });
+    const revision = Math.max(dictation.revision + 1, Date.now());
+    all.set(dictation.id, { ...dictation, revision });
     return found(all.get(dictation.id));
   }
   return {
@@ -104,15 +111,12 @@ function dictationHandlers(records: Records): Handlers {
       return keep({ ...dictation, takes: [...dictation.takes, take] });
     },
     uploadDictationAudio({ params, query, body }) {
+      withTake(params.id);
       records.addAudio(params.id, { ...query, bytes: body });
       return OK;
     },
     transcribeDictation({ body: { takeId, segments = [], lost = [] } }) {
-      const dictation = found(
-        [...all.values()].find(({ takes }) =>
-          takes.some(({ id }) => id === takeId),
-        ),
-      );
+      const dictation = withTake(takeId);
       const missing = records.missingAudio(takeId, segments, lost);
       if (missing.length > 0) return { ...dictation, missing };
       const takes = dictation.takes.map((take) =>

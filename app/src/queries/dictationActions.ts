@@ -1,9 +1,22 @@
-import type { Dictation, DictationChoice, TextEdit } from '@chartwren/core';
+import {
+  emptyDictation,
+  type Dictation,
+  type DictationChoice,
+  type TextEdit,
+} from '@chartwren/core';
+import dayjs from 'dayjs';
 import { defineOperation } from '../outbox/defineOperation';
-import { forgetDictation, storeDictation } from './dictationCache';
+import { findWorkspace } from '../services/workspace';
+import {
+  dictationOfTake,
+  forgetDictation,
+  storeDictation,
+} from './dictationCache';
 import { invalidateRoute } from './routeQuery';
 import { mergeEdits } from './textEdits';
 import { choiceOf } from './visitActions';
+
+const TEXT = 'text';
 
 const lane = ({ params }: { params: { id: string } }) => params.id;
 
@@ -14,7 +27,7 @@ function refresh(): void {
 
 const queueSave = defineOperation('saveDictation', {
   lane,
-  topic: () => 'text',
+  topic: () => TEXT,
   merge: mergeEdits,
   onSent: storeDictation,
   onRefused: refresh,
@@ -65,5 +78,43 @@ export function saveDictation(
   return queueSave({
     params: { id },
     body: { ...dictationChoice(dictation), ...edit, heard },
+  });
+}
+
+export function blankDictation(id: string): Dictation {
+  const createdAt = dayjs().format();
+  return emptyDictation(id, { kind: 'quickNote', patient: null, createdAt });
+}
+
+/**
+ * Gives a restored server a take that it lacks, and the text that this device
+ * last saw. If that too is gone, the take becomes a dictation of its own. Every
+ * tab does this, so no id is made at random.
+ */
+export async function recreateTake(id: string): Promise<void> {
+  const outbox = findWorkspace()?.outbox;
+  if (!outbox) return;
+  const dictation = dictationOfTake(id) ?? blankDictation(`${id}-text`);
+  const { id: dictationId, text, version, takes } = dictation;
+  // An edit that is still queued carries a newer text.
+  if (text && outbox.lane(dictationId).every(({ topic }) => topic !== TEXT)) {
+    await saveDictation(dictation, {
+      text,
+      version: version ?? id,
+      basedOn: version,
+    });
+  }
+  const position = Math.max(
+    0,
+    takes.findIndex((take) => take.id === id),
+  );
+  await outbox.recreate({
+    lane: id,
+    route: 'openTake',
+    creates: true,
+    input: {
+      params: { id },
+      body: { ...dictationChoice(dictation), dictationId, position },
+    },
   });
 }

@@ -33,10 +33,14 @@ function changeLists(change: (dictations: Dictation[]) => Dictation[]): void {
   );
 }
 
-function addToRecent(dictation: Dictation): void {
+function recentDictations(): Dictation[] {
   const data = queryClient.getQueryData<Pages>(dictationsKey(''));
-  const listed = data?.pages.flatMap((page) => page.dictations) ?? [];
-  if (listed.some(({ id }) => id === dictation.id)) return;
+  return data?.pages.flatMap((page) => page.dictations) ?? [];
+}
+
+function addToRecent(dictation: Dictation): void {
+  if (recentDictations().some(({ id }) => id === dictation.id)) return;
+  const data = queryClient.getQueryData<Pages>(dictationsKey(''));
   const [first, ...rest] = data?.pages ?? [];
   if (data && first) {
     queryClient.setQueryData<Pages>(dictationsKey(''), {
@@ -60,6 +64,16 @@ export function storeDictation(reply: Dictation): Dictation {
   );
   addToRecent(dictation);
   return dictation;
+}
+
+/** The newest copy here of the dictation that a take belongs to. */
+export function dictationOfTake(takeId: string): Dictation | undefined {
+  const opened = queryClient
+    .getQueriesData<Dictation>({ queryKey: routeKey('getDictation') })
+    .flatMap(([, dictation]) => dictation ?? []);
+  return [...opened, ...recentDictations()]
+    .filter(({ takes }) => takes.some(({ id }) => id === takeId))
+    .reduce<Dictation | undefined>(newer, undefined);
 }
 
 export function forgetDictation(id: string): void {

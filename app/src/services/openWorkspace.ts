@@ -2,6 +2,7 @@ import type { User } from '@chartwren/core';
 import { tellDefinition } from '../outbox/defineOperation';
 import { Outbox, type Outcome } from '../outbox/outbox';
 import { sendOperation } from '../outbox/sender';
+import { recreateTake } from '../queries/dictationActions';
 import { DiskCache } from '../queries/diskCache';
 import { queryClient } from '../queries/queryClient';
 import { recreateVisit } from '../queries/visitActions';
@@ -24,7 +25,8 @@ async function settled(outcome: Outcome): Promise<void> {
     forgetVisit(lane);
     await workspace?.recorder.erase(lane);
   } else if (audio && refusal?.code === 'not_found') {
-    await recreateVisit(lane);
+    const isVisit = audio.route === 'uploadVisitAudio';
+    await (isVisit ? recreateVisit(lane) : recreateTake(lane));
   }
   // The result is on disk before the operation leaves it.
   await workspace?.diskCache.flush();

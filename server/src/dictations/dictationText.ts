@@ -26,23 +26,21 @@ export function composeDictation(
   { dictation: before, written }: StoredDictation,
 ): Dictation {
   const ids = takeIds(owner, before.id);
-  const spoken = ids.flatMap((id) =>
-    readUtterances(
-      owner,
-      id,
-      Object.hasOwn(written.heard, id) ? written.heard[id] : 0,
-    ),
-  );
+  const heard = new Map(Object.entries(written.heard));
+  const spoken = ids.flatMap((id) => readUtterances(owner, id, heard.get(id)));
+  // After a restore, a text can hold words that are yet to be heard again.
+  for (const id of ids) {
+    heard.set(id, Math.max(heard.get(id) ?? 0, countUtterances(owner, id)));
+  }
   const triggers = new SpokenTriggers(
     spoken.length > 0 ? listPhrases(owner) : [],
   );
   const dictation = {
     ...before,
     ...dictatedText(written.text, spoken, triggers),
-    revision: before.revision + 1,
-    heard: Object.fromEntries(
-      ids.map((id) => [id, countUtterances(owner, id)]),
-    ),
+    // The clock keeps it above what a device saw before a restore.
+    revision: Math.max(before.revision + 1, Date.now()),
+    heard: Object.fromEntries(heard),
     takes: ids.map((id) => takeOf(owner, id)),
   };
   writeDictation(owner, { dictation, written });

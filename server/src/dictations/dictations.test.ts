@@ -98,6 +98,24 @@ it('puts takes in order and asks for missing audio, across a restart', async () 
   );
 });
 
+it('takes back a dictation that a restore lost, with each word once', async () => {
+  const [first, second] = [speech('First.'), speech('Second.')];
+  const opened = await open('take');
+  await upload('take', first);
+  const seen = await next(opened);
+
+  // An account with nothing in it stands for the restored one.
+  user = await server.signUp();
+  const resent = await save(seen.text, seen);
+  expect(resent.revision).toBeGreaterThan(seen.revision);
+  await save('First, edited.', await open('take'));
+  const audio = Buffer.concat([first, second]);
+  await upload('take', audio);
+  expect((await transcribe('take', audio.length)).text).toBe(
+    'First, edited. Second.',
+  );
+});
+
 it('refuses an edit of a text that another device has changed, or one that is too long', async () => {
   const seen = await save('One');
   const theirs = await save('Theirs', seen);

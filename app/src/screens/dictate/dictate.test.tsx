@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DICTATED } from '../../../../dev/memoryApi/writingHandlers';
+import { framesOnServer } from '../../../test/device/phone';
 import {
   microphone,
   server,
@@ -44,6 +45,26 @@ test('what is dictated offline follows the typed text once the link is back', as
   await screen.findByDisplayValue(`Typed. ${DICTATED}`);
   const [{ takes }] = await stored();
   expect(server.records.audioOf(takes[0].id)[0].length).toBeGreaterThan(0);
+});
+
+test('a dictation that a restored server has forgotten is made again', async () => {
+  await openDictate();
+  await press('Letter');
+  await type('Dictation text', 'Typed.');
+  await press('Start dictating');
+  await waitFor(() => expect(server.records.uploads.size).toBe(1), {
+    timeout: 15_000,
+  });
+  server.records.dictations.clear();
+  server.records.uploads.clear();
+  await press('Stop dictating');
+
+  await screen.findByDisplayValue(`Typed. ${DICTATED}`);
+  const [{ kind, takes }] = await stored();
+  expect(kind).toBe('letter');
+  expect(framesOnServer(takes[0].id)).toEqual(
+    microphone.captured.get(takes[0].id),
+  );
 });
 
 test('a refused microphone makes no dictation', async () => {

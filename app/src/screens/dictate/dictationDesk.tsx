@@ -1,5 +1,4 @@
-import { emptyDictation, type Dictation } from '@chartwren/core';
-import dayjs from 'dayjs';
+import type { Dictation } from '@chartwren/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,20 +12,14 @@ import { Scroller } from '../../components/scroller';
 import { showToast } from '../../components/toast';
 import { useAction } from '../../components/useAction';
 import { SPACE } from '../../constants/tokens';
+import { blankDictation } from '../../queries/dictationActions';
 import { newId } from '../../services/ids';
 import { useRecorderStore } from '../../store/recorderStore';
 import { MicrophoneNotice } from '../today/microphoneNotice';
 import { Composer, type ComposerHandle } from './composer';
 import { DictationHistory } from './dictationHistory';
 
-function blank(): Dictation {
-  const createdAt = dayjs().format();
-  return emptyDictation(newId(), {
-    kind: 'quickNote',
-    patient: null,
-    createdAt,
-  });
-}
+const blank = () => blankDictation(newId());
 
 /** The composer, over the earlier dictations that can be opened in it. */
 export function DictationDesk({ hidden }: { hidden: boolean }) {
