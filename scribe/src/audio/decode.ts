@@ -97,9 +97,12 @@ export async function inspectFile(
   return { container, seconds };
 }
 
-/** Decodes a whole file of any supported kind. */
-export async function* decodeFile(bytes: Uint8Array): AsyncGenerator<Sound> {
-  const { container } = await inspectFile(bytes);
+/** Decodes a whole file, inspecting it first unless its container is given. */
+export async function* decodeFile(
+  bytes: Uint8Array,
+  container?: Container,
+): AsyncGenerator<Sound> {
+  container ??= (await inspectFile(bytes)).container;
   let empty = true;
   for await (const sound of decodeAudio(bytes, container)) {
     empty = false;

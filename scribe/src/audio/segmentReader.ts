@@ -1,6 +1,6 @@
 import { ChartwrenError, type AudioFormat } from '@chartwren/core';
 import { decodeFrames, splitFrames } from './adts';
-import { containerOf, decodeAudio, decodeFile } from './decode';
+import { containerOf, decodeAudio, decodeFile, type Container } from './decode';
 import type { Sound } from './samples';
 import {
   frameBytes,
@@ -41,19 +41,36 @@ export function openSegment(
   };
 }
 
-/** One bad header must not cost a visit the segments that came before it. */
-function layoutOf({ segment, undecoded }: SegmentReader) {
+/** A run of audio, or the place where some may be missing. */
+export type Read = Sound | 'lost';
+
+/** Undefined until the whole header has arrived. */
+async function layoutOf(start: Uint8Array) {
   try {
-    return readWavLayout(undecoded);
-  } catch (error) {
-    if (segment === 0) throw error;
-    return PCM_LAYOUT;
+    const layout = readWavLayout(start);
+    if (!layout) return undefined;
+    const trial = wavFile(layout, new Uint8Array(2 * frameBytes(layout)));
+    for await (const { samples } of decodeAudio(trial, 'wav')) {
+      if (samples.length) return layout;
+    }
+  } catch {
+    // Whatever is wrong with it, it must not cost the visit its other segments.
   }
+  return 'damaged';
 }
 
-async function* readSamples(reader: SegmentReader): AsyncGenerator<Sound> {
+/** With no usable header, a WAV is read as the app asks for it to be written. */
+async function* readSamples(
+  reader: SegmentReader,
+  ended: boolean,
+): AsyncGenerator<Read> {
   const { undecoded, position } = reader;
-  const layout = (reader.layout ??= layoutOf(reader));
+  let layout = reader.layout ?? (await layoutOf(undecoded));
+  if (layout === 'damaged' || (!layout && ended && undecoded.length)) {
+    layout = PCM_LAYOUT;
+    yield 'lost';
+  }
+  reader.layout = layout;
   if (!layout) return;
   const size = frameBytes(layout);
   const intoData = position - undecoded.length - layout.dataStart;
@@ -94,25 +111,26 @@ function refuseMislabelled(format: AudioFormat, start: Uint8Array): void {
 export function readBytes(
   reader: SegmentReader,
   bytes: Uint8Array,
-): AsyncGenerator<Sound> {
-  if (reader.format === 'file') return decodeFile(bytes);
+  container?: Container,
+): AsyncGenerator<Read> {
+  if (reader.format === 'file') return decodeFile(bytes, container);
   if (reader.position === 0) refuseMislabelled(reader.format, bytes);
   reader.position += bytes.length;
   reader.undecoded = Buffer.concat([reader.undecoded, bytes]);
   return reader.format === 'aac'
     ? readFrames(reader, false)
-    : readSamples(reader);
+    : readSamples(reader, false);
 }
 
 /** The audio still held when the bytes end or break off. A torn end is left. */
-export async function* readRest(reader: SegmentReader): AsyncGenerator<Sound> {
+export async function* readRest(reader: SegmentReader): AsyncGenerator<Read> {
   if (reader.format === 'aac') yield* readFrames(reader, true);
+  if (reader.format === 'wav') yield* readSamples(reader, true);
 }
 
 export function skipLostBytes(reader: SegmentReader, count: number): void {
   reader.position += count;
   reader.undecoded = new Uint8Array();
   reader.leadIn = [];
-  // With its header lost, a WAV is read as the app asks for it to be written.
   reader.layout ??= PCM_LAYOUT;
 }

@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Sound } from '../audio/samples';
 import {
   openSegment,
   readBytes,
   readRest,
   skipLostBytes,
+  type Read,
 } from '../audio/segmentReader';
 import type { Checkpoint } from './checkpoint';
 import type { AudioPiece, SpeechInput } from './step';
@@ -12,11 +12,11 @@ import type { AudioPiece, SpeechInput } from './step';
 /** An imported file comes whole, so its first step takes only this much. */
 const FILE_STEP_SECONDS = 15 * 60;
 
-type Heard = Sound | 'call' | 'lost';
+type Heard = Read | 'call';
 
 async function* readPiece(
   state: Checkpoint,
-  { segment, format, afterCall, bytes }: AudioPiece,
+  { segment, format, afterCall, bytes, container }: AudioPiece,
 ): AsyncGenerator<Heard> {
   if (state.reader?.segment !== segment) {
     if (state.reader) yield* readRest(state.reader);
@@ -27,7 +27,7 @@ async function* readPiece(
     yield* readRest(state.reader);
     skipLostBytes(state.reader, bytes.lost);
     yield 'lost';
-  } else yield* readBytes(state.reader, bytes);
+  } else yield* readBytes(state.reader, bytes, container);
 }
 
 /**

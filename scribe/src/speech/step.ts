@@ -1,10 +1,13 @@
 import type { AudioFormat, Role, Utterance } from '@chartwren/core';
+import type { Container } from '../audio/decode';
 
 /** The next bytes of a recording, or the number of bytes that were lost. */
 export interface AudioPiece {
   segment: number;
   format: AudioFormat;
   afterCall?: boolean;
+  /** What `inspectFile` found, for a `file` that has been through it. */
+  container?: Container;
   bytes: Uint8Array | { lost: number };
 }
 
@@ -42,7 +45,7 @@ export interface SpeechOutput {
 export interface Listener {
   step(
     input: SpeechInput,
-    /** Called after each window, with this step's utterances so far. */
+    /** Given this step's utterances after each window. Throwing ends the step. */
     onHeard?: (utterances: Utterance[]) => void,
   ): Promise<SpeechOutput>;
 }
