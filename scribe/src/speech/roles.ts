@@ -1,5 +1,5 @@
 import type { Role } from '@chartwren/core';
-import { sum } from './vectors';
+import { sum } from '../sum';
 import { splitVoices, type Split, type Voiced } from './voices';
 
 /** The separation, and the sentences of each voice, that prove a new voice. */

@@ -1,3 +1,5 @@
+import { sum } from '../sum';
+
 export function dot(a: Float32Array, b: Float32Array): number {
   let total = 0;
   for (let i = 0; i < a.length; i++) total += a[i]! * b[i]!;
@@ -16,9 +18,6 @@ export function combine(
   });
   return result;
 }
-
-export const sum = (values: number[]): number =>
-  values.reduce((total, value) => total + value, 0);
 
 export function mean(
   vectors: Float32Array[],

@@ -1,4 +1,5 @@
-import { combine, dot, mean, multiply, subtract, sum, unit } from './vectors';
+import { sum } from '../sum';
+import { combine, dot, mean, multiply, subtract, unit } from './vectors';
 
 /** Shorter sentences are assigned to a voice but, as a rule, do not shape it. */
 const LONG_FRAMES = 12;
