@@ -8,8 +8,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.min(4, availableParallelism() + 1),
   forbidOnly: Boolean(process.env.CI),
-  // A busy machine drops live audio. A flow that needs a retry is listed as flaky.
-  retries: 2,
   reporter: 'list',
   timeout: 240_000,
   expect: { timeout: 30_000 },

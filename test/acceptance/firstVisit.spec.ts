@@ -1,10 +1,11 @@
 import { PASSWORD } from '../support/server';
 import { VISIT_FACTS } from '../support/visitScript';
-import { App, expect, test } from './support/fixtures';
+import { App, expect, REAL_TIME_AUDIO, test } from './support/fixtures';
 
 const EMAIL = 'new.clinician@clinic.example';
 const MINUTE = 60_000;
 
+test.describe.configure(REAL_TIME_AUDIO);
 test.use({ serverOptions: { models: 'real' } });
 
 test('check 1: a two-minute visit in an empty app becomes a SOAP draft', async ({

@@ -1,7 +1,15 @@
 import { VISIT_SCRIPT } from '../support/visitScript';
 import { speechFile } from '../support/voice';
 import { storedAudioSeconds } from './support/browserStores';
-import { App, expect, test, visitsOf } from './support/fixtures';
+import {
+  App,
+  expect,
+  REAL_TIME_AUDIO,
+  test,
+  visitsOf,
+} from './support/fixtures';
+
+test.describe.configure(REAL_TIME_AUDIO);
 
 test('check 2: a parked visit keeps its audio, and resuming appends', async ({
   app,

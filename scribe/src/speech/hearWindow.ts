@@ -1,8 +1,8 @@
+import { sum } from '../sum';
 import { clipOf, hopAt, withoutSilence, type Clip } from './clip';
 import { hopsIn } from './detector';
 import { SPEECH } from './pauses';
 import { FRAME_SECONDS, type Recogniser } from './recogniser';
-import { sum } from './vectors';
 import type { Window } from './windows';
 
 const MIN_SPEECH_HOPS = hopsIn(0.1);
@@ -69,6 +69,13 @@ function skippedSpans(window: Window, words: HeardWord[]): Span[] {
   return spans.filter(({ from, to }) => to - from >= SKIPPED.minHops);
 }
 
+const bare = ({ text }: HeardWord) => text.toLowerCase().replace(/\W+$/, '');
+
+/** A word that is timed too short leaves its edge to be heard a second time. */
+const isEchoOf = (word: HeardWord, again: HeardWord) =>
+  bare(word) === bare(again) &&
+  (isNear(word, again.from) || isNear(word, again.to - 1));
+
 function isConvincing(words: HeardWord[]): boolean {
   const { confidence, loneWordConfidence } = SECOND_HEARING;
   const mean = sum(words.map((word) => word.confidence)) / words.length;
@@ -87,7 +94,9 @@ export async function hearWindow(
   const unclear = [];
   for (const span of skippedSpans(window, words)) {
     const clip = clipOf(window, (hop) => isNear(span, hop));
-    const again = await hearClip(recognise, window, clip);
+    const again = (await hearClip(recognise, window, clip)).filter(
+      (heard) => !words.some((word) => isEchoOf(word, heard)),
+    );
     if (isConvincing(again)) words.push(...again);
     else if (span.to - span.from >= UNCLEAR_HOPS) unclear.push(span);
   }
