@@ -6,14 +6,11 @@ import { createReader } from './findings/reader';
 import { serverWriter, type ModelServer } from './findings/serverWriter';
 import type { Reader } from './findings/step';
 import type { Writer } from './findings/writer';
-import {
-  prepareModel,
-  prepareModels,
-  type ModelOptions,
-} from './models/prepareModels';
+import { prepareModel, type ModelOptions } from './models/prepareModels';
 import { MODELS } from './models/specs';
 import { loadListener } from './speech/listener';
 import type { Listener } from './speech/step';
+import { lazy } from './tables';
 
 /** One window or stretch is too small to keep more cores than this busy. */
 const MAX_THREADS = 8;
@@ -26,34 +23,47 @@ export interface ScribeOptions extends ModelOptions {
 export const defaultThreads = (): number =>
   Math.min(availableParallelism(), MAX_THREADS);
 
-/** Fetches and prepares the speech model if need be, and loads it. */
-export async function openListener(options: ScribeOptions): Promise<Listener> {
-  const terminology = openTerminology();
-  return loadListener({
-    folder: await prepareModel(MODELS.speech, options),
-    threads: options.threads ?? defaultThreads(),
-    mender: (text, knownDrugs) =>
-      mendDrugNames(text, { knownDrugs, terminology }),
+/** Each model is fetched, prepared and loaded once, when it is first wanted. */
+export function scribeOnDemand(options: ScribeOptions) {
+  const { threads = defaultThreads(), modelServer } = options;
+  const speechFolder = lazy(() => prepareModel(MODELS.speech, options));
+  const writerFolder = lazy(() => prepareModel(MODELS.writer, options));
+
+  const listener = lazy(async () => {
+    const terminology = openTerminology();
+    return loadListener({
+      folder: await speechFolder(),
+      threads,
+      mender: (text, knownDrugs) =>
+        mendDrugNames(text, { knownDrugs, terminology }),
+    });
   });
+
+  const writer = lazy(async () => {
+    const builtIn = await loadWriter({ folder: await writerFolder(), threads });
+    return modelServer ? serverWriter(modelServer, builtIn) : builtIn;
+  });
+
+  /** They are fetched in turn, so that progress reads simply, and load together. */
+  async function both(): Promise<[Listener, Writer]> {
+    await speechFolder();
+    await writerFolder();
+    return Promise.all([listener(), writer()]);
+  }
+
+  return { listener, writer, both };
 }
 
-/** The same for the writer, behind the practice's model server if it has one. */
-export async function openWriter(options: ScribeOptions): Promise<Writer> {
-  const builtIn = await loadWriter({
-    folder: await prepareModel(MODELS.writer, options),
-    threads: options.threads ?? defaultThreads(),
-  });
-  const { modelServer } = options;
-  return modelServer ? serverWriter(modelServer, builtIn) : builtIn;
-}
+export const openListener = (options: ScribeOptions): Promise<Listener> =>
+  scribeOnDemand(options).listener();
+
+/** The writer, behind the practice's model server if it has one. */
+export const openWriter = (options: ScribeOptions): Promise<Writer> =>
+  scribeOnDemand(options).writer();
 
 export async function loadScribe(
   options: ScribeOptions = {},
 ): Promise<{ listener: Listener; reader: Reader }> {
-  await prepareModels(options);
-  const [listener, writer] = await Promise.all([
-    openListener(options),
-    openWriter(options),
-  ]);
+  const [listener, writer] = await scribeOnDemand(options).both();
   return { listener, reader: createReader(writer) };
 }

@@ -4,22 +4,23 @@ import {
   TOO_SHORT_MESSAGE,
   type Utterance,
 } from '@chartwren/core';
+import type { Container } from './audio/decode';
 import type { Listener, SpeechOutput } from './speech/step';
 
-/** Runs the speech steps over a file. `onHeard` is told how far it has got. */
+/** Runs the speech steps over a file. `onHeard` is given the talk so far. */
 export async function transcribeRecording(
   listener: Listener,
-  bytes: Uint8Array,
-  onHeard?: (seconds: number) => void,
+  file: { bytes: Uint8Array; container?: Container },
+  onHeard?: (utterances: Utterance[]) => void,
 ): Promise<{ utterances: Utterance[]; audioSeconds: number }> {
-  const pieces = [{ segment: 0, format: 'file' as const, bytes }];
+  const pieces = [{ segment: 0, format: 'file' as const, ...file }];
   const utterances: Utterance[] = [];
   let last: SpeechOutput | undefined;
   do {
     const checkpoint: Uint8Array | null = last?.checkpoint ?? null;
     last = await listener.step(
       { checkpoint, pieces, final: true, mode: 'visit' },
-      (latest) => onHeard?.((latest.at(-1) ?? utterances.at(-1))?.end ?? 0),
+      (latest) => onHeard?.([...utterances, ...latest]),
     );
     for (const { index, ...label } of last.relabelled) {
       Object.assign(utterances[index]!, label);

@@ -32,12 +32,13 @@ async function recognise(samples) {
   return { words, states: levels.map(() => new Float32Array(4)) };
 }
 
-const listenerThat = (keep = (_word, _words) => true) =>
+const listenerThat = (keep = (_word, _words) => true, time = (word) => word) =>
   createListener({
     detect: async (_, samples) => every(samples, HOP).map(Math.sign),
     recognise: async (samples) => {
       const { words, states } = await recognise(samples);
-      return { words: words.filter((word) => keep(word, words)), states };
+      const kept = words.filter((word) => keep(word, words));
+      return { words: kept.map(time), states };
     },
   });
 
@@ -81,8 +82,8 @@ describe('the speech step', () => {
   });
 
   test('takes a long file in several steps, with each word once', async () => {
-    const file = wavFile(PCM_LAYOUT, counting(320));
-    const heard = await transcribeRecording(listenerThat(), file);
+    const bytes = wavFile(PCM_LAYOUT, counting(320));
+    const heard = await transcribeRecording(listenerThat(), { bytes });
     expect(texts(heard)).toEqual(upTo(320));
     expect(heard.audioSeconds).toBeCloseTo(960);
   });
@@ -90,6 +91,17 @@ describe('the speech step', () => {
   test('listens again to a sentence that was skipped', async () => {
     const skipper = listenerThat((word, all) => word.text !== '2.' || !all[1]);
     expect(texts(await step(skipper, [pcm(counting(3))]))).toEqual(upTo(3));
+  });
+
+  test.each([
+    [
+      'start',
+      (word) => ({ ...word, start: Math.max(word.start, word.end - 1) }),
+    ],
+    ['end', (word) => ({ ...word, end: Math.min(word.end, word.start + 1) })],
+  ])('writes a word once, though its %s is mistimed', async (_, time) => {
+    const heard = await step(listenerThat(undefined, time), [pcm(counting(3))]);
+    expect(texts(heard)).toEqual(upTo(3));
   });
 
   test('shows speech that gives no words as a gap', async () => {
@@ -111,6 +123,30 @@ describe('the speech step', () => {
       '3.',
       'call',
       '4.',
+    ]);
+  });
+
+  test.each([
+    ['was never written', (wav) => wav.fill(0, 0, 44)],
+    ['has no sample rate', (wav) => wav.writeUInt32LE(0, 24)],
+    ['names no known coding', (wav) => wav.writeUInt16LE(0x7777, 20)],
+    ['runs past the end', (wav) => wav.writeUInt32LE(900_000, 16)],
+  ])('marks a gap and goes on, where a WAV header %s', async (_, damage) => {
+    const [first, second] = [1, 2].map((word) =>
+      wavFile(PCM_LAYOUT, counting(1, word)),
+    );
+    damage(first);
+    const { utterances } = await step(
+      listenerThat(({ text }) => text.length === 2),
+      [
+        { segment: 0, format: 'wav', bytes: first },
+        { segment: 1, format: 'wav', bytes: second },
+      ],
+    );
+    expect(utterances.map(({ gap, text }) => gap ?? text)).toEqual([
+      'lost',
+      '1.',
+      '2.',
     ]);
   });
 

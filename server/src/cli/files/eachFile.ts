@@ -1,24 +1,17 @@
 import { stripVTControlCharacters } from 'node:util';
 import { ChartwrenError } from '@chartwren/core';
-import { openListener, openWriter } from '@chartwren/scribe/scribe';
-import { lazy } from '@chartwren/scribe/tables';
+import { scribeOnDemand } from '@chartwren/scribe/scribe';
 import { readSettings } from '../../settings';
 import { scribeOptions } from '../../work/scribeOptions';
 import { ProgressBars } from '../progress';
 
-/** Each model is fetched and loaded only once a file needs it. */
 function openWorkbench() {
   const bars = new ProgressBars();
-  const options = {
+  const models = scribeOnDemand({
     ...scribeOptions(readSettings()),
     onProgress: bars.show.bind(bars),
-  };
-  return {
-    bars,
-    options,
-    listener: lazy(() => openListener(options)),
-    writer: lazy(() => openWriter(options)),
-  };
+  });
+  return { bars, models };
 }
 export type Workbench = ReturnType<typeof openWorkbench>;
 

@@ -14,13 +14,20 @@ const SPEAKER_NAMES = {
 
 /** Refuses a file that is plainly no recording before any model is loaded. */
 export async function openRecording(file: string, bytes: Uint8Array) {
-  const { seconds } = await inspectFile(bytes);
+  const { seconds, container } = await inspectFile(bytes);
   const label = `Transcribing ${basename(file)}`;
-  return async (bench: Workbench) => {
+  return async (bench: Workbench, onHeard?: (talk: Utterance[]) => void) => {
     const show = (done: number, total = seconds || 2 * done + 1) =>
       bench.bars.show({ label, done: (100 * done) / total, total: 100 });
-    const listener = await bench.listener();
-    const result = await transcribeRecording(listener, bytes, show);
+    const listener = await bench.models.listener();
+    const result = await transcribeRecording(
+      listener,
+      { bytes, container },
+      (talk) => {
+        show(talk.at(-1)?.end ?? 0);
+        onHeard?.(talk);
+      },
+    );
     show(1, 1);
     return result;
   };

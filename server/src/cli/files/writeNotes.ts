@@ -9,16 +9,17 @@ import { openTerminology } from '@chartwren/scribe/codes/terminology';
 import { readAll } from '@chartwren/scribe/findings/reader';
 import { findingsOf, readingNotices } from '@chartwren/scribe/findings/step';
 import { NO_HISTORY } from '@chartwren/scribe/history';
-import { prepareModels } from '@chartwren/scribe/models/prepareModels';
 import { draftNote } from '@chartwren/scribe/note/draftNote';
+import { prepareReview } from '@chartwren/scribe/prepareReview';
 import { reviewNote } from '@chartwren/scribe/review';
 import { lazy } from '@chartwren/scribe/tables';
 import { parseTranscript } from '@chartwren/scribe/text/parseTranscript';
+import { todayIn } from '../../timeZones';
+import { rehearsal } from '../../work/rehearsal';
 import { eachFile, stopwatch, type Workbench } from './eachFile';
 import { isRecording, readBytes, textOf } from './input';
 import { noteAsJson, noteAsText, type WrittenNote } from './noteOutput';
 import { openRecording } from './transcribeFiles';
-import { todayIn } from '../../timeZones';
 
 async function readTemplate(file: string | undefined): Promise<NoteTemplate> {
   if (file === undefined) return SOAP_TEMPLATE;
@@ -30,17 +31,23 @@ async function readTemplate(file: string | undefined): Promise<NoteTemplate> {
   }
 }
 
+const readTables = lazy(() => {
+  prepareReview();
+  return rehearsal();
+});
+
 /** The file's utterances, and the writer that is to read them. */
 async function readTalk(file: string, bench: Workbench) {
   const bytes = await readBytes(file);
   if (!isRecording(file, bytes)) {
     const utterances = parseTranscript(textOf(bytes));
-    return { utterances, audioSeconds: 0, writer: await bench.writer() };
+    return { utterances, audioSeconds: 0, writer: await bench.models.writer() };
   }
   const hear = await openRecording(file, bytes);
-  await prepareModels(bench.options);
-  const [, writer] = await Promise.all([bench.listener(), bench.writer()]);
-  return { ...(await hear(bench)), writer };
+  const [, writer] = await bench.models.both();
+  // By the first words, the encoder has windows enough to go on with.
+  const heard = await hear(bench, (talk) => talk.length > 0 && readTables());
+  return { ...heard, writer };
 }
 
 export function writeNotes(
