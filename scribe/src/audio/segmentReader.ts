@@ -45,7 +45,9 @@ export function openSegment(
 export type Read = Sound | 'lost';
 
 /** Undefined until the whole header has arrived. */
-async function layoutOf(start: Uint8Array) {
+async function layoutOf(
+  start: Uint8Array,
+): Promise<WavLayout | 'damaged' | undefined> {
   try {
     const layout = readWavLayout(start);
     if (!layout) return undefined;

@@ -90,8 +90,7 @@ export class QueueRunner implements StepRunner {
     this.#stopped = true;
     for (const settle of this.#waiting.values()) settle(INTERRUPTED);
     await this.#queue.close();
-    this.#notices.disconnect();
-    this.#link.connection.disconnect();
+    this.#link.close();
   }
 
   /** A job in a worker's hands cannot be removed, so it is stopped and awaited. */
