@@ -29,6 +29,7 @@ async function buildCommandLine(): Promise<void> {
       chartwren: 'server/src/cli/main.ts',
       modelProcess: 'server/src/work/modelProcess.ts',
       sessionThread: 'scribe/src/sessionThread.ts',
+      writerThread: 'scribe/src/writerThread.ts',
     },
     outdir: 'dist/bin',
     bundle: true,

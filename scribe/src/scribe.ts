@@ -39,16 +39,18 @@ export function scribeOnDemand(options: ScribeOptions) {
     });
   });
 
-  const writer = lazy(async () => {
-    const builtIn = await loadWriter({ folder: await writerFolder(), threads });
-    return modelServer ? serverWriter(modelServer, builtIn) : builtIn;
-  });
+  let loaded: Promise<Writer> | undefined;
+  const writer = (load = loadWriter) =>
+    (loaded ??= writerFolder().then(async (folder) => {
+      const builtIn = await load({ folder, threads });
+      return modelServer ? serverWriter(modelServer, builtIn) : builtIn;
+    }));
 
   /** They are fetched in turn, so that progress reads simply, and load together. */
-  async function both(): Promise<[Listener, Writer]> {
+  async function both(load = loadWriter): Promise<[Listener, Writer]> {
     await speechFolder();
     await writerFolder();
-    return Promise.all([listener(), writer()]);
+    return Promise.all([listener(), writer(load)]);
   }
 
   return { listener, writer, both };

@@ -4,16 +4,23 @@ import {
   parseTemplateFile,
   SOAP_TEMPLATE,
   type NoteTemplate,
+  type Utterance,
 } from '@chartwren/core';
 import { openTerminology } from '@chartwren/scribe/codes/terminology';
-import { readAll } from '@chartwren/scribe/findings/reader';
-import { findingsOf, readingNotices } from '@chartwren/scribe/findings/step';
+import { createReader, readAll } from '@chartwren/scribe/findings/reader';
+import {
+  findingsOf,
+  readingNotices,
+  type Reading,
+} from '@chartwren/scribe/findings/step';
 import { NO_HISTORY } from '@chartwren/scribe/history';
 import { draftNote } from '@chartwren/scribe/note/draftNote';
 import { prepareReview } from '@chartwren/scribe/prepareReview';
+import { ReadAlong } from '@chartwren/scribe/readAlong';
 import { reviewNote } from '@chartwren/scribe/review';
 import { lazy } from '@chartwren/scribe/tables';
 import { parseTranscript } from '@chartwren/scribe/text/parseTranscript';
+import { loadThreadedWriter } from '@chartwren/scribe/threadedWriter';
 import { todayIn } from '../../timeZones';
 import { rehearsal } from '../../work/rehearsal';
 import { eachFile, stopwatch, type Workbench } from './eachFile';
@@ -36,18 +43,40 @@ const readTables = lazy(() => {
   return rehearsal();
 });
 
-/** The file's utterances, and the writer that is to read them. */
-async function readTalk(file: string, bench: Workbench) {
-  const bytes = await readBytes(file);
-  if (!isRecording(file, bytes)) {
-    const utterances = parseTranscript(textOf(bytes));
-    return { utterances, audioSeconds: 0, writer: await bench.models.writer() };
-  }
+interface Talk {
+  utterances: Utterance[];
+  audioSeconds: number;
+  read: (onProgress: (share: number) => void) => Promise<Reading[]>;
+}
+
+async function typedTalk(bytes: Uint8Array, bench: Workbench): Promise<Talk> {
+  const utterances = parseTranscript(textOf(bytes));
+  const writer = await bench.models.writer();
+  return {
+    utterances,
+    audioSeconds: 0,
+    read: (onProgress) => readAll(writer, utterances, onProgress),
+  };
+}
+
+async function heardTalk(
+  file: string,
+  bytes: Uint8Array,
+  bench: Workbench,
+): Promise<Talk> {
   const hear = await openRecording(file, bytes);
-  const [, writer] = await bench.models.both();
-  // By the first words, the encoder has windows enough to go on with.
-  const heard = await hear(bench, (talk) => talk.length > 0 && readTables());
-  return { ...heard, writer };
+  const [, writer] = await bench.models.both(loadThreadedWriter);
+  const along = new ReadAlong(createReader(writer));
+  const heard = await hear(bench, (talk) => {
+    if (talk.length === 0) return;
+    along.follow(talk);
+    // By the first words, the encoder has windows enough to go on with.
+    readTables();
+  });
+  return {
+    ...heard,
+    read: (onProgress) => along.finish(heard.utterances, onProgress),
+  };
 }
 
 export function writeNotes(
@@ -60,11 +89,14 @@ export function writeNotes(
   async function work(file: string, bench: Workbench): Promise<WrittenNote> {
     const elapsed = stopwatch();
     const template = await chosenTemplate();
-    const { utterances, audioSeconds, writer } = await readTalk(file, bench);
+    const bytes = await readBytes(file);
+    const { utterances, audioSeconds, read } = isRecording(file, bytes)
+      ? await heardTalk(file, bytes, bench)
+      : await typedTalk(bytes, bench);
     const transcriptMs = elapsed();
 
     const label = `Writing the note for ${basename(file)}`;
-    const readings = await readAll(writer, utterances, (share) =>
+    const readings = await read((share) =>
       bench.bars.show({ label, done: 100 * share, total: 100 }),
     );
     const note = draftNote({
