@@ -343,7 +343,7 @@ describe('recording', () => {
     server.records.deleteVisit(id);
     await pass(3);
     expect(microphone.isOn()).toBe(false);
-    expect(state().halted).toEqual({ id, cause: 'deleted' });
+    expect(state().halted).toEqual({ id, kind: 'visit', cause: 'deleted' });
     expect(disk.paths(id)).toEqual([]);
     expect(shownVisit(id)).toBeUndefined();
   });

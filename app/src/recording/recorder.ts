@@ -104,8 +104,11 @@ export class Recorder {
   /** Removes a recording's audio from this device, and queues nothing. */
   erase(id: string): Promise<void> {
     return this.turn.runExclusive(async () => {
-      if (useRecorderStore.getState().active?.id === id) {
-        useRecorderStore.setState({ halted: { id, cause: 'deleted' } });
+      const { active } = useRecorderStore.getState();
+      if (active?.id === id) {
+        useRecorderStore.setState({
+          halted: { id, kind: active.kind, cause: 'deleted' },
+        });
         vibrate('warning');
       }
       await this.removeAudio(id);
@@ -202,7 +205,7 @@ export class Recorder {
   /** Parks, whatever stands in the way, and tells the clinician why. */
   private async halt(cause: HaltCause): Promise<void> {
     if (!this.held) return;
-    const { id } = this.held.recording;
+    const { id, kind } = this.held.recording;
     try {
       if (cause === 'storage') await this.journal.releaseSpace();
       await this.parkHeld();
@@ -210,7 +213,7 @@ export class Recorder {
       // It stays in the journal, so the next launch recovers it.
       this.letGo();
     }
-    useRecorderStore.setState({ halted: { id, cause } });
+    useRecorderStore.setState({ halted: { id, kind, cause } });
     vibrate('warning');
   }
 

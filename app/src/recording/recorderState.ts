@@ -16,7 +16,7 @@ interface RecorderState {
   level: number;
   warnings: Warning[];
   /** The recording that had to stop by itself, and why. */
-  halted: { id: string; cause: HaltCause } | null;
+  halted: { id: string; kind: Recording['kind']; cause: HaltCause } | null;
   /** What a kill interrupted. It waits for Continue or Discard. */
   recovered: (Recording & { seconds: number }) | null;
 }

@@ -5,6 +5,7 @@ import { everythingIn, inClear } from '../../../test/support/inClear';
 import {
   chunkOf,
   scriptedAudio,
+  SECOND,
   startTestServer,
   type TestUser,
 } from '../../../test/support/server';
@@ -125,6 +126,16 @@ it('refuses an edit of a text that another device has changed, or one that is to
   });
   await save('x'.repeat(50_000), theirs);
   await expect(open('take')).rejects.toMatchObject({ status: 422 });
+});
+
+it('takes no audio past 30 minutes, and keeps the text', async () => {
+  const audio = speech('First.');
+  await open('take');
+  await upload('take', audio);
+  await expect(upload('take', audio, 31 * 60 * SECOND)).rejects.toThrow(
+    /limited to 30 minutes/,
+  );
+  expect((await transcribe('take', audio.length)).text).toBe('First.');
 });
 
 it('lets nothing bring a deleted dictation back', async () => {

@@ -7,6 +7,7 @@ import {
   setLink,
 } from '../../../test/device/signInForTest';
 import { button, heading, openApp, press, type } from '../../../test/renderApp';
+import { kindOf } from '../../recording/kinds';
 import { requireWorkspace } from '../../services/workspace';
 
 const stored = async () =>
@@ -65,6 +66,19 @@ test('a dictation that a restored server has forgotten is made again', async () 
   expect(framesOnServer(takes[0].id)).toEqual(
     microphone.captured.get(takes[0].id),
   );
+});
+
+test('at its limit a dictation stops, names the limit and keeps the text', async () => {
+  const kind = kindOf({ kind: 'dictation' });
+  expect(kind.limitSeconds).toBe(30 * 60);
+  const shortened = jest.replaceProperty(kind, 'limitSeconds', 2);
+  await openDictate();
+  await press('Start dictating');
+  await screen
+    .findByText(/dictate for 30 minutes at a time/, {}, { timeout: 15_000 })
+    .finally(() => shortened.restore());
+  await screen.findByDisplayValue(DICTATED);
+  await button('Start dictating');
 });
 
 test('a refused microphone makes no dictation', async () => {

@@ -7,6 +7,7 @@ import { dismissHalt, useRecorderStore } from '../../store/recorderStore';
 const FIGURES = {
   hours: LIMITS.recordingSeconds / 3600,
   minutes: LIMITS.recordingWarningSeconds / 60,
+  dictationMinutes: LIMITS.dictationSeconds / 60,
   megabytes: LIMITS.lowDiskBytes / 1024 / 1024,
 };
 
@@ -27,7 +28,7 @@ export function RecordingAlerts() {
         <Notice
           tone="bad"
           title={t(`recorder.halts.${halted.cause}.title`)}
-          message={t(`recorder.halts.${halted.cause}.message`, FIGURES)}
+          message={t(`recorder.halts.${halted.cause}.${halted.kind}`, FIGURES)}
           action={{ text: t('common.dismiss'), onPress: dismissHalt }}
         />
       )}

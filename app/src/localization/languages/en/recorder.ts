@@ -52,20 +52,26 @@ export const recorder = {
   halts: {
     storage: {
       title: 'Recording stopped: this device is full',
-      message: 'What was recorded is kept. Free some space, then resume.',
+      visit: 'What was recorded is kept. Free some space, then resume.',
+      dictation: 'What you said is kept. Free some space, then dictate again.',
     },
     limit: {
       title: 'Recording stopped at its limit',
-      message:
+      visit:
         'A visit can last {{hours, number}} hours. All of the audio is kept, and Finish writes the note.',
+      dictation:
+        'You can dictate for {{dictationMinutes, number}} minutes at a time. What you said is kept.',
     },
     microphone: {
       title: 'Recording stopped: the microphone is gone',
-      message: 'What was recorded is kept. Check the microphone, then resume.',
+      visit: 'What was recorded is kept. Check the microphone, then resume.',
+      dictation:
+        'What you said is kept. Check the microphone, then dictate again.',
     },
     deleted: {
       title: 'Recording stopped',
-      message: 'The visit was deleted on another device.',
+      visit: 'The visit was deleted on another device.',
+      dictation: 'The dictation was deleted on another device.',
     },
   },
   recovery: {
