@@ -56,6 +56,20 @@ describe('sign-up', () => {
     expect((await confirm({ email, code })).status).toBe(400);
   });
 
+  test('a password has 12 to 128 characters', async () => {
+    const withLength = (length) =>
+      signUp(newEmail(), 'pass word '.repeat(13).slice(0, length));
+    for (const length of [12, 128]) {
+      expect((await withLength(length)).status).toBe(200);
+    }
+    for (const length of [11, 129]) {
+      expect(await withLength(length)).toMatchObject({
+        status: 422,
+        body: { error: { message: expect.stringMatching(/12 to 128/) } },
+      });
+    }
+  });
+
   test.each([
     [4, 200],
     [5, 400],
