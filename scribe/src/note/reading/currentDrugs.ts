@@ -42,8 +42,11 @@ function updated(taken: DrugAction, next: DrugAction): DrugAction {
   const restates = ['takes', 'continue', 'refill', 'start'].includes(
     next.action,
   );
+  const isRescheduled =
+    taken.dose !== null && !next.dose && next.directions === next.frequency;
   const keepsDose =
     next.action === 'hold' ||
+    isRescheduled ||
     (restates && !next.dose && (taken.dose !== null || !next.frequency));
   if (!keepsDose) return next;
   const { dose, route } = taken;

@@ -43,7 +43,7 @@ const VERBS: [DrugVerb, string][] = [
   ['continue', 'no changes? (?:to|in)|continu\\w+|stay on|keep|remain on'],
   [
     'past',
-    '(?:no longer|never|previously|formerly|(?:does|has|did|is) not|not|denies)(?: currently| been| yet)? (?:tak\\w+|took|us\\w+|started|tried|on)|used to take|(?:has |have )?(?:tried|stopped|finished|completed)|quit|took|used|was (?:on|taking|given|prescribed)|received|treated with',
+    '(?:no longer|never|previously|formerly|(?:does|has|did|is) not|not|denies)(?: currently| been| yet)? (?:tak\\w+|took|us\\w+|started|tried|filled|picked up|on)|used to take|(?:has |have )?(?:tried|stopped|finished|completed)|quit|took|used|was (?:on|taking|given|prescribed)|received|treated with',
   ],
   [
     'avoid',
@@ -85,6 +85,7 @@ const UNNAMED =
   /^(?:(?:an?|the|this|that|all|any|no|other|current|same|usual|home|\d+|of) )*(?:medic(?:ation|ine)s?|meds|pills?|tablets?|inhalers|doses?|nothing|it|them)?$|^no\b/i;
 const NAME_END =
   /[,;(]|\.$| (?=\d|(?:at|to|for|as|in|on|with|from|every|each|once|twice|daily|nightly|weekly|but|because|almost|most|about|when|maybe|after|\w+ly)\b)/i;
+const RELEASE = /\b\w+-(?:release|acting) $/i;
 const DOSE_FORM =
   /\b(?:cream|ointment|gel|lotion|drops|spray|inhaler|patch|suppositor|supplement|shampoo|syrup|lozenge|vitamin|tears)/i;
 
@@ -168,7 +169,15 @@ function verbFor(
 function directionsIn(after: string): string {
   return withoutStop(after)
     .replace(
-      /, (?!\d|(?:then|half|one|once|twice|daily|every|as|at|with|up to|no more|about|maybe|usually)\b).*/,
+      /^([\d.]*) ?again(?: to(?:day|night))?\b(?: at\b)?|^.*, then resume (?:at )?(?=\d)/,
+      '$1',
+    )
+    .replace(
+      /(?<=^\d[\d.]*(?: \w+)?) (?:from .+ )?to (?=daily|every|once|twice|\d times)/,
+      ' ',
+    )
+    .replace(
+      /, (?!\d|(?:then|half|one|once|twice|daily|every|as|at|with(?! no)|up to|no more|about|maybe|usually|plus|keeping|(?:in|de)creasing|repeat\w*)\b).*/,
       '',
     )
     .replace(
@@ -216,17 +225,18 @@ function readClause(clause: string, offset: number, fact: Fact): DrugAction[] {
     const verb = verbFor(clause, drug, fact, previous);
     const before = clause.slice(previous?.end ?? 0, drug.start);
     previous = { verb, end: drug.end };
-    const leadingDose = /[\d.]+ (?:mg|mcg|g|units|mL)(?= (?:of )?$)/.exec(
+    const leadingDose = /\d[\d.,]* (?:mg|mcg|g|units|mL)(?= (?:of )?$)/.exec(
       before,
     );
     const after = directionsIn(clause.slice(drug.end, drugs[at + 1]?.start));
-    const directions = `${leadingDose?.[0] ?? ''} ${after}`.trim();
+    const dosing = `${leadingDose?.[0] ?? ''} ${after}`.trim();
+    const directions = `${RELEASE.exec(before)?.[0] ?? ''}${dosing}`.trim();
     return {
       action: inKind(verb, clause, fact),
       name: drug.spoken,
       drug: { ...drug, start: drug.start + offset, end: drug.end + offset },
       directions,
-      ...readDosing(directions),
+      ...readDosing(dosing),
       fact,
     };
   });

@@ -26,6 +26,7 @@ it.each([
   ['Administered ceftriaxone 1 g IM.', 'given ceftriaxone'],
   ['Performed a biopsy using lidocaine.', 'given lidocaine'],
   ['Start zorvaline 5 mg daily.', 'start zorvaline'],
+  ["Start children's Tylenol.", 'start Tylenol'],
   ['Start physical therapy.', ''],
 ])('reads "%s" as: %s', (text, expected) => {
   const actions = readDrugActions([fact('plan', text)]);
@@ -49,6 +50,9 @@ it.each([
   ['Continue ibuprofen.', ['ibuprofen 400 mg daily']],
   ['Declined an increase in ibuprofen.', ['Advil 400 mg daily']],
   ['Increase Advil.', ['Advil ']],
+  ['Increase Advil to twice daily.', ['Advil 400 mg twice daily']],
+  ['Start Advil again, 200 mg daily.', ['Advil 200 mg daily']],
+  ['Start fast-acting Advil 200 mg.', ['Advil fast-acting 200 mg']],
   ['Avoid NSAIDs.', []],
 ])('after "%s" the patient takes %j', (text, expected) => {
   const facts = [
