@@ -25,8 +25,15 @@ describe('a sound finding stands', () => {
     'D The lactulose has to go up to 30 mL. | > 1 plan Increase lactulose to 30 mL.',
     'D No Percocet, ibuprofen 600 will do. | > 1 plan Start ibuprofen 600.',
     'D Hey computer, order a lipid panel. | > 1 plan Order lipid panel.',
+    'P My cycles are all over the place. | > 1 story Periods are irregular. @0.4',
+    'D Any thoughts of hurting yourself or others? | P No. | > 2 negative Denies thoughts of harm to self or others. @0.4',
+    'D Wave the Mobic a fond farewell. | > 1 plan Stop Mobic.',
+    'D Take Lasix 20 every day, well, every other day. | > 1 plan Start Lasix 20 every other day.',
+    'D Take Biaxin for 7 days. | > 1 plan Start Biaxin for 7 days. | D Skip the Zocor 14 days, not 7.',
+    "D We did an A1c in May, so I'll repeat it. | > 1 plan Order A1c.",
+    'D Sodium and potassium are 140 and 4. | > 1 result Sodium 140.',
   ])('%s', (script) => {
-    const text = script.replace(/.*> \d+ \w+ /, '');
+    const [{ text }] = labelledTalk(script.replaceAll(' | ', '\n')).findings;
 
     expect(checked(script)).toMatchObject([{ text, doubt: null }]);
   });
@@ -69,6 +76,10 @@ describe('a wrong finding is repaired', () => {
     [
       "D We're discontinuing the Plavix. | > 1 plan Continue Plavix.",
       'Stop Plavix.',
+    ],
+    [
+      'D Carry on with the 1,000 mg of metformin. | > 1 plan Continue metformin 500 mg.',
+      'Continue metformin 1,000 mg.',
     ],
     [
       'D Lower the Lasix to 20 mg. | > 1 plan Increase Lasix to 20 mg.',
@@ -163,6 +174,8 @@ describe('a finding with no ground is dropped', () => {
     'P My address is 4 Elm Road. | > 1 social Address is 4 Elm Road.',
     'O The lab is calling about Mr. Ames. | D Tell him to stop the Lasix. | > 1 plan Stop Lasix.',
     'D Smoke? | > 1 social Smokes. | P No.',
+    'D Are you breastfeeding? | P No. | > 2 social Breastfeeding.',
+    "D Now I'll do the knee exam. | > 1 plan Order knee exam.",
     'P I read it could be lupus. | > 1 history History of lupus. @0.2',
     'P I stopped the warfarin. | D Stay on the rest. | > 1 plan Continue warfarin. @0.2',
   ])('%s', (script) => {
@@ -191,6 +204,14 @@ describe('what cannot be repaired is marked, with the reason', () => {
     [
       'D Start metformin. | > 1 plan Start metformin 500 mg.',
       '500 mg was not heard here.',
+    ],
+    [
+      'D You had a mammogram in June. | > 1 plan Order mammogram.',
+      'This was heard as already done.',
+    ],
+    [
+      'D Pulse is fine, temperature is 99. | > 1 exam Heart rate 99.',
+      '99 was heard for the temperature.',
     ],
     [
       'P Can I get Xanax? | D Let me think. | > 2 plan Start Xanax.',

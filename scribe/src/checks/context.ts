@@ -42,7 +42,7 @@ const HEDGE_AFTER =
   /^(?:\s*\?|[^,;]{0,20} until proven|[^,;]{0,30}?\b(?:is|are|remains?|seems?) (?:\w+ ){0,2}(?:likely|possib\w+|probable|suspected|concern|guess|suspicion|hunch|bet)\b|[ ,(]+(?:versus|vs|most likely|probably|possibly|maybe|suspected|i think|i suspect)(?:\s*[,)]|\s*$|(?<=versus|vs)))/i;
 
 const CONDITION =
-  /\b(?:if|unless|in case|in the event|otherwise|had (?:it|that|this)|should (?:you|it|he|she|they|symptoms)|(?:watch|monitor|look out|be alert)\w* (?:out )?for|precautions|warning signs|(?:call|return|seek)\b.{0,40}\b(?:for|with)|(?:can|may|could|might) (?:cause|lead to|give you)|to prevent)\b/i;
+  /\b(?:if|unless|in case|in the event|otherwise|(?<!\w )had (?:it|that|this)(?= (?:not |been|gone|come))|should (?:you|it|he|she|they|symptoms)|(?:watch|monitor|look out|be alert)\w* (?:out )?for|precautions|warning signs|(?:call|return|seek)\b.{0,40}\b(?:for|with)|(?:can|may|could|might) (?:cause|lead to|give you)|to prevent)\b/i;
 
 const OTHER = new RegExp(
   String.raw`\b(?:family|fhx?|(?<!\b(?:with|to|at|per|by|as an?|since|visiting|for|from) (?:\w+ )?)${OTHER_PERSON}\b(?!(?:'s)? (?:\w+ )?(?:report|say|said|tell|told|think|thought|notic|note|state|found|saw|made|make|want|ask|brought|drove|gave|worr|den[iy])))`,

@@ -1,7 +1,7 @@
 import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
 import { checkCertainty, checkHistory, checkLeaning } from './rules/certainty';
-import { checkCondition, checkFollowUp, checkOrder } from './rules/condition';
+import { checkCondition } from './rules/condition';
 import { checkAnswer, checkDenial, checkRefusal } from './rules/denial';
 import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
@@ -10,8 +10,10 @@ import { checkFamily } from './rules/family';
 import type { Check, Fault } from './rules/fault';
 import { checkFrequency } from './rules/frequency';
 import { checkIntolerance } from './rules/intolerance';
+import { checkMeasure } from './rules/measure';
 import { checkNegation } from './rules/negation';
 import { checkNumbers } from './rules/number';
+import { checkOrder } from './rules/order';
 import { checkOwner } from './rules/owner';
 import { checkPrescription } from './rules/prescription';
 import { checkProblemName } from './rules/problemName';
@@ -19,7 +21,7 @@ import { checkSex } from './rules/sex';
 import { checkSide } from './rules/side';
 import { checkCommand, checkSpeaker } from './rules/source';
 import { checkWording } from './rules/wording';
-import { checkResolved, checkSense, checkWorth } from './rules/worth';
+import { checkSense, checkWorth } from './rules/worth';
 
 /** Whether it belongs at all comes first, then what could do the most harm. */
 const CHECKS: Check[] = [
@@ -36,6 +38,7 @@ const CHECKS: Check[] = [
   checkDosage,
   checkFrequency,
   checkNumbers,
+  checkMeasure,
   checkSide,
   checkSex,
   checkProblemName,
@@ -43,10 +46,10 @@ const CHECKS: Check[] = [
   checkLeaning,
   checkHistory,
   checkCondition,
-  checkFollowUp,
+
   checkOrder,
   checkSense,
-  checkResolved,
+
   checkDenial,
   checkRefusal,
   checkAnswer,

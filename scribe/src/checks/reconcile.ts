@@ -81,7 +81,7 @@ function isRedundant(
   }
   const isBareOrder =
     text.startsWith(`Order ${order.name}`) &&
-    !/\b(?:injection|infusion|shot|test)/.test(text);
+    !/\b(?:injection|infusion|shot|test|level|monitor)/.test(text);
   return isBareOrder && plans.some(({ action }) => action !== 'mentioned');
 }
 

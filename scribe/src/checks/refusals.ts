@@ -77,14 +77,22 @@ function openOffers(
 }
 
 /** True when the writer has said what this refusal was of. */
-function isExplained({ index }: Remark, claims: Claim[]): boolean {
+function isExplained(
+  { index }: Remark,
+  claims: Claim[],
+  lines: Line[],
+): boolean {
+  const asked = lines[index - 1]?.text ?? '';
+  const offered = ideasOf(asked.endsWith('?') ? asked : '');
   return claims.some(
     ({ text, first, last, doubt, confidence }) =>
       !doubt &&
       /^(?:Declined|Do not start)/.test(text) &&
       first <= index + 2 &&
       index <= last + SAME_BREATH &&
-      (confidence >= 0.5 || subjectsIn(text).length > 0),
+      (confidence >= 0.5 ||
+        subjectsIn(text).length > 0 ||
+        shareWithin(ideasOf(text), offered) === 1),
   );
 }
 
@@ -179,7 +187,7 @@ export function withRefusals(claims: Claim[], lines: Line[]): Claim[] {
   const outcomes = new Map<Claim, Claim>();
   for (const refusal of refusalsIn(lines)) {
     const isNamed = refusal.distance === 0;
-    if (!isNamed && isExplained(refusal, claims)) continue;
+    if (!isNamed && isExplained(refusal, claims, lines)) continue;
     const refused = isNamed
       ? offers.filter((it) => it.index < refusal.index && isOf(refusal, it))
       : openOffers(offers, refusal, replies);

@@ -15,7 +15,7 @@ const POINTS_TO_SIDE =
   /\b(?:the|my|your|his|her|their|an?|on|of|in|with|for|that|this|lower|upper|mild|acute|chronic|bottom|top) $/i;
 /** "Right here", "all right", "left work", "3 pills left". */
 const OTHER_SENSE_AFTER =
-  /^(?: (?:here|there|now|away|then|after\w*|before|when|where|about|around|at|on|in|into|over|under|up|down|off|out|through|back\b(?! pain)|next|by|behind|below|above|to|for|so|yeah|okay|thing|way|dose|time|direction|track|amount|medic\w+|it|me|him|her|them|a|an|the|my|your|this|that|work|home|school|alone|untreated|i|you|we)\b|[- ]hand(?:ed|[- ]dominant))/i;
+  /^(?: (?:here|there|now|away|then|after\w*|before|when|where|about|around|at|on|in|into|over|under|up|down|off|out|through|back\b(?! pain)|next|by|behind|below|above|to|for|so|yeah|okay|thing|way|dose|time|direction|track|amount|medic\w+|it|me|him|her|them|a|an|the|my|your|this|that|work|home|school|alone|un(?:\w+e[dn])|i|you|we)\b|[- ]hand(?:ed|[- ]dominant))/i;
 const NEVER_A_SIDE =
   /^(?: (?:thing|way|dose|time|direction|track|amount|place|call|medic\w+)\b|[- ]hand(?:ed|[- ]dominant))/i;
 const LEAVES = /\b(?:i|he|she|they|we|\d+|pills|refills|none|nothing) $/i;
@@ -25,6 +25,7 @@ const SITE_REACH = 28;
 function siteBeside(text: string, start: number, end: number): string | null {
   const [ahead = ''] = text
     .slice(end, end + SITE_REACH)
+    .replace(/^ of (?=(?:my|your|his|her) )/, ' ')
     .split(/[,;.?]| (?:and|but|is|was|with|of|to|than) /);
   const behind = text.slice(Math.max(0, start - SITE_REACH), start);
   const trailing = /(?:, | on |, on )(?:the |my |your )?$/.test(behind);

@@ -14,6 +14,7 @@ describe('an offer', () => {
       'Start Crestor 10 mg daily.',
     ],
     ['D Do you have a pharmacy? | P No.', 'Start Crestor 10 mg daily.'],
+    ['D anything you want to ask | P nope', 'Start Crestor 10 mg daily.'],
   ])('answered %s', (reply, outcome) => {
     expect(charted(`${OFFER} | ${reply}`)).toEqual([outcome]);
   });
@@ -40,6 +41,10 @@ describe('a drug in use', () => {
     ["P I'd love to quit it.", ['Takes Norvasc.']],
   ])('then %s', (talk, facts) => {
     expect(charted(`${TAKEN} | ${talk}`)).toEqual(facts);
+  });
+
+  test('is not started when the clinician reads it out', () => {
+    expect(charted('D I see you take Lipitor.')).toEqual(['Takes Lipitor.']);
   });
 
   test('is not continued on no ground', () => {

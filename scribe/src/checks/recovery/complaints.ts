@@ -5,10 +5,17 @@ import { asCharted } from '../talk/ownWords';
 import { lineTerms, only, textIn } from '../talk/passage';
 import { stanceAt, stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
-import { CONDITIONS, SYMPTOMS, termsIn, type TermMention } from '../terms';
+import {
+  CONDITIONS,
+  otherWords,
+  SYMPTOMS,
+  termsIn,
+  type TermMention,
+} from '../terms';
 import {
   citing,
   isCovered,
+  isOfPatient,
   recovered,
   type Heard,
   type Recovered,
@@ -67,7 +74,10 @@ function toldCondition(
       text.slice(0, start),
     );
   if (negated || uncertain || conditional || asked || isHearsay) return [];
-  const site = termsIn(text, 'site').find((it) => it.end === start - 1);
+  const site = [
+    ...termsIn(text, 'site'),
+    ...(term.name === 'cancer' ? otherWords(text) : []),
+  ].find((it) => it.end === start - 1);
   const name = text
     .slice(site?.start ?? start, end)
     .replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
@@ -127,6 +137,7 @@ export const recoverComplaints: Recovery = (heard) => {
       'present';
     const words =
       isPresent &&
+      isOfPatient(heard) &&
       !whose(lines, index, mention.start, mention.end) &&
       asCharted(text, false);
     // A line that the writer passed over whole is charted as it was said.

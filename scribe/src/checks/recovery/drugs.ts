@@ -9,6 +9,7 @@ import { spokenOrder } from '../rules/heldDrug';
 import { answerTo, isYes, NEGATIVE } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
 import { around, only, remembered, textIn } from '../talk/passage';
+import { OF_SPEAKERS } from '../talk/referents';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import {
   isOnlyPossible,
@@ -201,8 +202,14 @@ export const recoverDrugs: Recovery = (heard) => {
         only(index),
       );
     if (ordered || known.length > 0) return ordered ?? [];
+    // With no verb, dose or person beside the drug, a clinician is only explaining.
+    const isAside =
+      byClinician &&
+      !spoken.intent &&
+      !spoken.directions &&
+      !OF_SPEAKERS.test(text);
     const words =
-      spoken.asked || spoken.conditional
+      spoken.asked || spoken.conditional || isAside
         ? undefined
         : asCharted(text, byClinician);
     const quoted =

@@ -2,14 +2,12 @@ import { stemsOf } from '../../text/words';
 import { contextAt } from '../context';
 import { asCharted } from '../talk/ownWords';
 import { lineTerms, only } from '../talk/passage';
-import { ideasOf, isSupported, shareWithin, SYMPTOMS } from '../terms';
+import { isSupported, SYMPTOMS } from '../terms';
 import { citing, namesTerm, recovered, type Recovery } from './recovered';
 
 const A_FINDING =
   /^(?:(?:and|so|okay|well),? )*(?:(?:your|the|his|her) )?(?:lungs?|heart|belly|abdomen|throat|ears?|neuro exam|reflexes|strength|pupils|pulses|skin)(?:'s| is| are| sounds?| looks?)? (?:clear|regular|soft|normal|fine|good|intact|equal|red)\b/i;
 const NEARBY = 3;
-/** Above this, the writer's sentence is a paraphrase and not a fragment. */
-const FLUENT = 0.6;
 
 /** What the clinician found, where the writer left out all or part of it. */
 export const recoverExamination: Recovery = ({
@@ -28,16 +26,7 @@ export const recoverExamination: Recovery = ({
     ({ term }) =>
       [...SYMPTOMS, 'sign'].includes(term.group) && !isSupported(term, said),
   );
-  const isOnlyExam =
-    cited.length > 0 &&
-    cited.every(
-      ({ kind, first, last, confidence }) =>
-        kind === 'exam' && first === last && confidence < FLUENT,
-    );
-  const isThin =
-    missed.length > 0 || shareWithin(ideasOf(text), ideasOf(written)) < 0.5;
-  const isWanted =
-    cited.length > 0 ? isOnlyExam && isThin : A_FINDING.test(text);
+  const isWanted = cited.length === 0 && A_FINDING.test(text);
   const words =
     isWanted && /^[A-Z].*\.$/.test(text) ? asCharted(text, true) : undefined;
   if (words) return [recovered('exam', words, only(index))];

@@ -1,8 +1,8 @@
 import type { FactKind } from '@chartwren/core';
 import { isFiled } from '../../findings/format';
-import { only } from '../talk/passage';
+import { only, runningOn } from '../talk/passage';
 import { findQuantities } from '../talk/quantities';
-import { findTerms } from '../terms';
+import { findTerms, termsIn } from '../terms';
 import {
   clinicianStates,
   eachStatedTerm,
@@ -27,17 +27,27 @@ const PRECAUTION_VERBS: Record<string, string> = {
   go: 'Seek emergency care',
 };
 
+/** True when the words order whatever follows them, or a list that it goes on. */
+function ordersNext(lead: string): boolean {
+  const listed = termsIn(lead, 'test').at(-1);
+  const goesOn =
+    listed && /^,? (?:and )?(?:an? )?$/.test(lead.slice(listed.end));
+  return goesOn ? ordersNext(lead.slice(0, listed.start)) : ORDERS.test(lead);
+}
+
 /** Tests, supports and referrals. */
 export const recoverOrders = eachStatedTerm(
-  ({ text, index, claims }, { term, start, end }) => {
-    const [lead, name] = [text.slice(0, start), text.slice(start, end)];
+  ({ lines, text, index, claims }, { term, start, end }) => {
+    const whole = runningOn(lines, index);
+    const lead = whole.text.slice(0, whole.offset + start);
+    const name = text.slice(start, end);
     const isIn = (kind: FactKind) =>
       claims.some(
         (claim) =>
           (claim.kind === kind || claim.last === index) &&
           namesTerm(claim, term),
       );
-    if (term.group === 'test' && ORDERS.test(lead) && !isIn('plan')) {
+    if (term.group === 'test' && ordersNext(lead) && !isIn('plan')) {
       const isPlain = term.name !== 'blood work' && !isIn('result');
       return [recovered('plan', `Order ${name}.`, only(index), isPlain)];
     }

@@ -3,6 +3,7 @@ import type { Finding, Line } from '../../findings/finding';
 import { stemsOf } from '../../text/words';
 import type { Claim } from '../claim';
 import { contextAt, isQuestion } from '../context';
+import { OF_ANOTHER, OTHER_PERSON } from '../people';
 import { lineTerms, remembered, type Span } from '../talk/passage';
 import { isOnlyPossible } from '../talk/spokenDrugs';
 import { findTerms, isSupported, type Term, type TermMention } from '../terms';
@@ -84,6 +85,18 @@ export function prompt({ lines, index }: Heard): {
   return line && line.role !== lines[index]?.role
     ? { first, asked: line.text }
     : { first: index, asked: '' };
+}
+
+const OF_OTHERS = new RegExp(`\\b(?:they|${OTHER_PERSON})\\b`, 'i');
+
+/** True when a patient speaks of themselves or answers a clinical question, or a companion speaks of them. */
+export function isOfPatient(heard: Heard): boolean {
+  const { lines, index, text } = heard;
+  if (lines[index]?.role === 'other') return OF_ANOTHER.test(text);
+  if (OF_ANOTHER.test(text) || OF_OTHERS.test(text)) return false;
+  return (
+    /\b(?:i|me|my)\b/i.test(text) || findTerms(prompt(heard).asked).length > 0
+  );
 }
 
 export function clinicianStates({ text, byClinician }: Heard): boolean {

@@ -13,6 +13,7 @@ import {
   textIn,
   widened,
 } from '../talk/passage';
+import { sideEffects } from '../talk/reactions';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { SYMPTOMS, termsIn } from '../terms';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
@@ -102,7 +103,13 @@ function allergyFault(
     )[0]?.start === 0;
   if (
     status !== 'denied' &&
-    (isSymptom || !(REACTED.test(talk) || HARM.test(talk)))
+    (isSymptom ||
+      !(
+        REACTED.test(talk) ||
+        HARM.test(talk) ||
+        (status === 'intolerance' &&
+          sideEffects(textIn(lines, finding)).length > 0)
+      ))
   ) {
     return {
       doubt: `No reaction to ${substance} was heard.`,

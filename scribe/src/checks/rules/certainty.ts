@@ -19,6 +19,7 @@ const TAKEN_AS_KNOWN =
   /\b(?:your|for the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $/i;
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i;
+const CLAIMS_NO_DISEASE = / (?:screening|prevention|vaccination)$/i;
 const AS_AN_EXAMPLE = /^,? for (?:instance|example)\b/i;
 const ASSERTS =
   /\b(?:is|are|'s|have|has|got|shows?|confirms?|with) (?:an? )?(?:\w+ ){0,2}$/i;
@@ -27,6 +28,8 @@ const STILL_OPEN =
   /\b(?:(?:on|of|down|up) (?:the|my) (?:list|table|radar|mind)|candidates?|contenders?|front.?runner|in the (?:running|mix)|to (?:say|be sure|know|confirm|prove|tell)|(?:can't|cannot|won't) (?:say|tell|know|call)|too (?:early|soon)|not (?:\w+ )?(?:proven|confirmed)|one (?:thought|idea|option))\b/i;
 const LEANS =
   /likel|probab|th[io][nu]|suspect|suspici|consistent|like\b|believ|bet|most|classic|typical|guess|hunch|fit|seem|appear|lean|money|point|suggest|presum|work|top|first|lead|sure|expect|feel|keeping|concern|worr/i;
+const ONLY_POSSIBLE =
+  /\b(?:could|can|might|may(?:be)?|perhaps|possib\w+|or|versus|rul\w+|whether|if|for)\b/i;
 const ONLY_RAISED =
   /\b(?:you mentioned(?! (?:that )?you)|worried|afraid|scared|concern\w*|wonder\w*|internet|google\w*|read|could be|might (?:be|have)|is it|think it(?:'s| is))\b[^,]*$/i;
 
@@ -91,7 +94,8 @@ function unspokenFault(
 /** A diagnosis keeps the clinician's certainty, and one that was ruled out goes. */
 export const checkCertainty: Check = (finding, lines) => {
   const { kind, problem } = finding;
-  if (!namesProblem(kind) || !problem) return undefined;
+  if (!namesProblem(kind) || !problem || CLAIMS_NO_DISEASE.test(problem))
+    return undefined;
   const cited = namings(problem, lines, finding);
   const places =
     cited.length > 0 ? cited : namings(problem, lines, around(finding, FAR, 3));
@@ -117,7 +121,8 @@ export const checkCertainty: Check = (finding, lines) => {
 export const checkLeaning: Check = (finding, lines) => {
   const text = finding.text.replace(/^(?:Likely|Probable) /, 'Possible ');
   if (finding.kind !== 'suspected' || text === finding.text) return undefined;
-  return LEANS.test(textIn(lines, around(finding, 1, 1)))
+  return LEANS.test(textIn(lines, around(finding, 1, 1))) ||
+    !ONLY_POSSIBLE.test(textIn(lines, finding))
     ? undefined
     : { doubt: 'It was not called likely.', mend: [{ ...finding, text }] };
 };

@@ -4,7 +4,7 @@ import { around, isClinician, runningOn, textIn } from '../talk/passage';
 import { isOnlyPossible, spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences } from '../talk/stance';
 import { termsIn } from '../terms';
-import { GUESSED, type Check } from './fault';
+import { type Check } from './fault';
 
 const AS_POSSIBILITY: Record<string, string> = {
   Start: 'starting',
@@ -26,32 +26,6 @@ const DID_NOT_HAPPEN =
   /\b(?:had (?:it|that|this) been|(?:ideally|normally|usually|ordinarily),? (?:i|we)(?:'d| would)(?=.*\bbut\b)|if (?:it|that|this)(?: had|'d) been|would(?:'ve| have) (?:been|\w+ed))\b/i;
 const AGREED =
   /\b(?:let's (?:do|try|go)|i'll (?:send|order|put|write|call|try|take)|sounds good|go ahead|sure|yes|please)\b/i;
-
-const OF_A_VISIT =
-  /\b(?:see|seen|back|follow|return|(?:re)?visit|reassess|recheck|check|appointment|come|talk|touch|call|again|next|review|book|bring|till|until)/i;
-
-/** "We'll repeat it in a year" is no appointment. */
-export const checkFollowUp: Check = (finding, lines) => {
-  const talk = textIn(lines, finding);
-  const isUnfounded =
-    /^Follow up in /.test(finding.text) &&
-    talk.split(' ').length > 5 &&
-    !OF_A_VISIT.test(talk);
-  if (!isUnfounded || finding.confidence >= 0.5) return undefined;
-  return { doubt: 'No next visit was spoken of.', mend: [] };
-};
-
-const ORDERING =
-  /\b(?:order|test|send|get|check|run|need|want|arrang|book|repeat|recheck|draw|due|we'll|let's|schedul|swab|sample|shot|vaccin)/i;
-
-/** "Let me look at your throat" is a step of the examination, not an order. */
-export const checkOrder: Check = (finding, lines) => {
-  const { text, confidence } = finding;
-  if (!/^Order .*\bexam/.test(text) || confidence >= GUESSED) return undefined;
-  return ORDERING.test(textIn(lines, finding))
-    ? undefined
-    : { doubt: 'No order was heard.', mend: [] };
-};
 
 /** A plan that was spoken under an "if" stays conditional. */
 export const checkCondition: Check = (finding, lines) => {

@@ -73,11 +73,21 @@ export const checkAnswer: Check = (finding, lines) => {
   const isYesOrNo = /^(?:(?:any|ever|do you|have you)\b.*|\w+)\?$/i.test(
     question,
   );
+  const restatesIt =
+    question.endsWith('?') &&
+    shareWithin(ideasOf(text), ideasOf(question)) === 1 &&
+    shareWithin(ideasOf(question), ideasOf(text)) === 1;
   const isPositive =
     !NEGATIVE.test(`${text} ${question}`) &&
     !ALL_WELL.test(text) &&
     !/\b(?:non|un)\w|afebrile|only/i.test(text);
-  if (!text || kind === 'plan' || last - first > 1 || !isYesOrNo || !isPositive)
+  if (
+    !text ||
+    kind === 'plan' ||
+    last - first > 1 ||
+    !(isYesOrNo || restatesIt) ||
+    !isPositive
+  )
     return undefined;
   const reply = answerTo(lines, first);
   const restsOnIt =

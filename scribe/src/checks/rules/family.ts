@@ -41,41 +41,6 @@ function unnamedFault(finding: Finding, lines: Line[]): Fault | undefined {
   };
 }
 
-/** Nobody spoke of this relative, and just one other was named. */
-function otherRelativeFault(
-  finding: Finding,
-  lines: Line[],
-): Fault | undefined {
-  const [written = '', ...rest] = finding.text.split(':');
-  const named =
-    textIn(lines, around(finding, 8, 8))
-      .toLowerCase()
-      .match(RELATIVES) ?? [];
-  const [said, another] = new Set(named.map(relativeName));
-  const isSpecific = /^(?:Mother|Father|Brother|Sister|Aunt|Uncle)$/;
-  if (
-    !said ||
-    another ||
-    said === written ||
-    ![said, written].every((it) => isSpecific.test(it))
-  )
-    return undefined;
-  const isOwnWord =
-    lines[finding.last]?.role === 'patient' && finding.confidence < 0.5;
-  return isOwnWord
-    ? {
-        doubt: `The relative heard was the ${said.toLowerCase()}.`,
-        mend: [
-          {
-            ...finding,
-            last: Math.min(finding.last + 4, lines.length - 1),
-            text: [said, ...rest].join(':'),
-          },
-        ],
-      }
-    : undefined;
-}
-
 function parentFault(finding: Finding, lines: Line[]): Fault | undefined {
   const [written] = findTerms(finding.text.split(':')[0] ?? '').slice(-1);
   if (!written || !/^(?:Mother|Father):/.test(finding.text)) return undefined;
@@ -127,8 +92,6 @@ function deniedOfFamily(finding: Finding, lines: Line[]): Fault | undefined {
 export const checkFamily: Check = (finding, lines) => {
   if (finding.kind === 'negative') return deniedOfFamily(finding, lines);
   return finding.kind === 'family'
-    ? (unnamedFault(finding, lines) ??
-        otherRelativeFault(finding, lines) ??
-        parentFault(finding, lines))
+    ? (unnamedFault(finding, lines) ?? parentFault(finding, lines))
     : undefined;
 };

@@ -97,7 +97,14 @@ export const checkFrequency = forEachDrug((held) => {
   const times = WRITTEN_TIMES.exec(written.directions)?.[0];
   if (!times || !written.drug) return undefined;
   const schedule = times.replace('once ', '');
-  const spoken = correctedSchedule(held) ?? ownSchedule(held);
+  const last = held.said.at(-1);
+  const isLastSaid =
+    last &&
+    followedBy(held, last, 0).match(new RegExp(WRITTEN_TIMES, 'g'))?.at(-1) ===
+      times;
+  const spoken =
+    correctedSchedule(held) ??
+    (isLastSaid && schedule !== 'daily' ? schedule : ownSchedule(held));
   const heard = spoken
     ? [spoken]
     : schedulesIn(textIn(lines, around(finding, 2, 2)));
@@ -106,7 +113,9 @@ export const checkFrequency = forEachDrug((held) => {
   const doubt = `"${times}" was not heard for ${written.name}.`;
   // With no schedule said at all, a "daily" was only assumed.
   const isAssumed =
-    schedule === 'daily' && schedulesIn(textIn(lines, finding)).length === 0;
+    schedule === 'daily' &&
+    !finding.text.includes(`to ${times}`) &&
+    schedulesIn(textIn(lines, finding)).length === 0;
   if (!spoken && !isAssumed) return { doubt };
   const { end } = written.drug;
   const rest = finding.text

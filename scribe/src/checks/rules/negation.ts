@@ -41,7 +41,9 @@ function polarityOf(
   text: string,
 ): Polarity | undefined {
   const { negated, conditional, uncertain } = contextAt(text, start, end);
-  if (conditional || uncertain) return undefined;
+  // "Nontender" is itself a denial.
+  if (conditional || uncertain || /^(?:non|afeb)/i.test(text.slice(start)))
+    return undefined;
   if (!negated) {
     const isQualified =
       NEGATIVE.test(text) || ALL_WELL.test(text) || text.includes('resolved');

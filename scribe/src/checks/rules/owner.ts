@@ -7,7 +7,7 @@ import { contextAt } from '../context';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
 import { namings } from '../talk/namings';
 import { around, isClinician, linesIn, textIn } from '../talk/passage';
-import { whomClinicianMeans } from '../talk/referents';
+import { NEXT_OF_KIN, whomClinicianMeans } from '../talk/referents';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences, type Occurrence } from '../talk/stance';
 import { whose } from '../talk/whose';
@@ -38,6 +38,7 @@ const BEARS_ON_PATIENT =
 
 const SHARED =
   /\b(?:like (?:this|mine|that)|same|too|also|caught)\b|\bis it\b/i;
+const ASKS_AGE = new RegExp(`\\bhow old\\b.* your (${OTHER_PERSON})\\b`, 'i');
 const BACK_TO_WORK = /^(?:but )?(?:anyway|anyhow|enough about me)\b/i;
 const OWN_AILMENT =
   /\b(?:sorry|forgive|excuse|pardon)\b.*\b(?:i'm|my)\b|\bmyself\W*$|\bmy own\b/i;
@@ -149,6 +150,9 @@ export const checkOwner: Check = (finding, lines) => {
     return { doubt: 'The clinician may have said this of themselves.' };
   }
   if (isFiled(kind)) return planFault(finding, lines);
+  const [, aged] = ASKS_AGE.exec(textIn(lines, around(finding, 1, 0))) ?? [];
+  if (aged && !NEXT_OF_KIN.test(aged) && /^\d+-\w+-old\b/.test(text))
+    return { doubt: `This is the age of the ${aged}.`, mend: [] };
   const isOwnWorry = /^(?:Asks|Worried|Concerned|Suspects)\b/.test(text);
   if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text) || isOwnWorry)
     return undefined;

@@ -2,7 +2,8 @@ import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { answerTo, isNo, NEGATIVE } from '../talk/answers';
-import { around, isClinician, textIn } from '../talk/passage';
+import { around, isClinician, runningOn, textIn } from '../talk/passage';
+import { firstValue } from '../talk/quantities';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
 import type { Fault } from './fault';
 import {
@@ -22,7 +23,7 @@ const CONTRARY: Partial<Record<DrugVerb, Intent[]>> = {
   increase: ['decrease', 'stop', 'continue'],
   decrease: ['increase', 'continue'],
   stop: ['continue', 'start', 'increase', 'refill'],
-  hold: ['continue', 'start', 'increase'],
+  hold: ['continue', 'increase'],
   declined: ['continue'],
   takes: ['past', 'rejected'],
 };
@@ -75,6 +76,9 @@ function contraryFault(held: Held): Fault | undefined {
   const last = own.findLast(
     ({ intent, conditional }) => intent && !conditional,
   );
+  // "Change" says that the dose is new, and nothing of which way it went.
+  if (finding.text.startsWith('Change ') && last?.intent !== 'stop')
+    return undefined;
   if (!last?.intent || !CONTRARY[written.action]?.includes(last.intent))
     return undefined;
   const isReversal = ['stop', 'rejected', 'past'].includes(last.intent);
@@ -83,7 +87,7 @@ function contraryFault(held: Held): Fault | undefined {
   const line = lines[last.index]?.text ?? '';
   if (
     last.index === finding.last &&
-    OUTRIGHT[last.intent]?.test(line) &&
+    OUTRIGHT[last.intent]?.test(runningOn(lines, last.index).text) &&
     !NEGATIVE.test(line)
   ) {
     return rewritten(held, last.intent, last);
@@ -135,6 +139,7 @@ function ambiguousFault({
 }: Held): Fault | undefined {
   if (
     !finding.text.startsWith('No longer') ||
+    isClinician(lines, finding.last) ||
     /\b(?:both|all|neither|those|them)\b/i.test(textIn(lines, finding))
   )
     return undefined;
@@ -172,6 +177,13 @@ function directionFault({
   ];
   if (same.test(cited) || (same.test(near) && !opposite.test(cited)))
     return undefined;
+  const earlier = spokenDrugs(lines, {
+    first: 0,
+    last: finding.first - 1,
+  }).findLast((it) => it.dose && written.drug && covers(written.drug, it.drug));
+  const change =
+    Number(firstValue(dose)) - Number(firstValue(earlier?.dose ?? null));
+  if (action === 'increase' ? change > 0 : change < 0) return undefined;
   const text = finding.text.replace(/^\w+/, 'Change');
   return {
     doubt: `No ${action} of ${name} was heard.`,

@@ -47,6 +47,10 @@ const headedBySymptom: NameCheck = (name, finding, lines) => {
   };
 };
 
+/** After one of these, every word up to the disease is part of its name. */
+const HEDGED_NAME =
+  /^(?:Likely|Possible|Probable|Suspected) (?!.*\b(?:to|from|of|an?|with|by|or|and)\b)/;
+
 /** "Concern for Lyme disease" is not a doubt about the tick bite. */
 const headedByCause: NameCheck = (name, finding) => {
   const [disease, another] = termsIn(finding.text, ...CONDITIONS);
@@ -56,7 +60,11 @@ const headedByCause: NameCheck = (name, finding) => {
   if (finding.kind !== 'suspected' || !disease || another || !isAbsent)
     return undefined;
   const problem =
-    finding.text.slice(disease.start, disease.end) +
+    finding.text.slice(
+      HEDGED_NAME.exec(finding.text.slice(0, disease.start))?.[0].length ??
+        disease.start,
+      disease.end,
+    ) +
     (/^ (?:disease|syndrome)/.exec(finding.text.slice(disease.end))?.[0] ?? '');
   return {
     doubt: `It was ${problem} that was suspected.`,
@@ -99,10 +107,19 @@ function spokenName(
   if ((word.length > 1 || word === 'a') && name[unsaid.end] === ' ') {
     const isQualifier =
       otherWords(word).length > 0 && !name.toLowerCase().includes(word);
-    return spliced(name, unsaid, isQualifier ? word : '');
+    const spoken = spliced(name, unsaid, isQualifier ? word : '');
+    // A test is no problem without the word that says what is wrong with it.
+    return termsIn(spoken, 'test', 'vital').length > 0 ? undefined : spoken;
   }
   const [only, another] = new Set(conditions.map(({ term }) => term));
   return another ? undefined : only?.name;
+}
+
+/** "TMJ" for "temporomandibular joint". */
+function isAbbreviated(name: string, talk: string): boolean {
+  return [...talk.matchAll(/\b[A-Z]{3,5}\b/g)].some(([letters]) =>
+    new RegExp(`^${[...letters].join('.*')}`, 'i').test(name),
+  );
 }
 
 const unheardName: NameCheck = (name, finding, lines) => {
@@ -110,7 +127,12 @@ const unheardName: NameCheck = (name, finding, lines) => {
   const unsaid = unsaidParts(name, finding, lines).find(
     (part) => !part.elsewhere && namesDisease(words(part)),
   );
-  if (!unsaid) return undefined;
+  if (
+    !unsaid ||
+    (!unsaid.clinical &&
+      isAbbreviated(name.slice(unsaid.start), textIn(lines, finding)))
+  )
+    return undefined;
   const doubt = `"${words(unsaid)}" was not heard.`;
   const cited = linesIn(lines, finding).flatMap(([at, { text }]) =>
     isClinician(lines, at) ? text : [],
@@ -136,9 +158,13 @@ const lostQualifiers: NameCheck = (name, finding, lines) => {
   if (!qualifiers) return undefined;
   const problem =
     qualifiers + (/^[A-Z][a-z]/.test(name) ? name.toLowerCase() : name);
+  const text = finding.text.replace(
+    new RegExp(`^${qualifiers.trim()}[.,;] ?`, 'i'),
+    '',
+  );
   return {
     doubt: `It was called ${problem}.`,
-    mend: [{ ...finding, problem }],
+    mend: [{ ...finding, problem, text }],
   };
 };
 

@@ -1,19 +1,23 @@
 import { capitalised } from '../../text/words';
 import { NEGATIVE } from '../talk/answers';
 import { blameOn } from '../talk/lastWord';
-import { around, isClinician, runningOn, textIn } from '../talk/passage';
+import { around, isClinician, only, runningOn, textIn } from '../talk/passage';
+import { spokenDrugs } from '../talk/spokenDrugs';
 import type { Fault } from './fault';
 import { followedBy, type Held } from './heldDrug';
 
 const ENDING =
-  /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|garbage|break|trade|bin\b|instead|switch|swap|replac|chang|place\b|finish|end\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
+  /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|garbage|break|trade|bin\b|instead|switch|swap|replac|chang|place\b|finish|ends?\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
 const PLAIN_ENDING =
   /\b(?:stop|discontinu|quit|off\b|rid of|done\b|no more|not one more|ditch|toss|swap|switch|replac|throw)/i;
 const GOING_ON =
   /\b(?:continu|stay|keep|same|still|unchanged|(?:as|like) (?:is|usual|before|always|ever|you)|steady|through|for (?:life|good)|resum|restart|finish|carry|back|until|then|if\b|don't|never)/i;
+const PLAIN_GOING_ON =
+  /\b(?:continu|stay|keep|same|still|unchanged|fine|resum|restart|(?:as|like) (?:is|usual|before|always))/i;
 const APPROVES =
   /\b(?:yes|yeah|yep|sure|fine|good|great|safe|work\w*|help\w*|refill\w*|chang\w+|leave|alone|tak(?:e|ing) (?:the|your|it)|us(?:e|ing)|as needed|too|also|plus|job)\b/i;
 const CLAUSE_WORDS = 12;
+const UNSURE = 0.5;
 
 /** The clauses that name the drug, and the lines that go on about it. */
 function talkOf(held: Held): string {
@@ -27,10 +31,13 @@ function talkOf(held: Held): string {
       .slice(-CLAUSE_WORDS)
       .join(' '),
   );
-  return [...leads, followedBy(held, last, 0)].join('\n');
+  const closing = only(finding.last);
+  const remark =
+    spokenDrugs(lines, closing).length === 0 ? textIn(lines, closing) : '';
+  return [...leads, followedBy(held, last, 0), remark].join('\n');
 }
 
-/** Stopping a drug needs some word for that, and so does going on with it. */
+/** Going on with a drug needs some word for that, and so does a doubtful stop. */
 export function stopFault(held: Held): Fault | undefined {
   const { action, name, drug } = held.written;
   if (
@@ -45,7 +52,7 @@ export function stopFault(held: Held): Fault | undefined {
     const near = textIn(held.lines, around(held.finding, 0, 1));
     const isFounded =
       held.said.length === 0 ||
-      held.written.dose !== null ||
+      /\d/.test(held.written.directions) ||
       held.said.some(
         ({ directions, intent, index }) =>
           isClinician(held.lines, index) && (directions || intent),
@@ -55,11 +62,14 @@ export function stopFault(held: Held): Fault | undefined {
     if (!isFounded)
       return { doubt: `Nothing was heard about going on with ${name}.` };
   }
+  // The writer seldom stops a drug unprompted, so a figure of speech is believed.
   const isGroundless =
     ['stop', 'hold'].includes(action) &&
     !ENDING.test(talk) &&
     !NEGATIVE.test(talk) &&
-    (GOING_ON.test(talk) || !drug || !blameOn(drug, held.lines));
+    (PLAIN_GOING_ON.test(talk) ||
+      (held.finding.confidence < UNSURE &&
+        !(drug && blameOn(drug, held.lines))));
   return isGroundless
     ? { doubt: `Nothing was heard about stopping ${name}.` }
     : undefined;

@@ -2,8 +2,7 @@ import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
-import { spliced, wordsOf } from '../../text/words';
-import { isPlain } from '../plainWords';
+import { spliced } from '../../text/words';
 import { inOwnWords } from '../talk/ownWords';
 import { around, textIn } from '../talk/passage';
 import { unsaidParts, type UnsaidPart } from '../talk/unsaid';
@@ -22,41 +21,16 @@ const DISPENSABLE: FactKind[] = [
   'reasoning',
 ];
 const DISPENSABLE_IF_GUESSED: FactKind[] = ['plan', 'history', 'exam'];
-const DEGREE = /^(?:moderate|severe|large|marked)(?:ly)?$/i;
+/** The word after one of these is what the whole sentence is about. */
+const NAMES_SUBSTANCE = /^(?:Takes|Uses|(?:Allergic|Intolerance) to) $/;
+const NAMES_SUBJECT = /^(?:Order|Refer to|History of) \S*$/;
 
-/** The one body part that was spoken of, for one that was not. */
-function withSpokenSite(
-  finding: Finding,
-  part: UnsaidPart,
-  lines: Line[],
-): string | undefined {
-  const { text } = finding;
-  const [site, another] = new Set(
-    termsIn(textIn(lines, finding), 'site').map(({ term }) => term.name),
-  );
-  const isSite = termsIn(text.slice(part.start, part.end), 'site').length > 0;
-  return isSite && site && !another && !ideasOf(text).has(site)
-    ? spliced(text, part, site)
-    : undefined;
-}
-
-/** "Large pustules" without a "large" that nobody said. */
-function withoutModifier(text: string, part: UnsaidPart): string | undefined {
-  const word = text.slice(part.start, part.end);
-  const [next] = wordsOf(text.slice(part.end));
-  const isModifier =
-    part.start === 0
-      ? !/(?:s|ed|ing)$|^(?:Poor|Good|Less|Low)$/.test(word)
-      : DEGREE.test(word);
-  if (
-    part.clinical ||
-    !isModifier ||
-    !next ||
-    isPlain(next.stem) ||
-    /^\d/.test(next.stem)
-  )
-    return undefined;
-  return spliced(text, { ...part, end: part.end + next.start }, '');
+function unheard(
+  { text }: Finding,
+  { start, end }: UnsaidPart,
+  mend?: Finding[],
+): Fault {
+  return { doubt: `"${text.slice(start, end)}" was not heard.`, mend };
 }
 
 function mended(
@@ -65,61 +39,57 @@ function mended(
   lines: Line[],
 ): Finding[] | undefined {
   const { kind, text, confidence } = finding;
-  const shorter =
-    withSpokenSite(finding, part, lines) ??
-    withoutModifier(text, part) ??
-    (namesProblem(kind) ? '' : withoutPartAt(text, part.start));
+  const shorter = namesProblem(kind) ? '' : withoutPartAt(text, part.start);
   if (shorter !== undefined) return [{ ...finding, text: shorter }];
   if (findDrugs(text).length > 0)
     return DISPENSABLE.includes(kind) ? [] : undefined;
-  const own = inOwnWords(finding, lines);
-  // A drug in a plan's loose words would be read as an order.
-  if (own && (kind !== 'plan' || findDrugs(own.text).length === 0))
-    return [own];
+  const own = kind !== 'plan' && inOwnWords(finding, lines);
+  if (own) return [own];
   const isGuess = confidence < GUESSED && DISPENSABLE_IF_GUESSED.includes(kind);
   return DISPENSABLE.includes(kind) || isGuess ? [] : undefined;
 }
 
-/** The less sure the writer was, the less it takes to doubt a word. */
-function worstPart(
-  { kind, confidence }: Finding,
-  unsaid: UnsaidPart[],
-  share: number,
-) {
+/** An everyday word is the writer's paraphrase, unless it is the subject or most of a guess. */
+function worstPart({ kind, text, confidence }: Finding, unsaid: UnsaidPart[]) {
   const invented = unsaid.filter(({ elsewhere }) => !elsewhere);
   // A denial is of what was asked just then, whatever was said elsewhere.
-  const clinical = (kind === 'negative' ? unsaid : invented).find(
-    (part) => part.clinical,
+  const isDenied = ({ start, end }: UnsaidPart) =>
+    kind === 'negative' &&
+    termsIn(text.slice(start, end), 'treatment').length === 0;
+  const clinical = unsaid.find(
+    (part) => part.clinical && (!part.elsewhere || isDenied(part)),
   );
   if (confidence >= UNSURE)
     return DISPENSABLE.includes(kind) ? undefined : clinical;
-  if (confidence >= GUESSED)
-    return clinical ?? (share >= 0.5 ? invented[0] : undefined);
-  return (
-    clinical ??
-    invented[0] ??
-    unsaid.find((part) => part.clinical && kind === 'allergy')
-  );
+  const isMostlyUnsaid = invented.length > Math.max(1, ideasOf(text).size / 2);
+  const matters = ({ start }: UnsaidPart) =>
+    (!DISPENSABLE.includes(kind) &&
+      NAMES_SUBSTANCE.test(text.slice(0, start))) ||
+    (confidence < GUESSED &&
+      (isMostlyUnsaid || NAMES_SUBJECT.test(text.slice(0, start))));
+  return clinical ?? invented.find(matters);
 }
 
-/** A complaint is not of a part that nobody named. */
+/** A part of the body that nobody named gives way to the one that was. */
 function siteFault(
   finding: Finding,
-  unsaid: UnsaidPart[],
+  invented: UnsaidPart[],
   lines: Line[],
 ): Fault | undefined {
   const { kind, text, confidence } = finding;
-  const [site] = termsIn(text, 'site').filter(({ start }) =>
-    unsaid.some((part) => part.start === start && !part.elsewhere),
+  const part = invented.find(
+    ({ start, end }) => termsIn(text.slice(start, end), 'site').length > 0,
   );
-  const own =
-    site &&
-    kind === 'story' &&
-    confidence < CERTAIN &&
-    inOwnWords(finding, lines);
-  return own
-    ? { doubt: `"${site.term.name}" was not heard.`, mend: [own] }
-    : undefined;
+  if (!part || confidence >= CERTAIN) return undefined;
+  const [site, another] = new Set(
+    termsIn(textIn(lines, finding), 'site').map(({ term }) => term.name),
+  );
+  if (confidence < GUESSED && site && !another && !ideasOf(text).has(site))
+    return unheard(finding, part, [
+      { ...finding, text: spliced(text, part, site) },
+    ]);
+  const own = kind === 'story' && inOwnWords(finding, lines);
+  return own ? unheard(finding, part, [own]) : undefined;
 }
 
 /** Nothing of substance is written that nobody said, in any words. */
@@ -131,18 +101,8 @@ export const checkWording: Check = (finding, lines) => {
     around(finding, 0, kind === 'allergy' ? 8 : 0),
     lines,
   );
-  const share =
-    unsaid.filter(({ elsewhere }) => !elsewhere).length / ideasOf(text).size;
-  const part = worstPart(finding, unsaid, share);
-  if (!part) return siteFault(finding, unsaid, lines);
-  const mend = mended(finding, part, lines);
-  // One everyday word is no reason to lose or mark a fact.
-  const isMinor = mend
-    ? mend.length === 0 && share < 0.5
-    : share <= 0.5 || !['medication', 'allergy'].includes(kind);
-  if (isMinor && !part.clinical) return siteFault(finding, unsaid, lines);
-  return {
-    doubt: `"${text.slice(part.start, part.end)}" was not heard.`,
-    mend,
-  };
+  const part = worstPart(finding, unsaid);
+  if (part) return unheard(finding, part, mended(finding, part, lines));
+  const invented = unsaid.filter(({ elsewhere }) => !elsewhere);
+  return siteFault(finding, invented, lines);
 };

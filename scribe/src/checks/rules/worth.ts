@@ -39,7 +39,7 @@ const SAYS_NOTHING =
   /^(?:(?:Takes|Uses|Continue|Start) (?:the |an? )?medications?|Discussed|Advised|Order(?: repeat)?|Declined|Refer to)\.$/;
 /** The running of the visit is no part of the note, nor is the chart's header. */
 const HOUSEKEEPING =
-  /\b(?:finalize the|nurse reviewed|procedures discussed|medications? and procedures|(?:appointment|follow up) with (?:the|a) nurse\.)|^(?:Born \d+\/|(?:Date of birth|Birth ?date)\b|Order (?:an? )?(?:\w+ )?(?:physical exam|history)\.)/i;
+  /\b(?:finalize the|nurse reviewed|procedures discussed|medications? and procedures|(?:appointment|follow up) with (?:the|a) nurse\.)|^(?:Born \d+\/|(?:Date of birth|Birth ?date)\b)/i;
 const IDENTITY =
   /\b(?:full name|name is|^name\b|confirmed (?:name|as|that the conversation)|address is|e-?mail(?::| is| address)|phone number is|post ?code|lives at (?:number )?\d)/i;
 const DENIED_TAIL =
@@ -135,15 +135,3 @@ export const checkSense: Check = (finding) => {
     mend: [{ ...finding, text: head }],
   };
 };
-
-const IS_OVER =
-  /\b(?:gone|away|resolv|clear|stop|better|over\b|heal|fine|pass|quit|settl|subsid|disappear|ended|done|normal|until|lasted|broke|no\b|not\b)|n't/i;
-
-/** A complaint is over only if someone said so. */
-export const checkResolved: Check = (finding, lines) =>
-  finding.kind === 'story' &&
-  finding.confidence < GUESSED &&
-  /\bresolved\b/.test(finding.text) &&
-  !IS_OVER.test(textIn(lines, around(finding, 0, 1)))
-    ? { doubt: 'It was not heard to have resolved.', mend: [] }
-    : undefined;

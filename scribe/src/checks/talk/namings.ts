@@ -6,7 +6,7 @@ import { occurrences, type Occurrence } from './stance';
 const QUALIFIERS =
   /(?:\b(?:mild|moderate|severe|persistent|intermittent|acute|chronic|recurrent|bacterial|viral|allergic|essential|paroxysmal|major|generalized|gestational|diabetic|iron[- ]deficiency|type [12]|stage \d[ab]?) )+$/i;
 const NO_DISEASE =
-  /^(?:left|right|bilater|acut|chronic|syndrom|diseas|disord|type|pain|health|mainten|induc|relat|well|\d)/i;
+  /^(?:left|right|bilater|acut|chronic|syndrom|diseas|disord|type|pain|health|mainten|induc|relat|well|post$|\d)/i;
 
 /** False for the words that any problem's name may have. */
 export function namesDisease(word: string): boolean {

@@ -10,6 +10,8 @@ const LONGEST = 26;
 /** A clinician's longer sentences are explanation, and read badly in a note. */
 const LONGEST_UNQUOTED = 14;
 const SHORTEST = 4;
+/** What the clinician is about to do is not what was found. */
+const NEXT_STEP = /\b(?:going to|gonna|let me)\b/i;
 
 const FILLERS: [RegExp, string][] = [
   [
@@ -96,7 +98,8 @@ export function inOwnWords(
     }))
     .sort((a, b) => b.share - a.share);
   const text = source?.share ? asCharted(source.text, byClinician) : undefined;
-  if (!source || !text) return undefined;
+  if (!source || !text || (byClinician && NEXT_STEP.test(source.text)))
+    return undefined;
   const [subject] = termsIn(
     source.text,
     ...SYMPTOMS,

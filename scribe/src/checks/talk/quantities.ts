@@ -42,6 +42,7 @@ const IMPLIED: [RegExp, number[]][] = [
   [/\b(?:dozen|noon|midnight)\b/i, [12]],
   [/\b(?:pain|scale|rate|score)\b/i, [10]],
   [/\bambulance\b/i, [911]],
+  [/\bhundreds\b/i, [100, 200, 300, 400]],
 ];
 
 const DECADES =

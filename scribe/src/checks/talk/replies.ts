@@ -11,7 +11,7 @@ const REFUSES = new RegExp(
     String.raw`\b(?:i|we) (?:\w+ )?(?:don't|do not) (?:think (?:i|we) )?want (?:${THAT}|to (?:take|start|be on|go on|try|do)|(?:him|her) on|pills|surgery|more)`,
     String.raw`\b(?:i|we)(?:'ll| will|'m going to|'m gonna| think i'll) (?:have to )?(?:pass|skip|decline|say no|hold off|go without|live with|take (?:my|our) chances)\b`,
     String.raw`\b(?:i|we)(?:'d| would) (?:\w+ )?(?:rather|prefer) (?:not|to (?:wait|avoid|skip)|wait|tough|live|skip)`,
-    String.raw`\b(?:don't (?:send|bother)|no,? thank(?:s| you)|thanks,? but|not for me|no way|not a chance|not happening|let's not|count me out|absolutely not|(?:a|a \w+|answer(?:'s| is)(?: still)?) no(?=[,.]|$| from| for))`,
+    String.raw`\b(?:don't (?:send|bother)|no,? thank(?:s| you)(?! so| very| for)|thanks,? but|not for me|no way|not a chance|not happening|let's not|count me out|absolutely not|(?:a|a \w+|answer(?:'s| is)(?: still)?) no(?=[,.]|$| from| for))`,
   ].join('|'),
   'i',
 );
@@ -24,7 +24,7 @@ const AGREES =
 export const PUTS_OFF =
   /\b(?:rather|prefer|pass|skip|later|think about|hold off|(?:like|want) to wait)\b/i;
 const ASKS_A_FACT =
-  /\b(?:else|questions|mind|any\w*|allerg\w+|ever|before|problem|(?:do|did|does|have|has|had|is|are|was) (?:you|it|that|s?he)(?! (?:want|like|willing|okay|ok|open|up for|ready|interested|sound)))\b.*\?$/i;
+  /\b(?:else|questions|mind|still|any\w*|allerg\w+|ever|before|problem|(?:do|did|does|have|has|had|is|are|was) (?:you|it|that|s?he)(?! (?:want|like|willing|okay|ok|open|up for|ready|interested|sound)))\b.*\?$/i;
 
 export function agrees(text: string): boolean {
   return AGREES.test(text) && !REFUSES.test(text);
@@ -46,7 +46,9 @@ function isRefusal(
   const { text, asked, byClinician, distance, about } = remark;
   if (byClinician) return false;
   if (before?.byClinician && ASKS_A_FACT.test(before.text)) return false;
-  const answersOffer = before?.byClinician && before.distance <= 1;
+  // Without stops, there is no telling what a bare "no" answers.
+  const answersOffer =
+    before?.byClinician && before.distance <= 1 && /[.?!]$/.test(before.text);
   const isRuledOut =
     distance === 0 && /^(?:nah,? )?no $/i.test(text.slice(0, about[0]?.start));
   if (

@@ -1,7 +1,8 @@
-import { findDrugs } from '../../drugs/lexicon';
+import { findDrugs, type DrugMention } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
+import { covers } from '../../note/reading/currentDrugs';
 import { termsIn } from '../terms';
-import { linesIn, type Span } from './passage';
+import { linesIn, textIn, type Span } from './passage';
 import { areComparable, findQuantities, type Quantity } from './quantities';
 
 export const SECOND_THOUGHT =
@@ -79,12 +80,16 @@ export function retractionOf(
       findQuantities(text).some(({ value }) => value === slip.value),
     ) ?? [];
   if (origin === undefined) return undefined;
+  const drugs = findDrugs(textIn(lines, span));
+  const isOwnDrug = (said: DrugMention) =>
+    drugs.length === 0 || drugs.some((drug) => covers(drug, said));
   const own = linesIn(lines, {
     first: origin,
     last: origin + QUOTED_REACH,
   }).filter(
     ([at, { role, text }]) =>
       role === line?.role &&
+      findDrugs(text).every(isOwnDrug) &&
       (at <= origin + REACH ||
         quotesSlip(text, slip) ||
         quotesSlip(lines[at - 1]?.text ?? '', slip)),

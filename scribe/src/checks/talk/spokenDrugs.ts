@@ -3,7 +3,7 @@ import type { Line } from '../../findings/finding';
 import { readDosing } from '../../note/reading/dosing';
 import { contextAt } from '../context';
 import { spokenDirections } from './directions';
-import { linesIn, remembered, type Span } from './passage';
+import { linesIn, remembered, runningOn, type Span } from './passage';
 
 export type Intent =
   | 'start'
@@ -77,7 +77,7 @@ const BEFORE = cues(
     ],
     [
       'takes',
-      "(?:i|he|she)(?: \\w+)? (?:takes?|uses?)|(?:i'm|i am|s?he's|you're|you are|been|still|currently)(?: \\w+)? (?:on|taking|using)",
+      "(?:i|he|she)(?: \\w+)? (?:takes?|uses?)|(?:^|(?<!(?:recommend|suggest|important|ask|sure|prefer|to) )(?:that|see|know|said|says?) )you(?: also| still)? (?:take|use)|(?:i'm|i am|s?he's|you're|you are|been|still|currently)(?: \\w+)? (?:on|taking|using)",
     ],
     [
       'start',
@@ -90,7 +90,7 @@ const AFTER = cues(
   [
     [
       'continue',
-      'stays|you keep|as is|no change|(?:is )?unchanged|same dose|continues',
+      'stays(?! in| off| out| away)|you keep|as is|no change|(?:is )?unchanged|same dose|continues',
     ],
     ['past', '(?:i|he|she) (?:quit|stopped|finished|gave up)'],
     [
@@ -107,7 +107,7 @@ const POSSIBILITY =
   /\b(?:(?:we|i) (?:could|might|may)|(?:we|you)(?:'d| would) be|(?:ideally|normally|usually|ordinarily),? (?:i|we)(?:'d| would)|consider\w*|think(?:ing)? about|talk(?:ing)? about|down the (?:road|line)|someday|next step|eventually|hope\w*|goal)\b/i;
 /** "No better by Friday, we get a scan." */
 const UNSPOKEN_IF =
-  /^\W*(?:(?:no|not|any) (?:better|worse|luck|improvement)[^,]*\b(?:by|in|after)\b|(?:no|normal|negative|positive|abnormal)(?: \w+){0,2}, (?:and )?(?:we|you) (?!will|are|can|need|should|have|do|did|ha[sd]|just|were)|should (?:it|that|you|the)|otherwise|failing that|in that case|worst case|only then)|\bwould mean\b|\b(?:plan b|fallback|last resort)\b/i;
+  /^\W*(?:(?:no|not|any) (?:better|worse|luck|improvement)[^,]*\b(?:by|in|after)\b|(?:no|normal|negative|positive|abnormal)(?: \w+){0,2}, (?:and )?(?:we|you) (?!will|are|can|need|should|have|do|did|ha[sd]|just|were)|should (?:it|that|you|the)|otherwise|failing that|worst case|only then)|\bwould mean\b|\b(?:plan b|fallback|last resort)\b/i;
 const POLITE_IF =
   /\b(?:see|out|check|know|wonder\w*|ask\w*) if\b|\bif (?:that's|it's|that is|you're|you are) (?:okay|ok|alright|all right|fine|willing|up for|agreeable)|\bif you(?:'d)? (?:don't mind|want|like|need|can|could|would)\b/gi;
 
@@ -150,7 +150,7 @@ const readLine = remembered(({ text }: Line) => {
       !(lead === ', ' && /^,? \d/.test(after) && ENDINGS.includes(intent));
     intent = (isAddedTo ? 'continue' : own) ?? (inherits ? intent : null);
     const leadingDose =
-      /[\d.]+(?: (?:mg|mcg|g|units|mL))?(?= of (?:the )?$)|[\d.]+ (?:mg|mcg)(?= $)/.exec(
+      /\d[\d.,]*(?: (?:mg|mcg|g|units|mL))?(?= of (?:the )?$)|\d[\d.,]* (?:mg|mcg)(?= $)/.exec(
         lead,
       );
     const directions =
@@ -168,8 +168,21 @@ const readLine = remembered(({ text }: Line) => {
   });
 });
 
+/** A list of drugs that was cut between lines keeps its verb. */
+function readOn(lines: Line[], index: number, line: Line) {
+  const own = readLine(line);
+  const before = lines[index - 1];
+  const isCutList =
+    /^(?:and|or) (?:the |your )?$/.test(
+      line.text.slice(0, own[0]?.drug.start),
+    ) && runningOn(lines, index).offset > 0;
+  if (!before || !isCutList || own.some(({ intent }) => intent)) return own;
+  const intent = readLine(before).at(-1)?.intent ?? null;
+  return own.map((spoken) => ({ ...spoken, intent }));
+}
+
 export function spokenDrugs(lines: Line[], span: Span): SpokenDrug[] {
   return linesIn(lines, span).flatMap(([index, line]) =>
-    readLine(line).map((spoken) => ({ ...spoken, index })),
+    readOn(lines, index, line).map((spoken) => ({ ...spoken, index })),
   );
 }

@@ -10,7 +10,14 @@ import {
   NEGATIVE,
   PLAIN_NO,
 } from './answers';
-import { lineTerms, linesIn, lineWords, textIn, type Span } from './passage';
+import {
+  linesIn,
+  lineTerms,
+  lineWords,
+  runningOn,
+  textIn,
+  type Span,
+} from './passage';
 
 /** What the talk says of a symptom, sign or condition. */
 export type Stance =
@@ -38,7 +45,7 @@ const OPEN_QUESTION =
   /^(?!.*\bany\b).*\b(?:when|where|how (?!about)\w+|i see you)\b/i;
 /** "Just chills" denies a fever; "just at night" does not. */
 const ONLY_ANOTHER =
-  /^\W*(?:just|only) (?!(?:when|if|at|in|on|from|with|after|a (?:little|bit)|once|sometimes)\b)/i;
+  /^\W*(?:just|only) (?!(?:when|if|at|in|on|from|with|after|a (?:little|bit)|once|sometimes)\b)|\bthat's (?:it|all)\b/i;
 const SUPPOSED =
   /(?:\bwould|'d|'ll) (?:say|tell you|call it|expect)\b|\bask(?:s|ed|ing) (?:me )?about\b|\b(?:going to|gonna) $/i;
 const LAUGHS_OFF =
@@ -142,10 +149,14 @@ function isEcho(
 
 export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
   const { text = '', role } = lines[at.index] ?? {};
+  // A denial reaches across a cut: "no rash" "or swelling".
+  const { text: whole, offset } = /^n?or /.test(text)
+    ? runningOn(lines, at.index)
+    : { text, offset: 0 };
   const { asked, negated, conditional, uncertain } = contextAt(
-    text,
-    at.start,
-    at.end,
+    whole,
+    at.start + offset,
+    at.end + offset,
   );
   if (asked) return answered(term, lines, at);
   if (isEcho(term, lines, at)) return ['echoed'];

@@ -15,6 +15,8 @@ export interface UnsaidPart {
 }
 
 const FAR = 400;
+/** Talk has endless ways to say these. */
+const BROAD = ['pain', 'injury', 'sensation', 'infection', 'blood work'];
 /** Words that other checks answer for, or that a chart adds as a matter of course. */
 const CHART_WORDS = new Set(
   stemsOf(`avoid stop hold increase decrease refill call left right bilateral
@@ -49,7 +51,8 @@ export function unsaidParts(
       start,
       end,
       clinical:
-        !['site', 'word', 'vital'].includes(term.group) && term.name !== 'pain',
+        !['site', 'word', 'vital'].includes(term.group) &&
+        !BROAD.includes(term.name),
       isIn: (said: Set<string>) =>
         term.group === 'vital' ||
         term.name === 'medication' ||
@@ -57,7 +60,7 @@ export function unsaidParts(
         stemsOf(text.slice(start, end)).every((stem) => isHeard(stem, said)),
     })),
     ...otherWords(text, terms)
-      .filter(({ stem }) => !CHART_WORDS.has(stem) && !/^\d/.test(stem))
+      .filter(({ stem }) => !CHART_WORDS.has(stem) && !/^(?:\d|s$)/.test(stem))
       .map(({ stem, start, end }) => ({
         start,
         end,
