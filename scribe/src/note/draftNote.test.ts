@@ -65,8 +65,8 @@ describe('a SOAP note', () => {
 
   it('tells the history as prose, from who and why to what was tried', () => {
     expect(subjective).toContain(
-      'The patient is a 58-year-old male with a past medical history of hypertension who presents with left knee pain. ' +
-        'The pain began 3 days ago, after a hike. It is sharp and does not radiate. He tried ice.\n' +
+      'The patient is a 58-year-old male with a past medical history significant for hypertension who presents with left knee pain ' +
+        'that began 3 days ago, after a hike. The pain is sharp and does not radiate. He tried ice.\n' +
         'Regarding his hypertension, he checks it weekly.',
     );
   });
@@ -74,7 +74,7 @@ describe('a SOAP note', () => {
   it('merges denials into a sentence that keeps all their evidence', () => {
     expect(note.sections[0].sentences).toContainEqual(
       expect.objectContaining({
-        text: 'He denies fever, chills or numbness.',
+        text: 'The patient denies fever, chills or numbness.',
         evidence: [6, 7, 8, 9],
       }),
     );
@@ -94,8 +94,7 @@ describe('a SOAP note', () => {
     expect(plan.split(/\n+/)).toEqual([
       '1. Probable left meniscus tear',
       '• Order an MRI this week.',
-      '2. Hypertension',
-      'This is not at goal.',
+      '2. Hypertension, not at goal',
       '• Increase lisinopril to 20 mg daily.',
       'Instructions:',
       '• Follow up in 2 weeks.',
@@ -108,7 +107,7 @@ describe('a SOAP note', () => {
     expect(note.medications).toEqual(['Lisinopril 20 mg daily']);
   });
 
-  it('uses no pronoun when the talk gives no sex', () => {
+  it('says neither "he" nor "she" when the talk gives no sex', () => {
     const [story] = bodies(
       noteFrom(VISIT.replace(' man ', ' ').replace(' male.', '.')),
     );

@@ -12,8 +12,9 @@ import {
   type Utterance,
 } from '@chartwren/core';
 import type { Finding } from '../findings/finding';
-import { headingOf } from './assembly/assessment';
 import { problemPieces } from './assembly/byProblem';
+import { headingOf } from './assembly/heading';
+import { pronounOf } from './assembly/opening';
 import { partition, toSectionText, type CheckedFact } from './assembly/pieces';
 import { sectionText } from './assembly/sectionText';
 import { gapNotices } from './gapNotices';
@@ -96,7 +97,7 @@ export function draftNote(source: DraftSource): Note {
     ASSESSMENT_PLAN_KINDS.includes(kind),
   );
   const assessmentPlan =
-    toSectionText(problemPieces(decisions, decisions)).body ||
+    toSectionText(problemPieces(decisions, decisions, pronounOf(facts))).body ||
     emptyBody(ASSESSMENT_PLAN_KINDS);
   return withLists({
     sections,

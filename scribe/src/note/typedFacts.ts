@@ -26,7 +26,7 @@ const LABELLED = /^([A-Za-z][A-Za-z &/-]{0,40}):\s*/;
 const HEDGE =
   /^(?:\?|(?:most |very )?likely|probabl[ey]|possibl[ey]|suspect(?:ed)?|presumed|concern for|rule out|r\/o|consistent with|query)\s*|[ ,(]+(?:suspected|likely|probable|possible)\)?$|\?$/gi;
 const ACTION =
-  /^(?:(?:will|to|please|do not|don't) )?(?:(?:re)?start|begin|add|stop|discontinue|d\/c|hold|continue|resume|increase|decrease|reduce|taper|switch|change|refill|prescribe|rx|order|check|recheck|obtain|repeat|refer|schedule|administer|perform|give|gave|advise|counsel|recommend|avoid|discuss|consider|decline|follow|f\/u|rtc|return|seek|call|if|take|use|apply|try)(?:e?d|ped|red)?\b/i;
+  /^(?:(?:i|we|(?:s?he|the patient) was)(?: also)? )?(?:(?:will|to|please|do not|don't) )?(?:(?:re)?start|begin|add|stop|discontinue|d\/c|hold|continue|resume|increase|decrease|reduce|taper|switch|change|refill|prescribe|rx|order|check|recheck|obtain|repeat|refer|schedule|administer|perform|give|gave|advise|counsel|recommend|avoid|discuss|consider|decline|follow|f\/u|rtc|return|seek|call|if|take|use|apply|try)(?:e?d|ped|red)?\b/i;
 
 /** The first that matches, among the kinds that the place may hold. */
 const WORDINGS: [FactKind, RegExp][] = [

@@ -1,15 +1,10 @@
 import { topicsOf, type Sentence, type Topic } from '@chartwren/core';
-import { capitalised, listed, withoutStop } from '../../text/words';
-import type { Pronoun } from './grammar';
-import {
-  asWritten,
-  groupedBy,
-  partition,
-  ranked,
-  sentence,
-  type CheckedFact,
-} from './pieces';
+import { capitalised, withoutStop } from '../../text/words';
+import { groupedBy, ranked, sentence, type CheckedFact } from './pieces';
 import { prose } from './prose';
+import { toActions } from './sameAction';
+import { series } from './series';
+import type { Pronoun } from './voice';
 
 const ABSENT =
   /^(?:no\b(?! longer)|not |denies |never |does not |has (?:not|never) )/i;
@@ -19,39 +14,47 @@ export function isPlainHistory({ kind, text, doubt }: CheckedFact): boolean {
   return kind === 'history' && !doubt && /^History of [^,;(]{1,45}$/.test(text);
 }
 
-function presentFirst(facts: CheckedFact[]): CheckedFact[] {
-  return partition(facts, ({ text }) => !ABSENT.test(text)).flat();
+/** Conditions, then operations and other events, what has ended, and what is absent. */
+function placeOf(fact: CheckedFact): number {
+  if (ABSENT.test(fact.text)) return 4;
+  if (fact.text.startsWith('No longer ')) return 3;
+  if (fact.kind !== 'history' || fact.text.startsWith('History of ')) return 0;
+  return topicsOf(fact).includes('surgeries') ? 1 : 2;
 }
 
 /** Openings that several short sentences can share, each with its own item. */
 const SHARED_OPENING =
-  /^(?:History of|Takes(?! no)|No family history of|No history of|No(?! longer| known| other| family)|[A-Z][a-z ]+:(?! no)) (?=(?:(?!\b(?:and|or|but|no|not)\b)[^,;(]){1,50}$)/;
+  /^(?:History of|Takes(?! no)|Receive[sd]|No family history of|No history of|No(?! longer| known| other| family)|[A-Z][a-z ]+:(?! no)) (?=(?:(?!\b(?:and|or|but|no|not)\b)[^,;(]){1,50}$)/;
 
 const QUALIFIED =
-  / (?:\d|(?:at|in|for|since|as|ago|daily|nightly|weekly|regularly)\b)/;
+  / (?:at|in|for|since|as|ago|every|when|with|to|sometimes|\w+ly)\b/;
+
+/** At the end of a list, "twice daily" or "10 mg" would be said of every item. */
+function reach(item: string): number {
+  return QUALIFIED.test(item) ? 2 : Number(/ \d/.test(item));
+}
 
 /** What is present comes first, and sentences that open alike become one. */
 export function backgroundSentences(facts: CheckedFact[]): Sentence[] {
   const groups = groupedBy(
-    presentFirst(facts),
-    (fact) => (!fact.doubt && SHARED_OPENING.exec(fact.text)?.[0]) || fact,
+    toActions(facts.toSorted((a, b) => placeOf(a) - placeOf(b))),
+    (it) => (!it.facts[0]?.doubt && SHARED_OPENING.exec(it.text)?.[0]) || it,
   );
   return [...groups].map(([opening, alike]) => {
-    if (typeof opening !== 'string') return asWritten(opening);
-    // At the end of a list, "twice daily" would be said of every item.
-    const items = alike.map(({ text }) =>
-      withoutStop(text).slice(opening.length),
-    );
-    const inOrder = partition(items, (item) => QUALIFIED.test(item)).flat();
+    if (typeof opening !== 'string')
+      return sentence(opening.text, opening.facts);
+    const items = alike
+      .map(({ text }) => withoutStop(text).slice(opening.length))
+      .sort((a, b) => reach(b) - reach(a));
     return sentence(
-      `${opening}${listed(inOrder, opening.startsWith('No ') ? 'or' : 'and')}.`,
-      alike,
+      `${opening}${series(items, opening.startsWith('No ') ? 'or' : 'and')}.`,
+      alike.flatMap((it) => it.facts),
     );
   });
 }
 
 const SAID_BY_LABEL =
-  /^(?:History of|Takes|Uses|Allergic to|Family history of|Family:) (?!no\b|it\b|the\b|.* but )/;
+  /^(?:History of|Takes|Uses|Receives|Allergic to|Family history of|Family:|Reports(?: being)?) (?!no\b|it\b|the\b|.* but )(?:an? (?!little|bit|lot|few|couple))?/;
 
 /** Under "Allergies:", "Allergic to" goes without saying. */
 export function underLabel(sentences: Sentence[]): Sentence[] {
@@ -84,9 +87,7 @@ export function socialSentences(
   facts: CheckedFact[],
   pronoun: Pronoun,
 ): Sentence[] {
-  return prose(
-    ranked(facts, socialPlace),
-    pronoun,
-    (first, second) => socialPlace(first) === socialPlace(second),
-  );
+  return prose(ranked(facts, socialPlace), pronoun, {
+    related: (first, second) => socialPlace(first) === socialPlace(second),
+  });
 }

@@ -2,14 +2,13 @@ import {
   BULLET,
   CLOSING_LABEL,
   GENERAL_LABEL,
-  topicsOf,
   type Sentence,
 } from '@chartwren/core';
 import { namesProblem } from '../../findings/format';
 import { withoutStop } from '../../text/words';
-import { actionSentences, CLOSING } from './actions';
-import { assessmentSentences, headingOf } from './assessment';
-import type { Pronoun } from './grammar';
+import { actionLines, isClosing } from './actions';
+import { assessmentSentences } from './assessment';
+import { headingOf } from './heading';
 import {
   groupedBy,
   joined,
@@ -19,6 +18,7 @@ import {
   type CheckedFact,
   type Pieces,
 } from './pieces';
+import type { Pronoun } from './voice';
 
 const byProblem = (facts: CheckedFact[]) =>
   groupedBy(facts, ({ problem }) => problem);
@@ -27,13 +27,13 @@ function underHeading(facts: CheckedFact[], pronoun: Pronoun) {
   const [actions, assessment] = partition(facts, ({ kind }) => kind === 'plan');
   return {
     assessment: assessmentSentences(assessment, pronoun),
-    actions: actionSentences(actions, pronoun),
+    actions: actionLines(actions, pronoun),
   };
 }
 
 function block(facts: CheckedFact[], pronoun: Pronoun): Pieces {
   const { assessment, actions } = underHeading(facts, pronoun);
-  const lines = actions.map((action) => [BULLET, action]);
+  const lines = actions.map((line) => [BULLET, ...paragraph(line)]);
   return joined([paragraph(assessment), ...lines], '\n');
 }
 
@@ -41,7 +41,7 @@ function block(facts: CheckedFact[], pronoun: Pronoun): Pieces {
 export function problemPieces(
   facts: CheckedFact[],
   all: CheckedFact[],
-  pronoun: Pronoun = null,
+  pronoun: Pronoun,
 ): Pieces {
   const [named, general] = partition(facts, ({ problem }) => problem);
   const whole = byProblem(all);
@@ -53,10 +53,7 @@ export function problemPieces(
       '\n',
     );
   });
-  const isClosing = general.every((fact) =>
-    topicsOf(fact).some((topic) => CLOSING.includes(topic)),
-  );
-  const label = `${isClosing ? CLOSING_LABEL : GENERAL_LABEL}:\n`;
+  const label = `${general.every(isClosing) ? CLOSING_LABEL : GENERAL_LABEL}:\n`;
   const rest = prefixed(named.length > 0 ? label : '', block(general, pronoun));
   return joined([...problems, rest], '\n\n');
 }
@@ -70,9 +67,9 @@ export function problemSentences(
   return [...groups].flatMap(([name, under]) => {
     const { assessment, actions } = underHeading(under, pronoun);
     if (!name || !under.some(({ kind }) => namesProblem(kind)))
-      return [...assessment, ...actions];
+      return [...assessment, ...actions.flat()];
     const heading = headingOf(name, under);
     const text = `${withoutStop(heading.text)}.`;
-    return [{ ...heading, text }, ...assessment, ...actions];
+    return [{ ...heading, text }, ...assessment, ...actions.flat()];
   });
 }

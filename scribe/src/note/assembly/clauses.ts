@@ -3,10 +3,10 @@ import { termsIn } from '../../checks/terms';
 import { capitalised, withoutStop } from '../../text/words';
 import {
   SOMEONE_ELSE,
-  possessive,
   withArticle,
   withArticleAfter,
   withIndefinite,
+  withOwnBody,
   withPossessives,
 } from './determiners';
 import {
@@ -14,10 +14,10 @@ import {
   isOfClass,
   isVerb,
   lowered,
-  said,
   shapeOf,
-  type Pronoun,
+  subjectOfVerb,
 } from './grammar';
+import { PATIENT, possessive, said, type Pronoun } from './voice';
 
 /** A finding cut after its subject, so that several can share one. */
 export interface Clause {
@@ -26,36 +26,41 @@ export interface Clause {
   predicate: string;
 }
 
-export const PATIENT = 'The patient';
-
 const LONGEST_SUBJECT = 4;
 const SIDE = /^(?:(?:left|right)(?:-sided)? )?(?:(?:low|lower|upper) )?/;
 const TOPIC =
-  /(?:^| )(?:pain|cough|rash|headaches?|swelling|numbness|lump|mole|injury|dizziness|discomfort|spot|area|episodes?|fall|wound|runny nose|sore throat|discharge|stiffness|tingling|nausea)$/;
+  /(?:^| )(?:pain|cough|rash|headaches?|swelling|numbness|lump|mole|injury|dizziness|discomfort|spot|area|episodes?|fall|wound|runny nose|sore throat|discharge|stiffness|tingling|nausea|ulcer|twitch|cramps|diarrhea|itching|aching|bleeding|lesion|attacks|inhaler)$/;
 const OWN =
-  /^(?:symptoms|(?:home |morning )?blood (?:pressure|sugar)s?|diet|appetite|mood|vision|hearing|weight|sleep|energy|breathing|urine|skin|periods|pcp)$/;
+  /^(?:symptoms|(?:home |morning )?blood (?:pressure|sugar)s?|diet|appetite|mood|vision|hearing|weight|sleep|energy|breathing|urine|skin|periods|speech|work|last \w+|fasting (?:glucose|sugars?))$/;
+const A_CARER =
+  /^(?:mother|father|mom|dad|parent|wife|husband|partner|(?:new )?pcp|primary care (?:doctor|physician|provider)|\w+ologist)$/;
 const HOW_OFTEN = /^(?:sometimes|usually|often|also|still|now|occasionally)$/;
 const HURT_PART =
   /^(?:twisted|rolled|injured|hit|broke|bumped) (?=(?:left |right )?(?:ankle|knee|wrist|shoulder|elbow|foot|hand|head)\b(?!.(?:on|first)\b))/;
 const SO_FAR =
   /^[^;,]*\b(?:since|lately|recently|(?:for|over) (?:about |almost )?(?:the (?:last|past)|(?:[\d.-]+|a few|a couple of|several) (?:day|week|month|year)))/i;
 const PAST =
-  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b/;
+  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b|^(?:short of breath|dizzy|lightheaded|nauseated|sick)[^;,]* (?:after|during) [^;,]*\b(?:ago|yesterday|the weekend)$/;
 const A_PERSON =
-  /^(?:(?:former|current|non-?) ?smoker|\d+-\w+-old (?:[\w-]+ ){0,3}(?:(?:fe)?male|(?:wo)?man|boy|girl|twin|student))\b/;
+  /^(?:(?!no |never )(?:[\w-]+ ){0,2}(?:(?:non-?)?smoker|drinker|student)(?!s)|\d+-\w+-old (?:[\w-]+ ){0,3}(?:(?:fe)?male|(?:wo)?man|boy|girl|twin|student))\b/;
 const ABSENT =
   /^no (?!longer|one|better|worse)(?:(?:known |recent )*sick )?(.+)/;
 /** After a semicolon, these may still be said of the first half's subject. */
 const ANYONES_VERB =
   /^(?:\w+ )??(?:is|was|has|had|does|did|feels|felt|may|can|could|would|hurt|wakes|woke|went|stopped|stays|stayed|works|worked|takes|needs|fell|passed)\b/;
 
+/** After a helping verb, these can only be said of a person. */
+const PERSONAL =
+  /^(?:(?:has|had|was|is|does|did|not|been|never) )+(?:to |able|unable|unsure|now doing|doing|concerned|worried|told|kept|seen|tak|tried|try|us[ei]|avoid|check|watch|eat|think|know|recall|remember|want)/;
+/** "At night, wakes often" has its subject after the comma. */
+const SETTING =
+  /^((?:At|In|On|Outside|Over|Since|During|After|When) [^,;]+), (.+)/;
+
 /** "Knee pain" is "The knee pain", and "Appetite" is "Her appetite". */
 function determined(subject: string, pronoun: Pronoun): string {
   const name = subject.toLowerCase();
-  if (OWN.test(name))
-    return pronoun
-      ? capitalised(`${possessive(pronoun)} ${lowered(subject)}`)
-      : subject;
+  if (OWN.test(name) || A_CARER.test(name))
+    return capitalised(`${possessive(pronoun)} ${lowered(subject)}`);
   const part = name.replace(SIDE, '').replace(TOPIC, '');
   const [site] = termsIn(part, 'site');
   const isPart =
@@ -98,7 +103,10 @@ function firstClause(text: string, pronoun: Pronoun): Clause {
   const rest = lowered(text);
   const ofPatient = (predicate: string) => ({
     subject: PATIENT,
-    predicate: withPossessives(predicate, pronoun).replace(HURT_PART, '$&the '),
+    predicate: withOwnBody(
+      withPossessives(predicate, pronoun),
+      pronoun,
+    ).replace(HURT_PART, `$&${possessive(pronoun)} `),
   });
   if (
     A_PERSON.test(rest) &&
@@ -131,30 +139,53 @@ function firstClause(text: string, pronoun: Pronoun): Clause {
   }
 }
 
+/** A social history has no symptom for a verb to be said of. */
+function isHabit(text: string): boolean {
+  const [first = '', second = ''] = text.toLowerCase().split(' ');
+  return (
+    subjectOfVerb(first) === 'any' && first.endsWith('s') && !hasVerb(second)
+  );
+}
+
 /** Gives a finding the subject, verb and articles that it was written without. */
 export function toClause({ kind, text }: Fact, pronoun: Pronoun): Clause {
   const finding = withoutStop(text);
-  const clause = firstClause(finding, pronoun);
+  const clause =
+    kind === 'social' && isHabit(finding)
+      ? { subject: PATIENT, predicate: lowered(finding) }
+      : firstClause(finding, pronoun);
   // A trade or a household is not something that one "reports".
   if (kind === 'social' && /^reports (?!no )/.test(clause.predicate))
     return { subject: '', predicate: finding };
-  const [first = '', second, ...more] = clause.predicate.split('; ');
+  const setting = SETTING.exec(finding);
+  const [first = '', second, ...more] =
+    setting?.slice(1) ?? clause.predicate.split('; ');
   if (
     !second ||
     more.length > 0 ||
     /["(]/.test(first) ||
-    SOMEONE_ELSE.test(finding)
+    SOMEONE_ELSE.test(`${clause.subject} ${first}`)
   )
     return clause;
   const shape = shapeOf(second);
   const isOfPatient =
     shape === 'state' ||
-    (shape === 'patientVerb' && !ANYONES_VERB.test(second));
+    (shape === 'patientVerb' &&
+      (kind === 'social' ||
+        setting !== null ||
+        (clause.subject === PATIENT && !/^(?:has been|is|was) /.test(second)) ||
+        PERSONAL.test(second) ||
+        !ANYONES_VERB.test(second)));
   if (!isOfPatient) return clause;
   const { predicate } = firstClause(second, pronoun);
-  const added =
-    !pronoun && clause.subject === PATIENT && !/ (?:and|but) /.test(finding)
-      ? `, and ${predicate}`
-      : `; ${lowered(said(pronoun, predicate))}`;
-  return { ...clause, predicate: first + added };
+  const isPlain =
+    !/[,;]| (?:and|but|that|which|when) |\b(?:no|not|never)\b/.test(
+      `${first} ${second}`,
+    );
+  if (clause.subject === PATIENT && isPlain)
+    return { ...clause, predicate: `${first}, and ${predicate}` };
+  const added = lowered(said(pronoun, predicate));
+  return setting
+    ? { subject: '', predicate: `${first}, ${added}` }
+    : { ...clause, predicate: `${first}; ${added}` };
 }

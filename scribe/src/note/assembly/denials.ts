@@ -2,8 +2,10 @@ import type { Sentence } from '@chartwren/core';
 import { findTerms, ideasOf, SYMPTOMS, termsIn } from '../../checks/terms';
 import { lazy, readTable } from '../../tables';
 import { listed, withoutStop } from '../../text/words';
-import { said, type Pronoun } from './grammar';
-import { asWritten, partition, sentence, type CheckedFact } from './pieces';
+import { partition, sentence, type CheckedFact } from './pieces';
+import { prose } from './prose';
+import { inEvenParts, series } from './series';
+import { PATIENT, said, type Pronoun } from './voice';
 
 /** Past this, a reader loses hold of the "denies" that a list began with. */
 const LONGEST_LIST = 160;
@@ -22,7 +24,6 @@ const systems = lazy(() =>
 /** Head to toe. "Other symptoms" and lists of their own come last. */
 function placeOf(item: string): number {
   const last = systems().length;
-  if (item.includes(',')) return last + 2;
   const system = systems().findLastIndex((symptoms) => symptoms.test(item));
   const isOther = /^other\b/.test(item);
   return (system < 0 ? last : system) + (isOther ? 0.5 : 0);
@@ -62,14 +63,13 @@ function deniedItems(text: string): string[] {
   return !sharesNoun && items.every(standsAlone) ? items : [list];
 }
 
-function denialList(items: string[]): string {
-  const last = items.at(-1) ?? '';
-  // After "or", a last item's "from ibuprofen" would be said of them all.
-  const isCompound =
-    items.some((item) => / (?:or|and) /.test(item)) ||
-    / (?:from|with|at|on|when|while|after|since|during) /.test(last);
-  if (!isCompound || items.length === 1) return listed(items, 'or');
-  return `${items.slice(0, -1).join(', ')}, and ${items.length === 2 ? 'denies ' : ''}${last}`;
+/** In a list joined by "or", its "or" or its "at night" would reach the others. */
+function isPhrase(item: string): boolean {
+  const [term] = findTerms(item);
+  if (term?.start === 0 && term.end === item.length) return false;
+  return /,|^other | (?:or|and|from|with|at|on|when|while|after|since|during|over|around|in|down|outside) /.test(
+    item,
+  );
 }
 
 /** Denials merged into as few sentences as stay easy to read. */
@@ -95,30 +95,24 @@ export function denialSentences(
     }
   }
 
-  const groups: { items: string[]; facts: Set<CheckedFact> }[] = [];
   const entries = [...byIdea.values()].sort(
     (a, b) => placeOf(a.item) - placeOf(b.item),
   );
-  // Sentences of like length, so that the last is not one stray item.
-  const length = entries.map(({ item }) => item).join(', ').length;
-  const share = length / Math.ceil(length / LONGEST_LIST);
-  for (const { item, facts: sources } of entries) {
-    const last = groups.at(-1)?.items ?? [];
-    const fits = last.join(', ').length < share;
-    const isOwnList = [...last, item].some((each) => each.includes(','));
-    if (last.length === 0 || !fits || isOwnList)
-      groups.push({ items: [], facts: new Set() });
-    groups.at(-1)?.items.push(item);
-    for (const fact of sources) groups.at(-1)?.facts.add(fact);
-  }
-  const merged = groups.map(({ items, facts: sources }, at) => {
-    const list = denialList(items);
-    const text =
-      [
-        said(pronoun, `denies ${list}.`),
-        `${pronoun ?? 'Patient'} also denies ${list}.`,
-      ][at] ?? `Denies ${list}.`;
-    return sentence(text, [...sources]);
-  });
-  return [...merged, ...others.map(asWritten)];
+  const [phrases, names] = partition(entries, ({ item }) => isPhrase(item));
+  const [lists, short] = partition(phrases, ({ item }) => item.includes(','));
+  const merged = [names, short, ...lists.map((list) => [list])]
+    .flatMap((group) => inEvenParts(group, ({ item }) => item, LONGEST_LIST))
+    .map((part, at) => {
+      const items = part.map(({ item }) => item);
+      const list = items.some(isPhrase) ? series(items) : listed(items, 'or');
+      const denies =
+        at % 2 ? said(pronoun, 'also denies') : `${PATIENT} denies`;
+      return sentence(`${denies} ${list}.`, [
+        ...new Set(part.flatMap((it) => it.facts)),
+      ]);
+    });
+  return [
+    ...merged,
+    ...prose(others, pronoun, { introduced: merged.length > 0 }),
+  ];
 }

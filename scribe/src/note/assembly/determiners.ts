@@ -1,5 +1,7 @@
 import { OTHER_PERSON } from '../../checks/people';
-import { hasVerb, isOfClass, LINK, type Pronoun } from './grammar';
+import { termsIn } from '../../checks/terms';
+import { hasVerb, isOfClass, LINK } from './grammar';
+import { possessive, type Pronoun } from './voice';
 
 const PHRASE_END = new RegExp(
   `(?<!\\b(?:dry|itchy|red|painful|dull|sharp|mild|severe))[.,;:(](?!\\d)| ${LINK}\\b(?!-)`,
@@ -14,7 +16,11 @@ const VOWEL_SOUND =
 const AILING_PART =
   /\b(?:(?:sore|scratchy) throat|(?:runny|stuffy) nose|stiff neck)$/;
 const BEFORE_OWNED = new RegExp(
-  String.raw`\b(with|by|to|from|around|saw|sees|call(?:s|ed)|hit|(?:watch|check|monitor|catch|help|improv|chang)(?:e?s|ed|e|ing)?) ((?:home )?(?:blood |primary care )?(\w+))(?=$|[.,;]| a | ${LINK}\b)`,
+  String.raw`\b(with|by|to|from|around|saw|sees|call(?:s|ed)|hit|(?:watch|check|monitor|catch|help|improv|chang|tak|record|control+|strain|decreas|limit|lower)(?:e?s|ed|e|ing)?) ((?:home )?(?:blood |primary care |salt |sugar |alcohol )?(\w+))(?=$|[.,;]| a | ${LINK}\b)`,
+  'g',
+);
+const BODY_PART = new RegExp(
+  String.raw`\bthe(?= (?:(?:left|right) )?((?:(?:lower|upper) )?\w+)(?:$|[.,;]| (?!of)${LINK}\b))`,
   'g',
 );
 /** Someone that a missing subject or owner could also be. */
@@ -48,21 +54,27 @@ export function withArticleAfter(opening: RegExp, text: string): string {
   return text.slice(0, end) + withArticle(text.slice(end));
 }
 
-export function possessive(pronoun: 'He' | 'She'): string {
-  return pronoun === 'He' ? 'his' : 'her';
+/** "Cannot bend the left knee" is "cannot bend her left knee". */
+export function withOwnBody(predicate: string, pronoun: Pronoun): string {
+  if (predicate.includes('"') || SOMEONE_ELSE.test(predicate)) return predicate;
+  return predicate.replace(BODY_PART, (the, part: string) =>
+    part === 'back' || termsIn(part, 'site').length > 0
+      ? possessive(pronoun)
+      : the,
+  );
 }
 
 /** For what is said of the patient: "lives with wife" is "lives with his wife". */
 export function withPossessives(predicate: string, pronoun: Pronoun): string {
-  if (!pronoun || predicate.includes('"')) return predicate;
+  if (predicate.includes('"')) return predicate;
   return predicate.replace(
     BEFORE_OWNED,
     (whole, before: string, thing: string, noun: string, at: number) => {
       // Alone, "pressure", "sugar" and "doctor" are nobody's.
       const isOwned =
         isOfClass('owned', noun) &&
-        !/^(?:pressure|sugars?|doctor|provider)$/.test(thing) &&
-        !/^(?:with|by|from|to) (?:head|breath)|^(?:with|to|by) diet/.test(
+        !/^(?:pressures?|sugars?|doctor|provider|medications?)$/.test(thing) &&
+        !/^(?:with|by|from|to) (?:head|breath|weight|temp|urine|blood)|^(?:with|to|by) diet/.test(
           whole,
         );
       return isOwned && !SOMEONE_ELSE.test(predicate.slice(0, at))

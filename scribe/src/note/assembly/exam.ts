@@ -1,8 +1,15 @@
-import { PART_LABELS, topicsOf, type Topic } from '@chartwren/core';
+import {
+  PART_LABELS,
+  topicsOf,
+  type Sentence,
+  type Topic,
+} from '@chartwren/core';
+import { sidesOf } from '../../checks/sides';
 import { termsIn } from '../../checks/terms';
-import { capitalised, withoutStop } from '../../text/words';
+import { asSentence, capitalised, withoutStop } from '../../text/words';
 import { lowered } from './grammar';
-import { observationSentences, withVerb } from './observations';
+import { withVerb } from './linkingVerb';
+import { observationSentences } from './observations';
 import {
   joined,
   paragraph,
@@ -13,8 +20,9 @@ import {
   type Pieces,
 } from './pieces';
 
-type System = Topic | 'genitalExam';
+type System = Topic | 'genitalExam' | 'remainder';
 
+const OTHER = 'Other';
 /** Head to toe. */
 const SYSTEMS: [System, string][] = [
   ['exam', 'General'],
@@ -28,12 +36,27 @@ const SYSTEMS: [System, string][] = [
   ['skinExam', 'Skin'],
   ['nerveExam', 'Neurological'],
   ['mentalStatus', 'Mental status'],
+  ['remainder', OTHER],
 ];
 const FEWEST_BY_SYSTEM = 3;
 const SKIN_LESION =
   /\b(?:rash|lesion|mole|ulcer|wound|plaque|papule|vesicle|abscess|necro|cellulitis|blister)/i;
-const GENITAL =
-  /\b(?:genital|prostate|testic|testes|scrot|vagin|vulva|cervix|cervical motion|adnex|uter)/i;
+/** Words that settle a finding's system, whatever else it names. */
+const DECISIVE: [System, RegExp][] = [
+  [
+    'genitalExam',
+    /\b(?:genital|prostate|testic|testes|scrot|vagin|vulva|cervix|cervical motion|adnex|uter|labia\b|pelvic exam)/i,
+  ],
+  ['exam', /\b(?:well|ill)-appearing|^No (?:acute |apparent )?distress/i],
+  ['jointExam', /retinacul/],
+  ['eyeExam', /opia\b/],
+  ['headExam', /tonsil|uvula/i],
+  ['nerveExam', /\b(?:heel-(?:to-)?toe|tandem|neurologic)/i],
+  [
+    'remainder',
+    /^(?:(?:rest|remainder) of (?:the )?|all other )?(?:physical )?exam\w* (?:\w+ ){0,2}(?:normal|unremarkable)\.$/i,
+  ],
+];
 const LIMB =
   /\b(?:arms?|forearms?|legs?|thighs?|calf|calves|heels?|extremit|bony|muscle|phalan|malleol|patell|epicondyl)/i;
 const GENERAL =
@@ -42,12 +65,15 @@ const GENERAL =
 function isVital({ text }: CheckedFact): boolean {
   const [first] = termsIn(text, 'vital');
   if (
-    /^(?:(?:other )?vital|afebrile|(?:no|slight|low-grade) fever\.|normal (?:temp|blood pressure))/i.test(
+    /^(?:(?:other )?vital|afebrile|(?:(?:no|slight|low-grade) )?fever(?:\.| of| today)|oxygen|normal (?:temp|blood pressure))/i.test(
       text,
     )
   )
     return true;
-  return first?.start === 0 && !/^(?:pulses|weight[- ]?bearing)/i.test(text);
+  return (
+    first?.start === 0 &&
+    !/^(?:pulses|weight[- ]?bearing|heart rate and rhythm)/i.test(text)
+  );
 }
 
 function vitalPieces(facts: CheckedFact[]): Pieces {
@@ -66,11 +92,14 @@ function vitalPieces(facts: CheckedFact[]): Pieces {
 
 /** A knee's redness or strength belongs with the knee; its pulses do not. */
 function systemNamed(fact: CheckedFact, current?: System): System | undefined {
-  if (GENITAL.test(fact.text)) return 'genitalExam';
-  if (/opia\b/.test(fact.text)) return 'eyeExam';
-  const named: System[] = topicsOf(fact).filter(
+  const decided = DECISIVE.find(([, words]) => words.test(fact.text));
+  if (decided) return decided[0];
+  // A finding that is "thought to be" something is no mental status.
+  const text = fact.text.replace('thought to', '');
+  const named: System[] = topicsOf({ ...fact, text }).filter(
     (topic) => topic !== 'exam' && SYSTEMS.some(([system]) => system === topic),
   );
+  if (named[0] === 'skinExam' && LIMB.test(fact.text)) named.push('jointExam');
   if (current && named.includes(current)) return current;
   if (
     named.includes('jointExam') &&
@@ -87,6 +116,25 @@ function systemNamed(fact: CheckedFact, current?: System): System | undefined {
   return GENERAL.test(fact.text) ? 'exam' : undefined;
 }
 
+/** "Lungs clear; no murmur" is two findings, unless a part leans on another. */
+function apart(fact: CheckedFact): CheckedFact[] {
+  const texts = withoutStop(fact.text).split(
+    /^No /.test(fact.text) ? /; |, (?=no )/ : /[;,] (?!with |and |but )/,
+  );
+  const parts = texts.map((text) => ({ ...fact, text: asSentence(text) }));
+  if (parts.length < 2 || fact.doubt || sidesOf(fact.text).size > 0)
+    return [fact];
+  const systems = parts.map((part) => systemNamed(part));
+  const leans = systems.some(
+    (it) => !it || it === 'jointExam' || it === 'skinExam',
+  );
+  return leans ||
+    /\bor\b/.test(fact.text) ||
+    new Set(systems).size < parts.length
+    ? [fact]
+    : parts;
+}
+
 /** A finding that names no system is of the one that was being examined. */
 function bySystem(facts: CheckedFact[]): [string, CheckedFact[]][] {
   let current = facts.map((fact) => systemNamed(fact)).find(Boolean) ?? 'exam';
@@ -99,14 +147,25 @@ function bySystem(facts: CheckedFact[]): [string, CheckedFact[]][] {
   ]).filter(([, found]) => found.length > 0);
 }
 
+/** After "Abdomen:", "Abdomen is soft" is "Soft". */
+function underSystem(label: string, facts: CheckedFact[]): Sentence[] {
+  return observationSentences(facts).map((it) => ({
+    ...it,
+    text: capitalised(it.text.replace(new RegExp(`^${label} is `), '')),
+  }));
+}
+
 /** Vitals first, then the findings, by system when there are enough of them. */
 export function examPieces(facts: CheckedFact[], labelled: boolean): Pieces {
-  const [vitals, findings] = partition(facts, isVital);
+  const [vitals, examined] = partition(facts, isVital);
+  const findings = examined.flatMap(apart);
   const systems = bySystem(findings);
-  const isLong = findings.length >= FEWEST_BY_SYSTEM && systems.length > 1;
+  const isLong =
+    findings.length >= FEWEST_BY_SYSTEM &&
+    systems.filter(([label]) => label !== OTHER).length > 1;
   const lines = isLong
     ? systems.map(([label, found]) =>
-        prefixed(`${label}: `, paragraph(observationSentences(found))),
+        prefixed(`${label}: `, paragraph(underSystem(label, found))),
       )
     : [paragraph(observationSentences(findings))];
   const needsLabels = labelled || (vitals.length > 0 && findings.length > 0);

@@ -8,9 +8,7 @@ import {
   SYMPTOMS,
   termsIn,
 } from '../../checks/terms';
-import { findDrugs } from '../../drugs/lexicon';
 import { namesProblem } from '../../findings/format';
-import { lazy, readTable } from '../../tables';
 import { capitalised, stemsOf, withoutStop } from '../../text/words';
 import { isPlainReason } from './opening';
 import { groupedBy, partition, type CheckedFact } from './pieces';
@@ -22,26 +20,22 @@ import {
   settledNames,
   sideAdder,
 } from './problemNames';
+import { complaintsOf, spelledOut, usualCareOf } from './problemTable';
 import { tidied } from './tidying';
 
 const LONGEST_REASON_HEADING = 40;
 
-const usualCare = lazy(() =>
-  readTable('note/care.tsv', ['problem', 'care']).map((row) => ({
-    problem: new RegExp(row.problem, 'i'),
-    care: new RegExp(row.care, 'i'),
-  })),
-);
+const CHANGE = /^(?:Start|Stop|Hold|Increase|Decrease|Order|Refer|Schedule)\b/;
 
 type Heading = ReturnType<typeof toHeading>;
 
 function toHeading(name: string) {
   return {
     name,
-    ideas: ideasOf(name),
+    ideas: ideasOf(name.replace(/^(?:acute|chronic) /i, '')),
     terms: findTerms(name).filter(({ term }) => term.group !== 'word'),
     isOfLimb: isOfLimb(name),
-    care: usualCare().find(({ problem }) => problem.test(name))?.care,
+    care: usualCareOf(name),
   };
 }
 
@@ -85,10 +79,7 @@ function homeOf(
     !/^(?:Stop|Hold|Decrease|Avoid|Do not|No)\b/.test(text) &&
     headings.some(({ name, care }) => name === problem && care);
   if (problem && !mayBeMisfiled) return problem;
-  const spelled = [
-    text,
-    ...findDrugs(text).flatMap((it) => it.ingredients),
-  ].join(' ');
+  const spelled = spelledOut(text);
   const home = theOne(({ care }) => care?.test(spelled)) ?? problem;
   if (home) return home;
   const said = new Set(stemsOf(text));
@@ -112,7 +103,7 @@ function complaintHeading(reason: string, facts: CheckedFact[]): string[] {
   ];
 }
 
-/** The complaint's problem leads, then the others as the clinician planned for them. */
+/** The complaint's problem leads, then those with something new, then the rest. */
 function inOrderOfWeight(filed: CheckedFact[], reason: string): CheckedFact[] {
   const planned = filed.filter(({ kind }) => kind === 'plan');
   const names = [
@@ -121,10 +112,23 @@ function inOrderOfWeight(filed: CheckedFact[], reason: string): CheckedFact[] {
   const complaint = readName(reason);
   const mayLead = (name: string) =>
     !isSymptomName(name) || planned.some(({ problem }) => problem === name);
-  const main = names.find(
-    (name) => givesWayTo(complaint, readName(name)) && mayLead(name),
-  );
+  const spelled = spelledOut(reason);
   const under = groupedBy(filed, ({ problem }) => problem);
+  const main = [
+    (name: string) => givesWayTo(complaint, readName(name)),
+    (name: string) => shareWithin(readName(name).ideas, complaint.ideas) === 1,
+    (name: string) => complaintsOf(name)?.test(spelled),
+    (name: string) => usualCareOf(name)?.test(spelled),
+    (name: string) =>
+      complaint.isSymptom &&
+      under.get(name)?.some(({ kind }) => kind === 'suspected'),
+  ]
+    .flatMap((fits) => names.filter(fits))
+    .find(mayLead);
+  const isActive = (name: string) =>
+    under
+      .get(name)
+      ?.some(({ kind, text }) => kind === 'suspected' || CHANGE.test(text));
   // A symptom with nothing to say of it needs no heading beside real problems.
   const isBare = (name: string) =>
     names.length > 1 &&
@@ -132,7 +136,9 @@ function inOrderOfWeight(filed: CheckedFact[], reason: string): CheckedFact[] {
     !under.get(name)?.some(({ text }) => text);
   const headings = new Set([
     ...(main ? [main] : []),
-    ...names.filter((name) => !isBare(name)),
+    ...partition(names, isActive)
+      .flat()
+      .filter((name) => !isBare(name)),
     null,
   ]);
   return [...headings].flatMap((name) => under.get(name) ?? []);

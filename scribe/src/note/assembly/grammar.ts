@@ -2,8 +2,6 @@ import { findTerms } from '../../checks/terms';
 import { drugNamed } from '../../drugs/lexicon';
 import { lazy, readTable } from '../../tables';
 
-export type Pronoun = 'He' | 'She' | null;
-
 /** What a finding lacks to be a whole sentence. */
 export type Shape =
   | 'patientVerb'
@@ -41,14 +39,16 @@ const verbs = lazy(
 
 const EPONYM =
   /^(?:(?!Daughter|Son|Mother|Father|Wife|Husband|Patient|Today|Athlete|Swimmer)[A-Z][a-z]+'s|Graves|Lyme|Achilles|Pap|Down syndrome|Medicare|Holter|Lisfranc|Colles|Epley|Doppler|Tdap|Dr\b|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day)/;
-const ADVERBS =
-  /^(?:(?:sometimes|still|usually|previously|currently|recently|occasionally|often|always|never|normally|also|now|only|first|initially|then|rarely|maybe(?= (?:lost|gained|had))|probably(?= (?:has|had|does))|no longer|last(?= (?:saw|took|had|ate|used)))\s)+/;
+/** Words that may stand between a subject and its verb. */
+export const ADVERB =
+  '(?:sometimes|still|usually|previously|currently|recently|occasionally|generally|typically|frequently|regularly|reportedly|mostly(?= \\w+(?:s|ing)\\b)|at times|often|always|never|normally|also|now|only|first|initially|then|rarely|maybe(?= (?:lost|gained|had))|probably(?= (?:has|had|does|ate|\\w+ing)\\b)|no longer|last(?= (?:saw|seen|took|had|ate|used)))';
+const ADVERBS = new RegExp(`^(?:${ADVERB} )+`);
 const DEGREE =
   /^(?:(?:not|really|very|more|less|pretty|quite|otherwise|sexually|physically|a (?:little bit|bit|little)) )+/;
 const STATE =
-  /^(?:short of breath|(?:right|left)-hand(?:ed| dominant)|\d+ weeks (?:\d days? )?pregnant|(?:about )?\d+ (?:year|month|week)s old|under (?:\w+ ){0,4}stress)\b/;
+  /^(?:short of breath|(?:right|left)-hand(?:ed| dominant)|\d+ weeks (?:\d days? )?pregnant|(?:about )?\d+ (?:year|month|week)s old|under (?:\w+ ){0,4}stress|about to|back (?:to|at) (?:work|school))\b/;
 const ACTIVITY =
-  /^(?:doing|taking|feeling(?! of)|trying|using|struggling|tolerating|staying|studying|training for|(?:coughing|bringing) up|coughing a lot|urinating (?:more|less)|(?:eating|sleeping|drinking) (?:well|like|normally|poorly|less|more|very|and))\b/;
+  /^(?:doing|taking|feeling(?! of)|trying|using|struggling|tolerating|staying|studying|having|exercising|watching|living|attending|breastfeeding|following(?= (?:an? |the )?(?:\S+ )?diet)|training for|(?:coughing|bringing) up|coughing a lot|urinating (?:more|less)|(?:eating|sleeping|drinking) (?:well|like|normally|poorly|less|more|very|and))\b/;
 const STANDS_ALONE = new RegExp(`^\\w+(?:$|[.,;]| ${LINK}\\b)`);
 const HAS_AGENT =
   /^(?:(?:told|advised|instructed) (?:to|that|by)|(?!told)\w+ (?:by|with|for|in|at|to|on|from))\b/;
@@ -59,15 +59,18 @@ const OF_SYMPTOM =
   /^(?:(?:has|had|does|did|is|was|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang|grow|hurt(?! the)|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|moved?(?! the)\b|help|reliev|wake|bother|interfer|affect|increas(?!ingly)|locat|cross|blanch|drain|ooz)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
 /** Verbs that a symptom could take too, in wordings that only a person does. */
 const OF_PATIENT =
-  /^(?:(?:gets|got|became|becomes|seems) (?:\w+ ){0,3}?(?:short of breath|winded|dizzy|lightheaded|tired|nauseated|anxious|confused)|goes to (?:the (?:toilet|bathroom|gym)|bed|school|work)|made an appointment|continues to (?:take|use|smoke|drink|work|have))\b/;
+  /^(?:(?:gets|got|became|becomes|seems) (?:\w+ ){0,3}?(?:short of breath|winded|dizzy|lightheaded|tired|shaky|nauseated|anxious|confused)|goes to (?:the (?:toilet|bathroom|gym)|bed|school|work)|(?:made|got|ordered) an? (?!little|bit|lot)\w+|brings up|falls asleep|followed up|became (?:\w+ )?(?:ill|sick)|(?:may|might) have had|keeps (?:active|fluids|food)|continues to (?:take|use|smoke|drink|work|have))\b/;
 /** "Coughing produces mucus", "itches a lot". */
 const UNLISTED_VERB =
   /^\w+ing (?!and|episodes|spells|fits|problems|sugars|symptoms)\w+[^su]s\b|\w[^su\W]s (?:a|an|the)\b(?! (?:day|week|month|night|year|few|couple))/;
+/** In "exercises helped", the first word is no verb. */
+const NOUN_THEN_VERB =
+  /^(?!has|was|is|does)\w+s (?:are|were|have|helped|seem|make|made|caused?|occur|showed|d(?:o|id) not)\b/;
 /** Here "last" is no verb. */
 const LAST_IN_TIME =
   /(?<=^|\b(?:the|at|since) )last |\blast (?=night|week\b|weekend|month\b|year\b|visit|time|\w+day\b)/g;
 const PLURAL_NOUN =
-  /^(?:symptom|episode|problem|issue|change|spell|attack|bout|spot|reading)s$/;
+  /^(?:symptom|episode|problem|issue|change|spell|attack|bout|spot|reading|contact|craving|nightmare)s$/;
 const NOT_A_NOUN =
   /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|last|day(?= \d)|painful(?= to)|(?:a (?:little|bit) )?(?:tender|sore|stiff)(?= (?:with|to|in|on|when|after))|(?:itchy|sore|painful|red)(?= and \w+(?:$|[.,])|[.,]|$)|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
 
@@ -83,6 +86,11 @@ export function lowered(text: string): string {
 
 export function isOfClass(name: WordClass, word: string): boolean {
   return wordClasses().get(name)?.has(word.toLowerCase()) ?? false;
+}
+
+/** Whose verb it is: "patient", "symptom" or "any". None for other words. */
+export function subjectOfVerb(word: string): string | undefined {
+  return verbs().get(word);
 }
 
 export function isVerb(word: string): boolean {
@@ -132,10 +140,13 @@ export function shapeOf(text: string): Shape {
   const [clause = ''] = bare
     .replace(LAST_IN_TIME, '')
     .split(
-      /[;(]|, (?:thought|\w+ed) (?:to|by|with|as) | (?:that|which|when|if|after|since|while|because) /,
+      /[;(]|, (?:thought|\w+ed) (?:to|by|with|as) | (?:that|which|when|if|after|since|while|because|whether) /,
     );
   const [first = '', ...rest] = clause.split(/[^a-z\d'-]+/);
   if (OF_SYMPTOM.test(bare)) return 'symptomVerb';
+  if (/^(?:injured|found|hit) (?:by|while|during)\b/.test(bare))
+    return 'passive';
+  if (NOUN_THEN_VERB.test(bare)) return 'whole';
   if (
     /^(?:started|began) (?:\w+ing|an?|to)\b(?<!morning|evening|during)(?! (?:few|couple|day|week|month|year|while))/.test(
       bare,
@@ -161,9 +172,4 @@ export function shapeOf(text: string): Shape {
   return rest.some(isVerb) || NOT_A_NOUN.test(text.toLowerCase())
     ? 'whole'
     : 'noun';
-}
-
-/** "He tried ice", or "The patient tried ice" when the talk gave no sex. */
-export function said(pronoun: Pronoun, predicate: string): string {
-  return `${pronoun ?? 'The patient'} ${predicate}`;
 }

@@ -1,85 +1,101 @@
 import type { Sentence } from '@chartwren/core';
-import { findTerms } from '../../checks/terms';
-import { listed, withoutStop } from '../../text/words';
-import { withArticleAfter } from './determiners';
-import { hasVerb, isOfClass } from './grammar';
-import { runsOf, sentence, type CheckedFact } from './pieces';
-
-const LONGEST_SUBJECT = 7;
-const DEGREE =
-  /^(?:not|very|still|both|all|quite|otherwise|a|little|bit|about|(?:slight|mild|moderate|marked|gross|severe)ly)$/;
-/** In "MRI 2 years ago normal", the number is not what was found. */
-const NOT_A_VALUE =
-  /^(?:about )?(?:\S+ (?:day|week|month|year|view)s?\b|\d+\/\d+\/|(?:19|20)\d\d\b)|^(?:lower|low) (?:back|extrem|leg|lobe)/;
-const PAST =
-  /\b(?:ago|last|previous(?:ly)?|prior|yesterday|in (?:\d{4}|[A-Z][a-z]+))\b|^(?:Last|Previous|Prior) /;
-const QUALIFIER = / (?:of|to|in|on|over) /;
-const OBSERVED_GROUPS = ['test', 'vital', 'site'];
-/** What can be examined or measured, beyond the table's tests, vitals and sites. */
-const EXAMINED =
-  /(?:^| )(?:exam|examination|sounds|signs|reflexes|pulses|pupils|sensation|strength|motion|movements|gait|skin|vision|acuity|refill|nerves|membranes|tonsils|oropharynx|affect|speech|labs|levels?|panel|profile|count|tests?|titer|function)$/i;
-/** "Tenderness over the knee" is a finding already, not a thing examined. */
-const IS_FINDING =
-  /^(?:no|not|normal|negative|positive|mild|slight|some|full|decreased|limited|good|regular)\b|[,;:(]| with /i;
+import { shareWithin } from '../../checks/terms';
+import { listed, stemsOf, withoutStop } from '../../text/words';
+import { hasVerb, LINK, lowered } from './grammar';
+import { PAST, withVerb } from './linkingVerb';
+import { partition, runsOf, sentence, type CheckedFact } from './pieces';
+import { inChartWords } from './wording';
 
 /** Each item keeps its preposition, so that no word of one reaches another. */
-const SHARED_OPENING =
-  /^No (?=\w+\.$)|^(?:No |Mild )?(?:pain|tenderness) (?:to palpation )?(?=(?:over|with|at|of|along) (?!.*(?:[,;]| (?:and|or|but) )))/i;
+const SHARED_OPENING = new RegExp(
+  String.raw`^(?:No |Mild )?(?:pain|tenderness) (?:to palpation )?(?=(?:over|with|at|of|along) (?!.*(?:[,;]| (?:and|or|but) )))|^No (?!other|.* ${LINK} )(?=[\w -]+(?<!ly|ed|present|seen)\.$)`,
+  'i',
+);
+const SHARED_ENDING =
+  /^(?!.*\b(?:no|not|without)\b)([^;]+?) (?:(?:is|are) (normal|negative|intact|satisfactory|elevated)|((?:over|of|at) the [a-z ]+))\.$/i;
+const LENT = new RegExp(
+  String.raw`\b(?:${LINK}|left|right|bilateral|mild|slight|moderate|severe|small|large|repeat|rapid)\b`,
+  'i',
+);
+const STATEMENT = /^([^,;]+?) (is|are|was|were|shows?|showed) (.+)\.$/;
 
-function isExamined(subject: string): boolean {
-  const [head = ''] = subject.split(QUALIFIER);
-  const last = findTerms(head).at(-1);
-  const isTerm =
-    last?.end === head.length && OBSERVED_GROUPS.includes(last.term.group);
-  return (
-    (isTerm || EXAMINED.test(head)) &&
-    !IS_FINDING.test(subject) &&
-    !/ (?:of|to|the|left|right|both|and|at|on|in)$/.test(subject)
-  );
+/** "Pulses are normal" and "Gait is normal", or two findings at one spot. */
+function withEndingShared(first: string, next: string): string | undefined {
+  const [, things = '', verdict, spot] = SHARED_ENDING.exec(first) ?? [];
+  const [, thing = '', sameVerdict, sameSpot] = SHARED_ENDING.exec(next) ?? [];
+  if (!things || !thing || verdict !== sameVerdict || spot !== sameSpot)
+    return undefined;
+  if (hasVerb(`${things} ${thing}`)) return undefined;
+  const all = [...things.split(/, | and /), ...lowered(thing).split(' and ')];
+  // A first item's "mild" or "left" would be said of the others too.
+  if (all.slice(0, -1).some((it) => LENT.test(it))) return undefined;
+  return `${listed(all)} ${verdict ? `are ${verdict}` : spot}.`;
 }
 
-/** "Lungs clear" is "Lungs are clear"; "No murmur" is whole as it is. */
-export function withVerb(text: string): string {
-  if (hasVerb(text.split(/[;,]/)[0] ?? ''))
-    return withArticleAfter(/\bshow(?:s|ed)? /, text);
-  const words = text.split(' ');
-  const found = words.findIndex(
-    (word, at) =>
-      at > 0 &&
-      (isOfClass('observed', withoutStop(word)) || /^-?\d/.test(word)),
-  );
-  if (found < 0 || found > LONGEST_SUBJECT) return text;
-  const end =
-    words.findLastIndex((word, at) => at < found && !DEGREE.test(word)) + 1;
-  const subject = words.slice(0, end).join(' ');
-  const rest = words.slice(end).join(' ');
-  if (subject === 'Heart' && rest.startsWith('regular rate'))
-    return `Heart has a ${rest}`;
-  if (!isExamined(subject) || NOT_A_VALUE.test(rest)) return text;
-  const [head = ''] = subject.split(QUALIFIER);
-  const isPlural = / and |[^siu]s$/.test(head);
-  const isPast = PAST.test(text.split(/[;,]| from /)[0] ?? '');
-  const [one, many] = isPast ? ['was', 'were'] : ['is', 'are'];
-  return `${subject} ${isPlural ? many : one} ${rest}`;
+/** Two sentences about one study or value, as one. */
+function withSubjectShared(first: string, next: string): string | undefined {
+  const [, subject = '', verb = '', found = ''] = STATEMENT.exec(first) ?? [];
+  const [, again = '', nextVerb = '', more = ''] = STATEMENT.exec(next) ?? [];
+  const isStudy = verb.startsWith('show') && nextVerb.startsWith('show');
+  const isSame = isStudy
+    ? shareWithin(new Set(stemsOf(again)), new Set(stemsOf(subject))) === 1
+    : subject !== '' && subject === again && verb === nextVerb;
+  if (!isSame || PAST.test(first) !== PAST.test(next) || /;/.test(first + next))
+    return undefined;
+  const [[value], [reading]] = partition([found, more], (it) => /^\d/.test(it));
+  if (!isStudy && value) {
+    return reading && /^(?:\w+ )?(?:elevated|high|low|normal)$/.test(reading)
+      ? `${subject} ${verb} ${reading} at ${value}.`
+      : undefined;
+  }
+  // A "no" in the first would seem to deny the second too.
+  if (
+    isStudy &&
+    found.startsWith('no ') &&
+    !/,|\b(?:no|not|without)\b/.test(more)
+  )
+    return `${subject} ${verb} ${more} and ${found}.`;
+  if (/\b(?:no|not|without|possible)\b/.test(found) && !more.startsWith('no '))
+    return undefined;
+  if (!/,| and /.test(found)) return `${withoutStop(first)} and ${more}.`;
+  return isStudy && !found.includes(',')
+    ? `${withoutStop(first)}, and ${more}.`
+    : undefined;
+}
+
+function withOpeningShared(run: [CheckedFact, ...CheckedFact[]]): string {
+  if (run.length === 1) return withVerb(run[0].text);
+  const opening = openingOf(run[0]);
+  const items = run.map(({ text }) => withoutStop(text).slice(opening.length));
+  // In "no bony tenderness or swelling", the swelling too would be bony.
+  if (opening === 'No ')
+    items.sort((a, b) => Number(a.includes(' ')) - Number(b.includes(' ')));
+  return `${opening}${listed(items, opening.startsWith('No ') ? 'or' : 'and')}.`;
+}
+
+function openingOf({ text, doubt }: CheckedFact): string {
+  return doubt ? '' : (SHARED_OPENING.exec(text)?.[0] ?? '');
 }
 
 /** Exam findings or results as sentences, with those that open alike in one. */
 export function observationSentences(facts: CheckedFact[]): Sentence[] {
-  const openingOf = ({ text, doubt }: CheckedFact) =>
-    doubt ? '' : (SHARED_OPENING.exec(text)?.[0] ?? '');
-  return runsOf(
+  const written: { text: string; facts: CheckedFact[] }[] = [];
+  const runs = runsOf(
     facts,
     ([first], next) =>
       openingOf(next) !== '' && openingOf(next) === openingOf(first),
-  ).map((run) => {
-    if (run.length === 1) return sentence(withVerb(run[0].text), run);
-    const opening = openingOf(run[0]);
-    const items = run.map(({ text }) =>
-      withoutStop(text).slice(opening.length),
-    );
-    return sentence(
-      `${opening}${listed(items, opening.startsWith('No ') ? 'or' : 'and')}.`,
-      run,
-    );
-  });
+  );
+  for (const run of runs) {
+    const worded = withOpeningShared(run);
+    const text = run[0].doubt ? worded : inChartWords(worded, run[0].kind);
+    const last = written.at(-1);
+    const both = [...(last?.facts ?? []), ...run];
+    const one =
+      last &&
+      !both.some(({ doubt }) => doubt) &&
+      (withSubjectShared(last.text, text) ?? withEndingShared(last.text, text));
+    if (one) written.splice(-1, 1, { text: one, facts: both });
+    else written.push({ text, facts: run });
+  }
+  return written.map((it) => sentence(it.text, it.facts));
 }

@@ -1,9 +1,17 @@
 import type { Sentence } from '@chartwren/core';
-import { ideasOf, shareWithin } from '../../checks/terms';
+import { ideasOf, shareWithin, termsIn } from '../../checks/terms';
 import { capitalised, listed, stemsOf, withoutStop } from '../../text/words';
 import { withArticle, withIndefinite } from './determiners';
-import { lowered, shapeOf, type Pronoun } from './grammar';
+import { LINK, lowered, shapeOf } from './grammar';
 import { asWritten, partition, sentence, type CheckedFact } from './pieces';
+import { ofComplaint } from './storyOrder';
+import type { Pronoun } from './voice';
+
+/** A reason for the visit, with the findings that its wording takes in. */
+interface Telling {
+  text: string;
+  facts: CheckedFact[];
+}
 
 const MALE = '(?:male|man|gentleman|boy)';
 const FEMALE = '(?:female|woman|lady|girl)';
@@ -12,9 +20,12 @@ const WHO = new RegExp(
   'i',
 );
 const AN_ERRAND =
-  /^(?:\S+ ){0,3}?(?:follow-?up|exam|physical|check(?:-?up)?|visit|review|(?:re)?evaluation|recheck|refill|screening|consult|referral|appointment|removal|clearance|opinion|discussion|cessation|management|vaccin)\w*\b(?! (?:pain|injury))/i;
+  /^(?:\S+ ){0,3}?(?:follow-?up|exam|physical|check(?:-?up)?|visit|review|(?:re)?evaluation|recheck|refill|screening|testing|consult|referral|appointment|removal|clearance|opinion|discussion|cessation|management|vaccin)\w*\b(?! (?:pain|injury))/i;
 
-const GLUE = 'a the is are has in on of located';
+const DATED =
+  /^(.+?) (?:((?:began|started) .*\b(?:ago|yesterday|last|this morning)\b.*)|(?:ha(?:s|ve) been )?(?:present |going on |ongoing )?((?:for|since) .*\b(?:hour|\w*day|week|month|year)s?))\.$/;
+const GLUE =
+  'a the is are has in on of for located recently reports here presents';
 /** The complaint is told again within this many findings, if at all. */
 const RETOLD_WITHIN = 20;
 
@@ -23,12 +34,11 @@ export function isWho({ kind, text, doubt }: CheckedFact): boolean {
   return kind === 'story' && !doubt && WHO.test(text);
 }
 
-/** Null unless the talk gave the patient's sex. */
 export function pronounOf(facts: CheckedFact[]): Pronoun {
   const who = facts.filter(isWho).map(({ text }) => text);
   const says = (sex: string) =>
     new RegExp(`\\b${sex}\\b`, 'i').test(who.join());
-  if (says(MALE) === says(FEMALE)) return null;
+  if (says(MALE) === says(FEMALE)) return 'They';
   return says(MALE) ? 'He' : 'She';
 }
 
@@ -41,33 +51,61 @@ export function isPlainReason({ kind, text, doubt }: CheckedFact): boolean {
   );
 }
 
-/** "Cough" and "Cough for 3 days" open the history as one phrase. */
+/** "Back pain" and "Pain began 3 days ago" are "back pain that began 3 days ago". */
+function withOnset(name: string, story: CheckedFact[]): Telling | undefined {
+  if (
+    AN_ERRAND.test(name) ||
+    new RegExp(`,| (?!in |of |at the )${LINK} `).test(name)
+  )
+    return undefined;
+  const words = new Set(stemsOf(name));
+  for (const fact of ofComplaint(story, name)) {
+    const [, subject = '', began, lasting] = DATED.exec(fact.text) ?? [];
+    const isOfReason = shareWithin(new Set(stemsOf(subject)), words) === 1;
+    if (
+      isOfReason &&
+      !fact.doubt &&
+      !/;|, (?!with|after)| and /.test(fact.text)
+    )
+      return { text: `${name} ${lasting ?? `that ${began}`}`, facts: [fact] };
+  }
+  return undefined;
+}
+
+/** "Cough" and "Dry cough at night" open the history as one phrase. */
 export function withItsTelling(
   reason: CheckedFact,
   facts: CheckedFact[],
-): CheckedFact[] {
+  isOnlyReason: boolean,
+): Telling {
   const story = facts
-    .filter((fact) => fact.kind === 'story' && !isWho(fact))
+    .filter((fact) => fact.kind === 'story' && !fact.problem && !isWho(fact))
     .slice(0, RETOLD_WITHIN);
   const isItsOnset = (text: string) =>
     text.startsWith(withoutStop(reason.text)) && / (?:for|since) /.test(text);
-  const telling = story.find(
+  const fuller = story.find(
     ({ text, doubt }, at) =>
-      (at < 3 || isItsOnset(text)) &&
+      (at < 3 ||
+        isItsOnset(text) ||
+        /^(?:Left|Right)(?: \w+){2}\.$/.test(text)) &&
       !doubt &&
       !text.includes(';') &&
+      text.length > reason.text.length &&
       shapeOf(text) === 'noun' &&
       shareWithin(ideasOf(reason.text), ideasOf(text)) === 1,
   );
-  const fullest = telling ?? reason;
-  const stated = new Set(stemsOf(`${fullest.text} ${GLUE}`));
+  const name = withoutStop((fuller ?? reason).text);
+  const dated = isOnlyReason ? withOnset(name, story) : undefined;
+  const text = dated?.text ?? name;
+  const stated = new Set(stemsOf(`${text} ${GLUE}`));
   // "Pain is in the right elbow" adds nothing to "right elbow pain".
   const echoes = story.filter(
-    ({ text, doubt }) =>
-      !doubt && stemsOf(text).every((stem) => stated.has(stem)),
+    (fact) => !fact.doubt && stemsOf(fact.text).every((it) => stated.has(it)),
   );
-  const others = [reason, ...echoes].filter((fact) => fact !== fullest);
-  return [...others, fullest];
+  return {
+    text,
+    facts: [...new Set([reason, ...echoes, ...(dated?.facts ?? [])])],
+  };
 }
 
 /** The reasons for the visit, the unmarked ones in one sentence. */
@@ -84,13 +122,21 @@ function phrased(reasons: string[]): string {
   return hasAside ? phrases.join(', and ') : listed(phrases);
 }
 
-function presenting(reasons: CheckedFact[][]): string {
-  const fullest = new Set(reasons.map((told) => told.at(-1)?.text ?? ''));
-  const texts = [...fullest].map((text) => lowered(withoutStop(text)));
-  const complaints = texts.filter((text) => !AN_ERRAND.test(text));
+/** One presents with a cough, but for a checkup or for asthma. */
+function isErrand(text: string): boolean {
+  const [chronic] = termsIn(text, 'chronic condition');
+  return (
+    AN_ERRAND.test(text) ||
+    (chronic?.start === 0 && chronic.end === text.length)
+  );
+}
+
+function presenting(reasons: Telling[]): string {
+  const texts = [...new Set(reasons.map(({ text }) => lowered(text)))];
+  const complaints = texts.filter((text) => !isErrand(text));
   // "Annual exam" and "physical exam" are one errand.
   const errands = texts
-    .filter((text) => AN_ERRAND.test(text))
+    .filter(isErrand)
     .filter(
       (text, at) =>
         at === 0 || !/^(?:\w+ )?(?:exam|physical|visit|follow-up)$/.test(text),
@@ -107,19 +153,22 @@ function presenting(reasons: CheckedFact[][]): string {
 export function openingSentence(
   who: CheckedFact | undefined,
   conditions: CheckedFact[],
-  reasons: CheckedFact[][],
+  reasons: Telling[],
 ): Sentence[] {
+  const told = [...new Set(reasons.flatMap(({ facts }) => facts))];
   if (!who && reasons.length === 0) return [];
   const why = reasons.length > 0 ? `presents ${presenting(reasons)}` : '';
-  if (!who) return [sentence(`The patient ${why}.`, reasons.flat())];
+  if (!who) return [sentence(`The patient ${why}.`, told)];
   const names = conditions.map(({ text }) =>
     withoutStop(text).replace(/^History of /, ''),
   );
   const text = [
     `the patient is ${withIndefinite(lowered(withoutStop(who.text)))}`,
-    names.length > 0 ? `with a past medical history of ${listed(names)}` : '',
+    names.length > 0
+      ? `with a past medical history significant for ${listed(names)}`
+      : '',
     why && `who ${why}`,
   ];
   const whole = `${capitalised(text.filter(Boolean).join(' '))}.`;
-  return [sentence(whole, [who, ...conditions, ...reasons.flat()])];
+  return [sentence(whole, [who, ...conditions, ...told])];
 }

@@ -1,5 +1,6 @@
 import type { Fact, SectionText, Sentence } from '@chartwren/core';
 import { evidenceOf } from '../reading/problems';
+import { inChartWords } from './wording';
 
 export interface CheckedFact extends Fact {
   /** Why it is marked. A marked fact is never merged into another sentence. */
@@ -42,7 +43,14 @@ export function prefixed(layout: string, run: Pieces): Pieces {
   return run.length > 0 ? [layout, ...run] : [];
 }
 
-export function toSectionText(pieces: Pieces): SectionText {
+/** A marked sentence keeps its words, since its mark speaks of them. */
+function charted(piece: Sentence | string): Sentence | string {
+  if (typeof piece === 'string' || piece.doubt) return piece;
+  return { ...piece, text: inChartWords(piece.text, piece.facts[0]?.kind) };
+}
+
+export function toSectionText(written: Pieces): SectionText {
+  const pieces = written.map(charted);
   return {
     body: pieces.map((it) => (typeof it === 'string' ? it : it.text)).join(''),
     sentences: pieces.filter((piece) => typeof piece !== 'string'),

@@ -2,7 +2,6 @@ import { topicsOf } from '@chartwren/core';
 import { findSides, sidesOf, type Side } from '../../checks/sides';
 import {
   CONDITIONS,
-  findTerms,
   ideasOf,
   otherWords,
   shareWithin,
@@ -13,6 +12,7 @@ import { items, lazy, readTable } from '../../tables';
 import { capitalised } from '../../text/words';
 import { lowered } from './grammar';
 import { partition, type CheckedFact } from './pieces';
+import { complaintsOf, spelledOut } from './problemTable';
 
 /** A problem's name, read once for all the comparisons that it takes part in. */
 export interface ProblemName {
@@ -38,10 +38,7 @@ const impliedSites = lazy(() =>
 
 function sitesOf(name: string): string[] {
   const named = termsIn(name, 'site').map(({ term }) => term.name);
-  const spelled = [
-    name,
-    ...findTerms(name).map(({ term }) => term.name),
-  ].join();
+  const spelled = spelledOut(name);
   const implied = impliedSites().find(({ problem }) => problem.test(spelled));
   return [
     ...named,
@@ -74,7 +71,10 @@ export function readName(text: string): ProblemName {
     sides: sidesOf(text),
     sites: sitesOf(text),
     ideas: ideasOf(
-      text.replace(/\b(?:left|right|bilateral|(?<=\w )lesion)\b/gi, ''),
+      text.replace(
+        /\b(?:left|right|bilateral|newly diagnosed|(?<=\w )lesion)\b/gi,
+        '',
+      ),
     ),
     isSymptom: isSymptomName(text),
   };
@@ -138,17 +138,47 @@ export function sideAdder(facts: CheckedFact[]): (name: string) => string {
     const [side, another] =
       ofSites.find(({ size }) => size > 0) ?? testedSides(sites, sound);
     if (!side || another) return name;
+    if (name.includes(' of the '))
+      return name.replace(' of the ', `$&${side} `);
     const part =
       name.includes(' ') || termsIn(name, 'site').length > 0
         ? ''
         : `${sites[0]} `;
     return capitalised(
       lowered(name).replace(
-        /^(?:(?:acute|chronic|recurrent|mild) )*/,
+        /^(?:(?:acute|chronic|recurrent|mild|status post|history of) )*/,
         `$&${side} ${part}`,
       ),
     );
   };
+}
+
+/** The complaint, when it has a heading and just one new diagnosis accounts for it. */
+function explained(
+  names: ProblemName[],
+  all: CheckedFact[],
+): [ProblemName, ProblemName][] {
+  const ideasIn = (wanted: string) =>
+    ideasOf(
+      all.flatMap(({ kind, text }) => (kind === wanted ? text : [])).join(' '),
+    );
+  const [complaints, known] = [ideasIn('reason'), ideasIn('history')];
+  return names
+    .filter(
+      ({ isSymptom, ideas }) =>
+        isSymptom && shareWithin(ideas, complaints) === 1,
+    )
+    .flatMap((symptom) => {
+      const spelled = spelledOut(symptom.text);
+      const [cause, another] = names.filter(
+        (name) => name !== symptom && complaintsOf(name.text)?.test(spelled),
+      );
+      if (!cause || another || cause.isSymptom) return [];
+      const isOld = termsIn(cause.text, 'chronic condition').some(({ term }) =>
+        known.has(term.name),
+      );
+      return isOld ? [] : [[symptom, cause]];
+    });
 }
 
 /** One name for each real problem, however many ways it was called. */
@@ -168,7 +198,7 @@ export function settledNames(
   const mayMerge = (name: ProblemName, other: ProblemName) =>
     givesWayTo(name, other) &&
     (name.isSymptom || !certain.has(name.text) || certain.has(other.text));
-  const mergedInto = new Map<ProblemName, ProblemName>();
+  const mergedInto = new Map(explained(names, all));
   for (const name of names.toSorted((a, b) => a.text.length - b.text.length)) {
     const into = names.find(
       (other) =>

@@ -1,30 +1,42 @@
 import type { Sentence } from '@chartwren/core';
 import { asSentence, listed } from '../../text/words';
-import { PATIENT, toClause } from './clauses';
-import type { Pronoun } from './grammar';
+import { toClause, type Clause } from './clauses';
+import { SOMEONE_ELSE } from './determiners';
+import { LINK } from './grammar';
 import { areNear, runsOf, sentence, type CheckedFact } from './pieces';
+import { PATIENT, said, type Pronoun } from './voice';
 
-interface Told {
-  subject: string;
-  predicate: string;
+interface Told extends Clause {
   fact: CheckedFact;
 }
 
-/** Whether two things said of the patient belong in one sentence. */
-type Related = (first: CheckedFact, second: CheckedFact) => boolean;
+interface Setting {
+  /** Whether two things said of the patient belong in one sentence. */
+  related?: (first: CheckedFact, second: CheckedFact) => boolean;
+  /** It follows a sentence whose subject is the patient. */
+  introduced?: boolean;
+}
 
 const LONGEST_JOINED = 120;
 const MOST_JOINED = 3;
-const REPORTING = ['reports', 'also notes', 'reports', 'also reports'];
-const ADDS_ON = /^(?:tried|took|feels|noticed|takes|uses)$/;
+const MOST_PRONOUNS_IN_A_ROW = 2;
+const REPORTING = ['reports', 'also notes', 'describes', 'also reports'];
+const ADDS_ON =
+  /^(?:tried|took|feels|noticed|takes|uses|has(?! n| been| had)) /;
 /** A denial or an aside would seem to reach whatever is joined on after it. */
 const REACHES_ON =
   /,|\b(?:no|not|cannot|never|without|denies|which|that|when|if|whether|thinks|thought|unsure|may|might|used to)\b/;
-/** "Lives alone" and "lives in a condo" are one home. */
-const HOUSEHOLD = /^(lives (\w+)\b.*)\nlives (?!\2)(?=in |with |alone)/m;
+/** A word that would seem to be said of a whole list of symptoms. */
+const QUALIFIER = new RegExp(
+  String.raw`[;("\d]|\b(?!and\b)(?:${LINK}|no|not|mild|slight|little|lot|some|severe|left|right|possible|occasional|intermittent|constant|chronic|new|\w+ly)\b`,
+);
+/** "Lives alone" and "lives in a condo" are one home, as two "works" are one job. */
+const ONE_SETTING =
+  /^((lives|works) (\w+)\b.*)\n\2 (?!\3)(?=(?:in|at|with) |alone)/m;
 const PLAIN_NEGATIVE = /^does not \w+(?: \w+){0,2}$/;
 
 const isReport = (predicate: string) => /^reports (?!no\b)/.test(predicate);
+const isBareReport = (it: string) => isReport(it) && !QUALIFIER.test(it);
 const isOneThing = (subject: string) =>
   subject !== PATIENT && /^The .*(?:[^s]|ss)$/.test(subject);
 
@@ -37,16 +49,28 @@ function continuesSubject(first: Told, next: Told): boolean {
   );
 }
 
-function canJoin(run: Told[], next: Told, related: Related): boolean {
+/** "Does not drink much" would lend its "much" to the others. */
+function arePlainNegatives(predicates: string[]): boolean {
+  return predicates.every(
+    (it) =>
+      PLAIN_NEGATIVE.test(it) &&
+      !/ (?:much|often|now|anymore|well|at|in|on|to|\w+ly)\b/.test(it),
+  );
+}
+
+function canJoin(run: Told[], next: Told, { related = areNear }: Setting) {
   const [first = next] = run;
   const last = run.at(-1) ?? next;
   const predicates = [...run, next].map(({ predicate }) => predicate);
   const all = predicates.join(' ');
   if (!continuesSubject(first, next) || last.fact.doubt || next.fact.doubt)
     return false;
-  if (run.length >= MOST_JOINED || all.length > LONGEST_JOINED) return false;
-  if (/[;"]|\b(?:and|but)\b/.test(all)) return false;
+  if (all.replaceAll('reports ', '').length > LONGEST_JOINED) return false;
+  if (predicates.every(isBareReport)) return true;
+  if (run.length >= MOST_JOINED || /[;"]|\b(?:and|but)\b/.test(all))
+    return false;
   if (arePlainNegatives(predicates)) return true;
+  if (predicates.every((it) => /^reports no [^,]+$/.test(it))) return true;
   if (REACHES_ON.test(last.predicate)) return false;
   // "Without relief" after two remedies would be said of both.
   if (/\b(tried|took|used|began) .* \1 (?!while|after|when)/.test(all))
@@ -59,15 +83,6 @@ function canJoin(run: Told[], next: Told, related: Related): boolean {
   return related(last.fact, next.fact);
 }
 
-/** "Does not drink much" would lend its "much" to the others. */
-function arePlainNegatives(predicates: string[]): boolean {
-  return predicates.every(
-    (it) =>
-      PLAIN_NEGATIVE.test(it) &&
-      !/ (?:much|often|now|anymore|well|at|in|on|to|\w+ly)\b/.test(it),
-  );
-}
-
 /** Predicates in one, with a verb that they share said once. */
 function together(predicates: string[]): string {
   const [first = '', ...others] = predicates;
@@ -75,74 +90,81 @@ function together(predicates: string[]): string {
     first,
     ...others.map((it) => it.replace(shared, '')),
   ];
-  if (predicates.every(isReport))
-    return without(/^reports /).join(', as well as ');
-  if (predicates.every((it) => it.startsWith('began ')))
-    return without(/^began /).join(', ');
+  const allOpen = (opening: string) =>
+    predicates.every((it) => it.startsWith(opening));
+  if (others.length === 0) return first;
+  if (predicates.every(isBareReport))
+    return listed(without(/^reports /).flatMap((it) => it.split(/,? and /)));
+  if (allOpen('reports no ')) return listed(without(/^reports /));
+  if (allOpen('reports ')) return without(/^reports /).join(', as well as ');
+  if (allOpen('began ')) return without(/^began /).join(', ');
   if (arePlainNegatives(predicates)) {
-    const sharesUse = predicates.every((it) => it.startsWith('does not use '));
+    const sharesUse = allOpen('does not use ');
     return listed(without(sharesUse ? /^does not use / : /^does not /), 'or');
   }
-  const sharesIs =
-    predicates.every((it) => it.startsWith('is ')) &&
-    predicates.slice(0, -1).every((it) => /^is \w+$/.test(it));
-  if (sharesIs) return listed(without(/^is /));
-  return listed(predicates.join('\n').replace(HOUSEHOLD, '$1 ').split('\n'));
+  if (
+    allOpen('is ') &&
+    predicates.slice(0, -1).every((it) => /^is \w+$/.test(it))
+  )
+    return listed(without(/^is /));
+  return listed(predicates.join('\n').replace(ONE_SETTING, '$1 ').split('\n'));
 }
 
-/** A sentence as it was written, for the next one to vary or lean on. */
-interface Written {
-  subject: string;
-  wording: string;
-  verb: string;
-}
-
-function subjectWording(
-  { subject, fact }: Told,
-  pronoun: Pronoun,
-  before?: Written,
-): string {
-  if (subject !== PATIENT)
-    return isOneThing(subject) && before?.wording === subject ? 'It' : subject;
-  if (pronoun || !before) return pronoun ?? PATIENT;
-  // With no pronoun to use, "The patient" in every sentence would drone.
-  if (fact.kind === 'social') return '';
-  return before.wording === PATIENT ? 'Patient' : PATIENT;
+/** After a sentence about a relative, or about "symptoms", a pronoun could be theirs. */
+function isClear(pronoun: Pronoun, before?: Clause): boolean {
+  if (!before) return pronoun !== 'They';
+  const { subject, predicate } = before;
+  if (subject === PATIENT) return true;
+  if (SOMEONE_ELSE.test(subject || predicate)) return false;
+  return pronoun !== 'They' || /^(?!.* and ).*(?:[^s]|ss)$/.test(subject);
 }
 
 /** Findings as running prose: each gets a subject, and related ones share it. */
 export function prose(
   facts: CheckedFact[],
   pronoun: Pronoun,
-  related: Related = areNear,
+  setting: Setting = {},
 ): Sentence[] {
   const told = facts.map((fact) => ({ ...toClause(fact, pronoun), fact }));
+  let before = setting.introduced
+    ? { subject: PATIENT, predicate: '' }
+    : undefined;
   let reports = 0;
-  let before: Written | undefined;
-  return runsOf(told, (run, next) => canJoin(run, next, related)).map((run) => {
-    const [{ subject, fact }] = run;
-    const wording = subjectWording(run[0], pronoun, before);
-    let predicate = together(run.map((it) => it.predicate));
-    const [verb = ''] = predicate.split(' ');
-    if (subject === PATIENT && !wording) {
-      predicate = predicate.replace(/^(?:is|reports) (?:a )?/, '');
-    } else if (subject === PATIENT && isReport(predicate)) {
-      predicate = predicate.replace(
-        verb,
-        REPORTING[reports++ % REPORTING.length] ?? verb,
+  let pronouns = 0;
+
+  const varied = (predicate: string) => {
+    if (isReport(predicate)) {
+      reports = isReport(before?.predicate ?? '') ? reports + 1 : 0;
+      return predicate.replace(
+        /^\w+/,
+        REPORTING[reports % REPORTING.length] ?? '',
       );
-    } else if (
-      before?.subject === subject &&
-      before.verb === verb &&
-      ADDS_ON.test(verb)
-    ) {
-      predicate = `also ${predicate}`;
     }
+    const verb = ADDS_ON.exec(predicate)?.[0];
+    const repeats = verb && verb === ADDS_ON.exec(before?.predicate ?? '')?.[0];
+    return repeats ? `also ${predicate}` : predicate;
+  };
+
+  return runsOf(told, (run, next) => canJoin(run, next, setting)).map((run) => {
+    const [first] = run;
+    const predicate = together(run.map((it) => it.predicate));
+    const repeats =
+      isOneThing(first.subject) && first.subject === before?.subject;
+    const subject = repeats ? 'It' : first.subject;
+    const worded = subject === PATIENT ? varied(predicate) : predicate;
+    const usesPronoun =
+      subject === PATIENT &&
+      isClear(pronoun, before) &&
+      pronouns < MOST_PRONOUNS_IN_A_ROW;
+    const text = usesPronoun ? said(pronoun, worded) : `${subject} ${worded}`;
+    pronouns = text.startsWith(`${pronoun} `) ? pronouns + 1 : 0;
     // A marked sentence may be removed, so the next does not lean on it.
-    before = fact.doubt ? undefined : { subject, wording, verb };
+    before = first.fact.doubt
+      ? undefined
+      : { subject, predicate: isReport(predicate) ? predicate : worded };
     return sentence(
-      asSentence(`${wording} ${predicate}`.trim()),
-      run.map((it) => it.fact),
+      asSentence(text.trim()),
+      run.map(({ fact }) => fact),
     );
   });
 }

@@ -56,8 +56,10 @@ function introduce(facts: CheckedFact[], tellsStory: boolean) {
       isPlainHistory(fact) && who?.evidence.includes(fact.evidence[0] ?? -1),
   );
   const reasons = tellsStory ? facts.filter(isPlainReason) : [];
-  const told = reasons.map((reason) => withItsTelling(reason, facts));
-  const used = new Set([who, ...conditions, ...told.flat()]);
+  const told = reasons.map((reason) =>
+    withItsTelling(reason, facts, reasons.length === 1),
+  );
+  const used = new Set([who, ...conditions, ...told.flatMap((it) => it.facts)]);
   return {
     opening: openingSentence(who, conditions, told),
     reasons,
@@ -107,7 +109,10 @@ function inParts(
   return joined(
     [
       part('reason', paragraph(complaintSentences(complaint))),
-      part('story', storyPieces(opening, story, pronoun)),
+      part(
+        'story',
+        storyPieces(opening, story, pronoun, all.find(isPlainReason)?.text),
+      ),
       written('negative', (denials) => denialSentences(denials, pronoun)),
       ...BACKGROUND.map((kind) => written(kind, backgroundSentences)),
       written('social', (habits) => socialSentences(habits, pronoun)),

@@ -1,15 +1,22 @@
 import type { Claim } from '../../checks/claim';
 import { isClinician, lineTerms } from '../../checks/talk/passage';
-import { CONDITIONS, ideasOf, shareWithin, termsIn } from '../../checks/terms';
+import {
+  CONDITIONS,
+  ideasOf,
+  shareWithin,
+  SYMPTOMS,
+  termsIn,
+} from '../../checks/terms';
 import type { Line } from '../../findings/finding';
 import { lowered } from './grammar';
+import { gaugeOf } from './problemTable';
 
 const TURNS_TO =
   /\b(?:how|about|terms of|far as|regarding|for|with)\b.*\b(?:your|the) (?:\w+ )?$/i;
 const TURNS_AWAY =
   /\b(?:any other|anything else|review of systems|exam|how about|what about|otherwise)\b/i;
-const ABBREVIATION = /^(?:copd|adhd|ptsd|hiv)$/;
 const LONGEST_TOPIC = 14;
+const SAME_GAUGE_WITHIN = 3;
 
 /** For each line, the chronic problem that the clinician has turned to. */
 function topics(lines: Line[], complaint: Set<string>): (string | null)[] {
@@ -27,9 +34,7 @@ function topics(lines: Line[], complaint: Set<string>): (string | null)[] {
       (asks ? TURNS_TO.test(line.text.slice(0, named.start)) : topic)
     ) {
       const { name } = named.term;
-      topic = complaint.has(name)
-        ? null
-        : name.replace(ABBREVIATION, (letters) => letters.toUpperCase());
+      topic = complaint.has(name) ? null : name;
       since = index;
     } else if (
       index - since > LONGEST_TOPIC ||
@@ -43,17 +48,47 @@ function topics(lines: Line[], complaint: Set<string>): (string | null)[] {
 
 /** Files the story of each chronic problem under it, apart from the complaint's. */
 export function withSubjects(claims: Claim[], lines: Line[]): Claim[] {
-  const complaint = ideasOf(
-    claims.find(({ kind }) => kind === 'reason')?.text ?? '',
-  );
+  const reason = claims.find(({ kind }) => kind === 'reason')?.text ?? '';
+  const complaint = ideasOf(reason);
   const topicAt = topics(lines, complaint);
+  const own = new Set(
+    claims
+      .filter(
+        ({ kind, text }) => kind !== 'family' && !/^(?:No|Denies)\b/.test(text),
+      )
+      .flatMap(({ text, problem }) =>
+        termsIn(`${problem ?? ''}. ${text}`, 'chronic condition'),
+      )
+      .map(({ term }) => term.name),
+  );
+  const gauges = [...own].flatMap((name) => {
+    const gauge = gaugeOf(name);
+    return gauge && !complaint.has(name) && !gauge.test(reason)
+      ? { name, gauge }
+      : [];
+  });
+  // After a stay in hospital or an odd result, readings may be the story itself.
+  const hasAsides =
+    termsIn(reason, ...SYMPTOMS, 'sign').length > 0 ||
+    /annual|yearly|physical|wellness/i.test(reason);
+  let gauged: { name: string; last: number } | undefined;
   return claims.map((claim) => {
-    if (claim.kind !== 'story' || /-old\b/.test(claim.text)) return claim;
-    const isOfComplaint = shareWithin(complaint, ideasOf(claim.text)) >= 0.5;
-    return {
-      ...claim,
-      problem: isOfComplaint ? null : (topicAt[claim.last] ?? null),
-    };
+    const { kind, text, first, last } = claim;
+    if (kind !== 'story' || /-old\b/.test(text)) return claim;
+    const topic = topicAt[last] ?? '';
+    // "Readings were higher in May" goes on about what was just gauged.
+    const goesOn =
+      gauged &&
+      first - gauged.last <= SAME_GAUGE_WITHIN &&
+      /\d|reading/i.test(text);
+    const name =
+      gauges.find(({ gauge }) => gauge.test(text))?.name ??
+      (goesOn ? gauged?.name : undefined);
+    const isAside = hasAsides && termsIn(text, ...SYMPTOMS).length === 0;
+    gauged = name && isAside ? { name, last } : undefined;
+    const isOfComplaint = shareWithin(complaint, ideasOf(text)) >= 0.5;
+    const problem = gauged?.name ?? (own.has(topic) ? topic : null);
+    return { ...claim, problem: isOfComplaint ? null : problem };
   });
 }
 

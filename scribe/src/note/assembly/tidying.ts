@@ -1,6 +1,7 @@
 import { findTerms, termsIn } from '../../checks/terms';
 import { findDrugs } from '../../drugs/lexicon';
 import { areNear, type CheckedFact } from './pieces';
+import { withCapitals } from './wording';
 
 /** An examination follows its announcement within this many utterances. */
 const EXAM_FOLLOWS_WITHIN = 10;
@@ -13,9 +14,19 @@ const EMPTY_TALK =
 const BARE_FOLLOW_UP =
   /^Follow up(?: after (?:this|the) visit| (?:with|for) a follow-up \w+)?\.$/;
 const NO_QUESTIONS = /^(?:Has no|No|Denies) (?:\w+ )?questions\.$/;
-const ELICITED = /\b(?:(?:to|on|with) palpation|on exam(?:ination)?)\b/;
+const ELICITED =
+  /\b(?:(?:to|on|with) (?:palpation|pressure|resist\w+|\w*flexion|extension|rotation|a[bd]duction)|on exam(?:ination)?|when (?:press|push|squeez)\w+)\b/;
+const READ_OUT =
+  /^[^,;]* (?:show(?:s|ed)?|(?:is|was) (?:\d|normal|negative|positive))/;
 const SEEN_ON_IMAGING =
   /\b(?:regurgitation|ejection fraction|fractures?|infiltrates?)\b/i;
+
+/** "MRI showed a tear", as opposed to a patient's own readings. */
+function isResult(text: string): boolean {
+  if (!READ_OUT.test(text) || /\bhome\b/i.test(text)) return false;
+  const [test] = termsIn(text.replace(/^(?:Last|Recent) /, ''), 'test');
+  return test?.start === 0 && test.term.name !== 'glucose';
+}
 
 /** Takes out lines that say nothing, and moves findings to where they were made. */
 export function tidied(facts: CheckedFact[]): CheckedFact[] {
@@ -45,12 +56,20 @@ export function tidied(facts: CheckedFact[]): CheckedFact[] {
     );
   };
 
+  let before: CheckedFact | undefined;
   const inPlace = (fact: CheckedFact): CheckedFact => {
     const { kind, text } = fact;
     const follows = (others: CheckedFact[]) =>
       others.some((other) => areNear(other, fact));
-    if (kind === 'story' && ELICITED.test(text) && follows(exam))
+    if (
+      kind === 'story' &&
+      before?.kind === 'exam' &&
+      ELICITED.test(text) &&
+      areNear(before, fact, EXAM_FOLLOWS_WITHIN)
+    )
       return { ...fact, kind: 'exam', problem: null };
+    if (kind === 'story' && isResult(text))
+      return { ...fact, kind: 'result', problem: null };
     if (kind === 'history' && /^No (?:\w+ )?family history/.test(text))
       return { ...fact, kind: 'family' };
     const isImaged =
@@ -66,5 +85,10 @@ export function tidied(facts: CheckedFact[]): CheckedFact[] {
         ? !plansNothing(fact)
         : !NO_QUESTIONS.test(fact.text),
     )
-    .map(inPlace);
+    .map((fact) => (before = inPlace(fact)))
+    .map((fact) => ({
+      ...fact,
+      text: withCapitals(fact.text),
+      problem: fact.problem && withCapitals(fact.problem),
+    }));
 }

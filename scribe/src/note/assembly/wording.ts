@@ -1,0 +1,44 @@
+import type { FactKind } from '@chartwren/core';
+import { items, lazy, readTable } from '../../tables';
+import { capitalised } from '../../text/words';
+import { LINK } from './grammar';
+
+const PHRASE_END = String.raw`(?=$|[.,;)]| (?:${LINK}|than)\b)`;
+
+const spellings = lazy(
+  () =>
+    new Map(
+      readTable('note/spellings.txt', ['words'])
+        .flatMap(({ words }) => words.split(' '))
+        .map((word) => [word.toLowerCase(), word]),
+    ),
+);
+
+const wordings = lazy(() =>
+  readTable('note/wordings.tsv', ['lay', 'clinical', 'kinds']).map((row) => ({
+    lay: new RegExp(`\\b(?:${row.lay.replaceAll('¶', PHRASE_END)})\\b`, 'gi'),
+    clinical: row.clinical,
+    kinds: items(row.kinds),
+  })),
+);
+
+/** Abbreviations and eponyms get their capitals: "b12", "colles". */
+export function withCapitals(text: string): string {
+  return text.replace(
+    /[\p{L}\d]+/gu,
+    (word) => spellings().get(word.toLowerCase()) ?? word,
+  );
+}
+
+/** Lay words give way to the chart's, where those are certain. Quotes stay. */
+export function inChartWords(text: string, kind?: FactKind): string {
+  if (text.includes('"')) return text;
+  return capitalised(
+    wordings()
+      .filter(({ kinds }) => kinds.length === 0 || kinds.includes(kind ?? ''))
+      .reduce(
+        (worded, { lay, clinical }) => worded.replace(lay, clinical),
+        text,
+      ),
+  );
+}
