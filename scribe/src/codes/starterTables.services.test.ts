@@ -69,13 +69,17 @@ describe.skipIf(!DATA)("against the publishers' tables", () => {
     expect(wrong).toEqual([]);
   });
 
-  test('no ingredient or brand is mended into another', () => {
-    const mended = concepts
-      .filter(([, type]) => type === 'IN' || type === 'BN')
-      .flatMap(
-        ([, , name]) =>
-          mendDrugNames(`I take ${name} 10 mg`, { terminology: full }).mended,
-      );
-    expect(mended).toEqual([]);
-  });
+  test.each(['starter', 'full'])(
+    'with the %s tables, no ingredient or brand is mended into another',
+    (tables) => {
+      const terminology = tables === 'full' ? full : undefined;
+      const mended = concepts
+        .filter(([, type]) => type === 'IN' || type === 'BN')
+        .flatMap(
+          ([, , name]) =>
+            mendDrugNames(`I take ${name} 10 mg`, { terminology }).mended,
+        );
+      expect(mended).toEqual([]);
+    },
+  );
 });

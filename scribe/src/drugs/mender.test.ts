@@ -37,14 +37,19 @@ test('leaves every name in the drug table alone', () => {
   expect(text.flatMap((line) => mendDrugNames(line).mended)).toEqual([]);
 });
 
-test.each(['selexipag', 'lazertinib', 'Iressa', 'Cefotan'])(
-  'without RxNorm, %s is not taken for a commoner drug',
-  (name) => {
-    const knownDrugs = ['losartan', 'citalopram'];
-    const { mended } = mendDrugNames(`I take ${name} 10 mg.`, { knownDrugs });
-    expect(mended).toEqual([]);
-  },
-);
+test.each([
+  'selexipag',
+  'lazertinib',
+  'Iressa',
+  'Cefotan',
+  'TripTone',
+  'Vistaseal',
+  'Kymbee',
+])('without RxNorm, %s is not taken for a commoner drug', (name) => {
+  const knownDrugs = ['losartan', 'citalopram'];
+  const { mended } = mendDrugNames(`I take ${name} 10 mg.`, { knownDrugs });
+  expect(mended).toEqual([]);
+});
 
 test('a word that RxNorm lacks is mended from further off', () => {
   const heard = 'I take ibuprom 400 mg.';

@@ -33,6 +33,7 @@ interface Mend {
 const WORD = /[\p{L}\d]+(?:['’]\p{L}+)*/gu;
 const MIN_LETTERS = 5;
 const MAX_LETTERS = 30;
+const BRAND_LETTERS = { tooFewToTell: 6, most: 10 };
 const NEARBY_CHARACTERS = 80;
 const LEAST_SCORE = {
   beforeDose: 0.93,
@@ -87,6 +88,16 @@ function isPersonsName(text: string, { start }: Word): boolean {
 }
 
 /**
+ * Brands are short, coined words, and thousands crowd around each drug. So a
+ * short word is surely a mishearing only of a common drug with its very rhythm.
+ */
+function mayBeBrand(heard: string, match: SoundAlike): boolean {
+  if (match.likeness === 1 || heard.length > BRAND_LETTERS.most) return false;
+  const isPlainSlip = match.hasSameRhythm && match.drug.tier === 1;
+  return !isPlainSlip || heard.length <= BRAND_LETTERS.tooFewToTell;
+}
+
+/**
  * Without RxNorm an unknown word may be a rare drug, and a dose beside it is no
  * sign that it was misheard. It must then sound nearly the same as a known one.
  */
@@ -100,7 +111,10 @@ function drugFinder({ knownDrugs, terminology }: MendOptions): FindDrug {
     const isCharted = match.drug.ingredients.some((part) => chart.has(part));
     const { likeness, score } =
       NEARLY_THE_SAME[isCharted ? 'charted' : 'other'];
-    const isNear = match.likeness >= likeness && match.score >= score;
+    const isNear =
+      match.likeness >= likeness &&
+      match.score >= score &&
+      (isCharted || !mayBeBrand(heard, match));
     return isNear || terminology?.knowsEveryDrug() ? match : undefined;
   };
 }

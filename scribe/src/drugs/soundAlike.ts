@@ -89,6 +89,8 @@ export interface SoundAlike {
   likeness: number;
   /** Likeness, raised for a like opening, for a common drug and for one in the chart. */
   score: number;
+  /** It differs only in the sounds that a recogniser confuses. */
+  hasSameRhythm: boolean;
 }
 
 /** The one drug that sounds most like `heard`, unless another comes close. */
@@ -109,7 +111,8 @@ export function closestDrug(
         sharedOpening(heardShape, shape) * OPENING.bonus +
         (TIER_BONUS[drug.tier] ?? 0) +
         (charted ? CHART_BONUS : 0);
-      return { drug, likeness, score: likeness + bonus };
+      const hasSameRhythm = shape.rhythm === heardShape.rhythm;
+      return { drug, likeness, score: likeness + bonus, hasSameRhythm };
     })
     .sort((a, b) => b.score - a.score);
   const [best] = ranked;
