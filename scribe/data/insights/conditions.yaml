@@ -1,5 +1,6 @@
 # Drug against condition, worst first. Model-labelled; no clinician has reviewed these rules.
 # The caution reads "<Drug> with <condition> <reason>; <step>."
+# With `ifSuspected`, a condition counts while it is only suspected.
 
 conditions:
   - name: pregnancy
@@ -62,9 +63,10 @@ conditions:
   - name: a history of ulcer or GI bleeding
     words: (?:peptic|stomach|gastric|duodenal|bleeding) ulcers?|(?:GI|gastrointestinal|stomach) (?:bleed\w*|hemorrhage)|ulcer (?:that )?bled|history of (?:an )?ulcers?|varices|ulcers?(?=[^.?]*\b(?:ble[de]|blood|transfus|stomach|scope))|(?:ble[de]\w*|blood|transfus\w+|stomach)\b[^.?]*\bulcers?
     said: ulcers?|bleed\w*
+    ifSuspected: true
     against:
       - drugs: [cox-inhibitor]
-        reason: can cause another bleed
+        reason: can cause bleeding
         step: choose another drug or add a proton pump inhibitor
   - name: a gastric bypass
     words: gastric bypass|roux.en.y
@@ -101,9 +103,10 @@ conditions:
   - name: a history of blood clots
     words: DVT|deep ve\w+ thrombosis|pulmonary embol\w+|blood clots?|clot in (?:the |a )?(?:\w+ )?(?:leg|lung|calf)|factor V|thrombophilia|antiphospholipid|(?:leg|lung|calf)s? (?:\w+ ){0,2}clot\w*|clots? (?:\w+ ){0,4}(?:leg|lung|calf)s?
     said: clots?|DVT
+    ifSuspected: true
     against:
       - drugs: [estrogen, raloxifene, tranexamic acid]
-        reason: raises the risk of another thrombosis
+        reason: raises the risk of thrombosis
         step: choose another drug
   - name: smoking after age 35
     words: smokes|(?:current|daily) smoker
@@ -128,6 +131,70 @@ conditions:
     against:
       - drugs: [triptan, ergot, phentermine]
         reason: constricts arteries and can cause ischemia
+        step: choose another drug
+  - name: a heart attack or stent
+    words: heart attack|myocardial infarction|(?:cardiac|coronary|heart) stents?
+    said: heart
+    against:
+      - drugs: [nsaid]
+        reason: raises the risk of another infarction
+        step: consider acetaminophen instead
+        onlyNew: true
+  - name: uncontrolled hypertension
+    words: (?:uncontrolled|resistant|severe|poorly controlled) (?:hypertension|high blood pressure)|hypertensive urgency
+    said: pressure|hypertension
+    against:
+      - drugs: [nsaid, decongestant, phentermine, combined-contraceptive]
+        reason: can raise blood pressure further
+        step: choose another drug
+  - name: hyperkalemia
+    words: hyperkalemia|(?:high|elevated) potassium(?! (?:food|diet))|potassium (?:\w+ ){0,2}(?:5\.[5-9]|[67]\.\d)
+    mustBeCurrent: true
+    said: potassium
+    against:
+      - drugs: [potassium-sparing, raas-blocker, trimethoprim]
+        reason: can raise potassium further
+        step: choose another drug or recheck potassium within days
+        onlyNew: true
+  - name: a bleeding disorder
+    words: hemophilia|willebrand|thrombocytopenia|ITP|low platelets
+    said: bleed\w*|platelets?
+    against:
+      - drugs: [cox-inhibitor]
+        reason: raises the risk of bleeding
+        step: consider acetaminophen instead
+  - name: a narrowed esophagus
+    words: esophageal stricture|achalasia
+    said: esophag\w+|swallow\w*
+    against:
+      - drugs: [alendronate, risedronate]
+        reason: can ulcerate it
+        step: choose a drug that is not swallowed
+  - name: prostate cancer
+    words: prostate cancer(?! screening)
+    said: prostate|PSA
+    against:
+      - drugs: [testosterone]
+        reason: can make it grow
+        step: ask the urologist first
+  - name: bladder cancer
+    words: bladder cancer
+    said: bladder
+    against:
+      - drugs: [pioglitazone]
+        reason: may promote recurrence
+        step: choose another drug
+  - name: heavy drinking
+    words: alcohol(?:ism| use disorder| dependence| abuse)|heavy drink\w+|drinks heavily
+    mustBeCurrent: true
+    said: alcohol|drink\w*
+    against:
+      - drugs: [opioid, z-drug]
+        reason: raises the risk of sedation and overdose
+        step: choose another drug
+        onlyNew: true
+      - drugs: [methotrexate]
+        reason: can cause liver injury
         step: choose another drug
   - name: a history of stroke
     words: (?<!heat )stroke|TIA

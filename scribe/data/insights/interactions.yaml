@@ -2,6 +2,7 @@
 # `a` and `b` list ingredients and class ids. The caution reads "A with B <reason>; <step>."
 # It is not shown if the clinician spoke of the risk, in the words of `discussed`.
 # With `onlyNew`, one of the two must have been started or raised at this visit.
+# With `alongside`, one of those drugs must be taken too.
 
 - a: [nitrate, riociguat]
   b: [pde5]
@@ -269,6 +270,18 @@
   step: check potassium within a week
   discussed: *potassium
   onlyNew: true
+# Without the diuretic or kidney disease, this is too common and too slight to show.
+- a: [nsaid]
+  b: [raas-blocker]
+  alongside: [diuretic]
+  reason: can cause acute kidney injury
+  step: consider acetaminophen instead or check creatinine within a week
+  discussed: kidneys?|renal|creatinine
+- a: [benzodiazepine]
+  b: [z-drug]
+  reason: raises the risk of sedation, falls and respiratory depression
+  step: use only one of them
+  discussed: drows\w+|sedat\w+|together|same night
 - a: [sulfonylurea]
   b: [sulfamethoxazole, fluoroquinolone, fluconazole, clarithromycin]
   reason: can cause severe hypoglycemia

@@ -30,6 +30,10 @@ function findSpoken(patient: Patient, words: RegExp, mustBeCurrent: boolean) {
   return findStated(spoken, words, { mustBeCurrent, mustBeSure: true });
 }
 
+function inSentence(name: string): string {
+  return /[A-Z]{2}/.test(name) ? name : name.toLowerCase();
+}
+
 function conditionHazards(patient: Patient): Hazard[] {
   const { statements, reading, history, age } = patient;
   const family = [
@@ -43,10 +47,17 @@ function conditionHazards(patient: Patient): Hazard[] {
         mustBeCurrent,
         ofAnyone: inFamilyToo,
       }) ?? findSpoken(patient, words, mustBeCurrent);
+    const suspected =
+      rule.ifSuspected &&
+      reading.problems.find(
+        (problem) => problem.status === 'suspected' && words.test(problem.name),
+      );
+    if (suspected && !found) {
+      const wording = `with suspected ${inSentence(suspected.name)}`;
+      return { evidence: suspected.evidence, id: name, wording, said, against };
+    }
     if (!found || (age ?? 0) < (rule.fromAge ?? 0)) return [];
-    const asSaid = /[A-Z]{2}/.test(found.said)
-      ? found.said
-      : found.said.toLowerCase();
+    const asSaid = inSentence(found.said);
     const wording = `with ${withSource(rule.nameAsSaid ? asSaid : name, found)}`;
     return { ...found, id: name, wording, said, against };
   });

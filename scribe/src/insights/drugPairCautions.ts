@@ -1,4 +1,5 @@
 import { isAmong } from '../drugs/drugTable';
+import { findDrugs } from '../drugs/lexicon';
 import { drugKey } from '../note/reading/currentDrugs';
 import { capitalised } from '../text/words';
 import { decisions, names, passagesOn, wasWeighed } from './discussed';
@@ -11,6 +12,8 @@ type Pair = [Taken, Taken];
 
 const REPLACES =
   /\b(?:instead|in place of|replac\w+|switch\w*|rather than|stronger than|on top of|(?:don.?t|do n.t|do not|no more|stop|not with) (?:\w+ ){0,3}(?:other|both|together|any))\b/i;
+const CHOICE = / (?:or|like|such as) /;
+const CHOICE_REACH = 60;
 
 function pairsOf(drugs: Taken[]): Pair[] {
   return drugs.flatMap((a, at) => drugs.slice(at + 1).map((b): Pair => [a, b]));
@@ -49,13 +52,22 @@ function interaction(patient: Patient, [x, y]: Pair): Flag | undefined {
     [x, y],
     [y, x],
   ];
-  for (const { a, b, onlyNew, discussed, reason, step } of interactionRules()) {
+  for (const rule of interactionRules()) {
+    const { a, b, alongside, onlyNew, discussed, reason, step } = rule;
     const pair = orders.find(
       ([first, second]) => isAmong(first.drug, a) && isAmong(second.drug, b),
     );
     if (!pair || (onlyNew && !x.isNew && !y.isNew)) continue;
+    const third = patient.drugs.find(({ drug }) =>
+      isAmong(drug, alongside ?? []),
+    );
+    if (alongside && !third) continue;
     if (wasDiscussed(patient, pair, discussed)) return undefined;
-    return flag('interaction', pair, ' with ', `${reason}; ${step}`);
+    const also =
+      third && !pair.includes(third)
+        ? `and ${withSource(third.name, third)} `
+        : '';
+    return flag('interaction', pair, ' with ', `${also}${reason}; ${step}`);
   }
   return undefined;
 }
@@ -72,17 +84,37 @@ function overlapOf([a, b]: Pair): string | undefined {
   return part && !a.isLocal && !b.isLocal ? `both contain ${part}` : undefined;
 }
 
-/** "Ibuprofen or naproxen" in one breath is a choice, and a shot is given once. */
-function areAlternatives({ utterances }: Patient, [a, b]: Pair): boolean {
+/** Whether a text has the two side by side, as in "ibuprofen or naproxen". */
+function offersChoice(text: string, pair: Pair): boolean {
+  const keys = pair.map(({ drug }) => drugKey(drug));
+  const mentions = findDrugs(text).filter((it) => keys.includes(drugKey(it)));
+  return mentions.some((first, at) => {
+    const next = mentions[at + 1];
+    if (!next || drugKey(next) === drugKey(first)) return false;
+    // In "Advil, Aleve or aspirin" the "or" comes after both.
+    const between = text.slice(first.end, next.end + ', or '.length);
+    return next.start - first.end <= CHOICE_REACH && CHOICE.test(between);
+  });
+}
+
+/** Only one of a choice is taken, and a shot is given once. */
+function areAlternatives(
+  { reading, utterances }: Patient,
+  [a, b]: Pair,
+): boolean {
   const isOnce = [a, b].some(({ fact }) =>
     /^(?:administered|performed)/i.test(fact?.text ?? ''),
   );
   const together = a.evidence
     .filter((index) => b.evidence.includes(index))
-    .map((index) => utterances[index]?.text);
-  const wordings = a.fact === b.fact ? [a.fact?.text, ...together] : together;
+    .flatMap((index) => utterances[index] ?? []);
+  // A choice that the patient made at home says nothing of a new prescription.
+  const written = reading.facts.filter(
+    ({ kind }) => kind === 'plan' || !(a.isNew || b.isNew),
+  );
   return (
-    isOnce || wordings.some((text) => / (?:or|like|such as) /.test(text ?? ''))
+    isOnce ||
+    [...written, ...together].some(({ text }) => offersChoice(text, [a, b]))
   );
 }
 

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { drugNamed } from '../drugs/lexicon';
 import { isDrugClass } from '../drugs/drugTable';
-import { ruleFile, wordsSchema as words } from '../rules';
+import { ruleFile, wordsSchema } from '../rules';
+
+/** V8 compiles a pattern on its first two runs, which no visit should wait for. */
+const words = wordsSchema.transform((pattern) => {
+  pattern.test('first');
+  pattern.test('second');
+  return pattern;
+});
 
 const drugOrClass = z
   .string()
@@ -19,6 +26,7 @@ export const interactionRules = ruleFile(
     z.strictObject({
       a: drugs,
       b: drugs,
+      alongside: drugs.optional(),
       discussed: words.optional(),
       ...advice,
     }),
@@ -61,6 +69,7 @@ export const conditionRules = ruleFile(
         nameAsSaid: flag,
         mustBeCurrent: flag,
         inFamilyToo: flag,
+        ifSuspected: flag,
         fromAge: z.number().optional(),
         against: z.array(z.strictObject({ drugs, ...advice })),
       }),

@@ -1,5 +1,6 @@
 import type { Fact, Utterance } from '@chartwren/core';
 import { contextAt, FIGURE_OF_SPEECH } from '../checks/context';
+import { findTerms } from '../checks/terms';
 import { ageOf, listItemFact, type NoteReading } from '../codes/noteReading';
 import type { DrugName } from '../drugs/drugTable';
 import type { Line } from '../findings/finding';
@@ -45,6 +46,14 @@ const NOT_LATELY =
   /^(?: \w+)? (?:since|(?:in|for) (?:\w+ ){0,2}(?:years?|months|ages))\b/i;
 const OF_LATE =
   /\b(?:now|lately|recently|again|th(?:is|e past) (?:week|month))\b/i;
+const ACQUAINTANCE =
+  /\bmy (\w+(?:er|or|ist|ian|man|lady)) (?:got|gets|had|has|developed|died)\b(?! been)(?!.*(?:\.|\b(?:I|me|my)\b))/i;
+
+/** "My barber had a stroke": no list holds everyone whom a patient may know. */
+function isOfAcquaintance(lead: string): boolean {
+  const [, who] = ACQUAINTANCE.exec(lead) ?? [];
+  return who !== undefined && findTerms(who).length === 0;
+}
 
 export function recordedAllergies(items: HistoryItem[]) {
   return items.flatMap((item) =>
@@ -107,12 +116,14 @@ export function findStated<T extends Statement>(
       !mustBeCurrent &&
       NOT_LATELY.test(statement.text.slice(index + said.length));
     const lead = statement.text.slice(0, index).split(' ').slice(-3).join(' ');
+    const isAnothers =
+      held.other || isOfAcquaintance(statement.text.slice(0, index));
     const isNotSo =
       FIGURE_OF_SPEECH.test(lead) ||
       (held.negated && !wasOnceSo) ||
       held.conditional ||
       (held.uncertain && mustBeSure) ||
-      (held.other && !ofAnyone) ||
+      (isAnothers && !ofAnyone) ||
       (held.past && mustBeCurrent && !OF_LATE.test(statement.text));
     if (!isNotSo) return { ...statement, said };
   }

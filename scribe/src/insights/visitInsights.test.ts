@@ -52,6 +52,22 @@ test.each([
   ],
   [/Levothyroxine 100 mg.*maximum/, ['plan Start levothyroxine 100 mg daily.']],
   [/Methotrexate.*once weekly/, ['medication Takes methotrexate 15 mg daily.']],
+  [
+    /Naproxen with losartan and furosemide.*kidney/,
+    [
+      'medication Takes losartan.',
+      'medication Takes furosemide.',
+      'plan Start naproxen.',
+    ],
+  ],
+  [
+    /Naproxen with uncontrolled hypertension/,
+    ['diagnosis [Uncontrolled hypertension]', 'plan Start naproxen.'],
+  ],
+  [
+    /Yaz.*suspected DVT/,
+    ['medication Takes Yaz.', 'suspected [DVT] Possible DVT.'],
+  ],
   [/Codeine at age 6/, ['story 6-year-old male.', 'plan Start codeine.']],
   [/Black stools/, ['P Oh, and my stools have been black lately.', FOLLOW_UP]],
   [/Suicidal/, ["P Some days I'd be better off dead.", FOLLOW_UP]],
@@ -115,6 +131,22 @@ test.each([
   [
     'a red flag that was taken up',
     ['story Chest pain on walking.', 'plan Order EKG.'],
+  ],
+  [
+    'a choice made at home',
+    ['medication Takes Advil or Aleve.', 'plan Continue Advil.'],
+  ],
+  [
+    'an NSAID in controlled hypertension',
+    [
+      'history History of hypertension.',
+      'medication Takes losartan.',
+      'plan Start naproxen.',
+    ],
+  ],
+  [
+    "an acquaintance's condition",
+    ['P My barber had pancreatitis.', 'plan Start Ozempic.'],
   ],
   ['a choice of drugs', ['plan Start ibuprofen or naproxen.']],
   [
