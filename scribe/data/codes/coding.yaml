@@ -5,7 +5,7 @@
 symptoms: R M25.4 M25.5 M25.6 M54.2 M54.5 M54.6 M54.9 M79.1 M79.6 M62.8 H53 H54.7 H57.1 H91.9 H92 H93.1 J02.9 J34.89 K59.00 K62.5 K92.0 K92.1 K08.89 N50.81 N63 N64.4 N64.5 N89.8 N91.2 N92.0 N92.6 N93.9 N94.6 N95.0 L29.9 L65.9 L98.9 G47.00 G47.9 S09.90 S49.9 S69.9 S89.9 S99.9
 
 # Encounters, and wounds in plain view, that the reason for the visit names.
-encounters: L89 L97 S00 S01 S40 S41 S50 S51 S60 S61 S70 S71 S80 S81 S90 S91 T2 Z00 Z01 Z02 Z23 Z30 Z31 Z34 Z39 Z48 Z71.84
+encounters: L89 L97 S00 S01 S40 S41 S50 S51 S60 S61 S70 S71 S80 S81 S90 S91 T2 Z00 Z01 Z02 Z11 Z12 Z13 Z23 Z30 Z31 Z34 Z39 Z48 Z71.84
 
 # A symptom, and the diagnoses of which it is a routine part. Pain, swelling and
 # unnamed injury are also dropped beside a diagnosis of the same region.
@@ -20,11 +20,13 @@ integral:
   K59.00: K58
   R20: G5 G6 M50 M51 M54.1 M54.3 M54.4 E10.4 E11.4
   R21 R22 L29.9 L98.9 L65.9: L0 L2 L3 L4 L5 L63 L64 L7 L8 B0 B35 B36 B86 A69.2 C43 C44 D17 D22
+  L29.9: J30 H10 K64 B80
+  R25.2: I70.2 I73.9 K58
   R25.1: G20 G25
   R30 R31 R32 R33 R35 R39 N23: N1 N20 N3 N40 N41
   R41: F0 G30 G31 S06
   R42: H81 H83 I95 S06 D5 D64 E86
-  R50 R68.83 M79.1: A B J H66 N10 N12 N39.0 L03 U07 K35 K57 M79.7
+  R50 R68.83 M79.1: A B J0 J1 J2 J36 J4 J69 H66 N10 N12 N39.0 L03 U07 K35 K57 M79.7
   R51: G43 G44 J0 J1 J32 S06 F07.81 U07
   R53: D5 D64 E03 E06 F32 F33 G47 I50 J0 J1 B27 U07 A69.2
   R56: G40
@@ -35,6 +37,11 @@ integral:
   M25.5 M79.6: M05 M06 M10 M1A M15 M32 M35.3 L40.5
   M25.50: M16 M17 M18 M19
   M54.5 M54.9: N20 N10 N12
+  S49.9: S4 M75
+  S69.9: S52 S6
+  S89.9: S8 M22 M23
+  S99.9: S82 S86 S9
+  S09.90: S06
   N89.8: N76 N95.2 B37.3 A59
   R23.2: N95.1
   M54.16 M54.3 M54.4 M51.26: M51.16
@@ -43,6 +50,8 @@ integral:
 # Codes that are reported otherwise when they meet. `known` may also come from
 # the patient's history, since the link is presumed.
 combinations:
+  - { has: I1A.0, add: I10 }
+  - { has: N28.9, known: N18, drop: N28.9 }
   - { has: I10, known: I50, drop: I10, add: I11.0 }
   - { has: I50, known: I10, drop: I10, add: I11.0 }
   - { has: I11.0, known: N18.5 N18.6, drop: I11.0, add: I13.2 }
@@ -54,11 +63,12 @@ combinations:
   - { has: E11, known: N18, drop: E11.9 E11.21, add: E11.22 }
   - { has: E10, known: N18, drop: E10.9 E10.21, add: E10.22 }
   - { has: N18, known: E11.9, drop: E11.9, add: E11.22 }
-  - { has: E11, with: G62.9, drop: E11.9 G62.9, add: E11.42 }
-  - { has: E10, with: G62.9, drop: E10.9 G62.9, add: E10.42 }
+  - { has: G62.9, known: E11, drop: E11.9 G62.9, add: E11.42 }
+  - { has: G62.9, known: E10, drop: E10.9 G62.9, add: E10.42 }
   - { has: E11, with: I73.9, drop: E11.9 I73.9, add: E11.51 }
-  - { has: E11, with: K31.84, drop: E11.9, add: E11.43 }
-  - { has: E11, with: L97.4 L97.5, drop: E11.9, add: E11.621 }
+  - { has: K31.84, known: E11, drop: E11.9, add: E11.43 }
+  - { has: L97.4 L97.5, known: E11, drop: E11.9, add: E11.621 }
+  - { has: L97.4 L97.5, known: E10, drop: E10.9, add: E10.621 }
   - { has: E11, with: E16.2, drop: E11.9 E16.2, add: E11.649 }
   - { has: E10, with: E16.2, drop: E10.9 E16.2, add: E10.649 }
   - { has: E11, with: R73.9, drop: E11.9 R73.9, add: E11.65 }

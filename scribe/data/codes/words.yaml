@@ -38,7 +38,7 @@ regions:
   - wrist radius scaphoid carpal forearm hand quervain arm
   - hand finger thumb metacarpal palm
   - hip groin femur thigh trochanteric hamstring quadriceps
-  - knee patella meniscus acl mcl lcl pcl iliotibial
+  - knee patella patellofemoral meniscus acl mcl lcl pcl iliotibial
   - leg shin calf tibia fibula thigh sciatica dvt
   - ankle malleolus achilles fibula heel foot
   - foot toe heel metatarsal plantar toenail

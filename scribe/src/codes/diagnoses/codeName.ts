@@ -3,11 +3,22 @@ import type { DiagnosisTable } from '../tables/diagnosisTable';
 import { assertedTokens } from './asserted';
 import { clausesNaming } from './clauses';
 import { isStatus, isSymptom } from './codingRules';
-import { distinctMatches, isCause, matchesIn, type Match } from './matchTerms';
+import {
+  distinctMatches,
+  matchesIn,
+  namesCause,
+  type Match,
+} from './matchTerms';
 import { narrowed } from './narrow';
-import type { Details } from './pickCode';
+import { titleAgainst, type Details } from './pickCode';
 import { statedSide } from './statedSide';
-import { isQualifier, tokensOf, type Token } from './vocabulary';
+import {
+  isQualifier,
+  regionOf,
+  tokensOf,
+  wordsOf,
+  type Token,
+} from './vocabulary';
 
 /** A condition as the note names it, with all that may add detail. */
 export interface Named {
@@ -18,6 +29,8 @@ export interface Named {
   spoken?: string[];
   /** The whole note, in which its side or site may be stated. */
   facts?: Fact[];
+  /** The complaint that it answers, which may be alone in naming the site. */
+  complaint?: string;
 }
 
 /** How far from a condition's name, in words, talk still describes it. */
@@ -31,8 +44,8 @@ const LEAST_LETTERS = 8;
 const TURNS_TO_PLAN =
   /\b(?:let['’]?s|(?:i|we)(?:['’](?:ll|d)| will| want| wan na| wanna| need| should| can| recommend| would)|going to|gon ?na|go ahead)\b/i;
 /** Such a name mentions a disease that the patient does not have. */
-const STATUS_ONLY =
-  /\b(?:(?:family|personal) history|screening|exposure|risk|prevention|prophylaxis|vaccin\w+|counseling|status post|repair|release|removal)\b/i;
+export const STATUS_ONLY =
+  /\b(?:(?:family|personal) history|screening|exposure|risk|worry|scare|question|prevention|prophylaxis|vaccin\w+|counseling|status post|repair|release|removal)\b/i;
 const SEVERAL = /\b(?:and|with|due to|secondary to|from)\b|[,/&;+]/i;
 
 function wordsIn(tokens: Token[]): string[] {
@@ -65,6 +78,28 @@ function stretchesAbout(name: Token[], spoken: string[]) {
     });
 }
 
+/** The complaint's site, unless the name has another. */
+function siteTokens(complaint: string, name: Token[]): Token[] {
+  const tokens = assertedTokens(complaint);
+  const region = regionOf(wordsIn(tokens));
+  const parts = wordsIn(name).filter((word) => regionOf([word]).size > 0);
+  if (parts.some((part) => !region.has(part))) return [];
+  return tokens.filter(
+    ({ word }, at) => region.has(word) || tokens[at + 1]?.word === 'finger',
+  );
+}
+
+/** The index leads from loose words to codes that say more than was said. */
+function assumesMore(
+  { term, rows }: Match,
+  base: Match,
+  said: Details,
+): boolean {
+  const known = wordsOf(base.rows[0].label);
+  const { assumed } = titleAgainst(rows[0].label, said.words);
+  return !term.isOurs && assumed.some((word) => !known.includes(word));
+}
+
 /** Whether `fuller` is the same condition as `base`, told in more detail. */
 function refines(fuller: Match, base: Match, near: string[]): boolean {
   const [from, to] = [base.rows[0], fuller.rows[0]];
@@ -80,7 +115,13 @@ function refines(fuller: Match, base: Match, near: string[]): boolean {
 
 /** The codes for a problem's name. A name may hold more than one condition. */
 export function codeName(named: Named, table: DiagnosisTable): Match[] {
-  const { name, assessed = [], spoken = [], facts = [] } = named;
+  const {
+    name,
+    assessed = [],
+    spoken = [],
+    facts = [],
+    complaint = '',
+  } = named;
   const isStatusOnly = STATUS_ONLY.test(name);
   const tokens = tokensOf(name).slice(0, MOST_TOKENS);
   const own = isStatusOnly ? tokens : assertedTokens(name, tokens);
@@ -94,6 +135,7 @@ export function codeName(named: Named, table: DiagnosisTable): Match[] {
     ...own,
     ...stretches.flatMap(({ wide }) => wide),
     ...described,
+    ...siteTokens(complaint, own),
   ].slice(0, MOST_TOKENS);
   const near = wordsIn([
     ...own,
@@ -120,10 +162,16 @@ export function codeName(named: Named, table: DiagnosisTable): Match[] {
   // A tick bite's site, if it was said, gives the injury that it caused.
   const injury =
     bases.length > 0 &&
-    bases.every(isCause) &&
+    bases.every(namesCause) &&
     fuller.find(({ rows }) => rows[0].code.startsWith('S'));
   return [...(injury ? [injury] : []), ...bases]
-    .map((base) => fuller.find((match) => refines(match, base, near)) ?? base)
+    .map(
+      (base) =>
+        fuller.find(
+          (match) =>
+            refines(match, base, near) && !assumesMore(match, base, details),
+        ) ?? base,
+    )
     .map((match) => narrowed(match, closeBy, table));
 }
 

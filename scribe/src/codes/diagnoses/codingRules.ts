@@ -22,7 +22,7 @@ export const codingRules = ruleFile(
         has: prefixes,
         with: prefixes.optional(),
         known: prefixes.optional(),
-        drop: prefixes,
+        drop: prefixes.default([]),
         add: z.string().optional(),
       }),
     ),
@@ -58,6 +58,11 @@ export function isSymptom(row: { code: string }): boolean {
 /** External causes, histories and encounters, as against diseases. */
 export function isStatus({ code }: { code: string }): boolean {
   return code >= 'V';
+}
+
+/** An external cause, such as a dog's bite, follows the injury's own code. */
+export function isCause({ code }: { code: string }): boolean {
+  return /^[V-Y]/.test(code);
 }
 
 export function isDisease(row: { code: string }): boolean {

@@ -15,7 +15,7 @@ function combined(
   const first = codes.find((coded) => isUnder(coded, rule.has));
   const partners = rule.known ? [...codes, ...known] : codes;
   const partner = partners.find((coded) =>
-    isUnder(coded, rule.known ?? rule.with ?? []),
+    isUnder(coded, rule.known ?? rule.with ?? rule.has),
   );
   const row = rule.add ? table.row(rule.add) : undefined;
   if (!first || !partner || (rule.add && !row)) return codes;

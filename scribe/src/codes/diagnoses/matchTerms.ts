@@ -1,5 +1,5 @@
 import type { DiagnosisTable, Term } from '../tables/diagnosisTable';
-import { isSymptom } from './codingRules';
+import { isCause, isSymptom } from './codingRules';
 import { pickCode, titleAgainst, type Details, type Picked } from './pickCode';
 import { isQualifier, weightOf, wordsOf, type Token } from './vocabulary';
 
@@ -31,6 +31,14 @@ function tightest(words: string[], tokens: Token[]) {
     }
   }
   return best;
+}
+
+/** An imported name is trusted like ours when one of ours leads to its code. */
+function vouchedFor(match: Match, _: number, all: Match[]): Match {
+  const isOurs = all.some(
+    ({ term, rows }) => term.isOurs && rows[0].code === match.rows[0].code,
+  );
+  return { ...match, term: { ...match.term, isOurs } };
 }
 
 /** Every term that the tokens spell and that leads to a code, best first. */
@@ -76,12 +84,12 @@ export function matchesIn(
         score: score + 0.8 * weightOf(titled) - doubt,
       };
     })
+    .map(vouchedFor)
     .sort((a, b) => b.score - a.score);
 }
 
-/** An external cause, such as a dog's bite, follows the injury's own code. */
-export function isCause({ rows }: Match): boolean {
-  return /^[V-Y]/.test(rows[0].code);
+export function namesCause({ rows }: Match): boolean {
+  return isCause(rows[0]);
 }
 
 /** The best match, then each that names something the earlier ones did not. */
@@ -89,10 +97,10 @@ export function distinctMatches(matches: Match[]): Match[] {
   const kept: Match[] = [];
   for (const match of matches) {
     const told = kept
-      .filter((other) => isCause(other) === isCause(match))
+      .filter((other) => namesCause(other) === namesCause(match))
       .flatMap(({ tokens }) => tokens.map(({ word }) => word));
     const own = match.term.words.filter((word) => !isQualifier(word));
     if (!own.some((word) => told.includes(word))) kept.push(match);
   }
-  return kept.sort((a, b) => Number(isCause(a)) - Number(isCause(b)));
+  return kept.sort((a, b) => Number(namesCause(a)) - Number(namesCause(b)));
 }

@@ -1,13 +1,13 @@
 import type { Fact, FactKind } from '@chartwren/core';
 import { withoutStop } from '../../text/words';
-import { citedSentences, isClinician } from './asserted';
+import { assertedTokens, citedSentences, isClinician } from './asserted';
 import { codedFrom, type Coded, type Visit } from './coded';
 import { codeSentence } from './codeName';
-import { isDisease, isSymptom } from './codingRules';
+import { isCause, isDisease, isSymptom } from './codingRules';
 import { distinctMatches, type Match } from './matchTerms';
 import { isQualifier, isTelling, regionOf, wordsOf } from './vocabulary';
 
-const NOT_ASSESSED =
+export const NOT_ASSESSED =
   'The assessment does not list this. Add it there before you accept the code.';
 const PURPOSE =
   /\b(?:for|to (?:evaluate|assess|treat|follow|monitor)) (?:the |that |this )?/i;
@@ -17,7 +17,7 @@ const DIAGNOSING =
   /^(?:you|s?he|it|this|that|the baby)(?:['’](?:s|ve|re)| (?:have|has|is|broke|tore|pulled|sprained))\b/i;
 const SUREST_FIRST: FactKind[][] = [
   ['reason', 'result', 'exam'],
-  ['story', 'history', 'social', 'allergy', 'reasoning', 'plan'],
+  ['story', 'history', 'social', 'allergy', 'reasoning'],
 ];
 const MOST_FACTS_READ = 20;
 /** The index also codes loose descriptions, such as "fluid in the lungs". */
@@ -108,16 +108,17 @@ export function takenUpCodes(visit: Visit): Coded[] {
 }
 
 /** The talk may add detail to what the note has, but never a condition. */
-function statedCodes(fact: Fact, visit: Visit): Coded[] {
+function statedCodes(fact: Fact, visit: Visit, isDictated: boolean): Coded[] {
   const { text, evidence } = fact;
   const cited = evidence.flatMap((index) => visit.utterances[index] ?? []);
   if (!cited.every(isClinician) || visit.reading.isStruckOff(text)) return [];
-  const written = wordsOf(text);
+  const written = assertedTokens(text).map(({ word }) => word);
   const isWritten = (word: string) =>
     !isQualifier(word) && written.some((own) => own.startsWith(word));
   const matches = [text, ...citedSentences(evidence, visit.utterances)]
     .flatMap((sentence) => matchesOf(sentence, visit))
     .filter(({ term }) => term.words.some(isWritten))
+    .filter((match) => isDictated || match.term.isOurs || isNamedDisease(match))
     .sort((a, b) => b.score - a.score);
   return codedFrom(distinctMatches(matches), {
     ...sourceOf(fact),
@@ -126,10 +127,10 @@ function statedCodes(fact: Fact, visit: Visit): Coded[] {
 }
 
 /** A diagnosis that the clinician spoke and the writer passed over. */
-function spokenCodes(visit: Visit): Coded[] {
+function spokenCodes(visit: Visit, isDictated: boolean): Coded[] {
   const { reading, utterances, unsettled } = visit;
   const stated = reading.facts.filter(
-    ({ kind }) => kind !== 'negative' && kind !== 'family',
+    ({ kind }) => !['negative', 'family', 'plan'].includes(kind),
   );
   const written = wordsOf(stated.map(({ text }) => text).join(' '));
   const subjects = new Set([
@@ -140,11 +141,11 @@ function spokenCodes(visit: Visit): Coded[] {
     citedSentences([index], utterances)
       .filter((sentence) => sentence.endsWith('.'))
       .flatMap((sentence) => {
-        const matches = matchesOf(sentence, visit).filter(
-          (match) =>
-            isNamedDisease(match) &&
-            (DIAGNOSING.test(sentence) ||
-              match.term.words.some((word) => subjects.has(word))),
+        const isTold = isDictated || DIAGNOSING.test(sentence);
+        const matches = matchesOf(sentence, visit).filter((match) =>
+          isNamedDisease(match)
+            ? isTold || match.term.words.some((word) => subjects.has(word))
+            : isDictated && match.term.isOurs,
         );
         const source = {
           basis: `"${sentence}"`,
@@ -161,15 +162,20 @@ function spokenCodes(visit: Visit): Coded[] {
  * "The x-ray shows a broken collarbone". The surest kinds of fact go first.
  */
 export function unassessedCodes(visit: Visit): Coded[] {
+  const isDictated = visit.utterances.every(isClinician);
   const byKind = SUREST_FIRST.map((kinds) =>
     visit.reading.facts
       .filter(({ kind }) => kinds.includes(kind))
       .slice(0, MOST_FACTS_READ)
-      .flatMap((fact) => statedCodes(fact, visit)),
+      .flatMap((fact) => statedCodes(fact, visit, isDictated)),
   );
-  const conditions = [...byKind, spokenCodes(visit)]
+  const tiers = [
+    ...byKind,
+    takenUpCodes(visit),
+    spokenCodes(visit, isDictated),
+  ];
+  const conditions = tiers
     .map((codes) => codes.filter((coded) => !isSymptom(coded)))
-    .find((codes) => codes.length > 0);
-  const isDictated = visit.utterances.every(isClinician);
-  return conditions ?? (isDictated ? byKind.flat() : []);
+    .find((codes) => !codes.every(isCause));
+  return conditions ?? (isDictated ? tiers.flat() : []);
 }

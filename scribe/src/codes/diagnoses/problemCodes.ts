@@ -3,13 +3,17 @@ import { closest, distance } from 'fastest-levenshtein';
 import { evidenceOf, type Problem } from '../../note/reading/problems';
 import { citedSentences } from './asserted';
 import { codedFrom, type Coded, type Visit } from './coded';
-import { codeName, codeSentence } from './codeName';
+import { codeName, codeSentence, STATUS_ONLY } from './codeName';
 import { isDisease, isSymptom } from './codingRules';
 import type { Match } from './matchTerms';
+import { isAssessed } from './reasonCodes';
+import { ONLY_SOFTENED } from './softened';
 import { isQualifier, isTelling, wordsOf } from './vocabulary';
 
 /** Longer sentences are unpunctuated talk, which runs on to other subjects. */
 const LONGEST_SENTENCE = 160;
+const ANSWERS =
+  /(?:\b(?:is|are|was|from|have|has|got|due|caused|because|means|call|called|shows?)|['’]s|, an?) [^,;]*$/i;
 
 function partialWarning(name: string, matches: Match[]): string | undefined {
   const told = matches.flatMap(({ tokens }) => tokens.map(({ word }) => word));
@@ -33,10 +37,16 @@ function asSpoken(name: string, spoken: string[]): string {
   });
 }
 
+/** Whether a sentence gives the match as the answer to what the heading names. */
+function isAnswer({ tokens }: Match, sentence: string, own: string[]): boolean {
+  const first = tokens.find(({ word }) => !own.includes(word));
+  return ANSWERS.test(sentence.slice(0, first?.end ?? 0));
+}
+
 /** In "That blister is a cold sore", the heading may be only the blister. */
 function explanation(
   named: Match[],
-  sentences: string[],
+  { spoken, assessed }: { spoken: string[]; assessed: string[] },
   { reading, table }: Visit,
 ): Match | undefined {
   const isSettled = named.some(
@@ -44,15 +54,33 @@ function explanation(
   );
   if (isSettled) return undefined;
   const own = named.flatMap(({ term }) => term.words);
-  return sentences
+  const doubted = reading.problems
+    .filter(({ status }) => status === 'suspected')
+    .flatMap(({ name }) => wordsOf(name));
+  return [...spoken, ...assessed]
     .filter((text) => text.length <= LONGEST_SENTENCE)
-    .flatMap((text) => codeSentence(text, reading.facts, table))
+    .flatMap((text) =>
+      codeSentence(text, reading.facts, table).filter(
+        (match) =>
+          own.length === 0 ||
+          assessed.includes(text) ||
+          isAnswer(match, text, own),
+      ),
+    )
     .find(
       ({ rows: [row], term }) =>
         isDisease(row) &&
         (term.isOurs || named.every(({ rows }) => isSymptom(rows[0]))) &&
-        !term.words.every((word) => own.includes(word)),
+        !term.words.every((word) => [...own, ...doubted].includes(word)),
     );
+}
+
+/** With several problems, there is no telling which one it led to. */
+function complaintOf({
+  reading: { facts, problems },
+}: Visit): string | undefined {
+  if (problems.filter(isAssessed).length > 1) return undefined;
+  return facts.find(({ kind }) => kind === 'reason')?.text;
 }
 
 /** A heading is often shorter than what was said, so its sources are read too. */
@@ -68,13 +96,22 @@ export function establishedCodes(problem: Problem, visit: Visit): Coded[] {
     .filter((fact) => fact.text && (fact.kind === 'diagnosis' || isTyped(fact)))
     .map(({ text }) => text);
   const name = asSpoken(basis, cited);
-  const named = codeName({ name, assessed, spoken: cited, facts }, visit.table);
+  const complaint = complaintOf(visit);
+  const named = codeName(
+    { name, assessed, spoken: cited, facts, complaint },
+    visit.table,
+  );
   const about = cited.filter(
     (text) => cited.length === 1 || mentions(text, name),
   );
-  const explained = explanation(named, [...about, ...assessed], visit);
-  if (explained) return codedFrom([explained], { basis, evidence });
-  const warning = partialWarning(name, named);
+  const explained =
+    !STATUS_ONLY.test(name) &&
+    explanation(named, { spoken: about, assessed }, visit);
+  const isHedged = !assessment.some(({ kind }) => kind === 'diagnosis');
+  const hedge = isHedged ? ONLY_SOFTENED : undefined;
+  if (explained)
+    return codedFrom([explained], { basis, evidence, warning: hedge });
+  const warning = hedge ?? partialWarning(name, named);
   return codedFrom(named, { basis, evidence, warning });
 }
 

@@ -31,7 +31,8 @@ function sidesIn(text: string, { words, isSubject }: Place): Side[] {
 
 /**
  * The side of a condition: from its name, else from the sentences about it,
- * else from the examination, the complaint or the rest, if that names only one.
+ * else from the examination, the complaint, what is suspected or the rest, if
+ * that names only one.
  */
 export function statedSide(
   words: string[],
@@ -51,7 +52,11 @@ export function statedSide(
   const abnormal = textsOf('exam', 'result')
     .flatMap((text) => text.split(/;|, (?=(?:the )?(?:left|right))/i))
     .filter((text) => !NORMAL.test(text));
-  for (const texts of [abnormal, textsOf('reason'), textsOf('story', 'plan')]) {
+  const suspected = facts.flatMap(({ kind, problem }) =>
+    kind === 'suspected' ? (problem ?? []) : [],
+  );
+  const rest = textsOf('story', 'plan');
+  for (const texts of [abnormal, textsOf('reason'), suspected, rest]) {
     const sides = sidesOf(texts);
     if (texts === abnormal) sides.delete('bilateral');
     if (sides.size === 1) return [...sides][0];

@@ -1,12 +1,16 @@
+import { ASSESSMENT_PLAN_KINDS } from '@chartwren/core';
+import { RELATIVE } from '../../checks/people';
 import { isAmong } from '../../drugs/drugTable';
 import { findDrugs } from '../../drugs/lexicon';
 import { capitalised, withoutStop } from '../../text/words';
+import { citedSentences } from './asserted';
 import { codedFrom, type Coded, type Visit } from './coded';
 import { codeName } from './codeName';
 import { codingRules, isUnder } from './codingRules';
 
 const OTHER_DRUG_ALLERGY = 'Z88.8';
 const SHORT_COURSE = /\bfor \d+ (?:more )?(?:day|week)s?\b|taper|burst|pack/i;
+const OF_FAMILY = new RegExp(`\\b(?:famil(?:y|ial)|${RELATIVE})\\b`, 'i');
 
 function longTermDrugCodes({ reading, table }: Visit, codes: Coded[]): Coded[] {
   return codingRules().longTermDrugs.flatMap((rule) => {
@@ -34,14 +38,23 @@ function allergyCodes({ reading, table }: Visit): Coded[] {
   });
 }
 
-function familyCodes({ reading, table }: Visit): Coded[] {
+/** Cancer in the family always bears on care; the rest, if the clinician says so. */
+function familyCodes({ reading, utterances, table }: Visit): Coded[] {
+  const isWeighed = reading.facts
+    .filter(({ kind }) => ['reason', ...ASSESSMENT_PLAN_KINDS].includes(kind))
+    .flatMap(({ problem, text, evidence }) => [
+      `${problem} ${text}`,
+      ...citedSentences(evidence, utterances),
+    ])
+    .some((text) => OF_FAMILY.test(text));
+  const wanted = isWeighed ? /^Z8[0-4]/ : /^Z80/;
   return reading.family.flatMap(({ relative, condition, fact }) =>
     condition.split(/,? and |, /).flatMap((part) => {
       const name = `Family history of ${part}`;
       const basis = `${relative}: ${part}`;
       const matches = codeName({ name }, table);
       return codedFrom(matches, { basis, evidence: fact.evidence }).filter(
-        ({ code }) => /^Z8[0-4]/.test(code),
+        ({ code }) => wanted.test(code),
       );
     }),
   );

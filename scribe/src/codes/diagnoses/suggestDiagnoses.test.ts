@@ -55,6 +55,12 @@ describe('detail that the heading lacks', () => {
     ).toEqual(['S93.409A']);
   });
 
+  test('may be a site from the complaint, if it has only one answer', () => {
+    const visit = ['reason Right shoulder pain.', 'diagnosis [Osteoarthritis]'];
+    expect(coded(...visit)).toEqual(['M19.011']);
+    expect(coded(...visit, 'diagnosis [Frozen shoulder]')).toContain('M19.90');
+  });
+
   test('is asked for, and never guessed', () => {
     const [{ question }] = reviewOf(
       verbatim('diagnosis [Carpal tunnel syndrome]'),
@@ -81,6 +87,7 @@ test.each([
   ],
   [['Type 2 diabetes', 'Peripheral neuropathy'], ['E11.42']],
   [['Pneumonia', 'Cough'], ['J18.9']],
+  [['Resistant hypertension'], ['I10', 'I1A.0']],
 ])('%j combine to %j', (names, codes) =>
   expect(named(...names)).toEqual(codes),
 );
@@ -92,6 +99,32 @@ describe('what the patient is not known to have', () => {
     ).toEqual(['R07.9']);
   });
 
+  test('the symptom may be named only beside the suspicion', () => {
+    expect(
+      coded(
+        'D Your wheezing could be asthma.',
+        '> 1 suspected [Asthma] Possible asthma.',
+      ),
+    ).toEqual(['R06.2']);
+  });
+
+  test('a disease that is only spoken of beside a finding does not replace it', () => {
+    expect(
+      coded(
+        'D That lung nodule is benign, cancers grow.',
+        '> 1 diagnosis [Lung nodule]',
+      ),
+    ).toEqual(['R91.1']);
+  });
+
+  test('family history other than cancer is coded once it bears on care', () => {
+    const father = 'family Father: diabetes.';
+    expect(coded(father)).toEqual([]);
+    expect(coded(father, 'plan Order A1c given the family history.')).toEqual([
+      'Z83.3',
+    ]);
+  });
+
   test("a relative's disease is family history", () => {
     expect(coded('family Father: colon cancer at age 50.')).toEqual(['Z80.0']);
   });
@@ -101,6 +134,7 @@ describe('what the patient is not known to have', () => {
     'result Pregnancy test negative.',
     'result X-ray shows no pneumonia.',
     'plan Order CT to rule out appendicitis.',
+    'plan Order blood tests for syphilis and hepatitis C.',
     'plan Call if shingles develops.',
   ])('"%s" gets no code', (row) => expect(coded(row)).toEqual([]));
 
@@ -109,6 +143,50 @@ describe('what the patient is not known to have', () => {
       [],
     );
   });
+});
+
+describe('"I think you have"', () => {
+  const told = (said, plan) =>
+    reviewOf(
+      verbatim(
+        'reason Left ankle pain.',
+        `D ${said}`,
+        '> 1 suspected [Ankle sprain] Likely ankle sprain.',
+        `plan [Ankle sprain] ${plan}`,
+      ),
+    ).codes[0];
+
+  test('tells a diagnosis, which is coded with a warning', () => {
+    expect(
+      told('I think you have an ankle sprain.', 'Advised ice.'),
+    ).toMatchObject({
+      code: 'S93.402A',
+      warning: expect.stringContaining('"I think"'),
+    });
+  });
+
+  test.each([
+    ['I think you have probably an ankle sprain.', 'Advised ice.'],
+    ['I think you may have an ankle sprain.', 'Advised ice.'],
+    ['This is consistent with an ankle sprain.', 'Advised ice.'],
+    ['I think you have an ankle sprain.', 'Order MRI to confirm.'],
+  ])('is not so in "%s %s"', (said, plan) =>
+    expect(told(said, plan).code).toBe('M25.572'),
+  );
+});
+
+test.each([
+  ['depression', ['M10.9', 'F32.A']],
+  ['stroke risk', ['M10.9']],
+  ["wife's depression", ['M10.9']],
+])('a plan "for your %s" with no heading gives %j', (name, codes) => {
+  expect(
+    coded(
+      'diagnosis [Gout]',
+      `D For your ${name}, start walking daily.`,
+      '> 1 plan Advised walking daily.',
+    ),
+  ).toEqual(codes);
 });
 
 test('a history is coded only if the plan takes it up', () => {

@@ -2,15 +2,14 @@ import {
   suggestCode,
   type CodeQuestion,
   type CodeSuggestion,
-  type FactKind,
 } from '@chartwren/core';
-import { termsIn } from '../../checks/terms';
 import type { Problem } from '../../note/reading/problems';
 import type { DiagnosisTable } from '../tables/diagnosisTable';
+import { agendaCodes } from './agendaCodes';
 import type { Coded, Visit } from './coded';
-import { codingRules, isStatus, isSymptom, isUnder } from './codingRules';
+import { codingRules, isSymptom } from './codingRules';
 import { combine } from './combine';
-import { factCodes, takenUpCodes, unassessedCodes } from './mentionCodes';
+import { takenUpCodes, unassessedCodes } from './mentionCodes';
 import {
   establishedCodes,
   headingCodes,
@@ -18,51 +17,11 @@ import {
   plansFor,
   resolvedCodes,
 } from './problemCodes';
+import { followedCodes, isAssessed, reasonCodes } from './reasonCodes';
+import { withSoftenedDiagnoses } from './softened';
 import { statusCodes } from './statusCodes';
 import { spokenPart } from './titles';
 import { isTelling, wordsOf } from './vocabulary';
-
-const FOLLOW_UP = /^(?:follow[- ]?up|recheck|management) (?:of|for|on) /i;
-
-function codesOfKind(kind: FactKind, visit: Visit): Coded[] {
-  return visit.reading.facts
-    .filter((fact) => fact.kind === kind)
-    .flatMap((fact) => factCodes(fact, visit));
-}
-
-function firstSymptoms(visit: Visit): Coded[] {
-  for (const fact of visit.reading.facts) {
-    const told = fact.kind === 'story' ? factCodes(fact, visit) : [];
-    if (told.some(isSymptom)) return told.filter(isSymptom);
-  }
-  return [];
-}
-
-/** The complaint is coded for as long as no diagnosis accounts for it. */
-function reasonCodes(visit: Visit): Coded[] {
-  const { problems } = visit.reading;
-  const isOpen =
-    problems.some(({ status }) => status === 'suspected') ||
-    problems.every(
-      ({ status, name }) =>
-        status !== 'established' || termsIn(name, 'chronic condition').length,
-    );
-  const stated = codesOfKind('reason', visit).filter(
-    (coded) =>
-      isUnder(coded, codingRules().encounters) ||
-      (isOpen && isSymptom(coded)) ||
-      (FOLLOW_UP.test(coded.basis) && !problems.some(isAssessed)),
-  );
-  const needsSymptom =
-    stated.every(isStatus) &&
-    (problems[0]?.status === 'suspected' ||
-      (stated.length === 0 && !problems.some(isAssessed)));
-  return needsSymptom ? [...stated, ...firstSymptoms(visit)] : stated;
-}
-
-function isAssessed({ status }: Problem): boolean {
-  return status === 'established' || status === 'suspected';
-}
 
 function addressedCodes(problem: Problem, visit: Visit): Coded[] {
   if (problem.status === 'established') return establishedCodes(problem, visit);
@@ -76,17 +35,21 @@ function addressedCodes(problem: Problem, visit: Visit): Coded[] {
     : resolvedCodes(problem, visit);
 }
 
-/** A heading has the last word on its category, and so has a doubt about it. */
+/** A heading has the last word on its category, even one that doubts or closes it. */
 function unheadedCodes(visit: Visit, headed: Coded[]): Coded[] {
   const { problems } = visit.reading;
-  if (!problems.some(isAssessed)) return unassessedCodes(visit);
+  if (!problems.some(isAssessed)) {
+    return [...followedCodes(visit), ...unassessedCodes(visit)];
+  }
   const doubted = problems
-    .filter(({ status }) => status === 'suspected')
+    .filter(({ status }) => status === 'suspected' || status === 'resolved')
     .flatMap((problem) => nameCodes(problem, visit));
   const spokenFor = [...headed, ...doubted];
-  return takenUpCodes(visit).filter(
-    (coded) => !spokenFor.some((other) => isSameCondition(coded, other)),
-  );
+  return [followedCodes, takenUpCodes, agendaCodes]
+    .flatMap((find) => find(visit))
+    .filter(
+      (coded) => !spokenFor.some((other) => isSameCondition(coded, other)),
+    );
 }
 
 function isSameCondition(a: Coded, b: Coded): boolean {
@@ -112,9 +75,10 @@ function listedQuestion(
 }
 
 /** What was addressed or affected care, the main reason first. */
-export function suggestDiagnoses(visit: Visit): CodeSuggestion[] {
-  const { reading, table } = visit;
-  const { problems } = reading;
+export function suggestDiagnoses(asWritten: Visit): CodeSuggestion[] {
+  const { reading, utterances, table } = asWritten;
+  const problems = withSoftenedDiagnoses(reading.problems, utterances);
+  const visit = { ...asWritten, reading: { ...reading, problems } };
   const addressed = problems.flatMap((it) => addressedCodes(it, visit));
   const reasons = reasonCodes(visit);
   const isReasonFirst =

@@ -15,7 +15,8 @@ const UNSPOKEN = new RegExp(
   'gi',
 );
 
-const SIDE = /\b(?:right|left|bilateral)\b/gi;
+/** Right heart failure is a condition of its own, and not one side's. */
+const SIDE = /\b(?:right|left|bilateral)\b(?! heart| ventric| bundle)/gi;
 
 /** What must have been said for a title to hold. */
 export function spokenPart(title: string): string {

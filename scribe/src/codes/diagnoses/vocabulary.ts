@@ -28,7 +28,7 @@ const wordLists = ruleFile(
 
 /** Stemming would make "hepatitis" and "hepatic", "burning" and "burn", or CTS and CT, one. */
 const KEPT_WHOLE =
-  /itis$|^(?:burning|ringing|generali[sz]ed|severe|alcoholism|[^aeiouy]+)$/;
+  /itis$|^(?:burning|ringing|generali[sz]ed|severe|alcoholism|personality|[^aeiouy]+)$/;
 
 /** Titles repeat a few thousand words, and stemming is most of the work. */
 const stems = new Map<string, string>();
