@@ -79,3 +79,16 @@ describe('parseTranscript', () => {
     expect(parsed).toBeGreaterThan(0);
   });
 });
+
+test.each([
+  ['take two . five of amlodipine', 'take 2.5 of amlodipine'],
+  ['it was a hundred . four today', 'it was 100.4 today'],
+  ['the zero . zero five cream', 'the 0.05 cream'],
+  ['your level is 7 . 3 now', 'your level is 7.3 now'],
+  ['it was a seven . three days ago .', 'it was a 7 . 3 days ago .'],
+])(
+  'a stop between numbers is a point only in unpunctuated talk: %s',
+  (said, text) => {
+    expect(parseTranscript(`doctor: ${said}`)[0].text).toBe(text);
+  },
+);

@@ -40,6 +40,21 @@ const unquoted = (text: string): string =>
     cell.replaceAll('""', '"'),
   );
 
+/**
+ * Some recognisers write a spoken "point" as a stop ("two . five"). In a turn
+ * that has no punctuation of its own, a stop between numbers ends no sentence.
+ */
+function withPoints(turn: string): string {
+  const read = turn.replace(
+    /\b(\w+) \. (?=(\w+))/g,
+    (stop, whole: string, part: string) =>
+      /\d\.\d/.test(toDigits(`${whole} point ${part}`))
+        ? `${whole} point `
+        : stop,
+  );
+  return /[.,?!](?!\w)/.test(read) ? turn : read;
+}
+
 interface Tagged {
   name: string;
   role: Role | undefined;
@@ -118,7 +133,7 @@ export function parseTranscript(text: string): Utterance[] {
       ...turn,
       start: 0,
       end: 0,
-      text: toDigits(parts.join(' ').replace(/\s+/g, ' ').trim()),
+      text: toDigits(withPoints(parts.join(' ').replace(/\s+/g, ' ').trim())),
     }))
     .filter((utterance) => utterance.text);
   if (utterances.length) return utterances;
