@@ -131,6 +131,7 @@ export function prose(
     : undefined;
   let reports = 0;
   let pronouns = 0;
+  let wasNamed = Boolean(setting.introduced);
 
   const varied = (predicate: string) => {
     if (isReport(predicate)) {
@@ -152,12 +153,17 @@ export function prose(
       isOneThing(first.subject) && first.subject === before?.subject;
     const subject = repeats ? 'It' : first.subject;
     const worded = subject === PATIENT ? varied(predicate) : predicate;
+    // "They report" could be the patient and whoever came along.
+    const namesReporter =
+      pronoun === 'They' && worded.startsWith('reports ') && !wasNamed;
     const usesPronoun =
       subject === PATIENT &&
+      !namesReporter &&
       isClear(pronoun, before) &&
       pronouns < MOST_PRONOUNS_IN_A_ROW;
     const text = usesPronoun ? said(pronoun, worded) : `${subject} ${worded}`;
     pronouns = text.startsWith(`${pronoun} `) ? pronouns + 1 : 0;
+    wasNamed = text.startsWith(PATIENT);
     // A marked sentence may be removed, so the next does not lean on it.
     before = first.fact.doubt
       ? undefined
