@@ -1,5 +1,6 @@
 import { factKindSchema, placeFacts, SOAP_TEMPLATE } from '@chartwren/core';
 import { fileByProblem } from '@chartwren/scribe/note/assembly/filing';
+import { pronounOf } from '@chartwren/scribe/note/assembly/pronoun';
 import { mergeRepeats } from '@chartwren/scribe/note/assembly/repeats';
 import { sectionText } from '@chartwren/scribe/note/assembly/sectionText';
 
@@ -21,7 +22,7 @@ export function assembled(...lines: string[]) {
   });
   const facts = mergeRepeats(fileByProblem(checked));
   const sections = placeFacts(SOAP_TEMPLATE, facts).sections.map((placed) =>
-    sectionText(placed, facts),
+    sectionText(placed, facts, pronounOf(facts, [])),
   );
   const sentences = sections.flatMap((section) => section.sentences);
   return {

@@ -13,8 +13,8 @@ const DRAFT = noteFrom(`
   > 1 diagnosis [Gout]
   D We will start something for it.
   > 1 plan [Gout] Start colchicine.
-  D Your diabetes is stable.
-  > 1 diagnosis [Diabetes] Stable.
+  D Your diabetes is stable on the present dose.
+  > 1 diagnosis [Diabetes] Stable on the present dose.
 `);
 const PLAN = 'assessmentPlan';
 const sectionOf = (note, key = PLAN) =>
@@ -35,7 +35,10 @@ const origins = (note) =>
 
 describe('editing a section', () => {
   it('keeps the evidence and marks of the sentences that did not change', () => {
-    const note = retyped('This is stable.', 'Improving. See Dr. Lee.');
+    const note = retyped(
+      'This is stable on the present dose.',
+      'Improving. See Dr. Lee.',
+    );
 
     expect(origins(note)).toEqual([
       'generated: Gout',
@@ -124,11 +127,11 @@ describe('a marked sentence', () => {
     const note = change(DRAFT, { type: 'removeSentence', index });
 
     expect(sectionOf(note).body).toBe(
-      '1. Gout\n\n2. Diabetes\nThis is stable.',
+      '1. Gout\n\n2. Diabetes\nThis is stable on the present dose.',
     );
     expect(
       change(note, { type: 'removeSentence', index: 0 }).assessmentPlan,
-    ).toBe('1. Diabetes\nThis is stable.');
+    ).toBe('1. Diabetes\nThis is stable on the present dose.');
   });
 });
 

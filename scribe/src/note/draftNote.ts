@@ -14,7 +14,7 @@ import {
 import type { Finding } from '../findings/finding';
 import { problemPieces } from './assembly/byProblem';
 import { headingOf } from './assembly/heading';
-import { pronounOf } from './assembly/opening';
+import { pronounOf } from './assembly/pronoun';
 import { partition, toSectionText, type CheckedFact } from './assembly/pieces';
 import { sectionText } from './assembly/sectionText';
 import { gapNotices } from './gapNotices';
@@ -74,6 +74,7 @@ function offered(template: NoteTemplate, facts: CheckedFact[]): Omission[] {
 export function draftNote(source: DraftSource): Note {
   const { utterances, findings, template, notices = [] } = source;
   const { facts, heard } = gatherFacts(utterances, findings);
+  const pronoun = pronounOf(facts, utterances);
   const placement = placeFacts(template, facts);
   const leftOut = placement.unplaced.flatMap(({ fact, sectionKey }) =>
     omission(fact, sectionKey),
@@ -82,7 +83,7 @@ export function draftNote(source: DraftSource): Note {
     const { key, title, order } = placed.section;
     const { kept, cut } = shortened(placed);
     leftOut.push(...cut.flatMap((fact) => omission(fact, key)));
-    const text = sectionText({ ...placed, facts: kept }, facts);
+    const text = sectionText({ ...placed, facts: kept }, facts, pronoun);
     return {
       key,
       title,
@@ -97,7 +98,7 @@ export function draftNote(source: DraftSource): Note {
     ASSESSMENT_PLAN_KINDS.includes(kind),
   );
   const assessmentPlan =
-    toSectionText(problemPieces(decisions, decisions, pronounOf(facts))).body ||
+    toSectionText(problemPieces(decisions, decisions, pronoun)).body ||
     emptyBody(ASSESSMENT_PLAN_KINDS);
   return withLists({
     sections,

@@ -5,7 +5,6 @@ import { withArticle, withIndefinite } from './determiners';
 import { LINK, lowered, shapeOf } from './grammar';
 import { asWritten, partition, sentence, type CheckedFact } from './pieces';
 import { ofComplaint } from './storyOrder';
-import type { Pronoun } from './voice';
 
 /** A reason for the visit, with the findings that its wording takes in. */
 interface Telling {
@@ -13,8 +12,8 @@ interface Telling {
   facts: CheckedFact[];
 }
 
-const MALE = '(?:male|man|gentleman|boy)';
-const FEMALE = '(?:female|woman|lady|girl)';
+export const MALE = '(?:male|man|gentleman|boy)';
+export const FEMALE = '(?:female|woman|lady|girl)';
 const WHO = new RegExp(
   String.raw`^(?:\d+-(?:year|month|week|day)-old(?: (?:right|left)-hand(?:ed|[- ]dominant))?(?: (?:${MALE}|${FEMALE}))?|${MALE}|${FEMALE})\.$`,
   'i',
@@ -32,14 +31,6 @@ const RETOLD_WITHIN = 20;
 /** The fact that gives only age and sex. */
 export function isWho({ kind, text, doubt }: CheckedFact): boolean {
   return kind === 'story' && !doubt && WHO.test(text);
-}
-
-export function pronounOf(facts: CheckedFact[]): Pronoun {
-  const who = facts.filter(isWho).map(({ text }) => text);
-  const says = (sex: string) =>
-    new RegExp(`\\b${sex}\\b`, 'i').test(who.join());
-  if (says(MALE) === says(FEMALE)) return 'They';
-  return says(MALE) ? 'He' : 'She';
 }
 
 /** A reason that can follow "presents with" or "presents for". */

@@ -25,7 +25,6 @@ import {
   isPlainReason,
   isWho,
   openingSentence,
-  pronounOf,
   withItsTelling,
 } from './opening';
 import {
@@ -39,6 +38,7 @@ import {
   type Pieces,
 } from './pieces';
 import { storyPieces } from './story';
+import type { Pronoun } from './voice';
 
 const BACKGROUND: FactKind[] = ['history', 'medication', 'allergy', 'family'];
 
@@ -71,8 +71,8 @@ function introduce(facts: CheckedFact[], tellsStory: boolean) {
 function inParts(
   { section, reading, facts }: PlacedSection<CheckedFact>,
   all: CheckedFact[],
+  pronoun: Pronoun,
 ): Pieces {
-  const pronoun = pronounOf(all);
   const kinds = [...sectionKinds(section), ...facts.map(({ kind }) => kind)];
   const parts = new Set(
     kinds.map((kind) => (kind === 'reason' ? 'story' : kind)),
@@ -129,11 +129,13 @@ function inParts(
 function layOut(
   placed: PlacedSection<CheckedFact>,
   all: CheckedFact[],
+  pronoun: Pronoun,
 ): Pieces {
   const { layout } = placed.reading;
-  if (layout !== 'list' && layout !== 'brief') return inParts(placed, all);
+  if (layout !== 'list' && layout !== 'brief')
+    return inParts(placed, all, pronoun);
   const [decisions, told] = partition(placed.facts, isDecision);
-  const decided = problemSentences(decisions, pronounOf(all));
+  const decided = problemSentences(decisions, pronoun);
   if (layout === 'list') {
     const items = [...told.map(asWritten), ...decided];
     return joined(
@@ -150,6 +152,7 @@ function layOut(
 export function sectionText(
   placed: PlacedSection<CheckedFact>,
   all: CheckedFact[],
+  pronoun: Pronoun,
 ): SectionText {
   if (placed.reading.layout === 'fixed') {
     const { body, sentences } = withBody([], placed.reading.fixedText);
@@ -158,6 +161,6 @@ export function sectionText(
       sentences: sentences.map((fixed) => ({ ...fixed, origin: 'template' })),
     };
   }
-  const { body, sentences } = toSectionText(layOut(placed, all));
+  const { body, sentences } = toSectionText(layOut(placed, all, pronoun));
   return { body: body || emptyBody(sectionKinds(placed.section)), sentences };
 }
