@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { description, version } from '../../../package.json';
 import { codesCommand } from './codes';
+import { describeFailure } from './failure';
 import { noteCommand, transcribeCommand } from './files/commands';
 import { operatorCommands } from './operator/commands';
 import { serveCommand } from './serve';
@@ -29,6 +30,6 @@ for (const command of COMMANDS) program.addCommand(command);
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(describeFailure(error));
   process.exitCode = 1;
 }

@@ -64,7 +64,7 @@ function advice({ services: { settings, isNew } }: RunningServer): string[] {
     lines.push(
       `\nPatient data is kept, encrypted, in ${settings.dataFolder}`,
       `The master key is ${settings.keyFile}`,
-      'Copy it with "chartwren keys export", and keep that apart from the backups.',
+      'Copy it with "chartwren keys export FILE", and keep that apart from the backups.',
       'Without it nothing can be read, and nobody can make it again.\n',
     );
   }

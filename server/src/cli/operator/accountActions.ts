@@ -38,16 +38,25 @@ export async function listUsers({ json }: { json?: boolean }): Promise<void> {
   const accounts = await onData(listAccounts);
   if (json) return console.log(JSON.stringify(accounts));
   if (accounts.length === 0) return console.log('There are no accounts yet.');
-  const rows = accounts.map((account) => [
-    account.email,
-    {
-      status: account.disabledAt ? 'disabled' : 'active',
-      'two-step': account.secondFactor ? 'on' : 'off',
-      visits: account.visits,
-      'last seen': account.lastSeenAt,
-    },
+  printColumns([
+    ['E-mail', 'Status', 'Two-step', 'Visits', 'Last seen'],
+    ...accounts.map((account) => [
+      account.email,
+      account.disabledAt ? 'disabled' : 'active',
+      account.secondFactor ? 'on' : 'off',
+      String(account.visits),
+      account.lastSeenAt ?? '-',
+    ]),
   ]);
-  console.table(Object.fromEntries(rows));
+}
+
+function printColumns(rows: string[][]): void {
+  const width = (column: number) =>
+    Math.max(...rows.map((row) => row[column]?.length ?? 0));
+  for (const row of rows) {
+    const cells = row.map((cell, column) => cell.padEnd(width(column)));
+    console.log(cells.join('  ').trimEnd());
+  }
 }
 
 export async function disableUser(email: string): Promise<void> {

@@ -24,7 +24,7 @@ test('a disabled account is out at once, and keeps its records for when it is en
   await expect(user.call('getAccount')).rejects.toThrow('unauthorized');
   await expect(user.onAnotherDevice()).rejects.toThrow('bad_credentials');
   expect((await run('users list')).stdout).toMatch(
-    /ada@clinic.example.*disabled.*off.* 1 /,
+    /^ada@clinic.example +disabled +off +1 /m,
   );
 
   await run(`users enable ${EMAIL}`);
@@ -89,7 +89,7 @@ test('verify and export both fail on an altered audit log', async () => {
   }
 });
 
-test('models fetch says what to carry over when the hub has nothing', async () => {
+test('models fetch names both models to carry over when the hub has nothing', async () => {
   const hub = await listen((_request, response) =>
     response.writeHead(404).end(),
   );
@@ -100,4 +100,5 @@ test('models fetch says what to carry over when the hub has nothing', async () =
   expect(status).toBe(1);
   expect(stderr).toContain(`put them in ${folder}`);
   expect(stderr).toContain(`${hub}/nvidia/`);
+  expect(stderr).toContain(`${hub}/google/`);
 });
