@@ -30,6 +30,7 @@ import {
 } from '../../../test/support/server';
 import { exportKey } from '../keys/exportKey';
 import { SEAL_BYTES } from '../storage/cipher';
+import { readInstallation } from '../storage/installation';
 import { createKeyFile } from '../storage/masterKey';
 import { withStorage } from '../storage/storage';
 import { FRAME_BYTES, readBackup } from './backupFile';
@@ -67,6 +68,16 @@ async function moveHouse(old, backup, { email, password, deviceId }) {
     user: new TestUser(server.url, signedIn, password, deviceId),
   };
 }
+
+test('restored data counts the backup that it came from as its last', async () => {
+  const old = await startServer();
+  const clinician = await old.signUp();
+  const backup = await backUp(old);
+  const { server } = await moveHouse(old, backup, clinician);
+  const { storage } = server.services;
+  const { takenAt } = await readBackup(storage.master, backup);
+  expect(readInstallation(storage).backedUpAt).toBe(takenAt);
+});
 
 test('a backup taken under load restores whole on a fresh install', async () => {
   const old = await startServer();

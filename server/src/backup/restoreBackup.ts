@@ -52,7 +52,9 @@ export async function restoreBackup(
       );
     }
     await unpack(keyFile, file, restored);
-    await withStorage({ dataFolder: scratch, keyFile }, markRestored);
+    await withStorage({ dataFolder: scratch, keyFile }, (storage) =>
+      markRestored(storage, header),
+    );
     keptIn = setAside(dataFolder);
     renameDurably(restored, join(dataFolder, DATABASE_FILE));
   }).finally(unlock);
@@ -70,9 +72,13 @@ async function unpack(keyFile: string, file: string, to: string) {
   }
 }
 
-function markRestored(storage: Storage): void {
+function markRestored(storage: Storage, { takenAt }: Header): void {
   for (const table of VOID_AFTER_RESTORE)
     storage.db.run(`DELETE FROM ${table}`);
+  // A backup is recorded once it is written, so it does not know of itself.
+  storage.db.run('UPDATE installation SET backed_up_at = @takenAt', {
+    takenAt,
+  });
   auditOperator(storage, 'restore');
 }
 
