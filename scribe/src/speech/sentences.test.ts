@@ -20,3 +20,12 @@ test.each([
   const texts = toSentences(halting(said), 0).map(({ text }) => text);
   expect(texts).toEqual(sentences);
 });
+
+test('a barely heard word is listed as unsure, unless it is a hesitation', () => {
+  const words = halting('Um, uh-huh, uh 5 mm. Hm.').map((word) => ({
+    ...word,
+    confidence: 0.1,
+  }));
+  const unsure = toSentences(words, 0).flatMap((sentence) => sentence.unsure);
+  expect(unsure).toEqual(['uh-huh', '5', 'mm']);
+});

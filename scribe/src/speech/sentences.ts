@@ -13,6 +13,8 @@ const WITHIN_NUMBER = new RegExp(
 /** Past this many frames, a sentence says no more about its voice. */
 const MAX_WEIGHT = 40;
 const UNSURE = 0.5;
+/** Not worth a reader's check. "Mm" may be a unit, and "uh-huh" is an answer. */
+const HESITATION = /^(?:u+[hm]+|erm|hm+)$/i;
 
 export interface Sentence extends Voiced {
   text: string;
@@ -38,7 +40,8 @@ function toSentence(words: HeardWord[], windowStart: number): Sentence {
     ...timesOf({ from: words[0]!.from, to: words.at(-1)!.to }, windowStart),
     unsure: words
       .filter(({ confidence }) => confidence < UNSURE)
-      .map(({ text }) => text.replace(/[,.?!]+$/, '')),
+      .map(({ text }) => text.replace(/[,.?!]+$/, ''))
+      .filter((word) => !HESITATION.test(word)),
     voice: mean(frames.map(({ state }) => state)),
     weight: Math.min(frames.length, MAX_WEIGHT),
   };
