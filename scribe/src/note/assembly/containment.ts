@@ -3,12 +3,13 @@ import { findTerms, ideasOf, shareWithin } from '../../checks/terms';
 import { findDrugs } from '../../drugs/lexicon';
 import { lazy, readTable } from '../../tables';
 import { stemsOf } from '../../text/words';
+import { ownerOf, pairsOtherwise } from './pairings';
 import type { CheckedFact } from './pieces';
+import { isTurn, stanceOf } from './stanceWords';
 
-/** Words that `ideasOf` passes over, though they change what is stated. */
-const STANCE =
-  /\b(?:no|not|never|without|denies|declined|if|consider|avoid|unlikely|twice|once|daily|before|after|next|former|possible|as needed|unsure)\b/gi;
-const TURNS = /^(?:no|declined|if|consider|avoid|unlikely)$/;
+/** Beside terms and drugs, what a paraphrase may not lose. */
+const EXACT =
+  /[\d.]+|\b(?:left|right|bilateral|stop|hold|increase|decrease|refill|urgent\w*|mg|mcg|units|topical|morning|bedtime|(?:minute|hour|day|night|week|month|year)(?:s|ly)?)\b/gi;
 /** What is added after one of these takes nothing from what came before it. */
 const ADDITION =
   /(?:;|,? (?:with no|without|and no|(?:or )?sooner)|, (?:no|which)) .*/;
@@ -38,6 +39,7 @@ const DESCRIPTIVE: FactKind[] = [
   'story',
   'negative',
   'history',
+  'family',
   'social',
   'exam',
   'result',
@@ -64,8 +66,9 @@ export interface Meaning {
   ideas: Set<string>;
   /** Its ideas and their wider names: a CBC is blood work. */
   implied: Set<string>;
-  /** The ideas that no paraphrase may lose: terms, drugs, numbers and sides. */
+  /** The ideas that no paraphrase may lose: terms, drugs, numbers, sides, units and times. */
   essentials: Set<string>;
+  owner: string;
   stance: Set<string>;
   /** The stems that a description may not lose. */
   nuances: string[];
@@ -100,7 +103,7 @@ function inPlainWords({ kind, text }: CheckedFact): string {
       : text
   )
     .replace(/\b(?:a (?:little|bit)(?: bit)?|slightly|mildly)\b/gi, 'mild')
-    .replace(/\b(?:every|each) day\b/g, 'daily')
+    .replace(/\b(?:(?:every|each) day|(?<=twice |times )a day)\b/g, 'daily')
     .replace(
       /(?<=^Tenderness) (?:with|to|on) (?:touch|palpation|exam\w*)\.$/,
       '',
@@ -109,20 +112,16 @@ function inPlainWords({ kind, text }: CheckedFact): string {
 
 export function meaningOf(fact: CheckedFact): Meaning {
   const text = inPlainWords(fact);
-  const stance = (text.toLowerCase().match(STANCE) ?? []).map((word) =>
-    word.replace(/^(?:not|never|without|denies)$/, 'no'),
-  );
+  const stance = stanceOf(text);
   const terms = findTerms(text).map(({ term }) => term.name);
   const drugs = findDrugs(text);
-  const exact = text.match(
-    /[\d.]+|\b(?:left|right|bilateral|stop|hold|increase|decrease|refill|urgent\w*)\b/gi,
-  );
+  const exact = text.match(EXACT);
   const verb = Object.entries(VERBS).find(([, words]) => words.test(text))?.[0];
   const ideas = ideasOf(text);
   const [object = ''] = text.split(OBJECT_END);
   // To stop ibuprofen is not to stop NSAIDs, so only what is done has wider names.
   const isDone =
-    isDecided(verb) || (fact.kind === 'history' && !stance.includes('no'));
+    isDecided(verb) || (fact.kind === 'history' && !stance.has('no'));
   // "Symptoms began a few days ago" has few ideas, and is its wording.
   const isItsWording =
     fact.kind === 'story' && (ideas.size < 2 || terms.length === 0);
@@ -137,7 +136,8 @@ export function meaningOf(fact: CheckedFact): Meaning {
         [...drugs.map(({ spoken }) => spoken), ...(exact ?? [])].join(' '),
       ),
     ]),
-    stance: new Set(stance),
+    owner: ownerOf(text),
+    stance,
     nuances: stemsOf(nuances).filter((stem) => !GLUE.has(stem)),
     stems: new Set(stemsOf(text)),
     verb,
@@ -176,7 +176,7 @@ function settles(decision: Meaning, option: Meaning): boolean {
     isDecided(decision.verb) &&
     /^(?:Discussed|Consider) /.test(option.fact.text) &&
     [...option.stance].every((word) => word === 'consider') &&
-    ![...decision.stance].some((word) => TURNS.test(word)) &&
+    ![...decision.stance].some(isTurn) &&
     Math.max(...option.fact.evidence) <= Math.max(...decision.fact.evidence)
   );
 }
@@ -198,7 +198,12 @@ export function saysAllOf(fuller: Meaning, part: Meaning): boolean {
   // One test or referral is one action, whatever reasons are given for it.
   const isSameOrder =
     part.verb === 'arrange' && shareWithin(part.object, fuller.ideas) === 1;
-  if ((shared < NEARLY_ALL && !isSameOrder) || onlyMentions(fuller, part))
+  if (
+    (shared < NEARLY_ALL && !isSameOrder) ||
+    fuller.owner !== part.owner ||
+    onlyMentions(fuller, part) ||
+    pairsOtherwise(fuller.fact.text, part.fact.text)
+  )
     return false;
   if (
     shared === 1 &&
@@ -210,9 +215,7 @@ export function saysAllOf(fuller: Meaning, part: Meaning): boolean {
   if (fuller.opening === wordingOf(part.fact.text)) return true;
   const sameStance =
     [...part.stance].every((word) => fuller.stance.has(word)) &&
-    [...fuller.stance].every(
-      (word) => !TURNS.test(word) || part.stance.has(word),
-    );
+    [...fuller.stance].every((word) => !isTurn(word) || part.stance.has(word));
   const sameVerb =
     fuller.verb === part.verb || (!part.verb && fuller.verb !== 'discuss');
   const losesToday =

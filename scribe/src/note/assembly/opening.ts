@@ -3,6 +3,7 @@ import { ideasOf, shareWithin, termsIn } from '../../checks/terms';
 import { capitalised, listed, stemsOf, withoutStop } from '../../text/words';
 import { withArticle, withIndefinite } from './determiners';
 import { LINK, lowered, shapeOf } from './grammar';
+import { ownerOf } from './pairings';
 import { asWritten, partition, sentence, type CheckedFact } from './pieces';
 import { ofComplaint } from './storyOrder';
 
@@ -81,6 +82,7 @@ export function withItsTelling(
         /^(?:Left|Right)(?: \w+){2}\.$/.test(text)) &&
       !doubt &&
       !text.includes(';') &&
+      !ownerOf(text) &&
       text.length > reason.text.length &&
       shapeOf(text) === 'noun' &&
       shareWithin(ideasOf(reason.text), ideasOf(text)) === 1,
@@ -130,7 +132,10 @@ function presenting(reasons: Telling[]): string {
     .filter(isErrand)
     .filter(
       (text, at) =>
-        at === 0 || !/^(?:\w+ )?(?:exam|physical|visit|follow-up)$/.test(text),
+        at === 0 ||
+        !/^(?:(?:annual|yearly|routine|physical|wellness|follow-up) )?(?:exam|physical|visit|follow-up)$/.test(
+          text,
+        ),
     );
   return [
     complaints.length > 0 ? `with ${phrased(complaints)}` : '',

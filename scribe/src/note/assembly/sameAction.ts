@@ -2,6 +2,7 @@ import { sidesOf } from '../../checks/sides';
 import { shareWithin, termsIn } from '../../checks/terms';
 import { findDrugs } from '../../drugs/lexicon';
 import { stemsOf, withoutStop } from '../../text/words';
+import { pairsOtherwise } from './pairings';
 import { groupedBy, type CheckedFact } from './pieces';
 
 /** One sentence of a plan. */
@@ -16,9 +17,10 @@ const DETAIL =
 /** Two tellings that each hold one of these may be two actions. */
 const SAID_ONCE = [
   /\bfor (?:about )?(?:\d|a )/,
-  /daily|needed|night|bedtime|every/,
+  /daily|needed|morning|evening|night|bedtime|every|twice|times/,
   /\d (?:mg|mcg|g|mL|units?)\b/,
 ];
+const SCHEDULE = /(?:(?:twice|\w+ times) )?(?:daily|a day)/;
 const LATER_ORDER =
   /^(?:Order|Schedule) .*\b(?:repeat|another|again|next|in \d)/;
 
@@ -47,6 +49,7 @@ function cut({ text }: CheckedFact) {
   const sites = termsIn(text, 'site').map(({ term }) => term.name);
   return {
     head,
+    schedule: SCHEDULE.exec(head)?.[0],
     detail: whole.slice(head.length),
     words: new Set(stemsOf(head.replace(/^\w+|\b(?:an?|the|about)\b/g, ''))),
     places: new Set([...sites, ...sidesOf(text)]),
@@ -62,6 +65,8 @@ function asOne(first: CheckedFact, second: CheckedFact): string | undefined {
   if (
     shareWithin(other.words, fuller.words) < 1 ||
     isElsewhere ||
+    pairsOtherwise(fuller.head, other.head) ||
+    (other.schedule && other.schedule !== fuller.schedule) ||
     LATER_ORDER.test(first.text) !== LATER_ORDER.test(second.text) ||
     SAID_ONCE.some(
       (it) => it.test(other.detail) && it.test(fuller.head + fuller.detail),
