@@ -1,7 +1,8 @@
 import type { Sentence } from '@chartwren/core';
+import { findDrugs } from '../../drugs/lexicon';
 import { withoutStop } from '../../text/words';
 import { withArticle, withArticleAfter, withPossessives } from './determiners';
-import { LINK, lowered } from './grammar';
+import { hasVerb, LINK, lowered } from './grammar';
 import { groupedBy, sentence } from './pieces';
 import type { Action } from './sameAction';
 import { inEvenParts, series } from './series';
@@ -18,19 +19,24 @@ const TELLING =
   /^(?:Advised(?= to )|Recommended|Avoid|Discussed(?! that| possible)) /;
 const WARNING =
   /^(?:Call(?: 911| back| the office)?|Return|Seek \w+ care) (?=(?:if|for) [^;]*$)/;
-/** "Limiting salt and walking" would limit both. */
+/** "Limiting salt and walking" would limit both, and "for 2 weeks" time both. */
 const REACHES_ON =
-  /[,;:]|\b(?:if|until|unless|but|no|not|less|fewer|reduced|instead|rather|without|away|off|caution|avoidance|(?:avoid|stopp|limit|reduc|decreas|lower|cutt|quitt|restrict|minimiz)ing)\b/;
+  /[,;:]|\b(?:if|until|unless|but|no|not|less|fewer|reduced|instead|rather|without|away|off|caution|avoidance|for (?:\d+|a)|(?:avoid|stopp|limit|reduc|decreas|lower|cutt|quitt|restrict|minimiz|discontinu|hold|paus|skipp|eliminat|wean|taper|delay)ing)\b/;
 const NOT_A_THING =
-  /^(?:to|that|not|against|on|of|about|if|when|okay|how|what|(?:the )?(?:patient|mother|father|parents?|family)) |^(?:\S+ ){0,3}(?:is|are|may|can|will|should|could)\b| and (?:call|return)\b/;
+  /^(?:to|that|not|never|against|on|of|about|regarding|if|when|okay|how|what|(?:the )?(?:patient|mother|father|parents?|family)) |^(?:\S+ ){0,2}(?:risks?|side effects?)\b|^(?!\w+ing ).* and (?:call|return)\b/;
+const NOT_A_VERB = /\b(?:exercises|walks|naps|snacks)$/;
 const NEEDS_THE =
   /(?<=^Discussed )(?=(?:most \w+|(?:higher |increased )?(?:risks?|possibility|importance|use|need|options?|goal|benefits?) (?:of|for|to|and benefits))\b)/;
 
-/** One is advised to do a thing; the thing itself is recommended. */
+/** One is advised to do a thing, or that it is so; the thing itself is recommended. */
 function inOneVoice(text: string, pronoun: Pronoun): string {
   if (!text.startsWith('Advised ')) return text.replace(NEEDS_THE, 'the ');
   const advice = withPossessives(text.slice('Advised '.length), pronoun);
-  const isThing = /^\w+ing /.test(advice) || !NOT_A_THING.test(advice);
+  const isThing =
+    !NOT_A_THING.test(advice) &&
+    !hasVerb(
+      advice.slice(0, advice.search(FIRST_LINK)).replace(NOT_A_VERB, ''),
+    );
   return `${isThing ? 'Recommended' : 'Advised'} ${advice}`;
 }
 
@@ -60,8 +66,14 @@ function inSafeOrder(items: string[]): string[] {
       : item.split(' ').length;
   // In "wearing a brace and crutches", both would be worn.
   const takesObject = (item: string) => Number(/^\w+ing /.test(item));
+  // In "topical diclofenac and metoprolol", both would be topical.
+  const isQualified = (item: string) =>
+    Number(findDrugs(item).some(({ start }) => start > 0));
   return items.toSorted(
-    (a, b) => takesObject(a) - takesObject(b) || rank(a) - rank(b),
+    (a, b) =>
+      takesObject(a) - takesObject(b) ||
+      rank(a) - rank(b) ||
+      isQualified(a) - isQualified(b),
   );
 }
 

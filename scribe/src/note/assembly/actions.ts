@@ -40,7 +40,7 @@ const OTHER_STEP = 5;
 const LONGEST_LINE = 320;
 /** Only an "if" about the illness's course can stand apart from the action before. */
 const LEANS_BACK =
-  /^(?:Then|Otherwise|If(?![^,]*(?:persist|improv|wors|better|recur|resolv|still|not work)))\b|^(?:\S+ ){1,3}(?:it(?! easy)|them|this(?! week| month| year| time)|these)\b|\b(?:instead(?! of)|afterwards?|the (?:medication|dose|test|results?|procedure|injection))\b/;
+  /^(?:Then|Otherwise|If(?![^,]*(?:persist|improv|wors|better|recur|resolv|still|not work)))\b|^(?:If [^,]+, )?(?:\S+ ){1,3}(?:it(?! easy)|them|this(?! week| month| year| time)|these)\b|\b(?:instead(?! of)|afterwards?|the (?:medication|dose|test|results?|procedure|injection))\b/;
 /** The risks that were discussed are those of the drug, operation or refusal before. */
 const RISKS = /^(?:Discussed|Advised) (?:\w+ ){0,3}(?:side effects?|risks?)\b/;
 const HAS_RISKS = /^(?:Start|Increase|Schedule|Consider|Declined)\b/;

@@ -81,6 +81,25 @@ describe('the history', () => {
     },
   );
 
+  it('does not say "they" after a sentence that brings in other people', () => {
+    expect(
+      textsOf('story', ['Has children who have strep.', 'Feels tired.'])[1],
+    ).toBe('The patient feels tired.');
+  });
+
+  it("does not open with a relative's complaint, or leave out a second errand", () => {
+    expect(assembled('reason Cough.', 'story Son with cough.').texts).toContain(
+      'The patient presents with a cough.',
+    );
+    expect(
+      assembled(
+        'reason Annual exam.',
+        'reason Gout follow-up.',
+        'story Feels well.',
+      ).texts,
+    ).toContain('The patient presents for an annual exam and gout follow-up.');
+  });
+
   it('names the patient again after a sentence about someone else', () => {
     expect(ofHer('story', ['Sister has shingles.', 'Feels tired.'])[1]).toBe(
       'The patient feels tired.',
@@ -253,6 +272,44 @@ describe('repeats', () => {
   ])('keeps both "%s" and "%s"', (...lines) => {
     expect(assembled(...lines).sentences).toHaveLength(2);
   });
+
+  it.each([
+    ['family', 'Mother: melanoma.', 'Maternal aunt: melanoma.'],
+    ['family', 'Father: fatal stroke at 50.', 'Brother: fatal stroke at 50.'],
+    ['story', 'Cough and fever.', 'Son has cough and fever.'],
+    ['story', 'Left knee pain.', 'Right knee pain and left hip pain.'],
+    ['story', 'Worse with rest.', 'Better with rest and worse with walking.'],
+    ['social', 'Smokes cigarettes.', 'Quit smoking cigarettes.'],
+    ['story', 'Able to bear weight.', 'Unable to bear weight.'],
+    ['medication', 'Takes ibuprofen.', 'Cannot take ibuprofen.'],
+    ['plan', 'Advised ice.', 'Advised against ice.'],
+    [
+      'plan',
+      'Order CT of the head.',
+      'Order CT of the chest and MRI of the head.',
+    ],
+    ['result', 'Sodium 130.', 'Sodium 140, glucose 130.'],
+    ['history', 'Colonoscopy.', 'Due for colonoscopy.'],
+    ['history', 'Stroke.', 'Possible stroke.'],
+    ['exam', 'Tender above the knee.', 'Tender below the knee.'],
+    [
+      'medication',
+      'Takes Lantus 10 units in the morning.',
+      'Takes Lantus 10 units in the evening.',
+    ],
+    [
+      'plan',
+      'Start prednisone 40 mg for 5 days.',
+      'Start prednisone 40 mg for 5 weeks.',
+    ],
+    ['plan', 'Start Zestril 10 mg.', 'Start Zestril 20 mg and Norvasc 10 mg.'],
+  ])('takes the %s "%s" for no repeat of "%s"', (kind, ...findings) => {
+    for (const told of [findings, findings.toReversed()]) {
+      const { sentences } = assembled(...told.map((it) => `${kind} ${it}`));
+
+      expect(sentences.flatMap(({ facts }) => facts)).toHaveLength(2);
+    }
+  });
 });
 
 describe('chart wording', () => {
@@ -264,6 +321,13 @@ describe('chart wording', () => {
       'A little red bump on the shin.',
     ],
     ['exam', 'Vital signs look good.', 'Vital signs are reassuring.'],
+    ['exam', 'Tremor is fine and rapid.', 'Tremor is fine and rapid.'],
+    [
+      'exam',
+      'Blood pressure is high normal.',
+      'Blood pressure is high normal.',
+    ],
+    ['medication', 'Takes MOM for constipation.', 'MOM for constipation.'],
     ['result', 'Vitamin b12 is low.', 'Vitamin B12 is low.'],
     [
       'history',
@@ -305,6 +369,16 @@ describe('the exam and results', () => {
       'result',
       ['CT last year showed a cyst.', 'CT shows a stone.'],
       'CT last year showed a cyst. CT shows a stone.',
+    ],
+    [
+      'result',
+      ['CT shows resolved pneumonia.', 'CT shows effusion.'],
+      'CT shows resolved pneumonia. CT shows effusion.',
+    ],
+    [
+      'exam',
+      ['Decreased sensation over the foot.', 'Swelling over the foot.'],
+      'Decreased sensation over the foot. Swelling over the foot.',
     ],
     ['result', ['TSH 9.2.', 'TSH elevated.'], 'TSH is elevated at 9.2.'],
     [

@@ -13,10 +13,9 @@ const SHARED_OPENING = new RegExp(
 );
 const SHARED_ENDING =
   /^(?!.*\b(?:no|not|without)\b)([^;]+?) (?:(?:is|are) (normal|negative|intact|satisfactory|elevated)|((?:over|of|at) the [a-z ]+))\.$/i;
-const LENT = new RegExp(
-  String.raw`\b(?:${LINK}|left|right|bilateral|mild|slight|moderate|severe|small|large|repeat|rapid)\b`,
-  'i',
-);
+/** Said of a study's first finding, these would seem to be said of its next. */
+const REACHES_ON =
+  /\b(?:no|not|without|possibl[ey]|probabl[ey]|likely|suspected|questionable|old|healed|resolv\w+|stable|unchanged)\b/;
 const STATEMENT = /^([^,;]+?) (is|are|was|were|shows?|showed) (.+)\.$/;
 
 /** "Pulses are normal" and "Gait is normal", or two findings at one spot. */
@@ -27,8 +26,8 @@ function withEndingShared(first: string, next: string): string | undefined {
     return undefined;
   if (hasVerb(`${things} ${thing}`)) return undefined;
   const all = [...things.split(/, | and /), ...lowered(thing).split(' and ')];
-  // A first item's "mild" or "left" would be said of the others too.
-  if (all.slice(0, -1).some((it) => LENT.test(it))) return undefined;
+  // A first item's "possible" or "urine" would be said of the others too.
+  if (all.slice(0, -1).some((it) => it.includes(' '))) return undefined;
   return `${listed(all)} ${verdict ? `are ${verdict}` : spot}.`;
 }
 
@@ -55,8 +54,7 @@ function withSubjectShared(first: string, next: string): string | undefined {
     !/,|\b(?:no|not|without)\b/.test(more)
   )
     return `${subject} ${verb} ${more} and ${found}.`;
-  if (/\b(?:no|not|without|possible)\b/.test(found) && !more.startsWith('no '))
-    return undefined;
+  if (REACHES_ON.test(found) && !more.startsWith('no ')) return undefined;
   if (!/,| and /.test(found)) return `${withoutStop(first)} and ${more}.`;
   return isStudy && !found.includes(',')
     ? `${withoutStop(first)}, and ${more}.`

@@ -25,6 +25,13 @@ describe('the assessment and plan', () => {
     ).toEqual(['1. Likely left ACL tear', 'This is based on laxity.']);
   });
 
+  it('keeps a hedge that the heading lacks', () => {
+    const reasons =
+      'Likely pneumonia given fever, crackles at the right base and a week of productive cough.';
+
+    expect(planOf(`diagnosis [Pneumonia] ${reasons}`)).toContain(reasons);
+  });
+
   it('keeps a condition with its drug, unless it is about the course of the illness', () => {
     expect(
       linesOf(
@@ -122,6 +129,36 @@ describe('the assessment and plan', () => {
     expect(linesOf('Advised limiting salt.', 'Advised walking daily.')).toEqual(
       ['• I recommended limiting salt. I also recommended walking daily.'],
     );
+  });
+
+  it.each([
+    ['Advised smoking worsens asthma.'],
+    ['Advised driving is unsafe.'],
+    ['Advised risk of bleeding.'],
+    ['Avoid alcohol.', 'Avoid driving for 2 weeks.'],
+    ['Start sertraline 50 mg in the morning.', 'Start sertraline at bedtime.'],
+    ['Start metformin 500 mg daily.', 'Start metformin 500 mg twice daily.'],
+    ['Start amoxicillin.', 'If rash gets worse, stop it.', 'Start loratadine.'],
+  ])('leaves "%s" and what follows it as they were said', (...plan) => {
+    expect(textsOf('plan', plan)).toEqual(plan);
+  });
+
+  it('lends no action the side, route or verb of another', () => {
+    expect(
+      linesOf(
+        'Order X-ray of the left knee.',
+        'Order X-ray of the right knee and left ankle.',
+      ).join(),
+    ).toContain('left knee');
+    expect(
+      linesOf('Continue topical diclofenac.', 'Continue metoprolol succinate.'),
+    ).toEqual(['• Continue metoprolol succinate and topical diclofenac.']);
+    expect(
+      textsOf('plan', [
+        'Advised skipping breakfast.',
+        'Advised drinking water.',
+      ]),
+    ).toHaveLength(2);
   });
 
   it('joins an order to its purpose, but not to that of another site', () => {

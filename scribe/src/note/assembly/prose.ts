@@ -25,7 +25,7 @@ const ADDS_ON =
   /^(?:tried|took|feels|noticed|takes|uses|has(?! n| been| had)) /;
 /** A denial or an aside would seem to reach whatever is joined on after it. */
 const REACHES_ON =
-  /,|\b(?:no|not|cannot|never|without|denies|which|that|when|if|whether|thinks|thought|unsure|may|might|used to)\b/;
+  /,|\b(?:no|not|cannot|never|without|denies|who|which|that|when|if|whether|thinks|thought|unsure|may|might|used to)\b/;
 /** A word that would seem to be said of a whole list of symptoms. */
 const QUALIFIER = new RegExp(
   String.raw`[;("\d]|\b(?!and\b)(?:${LINK}|no|not|mild|slight|little|lot|some|severe|left|right|possible|occasional|intermittent|constant|chronic|new|\w+ly)\b`,
@@ -114,7 +114,9 @@ function together(predicates: string[]): string {
 function isClear(pronoun: Pronoun, before?: Clause): boolean {
   if (!before) return pronoun !== 'They';
   const { subject, predicate } = before;
-  if (subject === PATIENT) return true;
+  // "Lives with a partner. They smoke" could be said of either, or of both.
+  if (subject === PATIENT)
+    return !(pronoun === 'They' ? SOMEONE_ELSE : /\bwho\b/).test(predicate);
   if (SOMEONE_ELSE.test(subject || predicate)) return false;
   return pronoun !== 'They' || /^(?!.* and ).*(?:[^s]|ss)$/.test(subject);
 }

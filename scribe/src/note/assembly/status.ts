@@ -53,7 +53,9 @@ export function statusOf(fact: CheckedFact): string | undefined {
   const hedge = HEDGED.exec(name)?.[0].toLowerCase() ?? '';
   if (!name || hasVerb(name) || !onlyNames({ ...fact, text: name }))
     return undefined;
-  if (link === 'given' || link === 'based on') return `based on ${rest}`;
+  // Only the heading of a suspected problem keeps the hedge.
+  if (link === 'given' || link === 'based on')
+    return hedge && fact.kind !== 'suspected' ? undefined : `based on ${rest}`;
   if (link === 'is')
     return name.toLowerCase() === fact.problem.toLowerCase() ? rest : undefined;
   if (/^(?:maybe|\w+ly) /.test(link))

@@ -1,7 +1,7 @@
 import type { FactKind } from '@chartwren/core';
 import { items, lazy, readTable } from '../../tables';
 import { capitalised } from '../../text/words';
-import { LINK } from './grammar';
+import { LINK, lowered } from './grammar';
 
 const PHRASE_END = String.raw`(?=$|[.,;)]| (?:${LINK}|than)\b)`;
 
@@ -16,7 +16,7 @@ const spellings = lazy(
 
 const wordings = lazy(() =>
   readTable('note/wordings.tsv', ['lay', 'clinical', 'kinds']).map((row) => ({
-    lay: new RegExp(`\\b(?:${row.lay.replaceAll('¶', PHRASE_END)})\\b`, 'gi'),
+    lay: new RegExp(`\\b(?:${row.lay.replaceAll('¶', PHRASE_END)})\\b`, 'g'),
     clinical: row.clinical,
     kinds: items(row.kinds),
   })),
@@ -30,7 +30,7 @@ export function withCapitals(text: string): string {
   );
 }
 
-/** Lay words give way to the chart's, where those are certain. Quotes stay. */
+/** Lay words give way to the chart's, where those are certain. Quotes and abbreviations stay. */
 export function inChartWords(text: string, kind?: FactKind): string {
   if (text.includes('"')) return text;
   return capitalised(
@@ -38,7 +38,7 @@ export function inChartWords(text: string, kind?: FactKind): string {
       .filter(({ kinds }) => kinds.length === 0 || kinds.includes(kind ?? ''))
       .reduce(
         (worded, { lay, clinical }) => worded.replace(lay, clinical),
-        text,
+        lowered(text),
       ),
   );
 }
