@@ -23,7 +23,7 @@ const WARNING =
 const REACHES_ON =
   /[,;:]|\b(?:if|until|unless|but|no|not|less|fewer|reduced|instead|rather|without|away|off|caution|avoidance|for (?:\d+|a)|(?:avoid|stopp|limit|reduc|decreas|lower|cutt|quitt|restrict|minimiz|discontinu|hold|paus|skipp|eliminat|wean|taper|delay)ing)\b/;
 const NOT_A_THING =
-  /^(?:to|that|not|never|against|on|of|about|regarding|if|when|okay|how|what|(?:the )?(?:patient|mother|father|parents?|family)) |^(?:\S+ ){0,2}(?:risks?|side effects?)\b|^(?!\w+ing ).* and (?:call|return)\b/;
+  /^(?:to|that|not|never|against|on|of|about|regarding|if|when|okay|how|what|(?:the )?(?:patient|mother|father|parents?|family)) |^(?:\S+ ){0,3}(?:is|are|may|can|will|should|could|risks?|side effects?)\b|^(?!\w+ing ).* and (?:call|return)\b/;
 const NOT_A_VERB = /\b(?:exercises|walks|naps|snacks)$/;
 const NEEDS_THE =
   /(?<=^Discussed )(?=(?:most \w+|(?:higher |increased )?(?:risks?|possibility|importance|use|need|options?|goal|benefits?) (?:of|for|to|and benefits))\b)/;

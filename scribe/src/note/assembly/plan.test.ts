@@ -133,7 +133,7 @@ describe('the assessment and plan', () => {
 
   it.each([
     ['Advised smoking worsens asthma.'],
-    ['Advised driving is unsafe.'],
+    ['Advised driving at night is unsafe.'],
     ['Advised risk of bleeding.'],
     ['Avoid alcohol.', 'Avoid driving for 2 weeks.'],
     ['Start sertraline 50 mg in the morning.', 'Start sertraline at bedtime.'],
