@@ -64,6 +64,12 @@ export function respelledNote(note: Note, spellings: Spellings): Note {
     const checked = omission.checked && fact.text === omission.fact.text;
     return { ...omission, fact, checked };
   });
-  const next = { ...note, sections, omissions, revision: note.revision + 1 };
+  const next = {
+    ...note,
+    sections,
+    omissions,
+    assessmentPlan: respelled(note.assessmentPlan, spellings),
+    revision: note.revision + 1,
+  };
   return withLists({ ...next, assessmentPlan: assessmentPlanOf(next) });
 }
