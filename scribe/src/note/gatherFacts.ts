@@ -15,6 +15,7 @@ import { reconcileDrugs } from '../checks/reconcile';
 import { recoverMissed } from '../checks/recovery/recover';
 import { withDrugsNamed } from '../checks/references';
 import { withRefusals } from '../checks/refusals';
+import { withSoftenedDiagnoses } from '../checks/softened';
 import { withThinGroundMarked } from '../checks/thinGround';
 import type { Finding, Line } from '../findings/finding';
 import { toLines } from '../findings/lines';
@@ -34,6 +35,7 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withoutRivalValues,
   withoutEchoes,
   withContradictionsMarked,
+  withSoftenedDiagnoses,
   withSubjects,
   withWorriesNamed,
   withThinGroundMarked,

@@ -7,16 +7,11 @@ import { tokensOf, type Token } from './vocabulary';
 const TESTED_FOR =
   /^ (?:test(?:ing)?|swab|culture|panel|titer|antibod\w+|work-?up|precaution|vaccine|vaccination|booster)s?\b/i;
 
-/** The "I think" of "I think you have a sprain". */
-export const SOFTENER =
-  /\bI (?:do |really )?(?:think|believe)(?: is going on is)?(?: that)?(?: what)? (?=(?:you|s?he)(?:['’](?:ve|s got|re having)|(?: do| does| just)? (?:have|has))\b(?! to\b))/gi;
-
 /** The words of a text that are stated of the patient, as fact. */
 export function assertedTokens(text: string, tokens = tokensOf(text)): Token[] {
   // In "dog bite" and "cat allergy" the animal is the cause, not the sufferer.
   // A doubt reaches past "due to", though it opens a new clause.
   const plain = text
-    .replace(SOFTENER, ({ length }) => ', '.padStart(length))
     .replace(/\b(?:dog|cat)\b/gi, 'pet')
     .replace(/\b(?:due to|secondary to|because of)\b/gi, (link) =>
       'from'.padEnd(link.length),

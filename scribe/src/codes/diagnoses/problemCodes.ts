@@ -7,7 +7,6 @@ import { codeName, codeSentence, STATUS_ONLY } from './codeName';
 import { isDisease, isSymptom } from './codingRules';
 import type { Match } from './matchTerms';
 import { isAssessed } from './reasonCodes';
-import { ONLY_SOFTENED } from './softened';
 import { isQualifier, isTelling, wordsOf } from './vocabulary';
 
 /** Longer sentences are unpunctuated talk, which runs on to other subjects. */
@@ -107,11 +106,8 @@ export function establishedCodes(problem: Problem, visit: Visit): Coded[] {
   const explained =
     !STATUS_ONLY.test(name) &&
     explanation(named, { spoken: about, assessed }, visit);
-  const isHedged = !assessment.some(({ kind }) => kind === 'diagnosis');
-  const hedge = isHedged ? ONLY_SOFTENED : undefined;
-  if (explained)
-    return codedFrom([explained], { basis, evidence, warning: hedge });
-  const warning = hedge ?? partialWarning(name, named);
+  if (explained) return codedFrom([explained], { basis, evidence });
+  const warning = partialWarning(name, named);
   return codedFrom(named, { basis, evidence, warning });
 }
 

@@ -18,7 +18,6 @@ import {
   resolvedCodes,
 } from './problemCodes';
 import { followedCodes, isAssessed, reasonCodes } from './reasonCodes';
-import { withSoftenedDiagnoses } from './softened';
 import { statusCodes } from './statusCodes';
 import { spokenPart } from './titles';
 import { isTelling, wordsOf } from './vocabulary';
@@ -75,10 +74,9 @@ function listedQuestion(
 }
 
 /** What was addressed or affected care, the main reason first. */
-export function suggestDiagnoses(asWritten: Visit): CodeSuggestion[] {
-  const { reading, utterances, table } = asWritten;
-  const problems = withSoftenedDiagnoses(reading.problems, utterances);
-  const visit = { ...asWritten, reading: { ...reading, problems } };
+export function suggestDiagnoses(visit: Visit): CodeSuggestion[] {
+  const { reading, table } = visit;
+  const { problems } = reading;
   const addressed = problems.flatMap((it) => addressedCodes(it, visit));
   const reasons = reasonCodes(visit);
   const isReasonFirst =
