@@ -225,3 +225,17 @@ describe('what cannot be repaired is marked, with the reason', () => {
     expect(checked(script)).toMatchObject([{ doubt }]);
   });
 });
+
+it.each([
+  'Denies normal bowel movements.',
+  'Denies nausea or normal bowel movements.',
+])('marks "%s" however sure the writer was', (text) => {
+  const { utterances, findings } = labelledTalk(
+    `D Any nausea, or change from your normal bowel movements?\nP No.\n> 2 negative ${text}`,
+  );
+  const sure = findings.map((finding) => ({ ...finding, confidence: 1 }));
+
+  expect(checkFindings(sure, toLines(utterances))).toMatchObject([
+    { text, doubt: expect.stringContaining('may be reversed') },
+  ]);
+});

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { labelledTalk } from '../../../test/support/labelledTalk';
 import { gatherFacts } from './gatherFacts';
+import { readProblems } from './reading/problems';
 
 function gathered(script, heardAs = {}) {
   const { utterances, findings } = labelledTalk(script.replaceAll(' | ', '\n'));
@@ -156,4 +157,17 @@ describe('in recorded talk', () => {
 
     expect(facts[0].text).toBe('Works as a cooper [unclear].');
   });
+});
+
+it('reads diabetes and gestational diabetes as two problems', () => {
+  const { facts } = gathered(`
+    P I had gestational diabetes.
+    > 1 history History of gestational diabetes.
+    P I have diabetes now.
+    > 1 history Has diabetes.`);
+
+  expect(readProblems(facts)).toMatchObject([
+    { name: 'Gestational diabetes', status: 'resolved' },
+    { name: 'Diabetes', status: 'history' },
+  ]);
 });

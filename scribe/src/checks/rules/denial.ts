@@ -10,6 +10,8 @@ const DOUBTFUL = 0.4;
 
 const DENIES =
   /^(?:Denies|Declined|Do not|No|Not|Never|Does not|Has not|Has never|Takes no)\b(?! longer)/;
+/** Often the writer's slip for no complaint, which says the opposite. */
+const DENIES_NORMAL = /\bdenies (?:any |[^;]*(?:,| or) )?normal\b/i;
 const IF_NOT =
   /^(?:If|Return if|Call if) (?:[^,]* )?not (?!improv|better|resolv|gone|reliev|control|help)/;
 const LEAVES_OUT =
@@ -35,6 +37,8 @@ function addsDenial(text: string, talk: string): boolean {
 /** A finding adds no "no" to talk that held none. */
 export const checkDenial: Check = (finding, lines) => {
   const { kind, text, confidence } = finding;
+  if (DENIES_NORMAL.test(text))
+    return { doubt: 'This denies what is normal, and may be reversed.' };
   if (['diagnosis', 'suspected', 'reasoning'].includes(kind)) return undefined;
   if (kind === 'plan' && confidence >= DOUBTFUL) return undefined;
   // The clinician's "okay" after a question is no answer to it.

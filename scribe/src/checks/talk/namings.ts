@@ -7,6 +7,15 @@ const QUALIFIERS =
   /(?:\b(?:mild|moderate|severe|persistent|intermittent|acute|chronic|recurrent|bacterial|viral|allergic|essential|paroxysmal|major|generalized|gestational|diabetic|iron[- ]deficiency|type [12]|stage \d[ab]?) )+$/i;
 const NO_DISEASE =
   /^(?:left|right|bilater|acut|chronic|syndrom|diseas|disord|type|pain|health|mainten|induc|relat|well|post$|\d)/i;
+/** These make another disease of a name, where most words only narrow it. */
+const SETS_APART =
+  /\b(?:gestational|insipidus|(?:pulmonary|portal|intracranial|ocular)(?= (?:arterial )?hypertension))\b/;
+
+/** "Diabetes" and "Gestational diabetes", though one name holds the other. */
+export function areTwoDiseases(a: string, b: string): boolean {
+  const mark = (name: string) => SETS_APART.exec(name.toLowerCase())?.[0];
+  return mark(a) !== mark(b);
+}
 
 /** False for the words that any problem's name may have. */
 export function namesDisease(word: string): boolean {

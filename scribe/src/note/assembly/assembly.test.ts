@@ -357,13 +357,13 @@ describe('the exam and results', () => {
   it.each([
     [
       'result',
-      ['CT of the head shows atrophy.', 'CT shows no bleed.'],
+      ['CT of the head shows atrophy.', 'CT of the head shows no bleed.'],
       'CT of the head shows atrophy and no bleed.',
     ],
     [
       'result',
-      ['CT shows no bleed.', 'CT shows atrophy.'],
-      'CT shows atrophy and no bleed.',
+      ['CT of the head shows no bleed.', 'CT of the head shows atrophy.'],
+      'CT of the head shows atrophy and no bleed.',
     ],
     [
       'result',
@@ -455,4 +455,37 @@ describe('the exam and results', () => {
       'Not discussed.',
     ]);
   });
+});
+
+describe('what only shares its words stays apart', () => {
+  it.each([
+    ['plan Order CBC.', 'plan Order repeat CBC in 3 months.', /CBC/g],
+    [
+      'plan Follow up in 2 weeks.',
+      'plan Follow up in 2 weeks with cardiology.',
+      /2 weeks/g,
+    ],
+    [
+      'plan Follow up in 2 weeks.',
+      'plan Follow up with Dr. Rao in 2 weeks.',
+      /2 weeks/g,
+    ],
+    ['diagnosis [Diabetes]', 'diagnosis [Gestational diabetes]', /diabetes/gi],
+    ['history Diabetes.', 'history Gestational diabetes.', /diabetes/gi],
+  ])('%s and %s', (a, b, shared) => {
+    expect(assembled(a, b).texts.join(' ').match(shared)).toHaveLength(2);
+    expect(assembled(b, a).texts.join(' ').match(shared)).toHaveLength(2);
+  });
+
+  it.each(['Chest X-ray', 'X-ray'])('an unnamed X-ray after "%s"', (study) => {
+    const results = [`${study} shows a nodule.`, 'X-ray shows a fracture.'];
+
+    expect(textsOf('result', results)).toEqual(results);
+  });
+});
+
+it('never turns a denied "normal" into "abnormal"', () => {
+  expect(textsOf('negative', ['Denies normal sleep.'])).toEqual([
+    'The patient denies normal sleep.',
+  ]);
 });

@@ -1,8 +1,10 @@
 import type { FactKind } from '@chartwren/core';
+import { areTwoDiseases } from '../../checks/talk/namings';
 import { findTerms, ideasOf, shareWithin } from '../../checks/terms';
 import { findDrugs } from '../../drugs/lexicon';
 import { lazy, readTable } from '../../tables';
 import { stemsOf } from '../../text/words';
+import { areTwoOccasions } from './occasions';
 import { ownerOf, pairsOtherwise } from './pairings';
 import type { CheckedFact } from './pieces';
 import { isTurn, stanceOf } from './stanceWords';
@@ -202,6 +204,10 @@ export function saysAllOf(fuller: Meaning, part: Meaning): boolean {
     (shared < NEARLY_ALL && !isSameOrder) ||
     fuller.owner !== part.owner ||
     onlyMentions(fuller, part) ||
+    (fuller.verb === part.verb &&
+      areTwoOccasions(fuller.fact.text, part.fact.text)) ||
+    (part.fact.kind !== 'plan' &&
+      areTwoDiseases(fuller.fact.text, part.fact.text)) ||
     pairsOtherwise(fuller.fact.text, part.fact.text)
   )
     return false;

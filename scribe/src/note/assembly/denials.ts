@@ -83,10 +83,7 @@ export function denialSentences(
   );
   const byIdea = new Map<string, { item: string; facts: CheckedFact[] }>();
   for (const fact of plain) {
-    // "Denies normal bowel movements" is the writer's slip for no complaint.
-    for (const item of deniedItems(
-      fact.text.replace(/(?<=Denies |, |or )normal /, 'abnormal '),
-    )) {
+    for (const item of deniedItems(fact.text)) {
       const key =
         [...ideasOf(item.replace(/^skin (?=rash)/, ''))].sort().join() ||
         item.replace(/^other /, '');

@@ -1,6 +1,6 @@
 import type { Sentence } from '@chartwren/core';
-import { shareWithin } from '../../checks/terms';
-import { listed, stemsOf, withoutStop } from '../../text/words';
+import { listed, withoutStop } from '../../text/words';
+import { evidenceOf } from '../reading/problems';
 import { hasVerb, LINK, lowered } from './grammar';
 import { PAST, withVerb } from './linkingVerb';
 import { partition, runsOf, sentence, type CheckedFact } from './pieces';
@@ -16,6 +16,7 @@ const SHARED_ENDING =
 /** Said of a study's first finding, these would seem to be said of its next. */
 const REACHES_ON =
   /\b(?:no|not|without|possibl[ey]|probabl[ey]|likely|suspected|questionable|old|healed|resolv\w+|stable|unchanged)\b/;
+const UNNAMED_STUDY = /^(?:X-rays?|MRI|CT(?: scan)?|Ultrasound) show/i;
 const STATEMENT = /^([^,;]+?) (is|are|was|were|shows?|showed) (.+)\.$/;
 
 /** "Pulses are normal" and "Gait is normal", or two findings at one spot. */
@@ -36,9 +37,8 @@ function withSubjectShared(first: string, next: string): string | undefined {
   const [, subject = '', verb = '', found = ''] = STATEMENT.exec(first) ?? [];
   const [, again = '', nextVerb = '', more = ''] = STATEMENT.exec(next) ?? [];
   const isStudy = verb.startsWith('show') && nextVerb.startsWith('show');
-  const isSame = isStudy
-    ? shareWithin(new Set(stemsOf(again)), new Set(stemsOf(subject))) === 1
-    : subject !== '' && subject === again && verb === nextVerb;
+  const isSame =
+    subject !== '' && subject === again && (isStudy || verb === nextVerb);
   if (!isSame || PAST.test(first) !== PAST.test(next) || /;/.test(first + next))
     return undefined;
   const [[value], [reading]] = partition([found, more], (it) => /^\d/.test(it));
@@ -75,6 +75,14 @@ function openingOf({ text, doubt }: CheckedFact): string {
   return doubt ? '' : (SHARED_OPENING.exec(text)?.[0] ?? '');
 }
 
+/** An unnamed X-ray that is told in another turn may be of another part. */
+function mayBeAnotherStudy(next: CheckedFact, earlier: CheckedFact[]): boolean {
+  return (
+    UNNAMED_STUDY.test(next.text) &&
+    !evidenceOf(earlier).some((at) => next.evidence.includes(at))
+  );
+}
+
 /** Exam findings or results as sentences, with those that open alike in one. */
 export function observationSentences(facts: CheckedFact[]): Sentence[] {
   const written: { text: string; facts: CheckedFact[] }[] = [];
@@ -91,6 +99,7 @@ export function observationSentences(facts: CheckedFact[]): Sentence[] {
     const one =
       last &&
       !both.some(({ doubt }) => doubt) &&
+      !mayBeAnotherStudy(run[0], last.facts) &&
       (withSubjectShared(last.text, text) ?? withEndingShared(last.text, text));
     if (one) written.splice(-1, 1, { text: one, facts: both });
     else written.push({ text, facts: run });

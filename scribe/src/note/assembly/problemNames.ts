@@ -1,5 +1,6 @@
 import { topicsOf } from '@chartwren/core';
 import { findSides, sidesOf, type Side } from '../../checks/sides';
+import { areTwoDiseases } from '../../checks/talk/namings';
 import {
   CONDITIONS,
   ideasOf,
@@ -85,7 +86,8 @@ export function givesWayTo(name: ProblemName, other: ProblemName): boolean {
   const bothSided = name.sides.size > 0 && other.sides.size > 0;
   if (bothSided && shareWithin(name.sides, other.sides) === 0) return false;
   if (/\b(?:family|screening|risk)\b/i.test(other.text)) return false;
-  if (shareWithin(name.ideas, other.ideas) === 1) return true;
+  if (shareWithin(name.ideas, other.ideas) === 1)
+    return !areTwoDiseases(name.text, other.text);
   const isSameSite = name.sites.some((site) => other.sites.includes(site));
   return name.isSymptom && !other.isSymptom && isSameSite;
 }

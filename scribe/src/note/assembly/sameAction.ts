@@ -2,6 +2,7 @@ import { sidesOf } from '../../checks/sides';
 import { shareWithin, termsIn } from '../../checks/terms';
 import { findDrugs } from '../../drugs/lexicon';
 import { stemsOf, withoutStop } from '../../text/words';
+import { areTwoOccasions } from './occasions';
 import { pairsOtherwise } from './pairings';
 import { groupedBy, type CheckedFact } from './pieces';
 
@@ -21,8 +22,6 @@ const SAID_ONCE = [
   /\d (?:mg|mcg|g|mL|units?)\b/,
 ];
 const SCHEDULE = /(?:(?:twice|\w+ times) )?(?:daily|a day)/;
-const LATER_ORDER =
-  /^(?:Order|Schedule) .*\b(?:repeat|another|again|next|in \d)/;
 
 /** "Start meloxicam", when that is how an action about one drug opens. */
 function drugOpening(text: string): string | undefined {
@@ -67,7 +66,7 @@ function asOne(first: CheckedFact, second: CheckedFact): string | undefined {
     isElsewhere ||
     pairsOtherwise(fuller.head, other.head) ||
     (other.schedule && other.schedule !== fuller.schedule) ||
-    LATER_ORDER.test(first.text) !== LATER_ORDER.test(second.text) ||
+    areTwoOccasions(first.text, second.text) ||
     SAID_ONCE.some(
       (it) => it.test(other.detail) && it.test(fuller.head + fuller.detail),
     )

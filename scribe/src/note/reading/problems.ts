@@ -1,5 +1,6 @@
 import type { Fact } from '@chartwren/core';
 import { contextAt } from '../../checks/context';
+import { areTwoDiseases } from '../../checks/talk/namings';
 import { CONDITIONS, ideasOf, shareWithin, termsIn } from '../../checks/terms';
 import { capitalised, withoutStop } from '../../text/words';
 
@@ -87,7 +88,11 @@ export function readProblems(facts: Fact[]): Problem[] {
         shareWithin(ideas, others),
         shareWithin(others, ideas),
       );
-      return status !== 'suspected' && shared === 1;
+      return (
+        status !== 'suspected' &&
+        shared === 1 &&
+        !areTwoDiseases(name, problem.name)
+      );
     });
     if (!isListed) problems.push(problem);
   }
