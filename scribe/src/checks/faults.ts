@@ -8,12 +8,14 @@ import { checkDrug } from './rules/drug';
 import { checkExamination } from './rules/examination';
 import { checkFamily } from './rules/family';
 import type { Check, Fault } from './rules/fault';
-import { checkFrequency } from './rules/frequency';
+import { checkFrequency, checkSharedFrequency } from './rules/frequency';
+import { checkHyperbole } from './rules/hyperbole';
 import { checkIntolerance } from './rules/intolerance';
-import { checkMeasure } from './rules/measure';
+import { checkMeasure, checkVital } from './rules/measure';
 import { checkNegation } from './rules/negation';
 import { checkNumbers } from './rules/number';
 import { checkOrder } from './rules/order';
+import { checkOutcome } from './rules/outcome';
 import { checkOwner } from './rules/owner';
 import { checkPrescription } from './rules/prescription';
 import { checkProblemName } from './rules/problemName';
@@ -27,6 +29,7 @@ import { checkSense, checkWorth } from './rules/worth';
 const CHECKS: Check[] = [
   checkCommand,
   checkWorth,
+  checkHyperbole,
   checkSpeaker,
   checkExamination,
   checkOwner,
@@ -37,8 +40,10 @@ const CHECKS: Check[] = [
   checkPrescription,
   checkDosage,
   checkFrequency,
+  checkSharedFrequency,
   checkNumbers,
   checkMeasure,
+  checkVital,
   checkSide,
   checkSex,
   checkProblemName,
@@ -54,6 +59,7 @@ const CHECKS: Check[] = [
   checkRefusal,
   checkAnswer,
   checkNegation,
+  checkOutcome,
   checkWording,
 ];
 

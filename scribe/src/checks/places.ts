@@ -1,7 +1,7 @@
 import type { Line } from '../findings/finding';
 import { capitalised } from '../text/words';
 import type { Claim } from './claim';
-import { findSides } from './sides';
+import { findSides, PAIRED_PART } from './sides';
 import { around, lineTerms, linesIn } from './talk/passage';
 import { termsIn } from './terms';
 
@@ -12,18 +12,21 @@ const UNAFFECTED =
   /\b(?:no|denies|normal|fine|good|resolved|last (?:year|month))\b/i;
 const REACH = 12;
 
-/** "Cellulitis" is named for its place, when the visit was about just one. */
-export function withPlacesNamed(claims: Claim[], lines: Line[]): Claim[] {
-  const named = claims.find(({ problem }) => LOCAL.test(problem ?? ''));
-  if (!named?.problem) return claims;
-  const [place, ...others] = claims
+function affectedSides(claims: Claim[]) {
+  return claims
     .filter(
       ({ kind, doubt }) => !doubt && ['reason', 'story', 'exam'].includes(kind),
     )
     .flatMap(({ text }) => text.split(/[;,]/))
     .filter((text) => !UNAFFECTED.test(text))
-    .flatMap(findSides)
-    .filter(({ site }) => site);
+    .flatMap(findSides);
+}
+
+/** "Cellulitis" is named for its place, when the visit was about just one. */
+export function withPlacesNamed(claims: Claim[], lines: Line[]): Claim[] {
+  const named = claims.find(({ problem }) => LOCAL.test(problem ?? ''));
+  if (!named?.problem) return claims;
+  const [place, ...others] = affectedSides(claims).filter(({ site }) => site);
   if (
     !place ||
     others.some(({ side, site }) => side !== place.side || site !== place.site)
@@ -45,4 +48,30 @@ export function withPlacesNamed(claims: Claim[], lines: Line[]): Claim[] {
   return claims.map((claim) =>
     claim.problem === named.problem ? { ...claim, problem } : claim,
   );
+}
+
+/** The one side that was stated for the complaint is that of its problem. */
+export function withSidesNamed(claims: Claim[]): Claim[] {
+  const partOf = (text = '') => text.toLowerCase().match(PAIRED_PART)?.[0];
+  const part = partOf(claims.find(({ kind }) => kind === 'reason')?.text);
+  const [place, ...others] = [
+    ...affectedSides(claims),
+    ...claims.flatMap(({ problem }) => findSides(problem ?? '')),
+  ];
+  if (
+    !part ||
+    !place ||
+    (place.site ?? part) !== part ||
+    others.some(({ side }) => side !== place.side)
+  )
+    return claims;
+  return claims.map((claim) => {
+    const { problem } = claim;
+    if (!problem || partOf(problem) !== part || findSides(problem).length > 0)
+      return claim;
+    const name = problem.replace(/^[A-Z](?=[a-z])/, (first) =>
+      first.toLowerCase(),
+    );
+    return { ...claim, problem: capitalised(`${place.side} ${name}`) };
+  });
 }

@@ -2,6 +2,7 @@ import type { Line } from '../findings/finding';
 import { covers, isSameDrug } from '../note/reading/currentDrugs';
 import type { DrugAction } from '../note/reading/drugActions';
 import { capitalised } from '../text/words';
+import { settled } from './checkFindings';
 import { drugActionsOf, type Claim } from './claim';
 import { around, isClinician, only } from './talk/passage';
 import { findQuantities, firstValue } from './talk/quantities';
@@ -9,6 +10,7 @@ import { retractionOf } from './talk/retractions';
 import { spokenDrugs } from './talk/spokenDrugs';
 
 const UNNAMED_ORDER = /^(?:Start|Stop|Hold|Increase|Decrease) the medication\b/;
+const NEW_DOSE = /^(?:Change|Increase|Decrease) (\S+) to (?=\d)/;
 const REACH = 10;
 
 const soundActions = (claim: Claim) =>
@@ -58,6 +60,23 @@ function withFirstDose(
   return { ...claim, text, first: Math.min(claim.first, spoken.index) };
 }
 
+/** A patient who takes nothing has no dose to change, unless the talk shows one. */
+function asNewDrug(claim: Claim, lines: Line[]): Claim[] {
+  const drug = drugActionsOf(claim)[0]?.drug;
+  const isNew = spokenDrugs(lines, { first: 0, last: claim.last })
+    .filter((said) => drug && covers(drug, said.drug))
+    .every(
+      ({ index, intent, asked }) =>
+        isClinician(lines, index) && !asked && (!intent || intent === 'start'),
+    );
+  return drug && isNew
+    ? settled(
+        { ...claim, text: claim.text.replace(NEW_DOSE, 'Start $1 ') },
+        lines,
+      )
+    : [claim];
+}
+
 /** True when another line of the plan already says this of the drug. */
 function isRedundant(
   { text }: Claim,
@@ -68,7 +87,9 @@ function isRedundant(
   if (order.action === 'continue') {
     return plans.some(
       ({ action, directions }) =>
-        action === 'refill' && directions.startsWith(order.directions),
+        (action === 'refill' ||
+          (action === 'start' && plans.length === same.length)) &&
+        directions.startsWith(order.directions),
     );
   }
   if (order.action === 'declined') {
@@ -118,8 +139,13 @@ function reconciled(claim: Claim, all: DrugAction[], lines: Line[]): Claim[] {
 /** Makes what the note says of each drug agree with the rest of it. */
 export function reconcileDrugs(claims: Claim[], lines: Line[]): Claim[] {
   const all = claims.flatMap(soundActions);
+  const takesNothing =
+    claims.some(({ text }) =>
+      /^Takes no (?:other )?medications\.$/.test(text),
+    ) && all.every(({ fact }) => fact.kind === 'plan');
   return claims.flatMap((claim) => {
     const { text, last, doubt } = claim;
+    if (takesNothing && NEW_DOSE.test(text)) return asNewDrug(claim, lines);
     if (
       text === 'Takes no medications.' &&
       all.some(({ action }) => action === 'takes')

@@ -1,9 +1,15 @@
 import { findDrugs } from '../drugs/lexicon';
+import type { Line } from '../findings/finding';
+import { covers } from '../note/reading/currentDrugs';
 import { readDosing } from '../note/reading/dosing';
 import type { Claim } from './claim';
+import { spokenDrugs } from './talk/spokenDrugs';
 
 const UNNAMED =
   /\b(?:the|that|this) (?:[\w-]+ ){0,2}(?:medication|medicine|pill|one)s?\b/;
+const UNNAMED_DOSE =
+  /(?<=^(?:Increase|Decrease|Change) )the dos(?:ag)?e(?= to \d)/;
+const WHICH_DRUG = 'It is not clear which drug this changes.';
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 
 /** "Start the medication for 7 days" changes one part of an order given before. */
@@ -31,8 +37,7 @@ function named(claim: Claim, before: Claim[]): Claim {
   const meant = candidates.at(-1);
   const [drug] = findDrugs(meant?.text ?? '');
   if (!meant || !drug) return claim;
-  if (candidates.length > 1)
-    return { ...claim, doubt: 'It is not clear which drug this changes.' };
+  if (candidates.length > 1) return { ...claim, doubt: WHICH_DRUG };
   if (!/^(?:Start|Takes|Increase|Decrease)/.test(text))
     return { ...claim, text: text.replace(UNNAMED, drug.spoken) };
   const parts = (words: string) => {
@@ -52,6 +57,18 @@ function named(claim: Claim, before: Claim[]): Claim {
   return { ...claim, text: merged, first: meant.first, corrects: true };
 }
 
-export function withDrugsNamed(claims: Claim[]): Claim[] {
-  return claims.map((claim, at) => named(claim, claims.slice(0, at)));
+/** "Increase the dose" is of the only drug that has been spoken of. */
+function withDoseNamed(claim: Claim, lines: Line[]): Claim {
+  if (!UNNAMED_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
+    return claim;
+  const [meant, ...others] = spokenDrugs(lines, { first: 0, last: claim.last });
+  return meant && others.every(({ drug }) => covers(meant.drug, drug))
+    ? { ...claim, text: claim.text.replace(UNNAMED_DOSE, meant.drug.spoken) }
+    : { ...claim, doubt: claim.doubt ?? WHICH_DRUG };
+}
+
+export function withDrugsNamed(claims: Claim[], lines: Line[]): Claim[] {
+  return claims.map((claim, at) =>
+    named(withDoseNamed(claim, lines), claims.slice(0, at)),
+  );
 }

@@ -10,6 +10,9 @@ export interface SideMention {
   end: number;
 }
 
+export const PAIRED_PART =
+  /\b(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)\b/gi;
+
 const SIDE_WORD = /\b(?:left|right|bilateral(?:ly)?|both)\b/gi;
 const POINTS_TO_SIDE =
   /\b(?:the|my|your|his|her|their|an?|on|of|in|with|for|that|this|lower|upper|mild|acute|chronic|bottom|top) $/i;

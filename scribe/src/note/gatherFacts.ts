@@ -10,13 +10,14 @@ import { withContradictionsMarked } from '../checks/contradictions';
 import { applyCorrections } from '../checks/corrections';
 import { withDrugFates } from '../checks/drugFates';
 import { withHearingDoubts } from '../checks/hearing';
-import { withPlacesNamed } from '../checks/places';
+import { withPlacesNamed, withSidesNamed } from '../checks/places';
 import { reconcileDrugs } from '../checks/reconcile';
 import { recoverMissed } from '../checks/recovery/recover';
 import { withDrugsNamed } from '../checks/references';
 import { withRefusals } from '../checks/refusals';
 import { withSoftenedDiagnoses } from '../checks/softened';
 import { withThinGroundMarked } from '../checks/thinGround';
+import { withStopNamed } from '../checks/unnamedStop';
 import type { Finding, Line } from '../findings/finding';
 import { toLines } from '../findings/lines';
 import { fileByProblem } from './assembly/filing';
@@ -29,9 +30,11 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   applyCorrections,
   withRefusals,
   withDrugFates,
+  withStopNamed,
   reconcileDrugs,
   withSidesCompared,
   withPlacesNamed,
+  withSidesNamed,
   withoutRivalValues,
   withoutEchoes,
   withContradictionsMarked,
@@ -53,7 +56,7 @@ export function gatherFacts(
   findings: Finding[],
 ): { facts: CheckedFact[]; heard: CheckedFact[] } {
   const lines = toLines(utterances);
-  const checked = withDrugsNamed(checkFindings(findings, lines));
+  const checked = withDrugsNamed(checkFindings(findings, lines), lines);
   const { claims, heard } = recoverMissed(checked, lines);
   const written = WHOLE_VISIT.reduce(
     (all, pass) => pass(all, lines),

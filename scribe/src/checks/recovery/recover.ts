@@ -9,7 +9,9 @@ import { recoverComplaints } from './complaints';
 import { recoverDiagnoses } from './diagnoses';
 import { recoverDrugs, recoverStopIt } from './drugs';
 import { recoverExamination } from './examination';
+import { recoverKeptForm } from './keptForm';
 import { recoverNextVisit, recoverOrders, recoverPrecaution } from './plans';
+import { recoverPregnancy } from './pregnancy';
 import type { Recovery } from './recovered';
 import { recoverOrganTrouble, recoverRedFlags } from './redFlags';
 import { recoverSide } from './side';
@@ -17,6 +19,7 @@ import { recoverPressure, recoverValues } from './values';
 
 const RECOVERIES: Recovery[] = [
   recoverRedFlags,
+  recoverPregnancy,
   recoverValues,
   recoverPressure,
   recoverDiagnoses,
@@ -26,6 +29,7 @@ const RECOVERIES: Recovery[] = [
   recoverExamination,
   recoverDrugs,
   recoverStopIt,
+  recoverKeptForm,
   recoverNoAllergies,
   recoverReaction,
   recoverComplaints,

@@ -1,10 +1,8 @@
-import { findSides } from '../sides';
+import { findSides, PAIRED_PART } from '../sides';
 import { around, only, textIn } from '../talk/passage';
 import { standingSides } from '../talk/spokenSides';
 import { recovered, type Recovery } from './recovered';
 
-const PAIRED_PART =
-  /\b(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)\b/gi;
 const REACH = 5;
 
 /** "Which ear?" "The right." The side is kept though it stood alone. */

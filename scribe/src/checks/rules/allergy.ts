@@ -9,6 +9,7 @@ import {
   around,
   isClinician,
   linesIn,
+  only,
   stemsIn,
   textIn,
   widened,
@@ -88,6 +89,27 @@ function verdictOn(
   })?.[0];
 }
 
+/** Only the clinician names the drug, to order it, and no reaction is told in reply. */
+function isOnlyPrescribed(substance: string, lines: Line[]): boolean {
+  const [drug] = findDrugs(substance);
+  const said = spokenDrugs(lines, { first: 0, last: lines.length }).filter(
+    (it) => drug && (covers(drug, it.drug) || covers(it.drug, drug)),
+  );
+  return (
+    said.length > 0 &&
+    said.every(({ index, dose, intent }) => {
+      const after = textIn(lines, around(only(index), 0, REACH));
+      return (
+        isClinician(lines, index) &&
+        (dose !== null || intent === 'start') &&
+        !REACTED.test(after) &&
+        !HARM.test(after) &&
+        sideEffects(after).length === 0
+      );
+    })
+  );
+}
+
 function allergyFault(
   allergy: Allergy,
   finding: Finding,
@@ -95,6 +117,12 @@ function allergyFault(
 ): Fault | undefined {
   const { status, substance } = allergy;
   if (status === 'noneKnown') return undefined;
+  if (status !== 'denied' && isOnlyPrescribed(substance, lines)) {
+    return {
+      doubt: `Only a prescription of ${substance} was heard.`,
+      mend: HARM.test(textIn(lines, around(finding, 0, 4))) ? undefined : [],
+    };
+  }
   const talk = textIn(lines, around(finding, 4, 4));
   const isSymptom =
     termsIn(
@@ -177,6 +205,16 @@ export const checkAllergy: Check = (finding, lines) => {
     return {
       doubt: 'This is not about allergies.',
       mend: [{ ...finding, kind: 'story', corrects: false }],
+    };
+  }
+  const denied = /^No (?:known )?allerg\w+ to (.+)/.exec(finding.text)?.[1];
+  if (denied && termsIn(denied, ...SYMPTOMS)[0]?.start === 0) {
+    const isAsked = /\ballergies[?,]/i.test(
+      textIn(lines, around(finding, 2, 0)),
+    );
+    return {
+      doubt: 'A symptom is no allergen.',
+      mend: isAsked ? [{ ...finding, text: 'No known allergies.' }] : [],
     };
   }
   const allergies = readAllergies([{ ...finding, evidence: [] }]);

@@ -16,14 +16,19 @@ import {
 } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { whose } from '../talk/whose';
-import { findTerms, isSupported } from '../terms';
+import { findTerms, isSupported, otherWords } from '../terms';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const NEAR = 8;
 const FAR = 400;
+const ONE_WORD_ORDER =
+  /^(?:Start|Continue|Refill|Stop|Hold|Increase|Decrease|Takes) (\p{L}{7,})(?<!ing|s)(?=\.| (?:to )?\d)/u;
 
 /** The writer may mend a misheard name, but only from a word that is no drug. */
-function wasMisheard({ spoken }: DrugMention, talk: string): boolean {
+function wasMisheard(
+  { spoken }: Pick<DrugMention, 'spoken'>,
+  talk: string,
+): boolean {
   const name = spoken.toLowerCase().replace(/\W/g, '');
   const unknown = findDrugs(talk).reduceRight(
     (text, drug) => spliced(text, drug, '#'),
@@ -136,8 +141,19 @@ function drugFault(
   return isLatest || cited.length > 0 ? undefined : { doubt };
 }
 
+/** A name that no table holds and nobody said is the writer's own coinage. */
+function coinedFault(finding: Finding, lines: Line[]): Fault | undefined {
+  const spoken = ONE_WORD_ORDER.exec(finding.text)?.[1] ?? '';
+  const [word] = findDrugs(spoken).length > 0 ? [] : otherWords(spoken);
+  return !word ||
+    stemsIn(lines, around(finding, FAR, 2)).has(word.stem) ||
+    wasMisheard({ spoken }, textIn(lines, around(finding, NEAR, 2)))
+    ? undefined
+    : { doubt: `${capitalised(spoken)} was not heard.` };
+}
+
 /** Every drug that is written was said. */
 export const checkDrug: Check = (finding, lines) =>
   firstFault(findDrugs(finding.text), (drug) =>
     drugFault(drug, finding, lines),
-  );
+  ) ?? coinedFault(finding, lines);

@@ -126,3 +126,27 @@ export const checkFrequency = forEachDrug((held) => {
     mend: [{ ...finding, text: finding.text.slice(0, end) + rest }],
   };
 });
+
+const FOR_ALL =
+  /, (?:each|all|both)(?: \d| one)?(?: of (?:them|those))? (?:taken )?((?:once|twice|\d times) (?:a day|daily))/i;
+
+/** A schedule said once, for "each of them", is that of every drug in the list. */
+export const checkSharedFrequency = forEachDrug(
+  ({ finding, lines, written, said }) => {
+    const last = said.at(-1);
+    const { dose, frequency, name } = written;
+    if (!last || !dose || frequency || schedulesIn(last.directions).length > 0)
+      return undefined;
+    const shared = FOR_ALL.exec(
+      lines[last.index]?.text.slice(last.drug.end) ?? '',
+    );
+    const [schedule] = schedulesIn(shared?.[1] ?? '');
+    const order = `${name} ${dose}`;
+    if (!schedule || !finding.text.includes(order)) return undefined;
+    const text = finding.text.replace(order, () => `${order} ${schedule}`);
+    return {
+      doubt: `"${schedule}" was heard for ${name}.`,
+      mend: [{ ...finding, text }],
+    };
+  },
+);

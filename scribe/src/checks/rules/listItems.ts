@@ -4,6 +4,8 @@ const LIST =
   /\((?<aside>[^)]+)\)|^(?:Denies|Advised|Order|Reports|No history of|No family history of) (?<list>[^;()]+)(?=[.;])|^Tried (?<tried>[^;()]+?),? with(?:out)? (?:\w+ )?relief/dg;
 const CLOSING_CLAUSE =
   /; |, with |(?<=, \w+) and |(?<=^(?:Order|Refer to) .+) (?:for|to) /g;
+const HANGS_ON =
+  /^(?:in|on|at|near|around|under|behind|with|when|after|during) /;
 const BETWEEN = /,? (?:or|and) |, /g;
 
 /** The sentence without the list item, aside or closing clause at `offset`. */
@@ -27,7 +29,14 @@ export function withoutPartAt(
   }
   const list = text.slice(start, end);
   const place = text.slice(start, offset).match(BETWEEN)?.length ?? 0;
-  const kept = list.split(BETWEEN).filter((_, at) => at !== place);
+  const items = list.split(BETWEEN);
+  // "Or near the eyes" says nothing without the item that it hangs on.
+  const next = items.findIndex(
+    (item, at) => at > place && !HANGS_ON.test(item),
+  );
+  const kept = items.filter((_, at) =>
+    place === 0 ? next > 0 && at >= next : at !== place,
+  );
   const [before, after] = [text.slice(0, start), text.slice(end)];
   if (before.endsWith('(')) {
     return (before + kept.join(', ') + after).replace(' ()', '');

@@ -1,5 +1,5 @@
 import { stemsOf } from '../../text/words';
-import { textIn } from '../talk/passage';
+import { around, stemsIn, textIn } from '../talk/passage';
 import { findQuantities } from '../talk/quantities';
 import { isSupported, termsIn } from '../terms';
 import { firstFault, type Check } from './fault';
@@ -33,3 +33,29 @@ export const checkMeasure: Check = (finding, lines) => {
       : { doubt: `${value} was heard for the ${owner.name}.` };
   });
 };
+
+/** The values that a living patient can have, in any usual unit. */
+const POSSIBLE: [RegExp, (value: number) => boolean][] = [
+  [/^temp/i, (it) => (30 <= it && it <= 44) || (86 <= it && it <= 111)],
+  [/^(?:heart rate|pulse)$/i, (it) => 20 <= it && it <= 300],
+  [/^resp/i, (it) => 4 <= it && it <= 100],
+  [/^oxygen sat/i, (it) => 50 <= it && it <= 100],
+];
+const UNSURE = 0.7;
+
+/** A vital sign has a possible value, and a doubtful one was named by someone. */
+export const checkVital: Check = (finding, lines) =>
+  firstFault(readingsIn(finding.text), ({ term, value }) => {
+    const isPossible = POSSIBLE.find(([name]) => name.test(term.name))?.[1];
+    // A pulse of "2+" is a grade.
+    if (!isPossible || !(Number(value) > 4)) return undefined;
+    const isNamed = isSupported(term, stemsIn(lines, around(finding, 4, 2)));
+    if (!isPossible(Number(value)))
+      return {
+        doubt: `${value} is not a possible ${term.name}.`,
+        mend: isNamed ? undefined : [],
+      };
+    return isNamed || finding.kind !== 'exam' || finding.confidence >= UNSURE
+      ? undefined
+      : { doubt: `${value} was not heard to be the ${term.name}.` };
+  });

@@ -10,7 +10,7 @@ import { around, isClinician, linesIn, textIn } from '../talk/passage';
 import { NEXT_OF_KIN, whomClinicianMeans } from '../talk/referents';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences, type Occurrence } from '../talk/stance';
-import { whose } from '../talk/whose';
+import { tellsOwnHistory, whose } from '../talk/whose';
 import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
 import { isRelative, relativeName } from './family';
 import type { Check } from './fault';
@@ -40,6 +40,8 @@ const SHARED =
   /\b(?:like (?:this|mine|that)|same|too|also|caught)\b|\bis it\b/i;
 const ASKS_AGE = new RegExp(`\\bhow old\\b.* your (${OTHER_PERSON})\\b`, 'i');
 const BACK_TO_WORK = /^(?:but )?(?:anyway|anyhow|enough about me)\b/i;
+const OF_SELF =
+  /\bi\b(?!(?:'ve|'m)? (?:\w+n't |not |been )?(?:think|mean|guess|believe|know|sure|remember|g[ai]v|notic|s[ae][weyi]|brought))/i;
 const OWN_AILMENT =
   /\b(?:sorry|forgive|excuse|pardon)\b.*\b(?:i'm|my)\b|\bmyself\W*$|\bmy own\b/i;
 
@@ -78,8 +80,9 @@ function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
     return findDrugs(finding.text).length > 0
       ? [whose(lines, finding.last, 0, 0)]
       : linesIn(lines, finding).map(([at, { text }]) =>
-          /^s?he\b(?!.*\b(?:i|me|my)\b)/i.test(text) &&
-          termsIn(finding.text, ...SYMPTOMS, ...CONDITIONS).length > 0
+          tellsOwnHistory(lines, at) ||
+          (/^s?he\b(?!.*\b(?:i|me|my)\b)/i.test(text) &&
+            termsIn(finding.text, ...SYMPTOMS, ...CONDITIONS).length > 0)
             ? whose(lines, at, text.length, text.length)
             : undefined,
         );
@@ -112,6 +115,23 @@ function planFault(finding: Finding, lines: Line[]): ReturnType<Check> {
     doubt: `This may have been meant for the patient's ${owners[0]}.`,
     mend: findDrugs(finding.text).length > 0 ? undefined : [],
   };
+}
+
+/** A companion's "I" may be a carer's, so only a person can settle it. */
+function companionFault(finding: Finding, lines: Line[]): ReturnType<Check> {
+  const told = linesIn(lines, finding).filter(
+    ([at]) => !isClinician(lines, at),
+  );
+  const talk = textIn(lines, finding);
+  const isOfSelf =
+    !['reason', 'story'].includes(finding.kind) &&
+    told.every(([, { role }]) => role === 'other') &&
+    told.some(([, { text }]) => OF_SELF.test(text)) &&
+    !OF_ANOTHER.test(talk) &&
+    !NAMES_PERSON.test(talk);
+  return isOfSelf
+    ? { doubt: 'A companion may have said this of themselves.' }
+    : undefined;
 }
 
 /** Another person's drug or illness never becomes the patient's. */
@@ -158,7 +178,7 @@ export const checkOwner: Check = (finding, lines) => {
     return undefined;
   const owners = ownersOf(finding, lines);
   const [owner] = owners;
-  if (!owner || !owners.every(Boolean)) return undefined;
+  if (!owner || !owners.every(Boolean)) return companionFault(finding, lines);
   const doubt = 'This was said of someone other than the patient.';
   // A drug or allergy is not dropped on the strength of other lines alone.
   const isInferred =

@@ -25,6 +25,7 @@ const CONTRARY: Partial<Record<DrugVerb, Intent[]>> = {
   stop: ['continue', 'start', 'increase', 'refill'],
   hold: ['continue', 'increase'],
   declined: ['continue'],
+  avoid: ['continue'],
   takes: ['past', 'rejected'],
 };
 
@@ -39,6 +40,9 @@ const OUTRIGHT: Partial<Record<Intent, RegExp>> = {
 };
 const ENDS_IT =
   /(?<!(?:not|n't|never|if \w+|can|could|should|might|to|then) )\b(?:stop(?:ped|ping)?|discontinu\w+|quit|no more of|get rid of|(?:come|came|you|me|i'm|im) off(?: of)?|ditch|toss|gave up on)(?: taking| using)? (?:it|that|those|them|both)\b(?! if| when| after| before)|\bnot any ?more\b|\byour last (?:one|dose|pill)\b|\bnever (?:picked it up|filled it|started it|took it)/i;
+/** "@" stands for the drug. */
+const TAKEN_NOW =
+  /\b(?:it's|on|takes?|taking|uses?|using) (?:the )?@(?: [\d.]+(?: \w+)?)? (?:now|these days|instead(?! of))\b|\bnow (?:\S+ ){0,2}(?:it's|on|takes?|taking) (?:the )?@/i;
 const UP =
   /\b(?:increas|rais|up\b|upping|higher|doubl|bump|boost|more\b|stronger|add)/i;
 const DOWN =
@@ -128,6 +132,32 @@ function endedFault(held: Held): Fault | undefined {
     written.action === 'continue' ? 'stop' : isEnded ? 'past' : 'rejected',
     last,
   );
+}
+
+/** The drug that is taken now is not the one that was given up. */
+function currentFault(held: Held): Fault | undefined {
+  const { finding, lines, written, said } = held;
+  const last = said.at(-1);
+  if (!last || last.asked || !finding.text.startsWith('No longer'))
+    return undefined;
+  const lead = lines[last.index]?.text.slice(0, last.drug.start) ?? '';
+  const after = followedBy(held, last, 0);
+  if (
+    !TAKEN_NOW.test(`${lead}@${after}`) ||
+    NEGATIVE.test(lead) ||
+    ENDS_IT.test(after)
+  )
+    return undefined;
+  const doubt = `The patient may be taking ${written.name} now.`;
+  if (findDrugs(finding.text).length > 1 || isClinician(lines, last.index))
+    return { doubt };
+  const directions =
+    last.directions ||
+    (/\((?:currently |now )?(\d[^)]*)\)/.exec(finding.text)?.[1] ?? '');
+  return {
+    doubt,
+    mend: [{ ...finding, text: spokenOrder('takes', { ...last, directions }) }],
+  };
 }
 
 /** Of several drugs that the clinician read out, the patient stopped an unnamed one. */
@@ -226,6 +256,7 @@ export const checkPrescription = forEachDrug(
     contraryFault(held) ??
     endedFault(held) ??
     stopFault(held) ??
+    currentFault(held) ??
     ambiguousFault(held) ??
     directionFault(held) ??
     requestFault(held),

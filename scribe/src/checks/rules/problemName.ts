@@ -21,6 +21,7 @@ type NameCheck = (
   lines: Line[],
 ) => Fault | undefined;
 
+const UNSURE = 0.6;
 const VERDICT =
   /^(?!(?:little|bit|lot|good|mild|big)\b)([^,.;]+?)(?:(?: (?=from )|, )(.+)|\.)$/i;
 
@@ -138,10 +139,12 @@ const unheardName: NameCheck = (name, finding, lines) => {
     isClinician(lines, at) ? text : [],
   );
   const problem = spokenName(name, unsaid, cited.join('\n'));
+  const isInvented =
+    finding.confidence < (words(unsaid) === name ? UNSURE : GUESSED);
   if (!problem || problem === name)
     return {
       doubt,
-      mend: finding.confidence < GUESSED && !finding.text ? [] : undefined,
+      mend: isInvented && !finding.text ? [] : undefined,
     };
   const text = finding.text.replace(name.toLowerCase(), () =>
     problem.toLowerCase(),

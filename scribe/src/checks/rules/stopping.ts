@@ -11,7 +11,7 @@ const ENDING =
 const PLAIN_ENDING =
   /\b(?:stop|discontinu|quit|off\b|rid of|done\b|no more|not one more|ditch|toss|swap|switch|replac|throw)/i;
 const GOING_ON =
-  /\b(?:continu|stay|keep|same|still|unchanged|(?:as|like) (?:is|usual|before|always|ever|you)|steady|through|for (?:life|good)|resum|restart|finish|carry|back|until|then|if\b|don't|never)/i;
+  /\b(?:continu|stay|keep|stick with|same|still|unchanged|(?:as|like) (?:is|usual|before|always|ever|you)|steady|through|for (?:life|good)|resum|restart|finish|carry|back|until|then|if\b|don't|never)/i;
 const PLAIN_GOING_ON =
   /\b(?:continu|stay|keep|same|still|unchanged|fine|resum|restart|(?:as|like) (?:is|usual|before|always))/i;
 const APPROVES =

@@ -1,5 +1,7 @@
+import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
+import { otherWords } from '../terms';
 import { around, isClinician, linesIn, only } from './passage';
 
 const PERSON = new RegExp(
@@ -27,6 +29,10 @@ export const OF_SPEAKERS =
 const SURPRISE =
   /^(?:\S+ ){0,3}\S+\?$|\b(?:wait|hang on|hold on|chart|record|news to me)\b|n't (?:have|see|know)/i;
 const ASKS_WHO = /\b(?:who|any(?:one|body)|family|else)\b/i;
+const PROPER_NAME =
+  /(?<=[\w,.] )(?<!\b(?:Dr\.?|[Dd]octor|in|at|on|to|the|since|last) )[A-Z][a-z]{2,}\b/g;
+const HAS_OR_TAKES =
+  /\b(?:s?he(?:'s| is| was)? (?:\w+ )?(?:on|taking|takes|got|has|had|diagnosed with)|(?:him|her) on) (?:(?!(?:i|me|my)\b)\w+ ){0,3}$/i;
 const REACH = 8;
 /** A clinician who says "he" in more lines than this means the patient. */
 const LONGEST_ASIDE = 6;
@@ -65,6 +71,28 @@ export function antecedent(
   return NEXT_OF_KIN.test(person) && speaksForPatient(lines, index)
     ? undefined
     : person;
+}
+
+/** What a "he" or "she" has or takes, just after the patient gave someone's name. */
+export function isOfNamedPerson(
+  lines: Line[],
+  index: number,
+  lead: string,
+): boolean {
+  if (lines[index]?.role !== 'patient' || !HAS_OR_TAKES.test(lead))
+    return false;
+  const told = linesIn(lines, around(only(index), REACH / 2, -1))
+    .flatMap(([, { role, text }]) => (role === 'patient' ? text : []))
+    .concat(lead)
+    .join('\n');
+  const isNamed = (told.match(PROPER_NAME) ?? []).some(
+    (name) => otherWords(name).length > 0 && findDrugs(name).length === 0,
+  );
+  return (
+    isNamed &&
+    !antecedent(lines, index, lead) &&
+    !speaksForPatient(lines, index)
+  );
 }
 
 /** Words with no subject go on about whoever was being spoken of. */

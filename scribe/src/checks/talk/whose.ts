@@ -1,11 +1,12 @@
 import type { Line } from '../../findings/finding';
 import { contextAt } from '../context';
-import { OTHER_PERSON } from '../people';
-import { SYMPTOMS, termsIn } from '../terms';
+import { OF_ANOTHER, OTHER_PERSON } from '../people';
+import { CONDITIONS, SYMPTOMS, termsIn } from '../terms';
 import { around, isClinician, linesIn, only } from './passage';
 import {
   antecedent,
   CHILD,
+  isOfNamedPerson,
   lastPerson,
   NEXT_OF_KIN,
   OF_SPEAKERS,
@@ -21,11 +22,11 @@ const ABOUT_PERSON = new RegExp(
   'i',
 );
 const INTRODUCED = new RegExp(
-  `\\b(?:brought my|this is my|i'm (?:his|her|the)) (${OTHER_PERSON})\\b|\\bmy (${OTHER_PERSON})(?:'s| is)? (?:here|came)`,
+  `\\b(?:brought my|this is my|i'm (?:his|her|the)) (${OTHER_PERSON})\\b|\\bmy (${OTHER_PERSON})(?:'s| is)? (?:here|came|with me|(?:drove|brought) me)`,
   'i',
 );
 const OWN_AFFAIR =
-  /\b(?:i(?:'m| am)(?: also| still)? (?:on|taking|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got)|i've (?:got|had|been (?:on|taking))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
+  /\b(?:i(?:'m| am)(?: also| still)? (?:on|taking|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got|smoke|drink)|i've (?:got|had|been (?:on|taking))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
 const ACTS_ON_SPEAKER = new RegExp(
   `${OTHER_PERSON} (?:bit|hit|\\w+ed) (?:me|my)\\b`,
   'i',
@@ -42,6 +43,23 @@ function companion(lines: Line[], index: number): string {
   return names.findLast(Boolean)?.toLowerCase() ?? 'companion';
 }
 
+/** A companion who has named an illness of their own goes on about themselves. */
+export function tellsOwnHistory(lines: Line[], index: number): boolean {
+  for (const [, { role, text }] of linesIn(
+    lines,
+    around(only(index), 3, 0),
+  ).reverse()) {
+    if (role !== 'other' || OF_ANOTHER.test(text) || lastPerson(text)) break;
+    if (
+      termsIn(text, ...CONDITIONS).some(({ start }) =>
+        OWN_AFFAIR.test(text.slice(0, start)),
+      )
+    )
+      return true;
+  }
+  return false;
+}
+
 /** The person whom these words are about, or undefined for the patient. */
 export function whose(
   lines: Line[],
@@ -53,9 +71,10 @@ export function whose(
   if (!line) return undefined;
   const lead = line.text.slice(0, start);
   if (
-    line.role === 'other' &&
-    OWN_AFFAIR.test(lead) &&
-    !lastPerson(lead.replace(INTRODUCED, ''))
+    tellsOwnHistory(lines, index) ||
+    (line.role === 'other' &&
+      OWN_AFFAIR.test(lead) &&
+      !lastPerson(lead.replace(INTRODUCED, '')))
   )
     return companion(lines, index);
   const named = contextAt(line.text, start, end).other
@@ -79,6 +98,7 @@ export function whose(
       : named;
   }
   if (isClinician(lines, index)) return undefined;
+  if (isOfNamedPerson(lines, index, lead)) return 'acquaintance';
   const subject = [...lead.matchAll(SUBJECT)].at(-1);
   const isBorrowed =
     /\b(?:tak\w+|took|us\w+|tried|borrow\w+) (?:some of |one of )?(?:his|her) $/i.test(
