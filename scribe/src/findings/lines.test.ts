@@ -13,6 +13,10 @@ const textsOf = (text) => toLines([said(text)]).map((line) => line.text);
 
 test.each([
   ['And, um,', []],
+  [
+    'It grew S. aureus and e. coli. Take vitamin D. Rest.',
+    ['It grew S. aureus and e. coli.', 'Take vitamin D.', 'Rest.'],
+  ],
   ['It hurts. Does it? Yes!', ['It hurts.', 'Does it?', 'Yes!']],
   [
     'Dr. Lee said 0.5 mg b.i.d. with food. Fine.',

@@ -8,7 +8,7 @@ const TRANSCRIBER_TAG = /<\/?[a-z_]+\/?>|\[ ?inaudible[^\]]{0,20}\]/gi;
 const FILLER = /(?<![\w-])(?:[Uu]+[hm]+|[Ee]rm)(?![\w-]),?/g;
 const SAYS_NOTHING = /^(?:and|so|[^\p{L}\d]*)$/iu;
 const SENTENCE_END =
-  /(?<=[.?!])(?<!\b(?:[DdMm]r|[Mm]rs|[Mm]s|St|vs|e\.g|i\.e)\.)(?<!\b[a-z]\.[a-z]\.(?= [a-z\d])) /;
+  /(?<=[.?!])(?<!\b(?:[DdMm]r|[Mm]rs|[Mm]s|St|vs|e\.g|i\.e)\.)(?<!\b[a-z]\.[a-z]\.(?= [a-z\d]))(?<!\b[A-Z]\.(?= [a-z])) (?!pylori|coli\b|diff\b)/;
 
 /** Words that open a clause, the surest first. */
 const CLAUSE_OPENERS = [
