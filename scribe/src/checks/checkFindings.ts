@@ -2,6 +2,7 @@ import type { Finding, Line } from '../findings/finding';
 import { namesProblem } from '../findings/format';
 import type { Claim } from './claim';
 import { faultsOf } from './faults';
+import { withRisk } from './risk/risks';
 import { around } from './talk/passage';
 import { tidied } from './tidy';
 
@@ -36,6 +37,7 @@ export function checkFindings(findings: Finding[], lines: Line[]): Claim[] {
     .filter(
       ({ first, last }) => 0 <= first && first <= last && last < lines.length,
     )
+    .map((finding) => withRisk(finding, lines))
     .flatMap(tidied)
     .flatMap((finding) => {
       const claims = settled(finding, lines);

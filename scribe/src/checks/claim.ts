@@ -6,6 +6,8 @@ import { remembered } from './talk/passage';
 export interface Claim extends Finding {
   /** Why it is marked, as a sentence for the clinician. */
   doubt: string | null;
+  /** The chance that it was wrong as the writer proposed it. */
+  risk?: number;
 }
 
 export const drugActionsOf = remembered((finding: Finding) =>

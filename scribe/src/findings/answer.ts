@@ -1,4 +1,4 @@
-import { Citing, fulfils } from './citing';
+import { beliefIn, Citing, fulfils } from './citing';
 import type { Finding } from './finding';
 import {
   END,
@@ -24,9 +24,7 @@ async function writeBody(
   { lines, problem }: Stretch,
   grounding: Grounding,
   last: number,
-): Promise<
-  { body: Body; confidence: number; following: Choice[] } | undefined
-> {
+): Promise<{ body: Body; chances: number[]; following: Choice[] } | undefined> {
   let choice = (await tape.write(markOf(last))).find(({ piece }) =>
     kindOf(piece),
   );
@@ -38,12 +36,12 @@ async function writeBody(
   // What "it" means lies before the cited lines, or in the one after them.
   const grounds = grounding(talk(last + 2), kind);
   const body = { kind, text: '', numbers: saidNumbers(talk()), grounds };
-  for (let confidence = 1; choice;) {
-    confidence = Math.min(confidence, choice.chance);
+  for (const chances: number[] = []; choice;) {
+    chances.push(choice.chance);
     const following = await tape.write(choice.piece);
     choice = choosePiece(body, following);
     if (choice && isEndedBy(body, choice.piece))
-      return { body, confidence, following };
+      return { body, chances, following };
     body.text += choice?.piece ?? '';
   }
   return undefined;
@@ -96,9 +94,15 @@ export async function writeAnswer(
     const written = await writeBody(tape, stretch, grounding, last);
     if (!written) return { findings, complete: false };
 
-    const { body, confidence, following } = written;
+    const { body, chances, following } = written;
     const current = problemAfter(findings, stretch.problem);
-    const finding = { ...readBody(body, current), first, last, confidence };
+    const finding = {
+      ...readBody(body, current),
+      first,
+      last,
+      confidence: Math.min(...chances),
+      chances: [beliefIn({ first, last }, choices), ...chances],
+    };
     if (!fulfils(finding, opening)) {
       tape.rewind(place);
     } else if (isRepeat(finding, findings, current)) {

@@ -114,3 +114,14 @@ export function fulfils(finding: Finding, { owed }: Opening): boolean {
   );
   return isSure && heldBy(finding).some((name) => wanted.includes(name));
 }
+
+/** The model's belief that a finding begins on these lines, or on the one before. */
+export function beliefIn(
+  { first, last }: Pick<Finding, 'first' | 'last'>,
+  choices: Choice[],
+): number {
+  return choices.reduce((belief, { piece, chance }) => {
+    const line = lineOf(piece) ?? Infinity;
+    return line >= first - 1 && line <= last ? belief + chance : belief;
+  }, 0);
+}

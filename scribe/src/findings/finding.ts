@@ -20,4 +20,9 @@ export interface Finding {
   corrects: boolean;
   /** The probability of its least likely token. */
   confidence: number;
+  /**
+   * From the built-in writer: the probability of a finding on these lines, of
+   * its kind, and of each token after that.
+   */
+  chances?: number[];
 }

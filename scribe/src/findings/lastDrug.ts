@@ -54,7 +54,7 @@ export async function withLastDrug(
       namesIt(second) &&
       second.confidence >= CONVINCING,
   );
-  return again
-    ? { ...finding, text: again.text, confidence: again.confidence }
-    : finding;
+  if (!again) return finding;
+  const { text, confidence, chances } = again;
+  return { ...finding, text, confidence, chances };
 }

@@ -16,6 +16,7 @@ import { recoverMissed } from '../checks/recovery/recover';
 import { withDrugsNamed } from '../checks/references';
 import { withRefusals } from '../checks/refusals';
 import { withSoftenedDiagnoses } from '../checks/softened';
+import { withRisksMarked } from '../checks/risk/risks';
 import { withThinGroundMarked } from '../checks/thinGround';
 import { withStopNamed } from '../checks/unnamedStop';
 import type { Finding, Line } from '../findings/finding';
@@ -42,6 +43,7 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withSubjects,
   withWorriesNamed,
   withThinGroundMarked,
+  withRisksMarked,
 ];
 
 function toFact(claim: Claim, lines: Line[]): CheckedFact {

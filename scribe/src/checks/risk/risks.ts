@@ -1,0 +1,39 @@
+import { findDrugs } from '../../drugs/lexicon';
+import type { Finding, Line } from '../../findings/finding';
+import type { Claim } from '../claim';
+import { signsOf } from './signs';
+import { likelyVerdicts } from './verdicts';
+
+/** A greater chance of being wrong is worth a clinician's look. */
+const RISKY = 0.5;
+/** Drugs and allergies have strict checks of their own, and a mark silences their cautions. */
+const RISKY_IF_LISTED = 0.7;
+
+/** Weighs a finding as the writer proposed it, before any check rewords it. */
+export function withRisk(
+  finding: Finding,
+  lines: Line[],
+): Finding & Pick<Claim, 'risk'> {
+  const { chances } = finding;
+  if (!chances) return finding;
+  return {
+    ...finding,
+    risk: likelyVerdicts(signsOf(finding, chances, lines)).wrong,
+  };
+}
+
+function isRisky({ kind, text, confidence, risk = 0 }: Claim): boolean {
+  // A check that put the speaker's own words in its place left it certain.
+  if (confidence === 1 || risk <= RISKY) return false;
+  const isListed = kind === 'allergy' || findDrugs(text).length > 0;
+  return !isListed || risk > RISKY_IF_LISTED;
+}
+
+/** It runs last, so that such a mark undoes no correction. */
+export function withRisksMarked(claims: Claim[]): Claim[] {
+  return claims.map((claim) =>
+    !claim.doubt && isRisky(claim)
+      ? { ...claim, doubt: 'This may misread what was said.' }
+      : claim,
+  );
+}
