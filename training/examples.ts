@@ -1,9 +1,10 @@
 import { findDrugs } from '@chartwren/scribe/drugs/lexicon';
+import type { Line } from '@chartwren/scribe/findings/finding';
 import {
   NOTHING,
-  problemAfter,
   sourceText,
   targetText,
+  problemAfter,
 } from '@chartwren/scribe/findings/format';
 import { shifted } from '@chartwren/scribe/findings/readStretch';
 import {
@@ -23,8 +24,10 @@ import {
 
 /** Most stretches with nothing to chart teach nothing new. */
 const EMPTY_KEPT = 0.5;
-/** Visits written around the writer's errors come twice in a pass. */
-const HARD_GROUPS = /^(?:traps|misheard|dictated)/;
+
+export function withDigits(lines: Line[]): Line[] {
+  return lines.map((line) => ({ ...line, text: toDigits(line.text) }));
+}
 
 /** A visit's stretches as the product cuts them, but never inside a finding. */
 export function examplesOf(
@@ -32,10 +35,7 @@ export function examplesOf(
   goal?: () => number,
 ): Example[] {
   const { findings } = visit;
-  const lines = visit.lines.map((line) => ({
-    ...line,
-    text: toDigits(line.text),
-  }));
+  const lines = withDigits(visit.lines);
   const examples: Example[] = [];
   let problem: string | null = null;
   for (let start = 0; start < lines.length;) {
@@ -50,9 +50,9 @@ export function examplesOf(
     );
     examples.push({
       source: sourceText({
+        problem,
         lines: lines.slice(first, end),
         start: start - first,
-        problem,
       }),
       target: targetText(shifted(own, -first), problem),
     });
@@ -74,8 +74,8 @@ export function trainingPass(
     );
   const distinct = [...new Set(drugs)];
   // Short stretches are what a second reading looks like.
-  const goal = () => (random() < 0.15 ? 8 : 40 + 50 * random());
-  return [...visits, ...visits.filter(({ group }) => HARD_GROUPS.test(group))]
+  const goal = () => (random() < 0.05 ? 8 : 45 + 40 * random());
+  return visits
     .flatMap((visit) =>
       examplesOf({ ...visit, lines: misheard(visit.lines, random) }, goal),
     )

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { ChartwrenError, type FactKind, type Role } from '@chartwren/core';
+import { VERDICTS, type Verdict } from '@chartwren/scribe/checks/risk/verdicts';
 import type { Finding, Line } from '@chartwren/scribe/findings/finding';
 import {
   isFiled,
@@ -35,17 +36,26 @@ const KINDS = new Map<string, FactKind>([
 ]);
 const TALK = /^(?:\d+ )?([DPO]) (.*)$/;
 const LABEL =
-  /^(?:> (?<back>\d+)|(?<from>\d+)(?:-(?<to>\d+))?) (?<code>[A-Z]+\??)(?<corrects>!?)(?: \[(?<problem>[^\]]+)\])?(?: (?<text>.*))?$/;
+  /^(?:(?:extra|poor|wrong) )?(?:> (?<back>\d+)|(?<from>\d+)(?:-(?<to>\d+))?) (?<code>[A-Z]+\??)(?<corrects>!?)(?: \[(?<problem>[^\]]+)\])?(?: (?!@)(?<text>.*?))?(?: @(?<chances>[\d.,]+))?$/;
+
+export interface Label extends Finding {
+  /** Any but `good` makes it a mistake of the writer's, to be recognised. */
+  judged: Verdict;
+}
 
 export interface LabelledVisit {
   id: string;
   /** The name of the file that holds its labels, less its number. */
   group: string;
+  /** ACI-Bench's validation visits are for measuring, never for learning. */
+  isHeldOut: boolean;
   lines: Line[];
-  findings: Finding[];
+  /** The labels that are right. */
+  findings: Label[];
+  mistakes: Label[];
 }
 
-function readLabel(row: string, lineCount: number): Finding {
+function readLabel(row: string, lineCount: number): Label {
   const refusal = (why: string) =>
     new ChartwrenError('invalid_input', `${why}: ${row}`);
   const parts = LABEL.exec(row)?.groups;
@@ -72,22 +82,45 @@ function readLabel(row: string, lineCount: number): Finding {
     last,
     corrects: Boolean(corrects),
     confidence: 1,
+    chances: parts.chances?.split(',').map(Number),
+    judged: VERDICTS.find((verdict) => row.startsWith(verdict)) ?? 'good',
   };
+}
+
+function codeOf<Value>(codes: Iterable<[string, Value]>, value: Value) {
+  return [...codes].find(([, own]) => own === value)?.[0];
+}
+
+export function talkRow({ role, text }: Line, index: number): string {
+  return `${index + 1} ${codeOf(Object.entries(ROLES), role)} ${text}`;
+}
+
+export function labelRow(finding: Finding): string {
+  const { first, last, kind, corrects, problem, text, chances = [] } = finding;
+  const heading = isFiled(kind) ? ` [${problem ?? NO_PROBLEM}]` : '';
+  const code = `${codeOf(KINDS, kind)}${corrects ? '!' : ''}`;
+  const label = `${first + 1}-${last + 1} ${code}${heading} ${text}`.trim();
+  return `${label} @${chances.map((chance) => chance.toFixed(3)).join()}`;
 }
 
 /** Reads rows of talk and labels, as corpus/GUIDE.md describes them. */
 export function parseVisit(
   rows: string[],
-): Pick<LabelledVisit, 'lines' | 'findings'> {
+): Pick<LabelledVisit, 'lines' | 'findings' | 'mistakes'> {
   const lines: Line[] = [];
-  const findings: Finding[] = [];
+  const labels: Label[] = [];
   for (const row of rows) {
     const [, tag = '', text = ''] = TALK.exec(row) ?? [];
     const role = ROLES[tag];
     if (role) lines.push({ role, text, utterance: lines.length });
-    else findings.push(readLabel(row, lines.length));
+    else labels.push(readLabel(row, lines.length));
   }
-  return { lines, findings: findings.sort((a, b) => a.last - b.last) };
+  labels.sort((a, b) => a.last - b.last);
+  return {
+    lines,
+    findings: labels.filter(({ judged }) => judged === 'good'),
+    mistakes: labels.filter(({ judged }) => judged !== 'good'),
+  };
 }
 
 function blocksIn(folder: string) {
@@ -109,27 +142,29 @@ function blocksIn(folder: string) {
     );
 }
 
-/** The fictional visits, which hold their own talk. */
-export function writtenVisits(): LabelledVisit[] {
-  return blocksIn(join(CORPUS, 'written')).map(({ rows, ...names }) => ({
+/** Visits that hold their own talk, as the fictional ones do. */
+export function writtenVisits(
+  folder = join(CORPUS, 'written'),
+): LabelledVisit[] {
+  return blocksIn(folder).map(({ rows, ...names }) => ({
     ...names,
     ...parseVisit(rows),
+    isHeldOut: false,
   }));
 }
 
 /** Our labels on public talk, which lies in the data folder. */
 export function publicVisits(dataFolder: string): LabelledVisit[] {
   const talk = new Map(
-    blocksIn(join(dataFolder, 'corpus/talk')).map(({ id, rows }) => [id, rows]),
+    blocksIn(join(dataFolder, 'corpus/talk')).map((block) => [block.id, block]),
   );
   return blocksIn(join(CORPUS, 'labels')).map(({ rows, ...names }) => {
     const spoken = talk.get(names.id);
     if (!spoken) throw new Error(`${dataFolder} has no talk for ${names.id}.`);
-    return { ...names, ...parseVisit([...spoken, ...rows]) };
+    return {
+      ...names,
+      ...parseVisit([...spoken.rows, ...rows]),
+      isHeldOut: spoken.group === 'aci-valid',
+    };
   });
-}
-
-/** ACI-Bench's validation visits are for measuring, never for learning. */
-export function isHeldOut({ group }: LabelledVisit): boolean {
-  return group === 'valid';
 }

@@ -8,7 +8,7 @@ import { findingsOf } from '@chartwren/scribe/findings/step';
 import { wordCount } from '@chartwren/scribe/findings/stretches';
 import { openWriter } from '@chartwren/scribe/scribe';
 import { toDigits } from '@chartwren/scribe/text/numbers';
-import { isHeldOut, publicVisits } from './labelledVisits';
+import { publicVisits } from './labelledVisits';
 
 /** A finding is matched by another that holds this share of its ideas. */
 const MATCH = 0.6;
@@ -28,7 +28,7 @@ if (!dataFolder) throw new Error('Name the data folder.');
 
 const writer = await openWriter({ threads: 1 });
 const visits = publicVisits(dataFolder)
-  .filter(isHeldOut)
+  .filter(({ isHeldOut }) => isHeldOut)
   .slice(0, Number(limit));
 const total = { labels: 0, found: 0, written: 0, right: 0, words: 0 };
 const began = process.cpuUsage();

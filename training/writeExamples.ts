@@ -1,13 +1,13 @@
 // Writes the examples that train.py reads. The same corpus gives the same files.
-//   node --import tsx training/writeExamples.ts DATA_FOLDER RUN_FOLDER [PASSES]
+//   node --import tsx training/writeExamples.ts DATA_FOLDER RUN_FOLDER [PASSES] [GROUP...]
 
 import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { examplesOf, trainingPass } from './examples';
-import { isHeldOut, publicVisits, writtenVisits } from './labelledVisits';
+import { publicVisits, writtenVisits } from './labelledVisits';
 
-const [dataFolder, runFolder, passes = '3'] = process.argv.slice(2);
+const [dataFolder, runFolder, passes = '3', ...groups] = process.argv.slice(2);
 if (!dataFolder || !runFolder)
   throw new Error('Name the data folder and a folder for the run.');
 
@@ -17,13 +17,16 @@ const random = () =>
   2 ** 32;
 
 const visits = [...writtenVisits(), ...publicVisits(dataFolder)];
-const learned = visits.filter((visit) => !isHeldOut(visit));
+const learned = visits.filter(
+  ({ isHeldOut, group }) =>
+    !isHeldOut && (groups.length === 0 || groups.includes(group)),
+);
 const files = {
   'train.jsonl': Array.from({ length: Number(passes) }, () =>
     trainingPass(learned, random),
   ).flat(),
   'held-out.jsonl': visits
-    .filter(isHeldOut)
+    .filter(({ isHeldOut }) => isHeldOut)
     .flatMap((visit) => examplesOf(visit)),
 };
 

@@ -1,9 +1,7 @@
 // Writes the two tables that decoding learns from our labels.
 //   node --import tsx training/writeTables.ts DATA_FOLDER
 
-import { writeFile } from 'node:fs/promises';
 import { isPlain } from '@chartwren/scribe/checks/plainWords';
-import { dataFile } from '@chartwren/scribe/dataFile';
 import { drugNamed } from '@chartwren/scribe/drugs/lexicon';
 import { targetText } from '@chartwren/scribe/findings/format';
 import {
@@ -17,11 +15,11 @@ import { prepareModel } from '@chartwren/scribe/models/prepareModels';
 import { MODELS } from '@chartwren/scribe/models/specs';
 import { stemmer } from 'stemmer';
 import {
-  isHeldOut,
   publicVisits,
   writtenVisits,
   type LabelledVisit,
 } from './labelledVisits';
+import { writeTable } from './writeTable';
 
 type Counts = Map<string, Map<string, number>>;
 
@@ -77,32 +75,20 @@ function wordingRows(visits: LabelledVisit[]): string[] {
   });
 }
 
-async function writeTable(
-  name: string,
-  about: string,
-  rows: string[],
-): Promise<void> {
-  const title = `# Made by training/writeTables.ts: ${about}.`;
-  await writeFile(
-    dataFile(`writer/${name}`),
-    [title, ...rows.sort(), ''].join('\n'),
-  );
-}
-
 const [dataFolder] = process.argv.slice(2);
 if (!dataFolder) throw new Error('Name the data folder.');
 
 const { split } = await loadVocabulary(await prepareModel(MODELS.writer));
 const written = writtenVisits();
-const labelled = publicVisits(dataFolder).filter((visit) => !isHeldOut(visit));
+const labelled = publicVisits(dataFolder).filter(({ isHeldOut }) => !isHeldOut);
 await writeTable(
-  'phrases.tsv',
-  'tokens of a finding, what follows them, how often',
+  'writer/phrases.tsv',
+  'Made by training/writeTables.ts: tokens of a finding, what follows them, how often.',
   phraseRows([...written, ...labelled], split),
 );
 // This table holds words of talk, so it takes only the talk that is ours.
 await writeTable(
-  'wordings.tsv',
-  'a stem of talk or a [kind], and the words it bears out',
+  'writer/wordings.tsv',
+  'Made by training/writeTables.ts: a stem of talk or a [kind], and the words it bears out.',
   wordingRows(written),
 );
