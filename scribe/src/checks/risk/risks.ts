@@ -1,3 +1,4 @@
+import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import type { Claim } from '../claim';
@@ -6,8 +7,9 @@ import { likelyVerdicts } from './verdicts';
 
 /** A greater chance of being wrong is worth a clinician's look. */
 const RISKY = 0.5;
-/** Drugs and allergies have strict checks of their own, and a mark silences their cautions. */
+/** What feeds a list has strict checks of its own, and a mark silences its codes and cautions. */
 const RISKY_IF_LISTED = 0.7;
+const LISTED: FactKind[] = ['allergy', 'family', 'diagnosis'];
 
 /** Weighs a finding as the writer proposed it, before any check rewords it. */
 export function withRisk(
@@ -25,7 +27,9 @@ export function withRisk(
 function isRisky({ kind, text, confidence, risk = 0 }: Claim): boolean {
   // A check that put the speaker's own words in its place left it certain.
   if (confidence === 1 || risk <= RISKY) return false;
-  const isListed = kind === 'allergy' || findDrugs(text).length > 0;
+  // A bare problem name has been held against the talk whole.
+  if (!text) return false;
+  const isListed = LISTED.includes(kind) || findDrugs(text).length > 0;
   return !isListed || risk > RISKY_IF_LISTED;
 }
 
