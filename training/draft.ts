@@ -24,6 +24,7 @@ for (const id of ids) {
   if (!visit) throw new Error(`The corpus has no visit ${id}.`);
   console.log(`\n## ${id}`);
   const lines = withDigits(visit.lines);
+  const talk = lines.map(talkRow);
   let problem: string | null = null;
   for (let start = 0; start < lines.length;) {
     const first = contextStart(lines, start);
@@ -34,9 +35,7 @@ for (const id of ids) {
       start: start - first,
     });
     const labels = shifted(findings, first).map(labelRow);
-    console.log(
-      [...lines.map(talkRow).slice(start, end), ...labels].join('\n'),
-    );
+    console.log([...talk.slice(start, end), ...labels].join('\n'));
     problem = problemAfter(findings, problem);
     start = end;
   }

@@ -7,7 +7,7 @@ import { readAll } from '@chartwren/scribe/findings/reader';
 import { findingsOf } from '@chartwren/scribe/findings/step';
 import { wordCount } from '@chartwren/scribe/findings/stretches';
 import { openWriter } from '@chartwren/scribe/scribe';
-import { toDigits } from '@chartwren/scribe/text/numbers';
+import { withDigits } from './examples';
 import { publicVisits } from './labelledVisits';
 
 /** A finding is matched by another that holds this share of its ideas. */
@@ -33,12 +33,12 @@ const visits = publicVisits(dataFolder)
 const total = { labels: 0, found: 0, written: 0, right: 0, words: 0 };
 const began = process.cpuUsage();
 for (const { lines, findings: labels } of visits) {
-  const utterances = lines.map(({ role, text }) => ({
+  const utterances = withDigits(lines).map(({ role, text }) => ({
     speaker: 0,
     role,
     start: 0,
     end: 0,
-    text: toDigits(text),
+    text,
   }));
   const written = findingsOf(await readAll(writer, utterances));
   total.labels += labels.length;
