@@ -122,12 +122,13 @@ export const recoverComplaints: Recovery = (heard) => {
       isCondition &&
       !byClinician &&
       whose(lines, index, mention.start, mention.end);
-    const claims = heard.claims.filter(
-      ({ kind, text }) =>
-        !isOfAnother ||
-        kind === 'family' ||
-        text.toLowerCase().includes(relativeName(isOfAnother).toLowerCase()),
-    );
+    const relative = isOfAnother && relativeName(isOfAnother).toLowerCase();
+    const claims = relative
+      ? heard.claims.filter(
+          ({ kind, text }) =>
+            kind === 'family' || text.toLowerCase().includes(relative),
+        )
+      : heard.claims;
     if (VAGUE.test(term.name) || isCovered({ claims, index }, term)) return [];
     if (isCondition) return byClinician ? [] : toldCondition(heard, mention);
     if (byClinician)

@@ -13,12 +13,13 @@ import { recoverKeptForm } from './keptForm';
 import { recoverNextVisit, recoverOrders, recoverPrecaution } from './plans';
 import { recoverPregnancy } from './pregnancy';
 import type { Recovery } from './recovered';
-import { recoverOrganTrouble, recoverRedFlags } from './redFlags';
+import { recoverAlarm, recoverOrganTrouble, recoverRedFlags } from './redFlags';
 import { recoverSide } from './side';
 import { recoverPressure, recoverValues } from './values';
 
 const RECOVERIES: Recovery[] = [
   recoverRedFlags,
+  recoverAlarm,
   recoverPregnancy,
   recoverValues,
   recoverPressure,
@@ -37,6 +38,11 @@ const RECOVERIES: Recovery[] = [
   recoverSide,
 ];
 
+/** A line is held against the claims within this many lines, about half an hour of talk. */
+const REACH = 500;
+/** Those claims are picked out once for this many lines. */
+const STRIDE = 100;
+
 /**
  * Reads the talk for what the writer left out. What is plain joins the claims,
  * through the same checks; what is less so is returned as `heard`.
@@ -47,7 +53,11 @@ export function recoverMissed(
 ): { claims: Claim[]; heard: Claim[] } {
   const claims = [...written];
   const heard: Claim[] = [];
+  const claimsNear = (index: number) =>
+    claims.filter(({ last }) => Math.abs(last - index) <= REACH);
+  let near: Claim[] = [];
   for (const [index, { text }] of lines.entries()) {
+    if (index % STRIDE === 0) near = claimsNear(index);
     if (isOutsideVisit(lines, index)) continue;
     const byClinician = isClinician(lines, index);
     for (const recover of RECOVERIES) {
@@ -56,7 +66,7 @@ export function recoverMissed(
         index,
         text,
         byClinician,
-        claims,
+        claims: near,
       })) {
         const current = claims.findLast(
           ({ problem, last }) => problem && last <= index,
@@ -68,6 +78,7 @@ export function recoverMissed(
         const into = sure ? claims : heard;
         const place = into.findLastIndex(({ first }) => first <= index) + 1;
         into.splice(place, 0, ...checked.filter(({ doubt }) => !doubt));
+        near = claimsNear(index);
       }
     }
   }

@@ -62,11 +62,9 @@ export function isCovered(
   { claims, index }: Pick<Heard, 'claims' | 'index'>,
   term: Term,
 ): boolean {
+  if (claims.some((claim) => namesTerm(claim, term))) return true;
   const nearby = citing(claims, index).map(({ text }) => text);
-  return (
-    claims.some((claim) => namesTerm(claim, term)) ||
-    isSupported(term, new Set(stemsOf(nearby.join(' '))))
-  );
+  return isSupported(term, new Set(stemsOf(nearby.join(' '))));
 }
 
 /** The clinician's last words before the turn that holds this line. */

@@ -1,3 +1,4 @@
+import { findingRules } from '../../insights/insightRules';
 import type { Word } from '../../text/words';
 import { contextAt, FIGURE_OF_SPEECH } from '../context';
 import { NEGATIVE } from '../talk/answers';
@@ -5,10 +6,17 @@ import { asCharted } from '../talk/ownWords';
 import { around, lineTerms, lineWords, only, textIn } from '../talk/passage';
 import { stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
-import { termsOfGroup, type Term } from '../terms';
-import { isCovered, recovered, type Heard, type Recovery } from './recovered';
+import { SYMPTOMS, termsIn, termsOfGroup, type Term } from '../terms';
+import {
+  citing,
+  isCovered,
+  recovered,
+  type Heard,
+  type Recovery,
+} from './recovered';
 
 const CUE_SPREAD = 7;
+const NEAR = 8;
 const ORGAN_TROUBLE =
   /\b(?:stage \d|failing|failure|dialysis|transplant|shot\b|\d+%|weak|bad|scarr|damage)/i;
 const ORGANS: Record<string, RegExp> = {
@@ -41,10 +49,12 @@ function isOwnedTo(
     /\bcan(?:'t|not) (?:really )?$/i.test(text.slice(0, first.start))
   )
     return true;
+  const stances = stancesOn(term, lines, around(only(index), 2, 0));
   return (
     !negated &&
     !NEGATIVE.test(text.slice(first.start, last.end)) &&
-    !stancesOn(term, lines, around(only(index), 2, 0)).has('absent')
+    !stances.has('absent') &&
+    !stances.has('echoed')
   );
 }
 
@@ -60,10 +70,10 @@ export const recoverRedFlags: Recovery = (heard) => {
     }),
   );
   if (flags.length === 0) return [];
-  // An earlier denial, or a warning to watch for it, does not say that it happened.
+  // An earlier denial, a warning or a doubtful sentence does not say that it happened.
   const claims = heard.claims.filter(
-    ({ kind, last }) =>
-      kind !== 'plan' && (kind !== 'negative' || last >= index - 1),
+    ({ kind, last, doubt }) =>
+      !doubt && kind !== 'plan' && (kind !== 'negative' || last >= index - 1),
   );
   const flag = flags.find((term) => !isCovered({ claims, index }, term));
   if (!flag) return [];
@@ -78,6 +88,27 @@ export const recoverRedFlags: Recovery = (heard) => {
       quoted !== undefined && subject.test(text),
     ),
   ];
+};
+
+/** Whatever words would raise a red-flag caution belong in the note too. */
+export const recoverAlarm: Recovery = ({ lines, index, text, ...heard }) => {
+  if (heard.byClinician || FIGURE_OF_SPEECH.test(text)) return [];
+  const written = citing(heard.claims, index).filter(({ doubt }) => !doubt);
+  const isMissed = findingRules().redFlags.some(({ words, alongside }) => {
+    const match = words.exec(text);
+    if (!match || written.some((claim) => words.test(claim.text))) return false;
+    const [start, end] = [match.index, match.index + match[0].length];
+    const { uncertain, ...held } = contextAt(text, start, end);
+    return (
+      !Object.values(held).some(Boolean) &&
+      !whose(lines, index, start, end) &&
+      (alongside?.test(textIn(lines, around(only(index), NEAR, NEAR))) ??
+        true) &&
+      termsIn(match[0], ...SYMPTOMS).every(({ term }) => term.name === 'pain')
+    );
+  });
+  const quoted = isMissed && asCharted(text, false);
+  return quoted ? [recovered('story', quoted, only(index))] : [];
 };
 
 /** "The kidney doctor says stage 4": a failing organ, told in no set words. */

@@ -200,8 +200,9 @@ export function saysAllOf(fuller: Meaning, part: Meaning): boolean {
   // One test or referral is one action, whatever reasons are given for it.
   const isSameOrder =
     part.verb === 'arrange' && shareWithin(part.object, fuller.ideas) === 1;
+  const isDescription = DESCRIPTIVE.includes(part.fact.kind);
   if (
-    (shared < NEARLY_ALL && !isSameOrder) ||
+    (shared < (isDescription ? 1 : NEARLY_ALL) && !isSameOrder) ||
     fuller.owner !== part.owner ||
     onlyMentions(fuller, part) ||
     (fuller.verb === part.verb &&
@@ -229,10 +230,8 @@ export function saysAllOf(fuller: Meaning, part: Meaning): boolean {
     TODAY.test(part.fact.text) &&
     !TODAY.test(fuller.fact.text);
   if (!sameStance || !sameVerb || losesToday) return false;
-  if (DESCRIPTIVE.includes(part.fact.kind))
-    return shared === 1 && describesAllOf(fuller, part);
+  if (isDescription) return describesAllOf(fuller, part);
   const isParaphrase =
-    (shared >= NEARLY_ALL || isSameOrder) &&
     fuller.ideas.size >= part.ideas.size &&
     shareWithin(part.essentials, fuller.ideas) === 1;
   return shared === 1 || isParaphrase;

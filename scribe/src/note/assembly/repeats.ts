@@ -11,6 +11,9 @@ const GIVES_WAY: Partial<Record<FactKind, FactKind[]>> = {
   reasoning: ['diagnosis', 'suspected', 'plan', 'result', 'exam'],
 };
 
+/** An idea that more facts than this share is looked up among the latest only. */
+const MOST_ALIKE = 50;
+
 function holds(fuller: Meaning, part: Meaning): boolean {
   const [a, b] = [fuller.fact, part.fact];
   if (a.kind === b.kind) {
@@ -66,12 +69,12 @@ function withoutResultsRetold(meanings: Meaning[]): CheckedFact[] {
 export function mergeRepeats(facts: CheckedFact[]): CheckedFact[] {
   const kept: (Meaning | undefined)[] = [];
   // Only facts that share an idea, or their whole text, are compared.
-  const places = new Map<string, Set<number>>();
+  const places = new Map<string, number[]>();
   for (const fact of facts) {
     let next = meaningOf(fact);
     let at = kept.length;
     const keys = [fact.text, ...next.implied];
-    const alike = new Set(keys.flatMap((key) => [...(places.get(key) ?? [])]));
+    const alike = new Set(keys.flatMap((key) => places.get(key) ?? []));
     for (const place of [...alike].sort((a, b) => a - b)) {
       const old = kept[place];
       const both = old && merged(old, next);
@@ -84,7 +87,7 @@ export function mergeRepeats(facts: CheckedFact[]): CheckedFact[] {
     }
     kept[at] = next;
     for (const key of keys)
-      places.set(key, (places.get(key) ?? new Set<number>()).add(at));
+      places.set(key, [...(places.get(key) ?? []), at].slice(-MOST_ALIKE));
   }
   return withoutResultsRetold(kept.filter((it) => it !== undefined));
 }
