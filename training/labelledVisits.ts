@@ -35,8 +35,9 @@ const KINDS = new Map<string, FactKind>([
   ['PLAN', 'plan'],
 ]);
 const TALK = /^(?:\d+ )?([DPO]) (.*)$/;
-const LABEL =
-  /^(?:(?:extra|poor|wrong) )?(?:> (?<back>\d+)|(?<from>\d+)(?:-(?<to>\d+))?) (?<code>[A-Z]+\??)(?<corrects>!?)(?: \[(?<problem>[^\]]+)\])?(?: (?!@)(?<text>.*?))?(?: @(?<chances>[\d.,]+))?$/;
+const LABEL = new RegExp(
+  String.raw`^(?:(?:${VERDICTS.join('|')}) )?(?:> (?<back>\d+)|(?<from>\d+)(?:-(?<to>\d+))?) (?<code>[A-Z]+\??)(?<corrects>!?)(?: \[(?<problem>[^\]]+)\])?(?: (?!@)(?<text>.*?))?(?: @(?<chances>[\d.,]+))?$`,
+);
 
 export interface Label extends Finding {
   /** Any but `good` makes it a mistake of the writer's, to be recognised. */

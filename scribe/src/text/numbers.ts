@@ -188,3 +188,18 @@ export function toDigits(text: string): string {
     )
     .replace(PRESSURE, asRatio);
 }
+
+/**
+ * Some recognisers write a spoken "point" as a stop ("two . five"). In a turn
+ * that has no punctuation of its own, a stop between numbers ends no sentence.
+ */
+export function withPoints(turn: string): string {
+  const read = turn.replace(
+    /\b(\w+) \. (?=(\w+))/g,
+    (stop, whole: string, part: string) =>
+      /\d\.\d/.test(toDigits(`${whole} point ${part}`))
+        ? `${whole} point `
+        : stop,
+  );
+  return /[.,?!](?!\w)/.test(read) ? turn : read;
+}

@@ -1,5 +1,5 @@
 import { ChartwrenError, type Role, type Utterance } from '@chartwren/core';
-import { toDigits } from './numbers';
+import { toDigits, withPoints } from './numbers';
 
 const ROLE_NAMES: [Role, RegExp][] = [
   [
@@ -39,21 +39,6 @@ const unquoted = (text: string): string =>
   text.replace(/^"((?:[^"]|"")*)"(?=$|[,;\t](?! ))/, (_, cell: string) =>
     cell.replaceAll('""', '"'),
   );
-
-/**
- * Some recognisers write a spoken "point" as a stop ("two . five"). In a turn
- * that has no punctuation of its own, a stop between numbers ends no sentence.
- */
-function withPoints(turn: string): string {
-  const read = turn.replace(
-    /\b(\w+) \. (?=(\w+))/g,
-    (stop, whole: string, part: string) =>
-      /\d\.\d/.test(toDigits(`${whole} point ${part}`))
-        ? `${whole} point `
-        : stop,
-  );
-  return /[.,?!](?!\w)/.test(read) ? turn : read;
-}
 
 interface Tagged {
   name: string;
