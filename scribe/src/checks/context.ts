@@ -33,7 +33,7 @@ const NOT_A_DENIAL =
 const DENIAL =
   /\b(?:no|not|never|without|neither|nor|none of|den(?:y|ies|ied|ying)|negative for|free of|absence of|absent|rule[sd] out|cannot|nothing|doubt|(?:do|does|did|is|was|are|were|has|have|had|ca|wo|would|could|ai)n'?t)\b/i;
 const DENIAL_AFTER =
-  /^(?:[ -]free\b|\s*[:,-]?\s*(?:(?:is|are|was|were|has been|have been|seems?|came back) )?(?:(?:very|highly|also) )?(?:ruled out|excluded|unlikely|absent|denied|doubted|negative\b(?! for)|not (?:present|seen|found|suspected|likely))|\s*[:,] ?(?:no|none|nope|never)\s*$)/i;
+  /^(?:[ -]free\b|\s*[:,-]?\s*(?:(?:is|are|was|were|has been|have been|seems?|came back) )?(?:(?:very|highly|also) )?(?:ruled out|excluded|off the (?:table|list)|out of the picture|unlikely|absent|denied|doubted|negative\b(?! for)|not (?:present|seen|found|suspected|likely))|\s*[:,] ?(?:no|none|nope|never)\s*$)/i;
 
 const HEDGE = anyOf(
   "(?:un)?likely|probabl[ey]|possibl[ey]|possibility|maybe|perhaps|might|may need|(?:could|may) (?:\\w+ )?(?:be|have)|suspect\\w*|suspicio\\w+|concern(?:ed|ing|s)?|worr(?:y|ied|ies)|consistent with|(?:fits?|aligns?|in keeping)(?: best)? with|suggest(?:s|ive)|think(?:ing)?|thought|believe|guess|hunch|bet|betting|leaning|money'?s on|wonder\\w*|(?:looks?|looking|sounds?|sounding|seems?|feels?|smells?|acts?|acting) (?:\\w+ ){0,3}like|seems?|appears?|presum\\w+|working diagnosis|differential|questionable|question of|points? (?:to|towards?)|rul(?:e|ing) out|r/o|exclude|versus|vs|whether|(?:check|test|screen|look|evaluat|swab|assess)\\w* (?:\\w+ ){0,2}for|make sure|ensure|not sure|unsure|chance of|risk (?:of|for)",
@@ -49,7 +49,7 @@ const OTHER = new RegExp(
   'i',
 );
 const OTHER_AFTER = new RegExp(
-  String.raw`^ ${OTHER_PERSON}\b|^[^,;]{0,20}\b(?:runs? in|(?:in|on) (?:\w+ ){0,2}(?:family|${OTHER_PERSON}))\b`,
+  String.raw`^(?:(?:'s| is| was) (?:my|your)(?: \w+)?)? ${OTHER_PERSON}\b(?!'s \w)|^[^,;]{0,20}\b(?:runs? in|(?:in|on) (?:\w+ ){0,2}(?:family|${OTHER_PERSON}))\b`,
   'i',
 );
 const SELF =
@@ -70,7 +70,9 @@ const QUESTION_OPENING =
 /** Talk may have no punctuation, so a question is also known by its opening. */
 export function isQuestion(sentence: string): boolean {
   if (/\?\s*$/.test(sentence))
-    return !/, (?:okay|ok|all ?right)\?\s*$/i.test(sentence);
+    return !/, (?:okay|ok|all ?right|did you (?:know|hear)|can you believe it)\?\s*$/i.test(
+      sentence,
+    );
   return !/[.!]\s*$/.test(sentence) && QUESTION_OPENING.test(sentence);
 }
 

@@ -5,10 +5,11 @@ import { covers } from '../note/reading/currentDrugs';
 import type { DrugAction } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
 import { contextAt } from './context';
+import { schedulesIn } from './rules/frequency';
 import { movesDose } from './rules/heldDrug';
 import { withoutPartAt } from './rules/listItems';
 import { textIn } from './talk/passage';
-import { findQuantities } from './talk/quantities';
+import { COUNTED, findQuantities, type Quantity } from './talk/quantities';
 import { SECOND_THOUGHT } from './talk/retractions';
 import { ideasOf, shareWithin, SYMPTOMS, termsIn, type Term } from './terms';
 
@@ -30,6 +31,7 @@ interface Read {
 
 const BEGINS = ['start', 'increase', 'decrease', 'continue', 'refill'];
 const ENDS = ['stop', 'declined', 'avoid'];
+const IN_STEPS = /\b(?:for (?:\d|an?\b|the first)|then|after|until|if|needed)/;
 const ROUTE = /\b(?:IV\b|intravenous|inject|infus|topical|inhaled|nasal)/;
 
 function admittedIn({ kind, text, corrects }: Claim): Term[] {
@@ -103,7 +105,31 @@ function isRedosed(old: DrugAction, next: DrugAction): boolean {
     ({ dose }) => findQuantities(dose ?? '')[0],
   );
   if (!before || !after || before.value === after.value) return false;
+  // "1 tablet" says nothing against "50 mg".
+  const isCount = ({ dose }: DrugAction, { end }: Quantity) =>
+    COUNTED.test(dose?.slice(end) ?? '');
+  if (isCount(old, before) !== isCount(next, after)) return false;
   return !before.unit || !after.unit || before.unit === after.unit;
+}
+
+/** One order with two schedules: a correction settles which, or a person does. */
+function rescheduled(
+  claim: Claim,
+  old: DrugAction,
+  next: DrugAction,
+  isCorrection: boolean,
+): Claim[] | undefined {
+  const [before, after] = [old, next].map(({ directions }) =>
+    IN_STEPS.test(directions) ? undefined : schedulesIn(directions)[0],
+  );
+  const isSameOrder = old.action === next.action && old.name === next.name;
+  if (!isSameOrder || !old.frequency || !before || !after || before === after)
+    return undefined;
+  if (isCorrection && after !== 'daily')
+    return [{ ...claim, text: claim.text.replace(old.frequency, after) }];
+  // "Every day" is also said of what is taken twice a day.
+  if (after === 'daily' && before.endsWith('daily')) return undefined;
+  return [{ ...claim, doubt: `"${after}" was also heard for ${old.name}.` }];
 }
 
 const laterDrug: Override = ({ claim, drugs }, later, lines) => {
@@ -118,7 +144,7 @@ const laterDrug: Override = ({ claim, drugs }, later, lines) => {
   const between = textIn(lines, { first: claim.last, last: later.claim.last });
   const isCorrection = later.claim.corrects || SECOND_THOUGHT.test(between);
   if (reverses(old, next, isCorrection)) return [];
-  if (!isRedosed(old, next)) return undefined;
+  if (!isRedosed(old, next)) return rescheduled(claim, old, next, isCorrection);
   const isSameAction = old.action === next.action;
   if (isCorrection)
     return isSameAction ||
@@ -239,22 +265,27 @@ const OVERRIDES = [
   laterRefusal,
 ];
 
+const leftOf: Override = (earlier, later, lines) => {
+  if (!OVERRULED.includes(earlier.claim.kind)) return undefined;
+  for (const override of OVERRIDES) {
+    const left = override(earlier, later, lines);
+    if (left) return left;
+  }
+  return undefined;
+};
+
 /** Corrections and refusals win over what was said before them. */
 export function applyCorrections(claims: Claim[], lines: Line[]): Claim[] {
-  let standing: Read[] = [];
+  const standing: Read[] = [];
   for (const later of claims.map(read)) {
     // What is itself in doubt overturns nothing.
     if (!later.claim.doubt) {
       const corrected = correctedBy(later, standing);
-      standing = standing.flatMap((earlier) => {
-        if (earlier === corrected) return [];
-        if (!OVERRULED.includes(earlier.claim.kind)) return earlier;
-        for (const override of OVERRIDES) {
-          const left = override(earlier, later, lines);
-          if (left) return left.map(read);
-        }
-        return earlier;
-      });
+      for (let at = standing.length - 1; at >= 0; at--) {
+        const earlier = standing[at]!;
+        const left = earlier === corrected ? [] : leftOf(earlier, later, lines);
+        if (left) standing.splice(at, 1, ...left.map(read));
+      }
     }
     standing.push(later);
   }

@@ -199,9 +199,9 @@ export function withRefusals(claims: Claim[], lines: Line[]): Claim[] {
       .some(({ text }) => ALL_OF_THEM.test(text));
     for (const offer of refused) {
       if (later.some((it) => isOf(it, offer) && agrees(it.text))) continue;
-      const isOnly = refused.every((it) =>
-        isSameSubject(it.subject, offer.subject),
-      );
+      const isOnly =
+        !offer.claim.text.includes(' and ') &&
+        refused.every((it) => isSameSubject(it.subject, offer.subject));
       const isOnTopic =
         isOf(refusal, offer) || refusal.index - offer.index <= SAME_BREATH;
       const isSure = isNamed || (isOnTopic && (isOnly || isOfAll));

@@ -1,4 +1,5 @@
 import type { Utterance } from '@chartwren/core';
+import { withAfterthoughts } from '../checks/afterthoughts';
 import { checkFindings } from '../checks/checkFindings';
 import type { Claim } from '../checks/claim';
 import {
@@ -18,6 +19,7 @@ import { withRefusals } from '../checks/refusals';
 import { withSoftenedDiagnoses } from '../checks/softened';
 import { withRisksMarked } from '../checks/risk/risks';
 import { withThinGroundMarked } from '../checks/thinGround';
+import { withTreatedProblems } from '../checks/treated';
 import { withStopNamed } from '../checks/unnamedStop';
 import type { Finding, Line } from '../findings/finding';
 import { toLines } from '../findings/lines';
@@ -29,6 +31,7 @@ import { withSubjects, withWorriesNamed } from './assembly/subjects';
 /** The passes that weigh each claim against the others, in order. */
 const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   applyCorrections,
+  withAfterthoughts,
   withRefusals,
   withDrugFates,
   withStopNamed,
@@ -40,6 +43,7 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withoutEchoes,
   withContradictionsMarked,
   withSoftenedDiagnoses,
+  withTreatedProblems,
   withSubjects,
   withWorriesNamed,
   withThinGroundMarked,

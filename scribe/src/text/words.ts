@@ -6,12 +6,15 @@ export interface Word {
   end: number;
 }
 
+/** Without these endings, "tendonitis" would be a tendon and "alcoholism" alcohol. */
+const ITS_OWN_STEM = /(?:itis|ism|ology)$/i;
+
 export function wordsOf(text: string): Word[] {
   const words = text.matchAll(
     /(\d+(?:\.\d+)?|\p{L}[\p{L}\d&]*)(?:['’]\p{L}+)?/gu,
   );
   return Array.from(words, ({ 0: whole, 1: word = '', index }) => ({
-    stem: stemmer(word),
+    stem: ITS_OWN_STEM.test(word) ? word.toLowerCase() : stemmer(word),
     start: index,
     end: index + whole.length,
   }));

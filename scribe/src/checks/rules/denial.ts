@@ -7,6 +7,7 @@ import type { Check } from './fault';
 
 /** Plans are worded freely, so only one that the writer doubted is held to its words. */
 const DOUBTFUL = 0.4;
+const UNSURE = 0.7;
 
 const DENIES =
   /^(?:Denies|Declined|Do not|No|Not|Never|Does not|Has not|Has never|Takes no)\b(?! longer)/;
@@ -55,7 +56,8 @@ export const checkDenial: Check = (finding, lines) => {
 /** Only the patient declines, and "do not stop" needs its verb to have been said. */
 export const checkRefusal: Check = (finding, lines) => {
   const { kind, text, confidence } = finding;
-  if (kind !== 'plan' || confidence >= DOUBTFUL) return undefined;
+  const below = text.startsWith('Declined') ? UNSURE : DOUBTFUL;
+  if (kind !== 'plan' || confidence >= below) return undefined;
   const isRefused = linesIn(lines, around(finding, 0, 1)).some(
     ([at, line]) =>
       !isClinician(lines, at) &&

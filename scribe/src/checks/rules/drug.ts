@@ -121,6 +121,7 @@ function drugFault(
   const wasOnlyOffered =
     finding.kind === 'medication' &&
     intent === 'start' &&
+    (source.intent !== null || isClinician(lines, finding.last)) &&
     source.index < finding.first &&
     !source.dose;
   if (

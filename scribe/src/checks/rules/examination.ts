@@ -3,7 +3,7 @@ import { ideasOf, shareWithin } from '../terms';
 import type { Check } from './fault';
 
 const NOT_DONE =
-  /^(?:(?:so|and|now|well),? )?(?:(?:normally|usually|ordinarily),? (?:i|we)|next (?:time|visit)|when you come|if you were|if i could|i bet \w+(?:'d| would)|at your (?:next|physical)|i(?: can't|'m not able to| am unable to) (?:examine|check|listen|get a))\b/i;
+  /^(?:(?:so|and|now|well),? )?(?:(?:normally|usually|ordinarily),? (?:i|we)|next (?:time|visit)|when you come|if you were|if i could|i bet \w+(?:'d| would)|at your (?:next|physical)|i(?: can't|'m not able to| am unable to) (?:examine|check|listen|get a|(?:feel|see|hear|press on|look (?:at|in)) .* (?:from here|over the|through the|on (?:the )?(?:video|phone|camera)))|(?:in (?:the office|person),? )?i(?:'d| would) (?:want to (?:know|be sure)|check|listen|feel|press))\b/i;
 const SELF_TOLD = /\b(?:my|i)\b/i;
 const MEASURED = /\d/;
 

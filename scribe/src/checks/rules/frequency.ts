@@ -34,7 +34,7 @@ const LONGEST_SCHEDULE = 5;
 const BARE_SCHEDULE =
   /^\W*(?:(?:no|god|oh|sorry|i meant?|it's|that's|make (?:it|that)|just|only)\W+)*(?:once|twice|\d times|every|weekly|daily)\b/i;
 
-function schedulesIn(talk: string): string[] {
+export function schedulesIn(talk: string): string[] {
   const words = talk.replaceAll('\n', ' ');
   return TIMES_A_DAY.filter(([, cue]) => cue.test(words)).map(([name]) => name);
 }

@@ -63,8 +63,8 @@ function placesOf(
     ...findTerms(text).filter(({ term }) => /tobacco|alcohol/.test(term.name)),
   ];
   if (mention) return occurrences(mention.term, lines, finding);
-  return kind === 'history' || kind === 'allergy'
-    ? namings(text.replace(/^Allergic/, ''), lines, finding)
+  return ['history', 'allergy', 'medication'].includes(kind)
+    ? namings(text.replace(/^(?:Allergic|Receives)/, ''), lines, finding)
     : [];
 }
 

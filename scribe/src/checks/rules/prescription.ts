@@ -2,7 +2,13 @@ import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { answerTo, isNo, NEGATIVE } from '../talk/answers';
-import { around, isClinician, runningOn, textIn } from '../talk/passage';
+import {
+  around,
+  isClinician,
+  runningOn,
+  textIn,
+  widened,
+} from '../talk/passage';
 import { firstValue } from '../talk/quantities';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
 import type { Fault } from './fault';
@@ -250,6 +256,27 @@ function requestFault({
   return { doubt: `The clinician was not heard to agree to ${written.name}.` };
 }
 
+/** "I'd start a statin. Crestor, 10 at night" tells of nothing that is taken yet. */
+function offerFault({ finding, lines, said }: Held): Fault | undefined {
+  const [first] = said;
+  if (!first || !finding.text.startsWith('Takes ')) return undefined;
+  const [offer, ...rest] = spokenDrugs(lines, around(finding, 12, 0)).filter(
+    ({ drug }) => covers(drug, first.drug),
+  );
+  const isOffered =
+    offer?.intent === 'start' &&
+    offer.index >= first.index - 1 &&
+    /\b(?:start|add|prescribe)\b/i.test(lines[offer.index]?.text ?? '') &&
+    rest.every(({ intent }) => !intent) &&
+    [offer, ...rest].every((it) => isClinician(lines, it.index) && !it.asked);
+  if (!isOffered) return undefined;
+  const text = finding.text.replace('Takes', 'Start');
+  return {
+    doubt: 'This was heard as offered, not as taken.',
+    mend: [widened({ ...finding, kind: 'plan', text }, offer.index)],
+  };
+}
+
 /** What is done with each drug is what was said. */
 export const checkPrescription = forEachDrug(
   (held) =>
@@ -259,5 +286,6 @@ export const checkPrescription = forEachDrug(
     currentFault(held) ??
     ambiguousFault(held) ??
     directionFault(held) ??
+    offerFault(held) ??
     requestFault(held),
 );

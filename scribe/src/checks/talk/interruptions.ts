@@ -5,6 +5,8 @@ import { around, only, remembered, textIn } from './passage';
 
 const ANOTHER_PATIENT =
   /\b(?:in (?:room|bed|bay) \w+|(?:room|bay) \d|(?:lady|woman|man|guy|gentleman|kid|boy|girl|baby|patient) (?:in \d+\b(?! (?:day|week|month|year|hour|min))|next door|down the hall|in the (?:waiting|lobby|hall)|on (?:the phone|line \d))|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+(?:'s| is)? (?:on the phone|on line|called|in the waiting room))/i;
+const FULL_NAME =
+  /\b(?:(?:for|about|on) [A-Z][a-z]+ [A-Z][a-z]+\b|[A-Z][a-z]+ [A-Z][a-z]+'s)/;
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
   /\b(?:i (?:have|need|'ve got) to|i gotta|let me) (?:take|get|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone))\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
@@ -20,7 +22,9 @@ const LONGEST_INTERRUPTION = 8;
 
 const opens = remembered(({ text, role }: Line) =>
   role === 'other'
-    ? ANOTHER_PATIENT.test(text) && !TO_THIS_PATIENT.test(text)
+    ? (ANOTHER_PATIENT.test(text) ||
+        (OF_THE_PRACTICE.test(text) && FULL_NAME.test(text))) &&
+      !TO_THIS_PATIENT.test(text)
     : role === 'clinician' && TAKES_A_CALL.test(text),
 );
 
@@ -61,7 +65,7 @@ function isInterruption(lines: Line[], index: number): boolean {
       return true;
     const turnsBack =
       line.role !== 'other' &&
-      /\byour?\b/i.test(line.text) &&
+      /\byour?\b|^(?:okay|ok|all ?right),? so\b/i.test(line.text) &&
       !OF_ANOTHER.test(line.text);
     if (turnsBack || BACK_TO_VISIT.test(line.text)) return false;
   }

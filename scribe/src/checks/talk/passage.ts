@@ -5,6 +5,8 @@ import { findTerms } from '../terms';
 /** A run of lines, both ends included. */
 export type Span = Pick<Finding, 'first' | 'last'>;
 
+const LONGEST_TURN = 6;
+
 /** A line or claim is looked at many times, so each reading lives as long as it does. */
 export function remembered<Of extends object, T>(
   read: (of: Of) => T,
@@ -30,6 +32,18 @@ export function around(
 
 export function only(index: number): Span {
   return { first: index, last: index };
+}
+
+/** The lines near this one that its speaker said without a break. */
+export function turnOf(lines: Line[], index: number): Span {
+  const goesOn = (at: number) =>
+    Math.abs(at - index) <= LONGEST_TURN &&
+    lines[at] !== undefined &&
+    lines[at].role === lines[index]?.role;
+  let [first, last] = [index, index];
+  while (goesOn(first - 1)) first--;
+  while (goesOn(last + 1)) last++;
+  return { first, last };
 }
 
 /** Each line of the span, with its index in the visit. */

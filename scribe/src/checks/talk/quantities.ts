@@ -22,6 +22,9 @@ const QUANTITY = new RegExp(
   'giu',
 );
 
+/** After a number, these make it a count and no strength. */
+export const COUNTED = /^ (?:tablet|pill|capsule|puff|time)s?\b/;
+
 /** Words that give a number without being one. */
 const IMPLIED: [RegExp, number[]][] = [
   [

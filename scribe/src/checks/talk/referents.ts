@@ -1,8 +1,9 @@
 import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
+import { isQuestion } from '../context';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
-import { otherWords } from '../terms';
-import { around, isClinician, linesIn, only } from './passage';
+import { findTerms, otherWords } from '../terms';
+import { around, isClinician, linesIn, only, turnOf } from './passage';
 
 const PERSON = new RegExp(
   `(?:^|\\b(?=mom|dad|grand[mp]a)|\\b(?:my|our|your|his|her|a|the),? (?:\\w+ ){0,2}?)(${OTHER_PERSON})\\b`,
@@ -28,11 +29,21 @@ export const OF_SPEAKERS =
   /\b(?:i|me|my|mine|myself|you|your|yours|yourself)\b/i;
 const SURPRISE =
   /^(?:\S+ ){0,3}\S+\?$|\b(?:wait|hang on|hold on|chart|record|news to me)\b|n't (?:have|see|know)/i;
+const DISOWNS = /\bnot (?:me|mine)\W*$/i;
 const ASKS_WHO = /\b(?:who|any(?:one|body)|family|else)\b/i;
 const PROPER_NAME =
   /(?<=[\w,.] )(?<!\b(?:Dr\.?|[Dd]octor|in|at|on|to|the|since|last) )[A-Z][a-z]{2,}\b/g;
 const HAS_OR_TAKES =
   /\b(?:s?he(?:'s| is| was)? (?:\w+ )?(?:on|taking|takes|got|has|had|diagnosed with)|(?:him|her) on) (?:(?!(?:i|me|my)\b)\w+ ){0,3}$/i;
+const HAS = String.raw`(?:'s got|'s on| (?:has|had|got|takes|is on|was diagnosed)\b)(?! (?:me|us|to)\b)`;
+const TELLS_OF = new RegExp(
+  `^(?:(?:oh|well|so|and),? )*my (?:\\w+ )?(${OTHER_PERSON})(?:\\.$|${HAS})`,
+  'i',
+);
+const NAME_AS_SUBJECT = new RegExp(
+  `^([A-Z][a-z]{2,})${HAS}|(${PROPER_NAME.source}), s?he(?:'s| is| was| has| had)\\b`,
+);
+export const ACQUAINTANCE = 'acquaintance';
 const REACH = 8;
 /** A clinician who says "he" in more lines than this means the patient. */
 const LONGEST_ASIDE = 6;
@@ -48,12 +59,17 @@ export function speaksForPatient(lines: Line[], index: number): boolean {
     .map(([, { text }]) => text);
   const count = (words: RegExp) =>
     questions.filter((text) => words.test(text)).length;
+  // "I'm glad she has help" is sympathy, where "Has she had a fever?" is care.
+  const ofCare = questions.filter(
+    (text) =>
+      OF_ANOTHER.test(text) &&
+      (isQuestion(text) || findTerms(text).length + findDrugs(text).length > 0),
+  );
   // "Now you." Talk that turns back to the speaker was an aside.
   if (count(/^(?:\w+,? ){0,2}(?:now|about|back to),? you\W*$/i) > 0)
     return false;
   return (
-    count(OF_ANOTHER) >=
-    Math.min(Math.max(1, count(/\byour?\b/i)), LONGEST_ASIDE)
+    ofCare.length >= Math.min(Math.max(1, count(/\byour?\b/i)), LONGEST_ASIDE)
   );
 }
 
@@ -73,6 +89,35 @@ export function antecedent(
     : person;
 }
 
+function isName(word: string): boolean {
+  return otherWords(word).length > 0 && findDrugs(word).length === 0;
+}
+
+/** Whom a line sets out to tell of: "My aunt.", "Dolores has…", "I saw Ray, he's…". */
+function personIntroduced(text: string): string | undefined {
+  const known = TELLS_OF.exec(text)?.[1];
+  if (known) return known.toLowerCase();
+  const name = NAME_AS_SUBJECT.exec(text)?.slice(1).find(Boolean);
+  return name && isName(name) ? ACQUAINTANCE : undefined;
+}
+
+/** A patient who turns to another person goes on about them, until "I". */
+export function personOfTurn(
+  lines: Line[],
+  index: number,
+  lead: string,
+): string | undefined {
+  if (lines[index]?.role !== 'patient') return undefined;
+  const earlier = lines.slice(turnOf(lines, index).first, index);
+  for (const text of [lead, ...earlier.map((line) => line.text).reverse()]) {
+    const person = personIntroduced(text);
+    const rest = person ? text.replace(/^.*\b(?:my|s?he)\b/i, '') : text;
+    if (OF_SPEAKERS.test(rest.replace(/\byou know\b/gi, ''))) return undefined;
+    if (person) return speaksForPatient(lines, index) ? undefined : person;
+  }
+  return undefined;
+}
+
 /** What a "he" or "she" has or takes, just after the patient gave someone's name. */
 export function isOfNamedPerson(
   lines: Line[],
@@ -85,11 +130,8 @@ export function isOfNamedPerson(
     .flatMap(([, { role, text }]) => (role === 'patient' ? text : []))
     .concat(lead)
     .join('\n');
-  const isNamed = (told.match(PROPER_NAME) ?? []).some(
-    (name) => otherWords(name).length > 0 && findDrugs(name).length === 0,
-  );
   return (
-    isNamed &&
+    (told.match(PROPER_NAME) ?? []).some(isName) &&
     !antecedent(lines, index, lead) &&
     !speaksForPatient(lines, index)
   );
@@ -125,10 +167,10 @@ export function personNamedAfter(
   lines: Line[],
   index: number,
 ): string | undefined {
-  for (const [at, { text }] of linesIn(lines, around(only(index + 1), 0, 4))) {
+  for (const [at, { text }] of linesIn(lines, around(only(index + 1), 0, 5))) {
     const isQueried = linesIn(lines, { first: index, last: at }).some(
       ([between, line]) =>
-        isClinician(lines, between) && SURPRISE.test(line.text),
+        (isClinician(lines, between) ? SURPRISE : DISOWNS).test(line.text),
     );
     const named =
       AFTERTHOUGHT.exec(text) ?? (isQueried ? BARE_PERSON.exec(text) : null);

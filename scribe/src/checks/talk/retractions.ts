@@ -3,7 +3,12 @@ import type { Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
 import { termsIn } from '../terms';
 import { linesIn, textIn, type Span } from './passage';
-import { areComparable, findQuantities, type Quantity } from './quantities';
+import {
+  areComparable,
+  COUNTED,
+  findQuantities,
+  type Quantity,
+} from './quantities';
 
 export const SECOND_THOUGHT =
   /\b(?:sorry|i meant?|wait|hang on|hold on|scratch that|strike that|take (?:that|it) back|good catch|correction|misspoke|misread|my (?:mistake|bad)|i lied|wrong (?:line|one|chart|dose|number)|make (?:that|it)|second thought|(?:did i say|i said|i told you)|actually|rather|instead|oops|excuse me|let me redo|forget)\b|(?<=[,.?\n] ?)no\b(?=[,.]| wait| no\b| \d)/i;
@@ -44,8 +49,9 @@ function replaces(gap: string): boolean {
 function meantIn(talk: string, slip: Quantity): Quantity | undefined {
   const values = findQuantities(talk).filter(
     (said) =>
-      areComparable(said, slip) ||
-      (said.unit === null && said.value <= 4 * slip.value),
+      !(slip.unit && COUNTED.test(talk.slice(said.end))) &&
+      (areComparable(said, slip) ||
+        (said.unit === null && said.value <= 4 * slip.value)),
   );
   const isDenied = ({ start }: Quantity) =>
     /\b(?:not|forget|instead of)(?: the)? $/i.test(talk.slice(0, start));

@@ -4,6 +4,7 @@ import { OF_ANOTHER, OTHER_PERSON } from '../people';
 import { CONDITIONS, SYMPTOMS, termsIn } from '../terms';
 import { around, isClinician, linesIn, only } from './passage';
 import {
+  ACQUAINTANCE,
   antecedent,
   CHILD,
   isOfNamedPerson,
@@ -12,6 +13,7 @@ import {
   OF_SPEAKERS,
   personInFocus,
   personNamedAfter,
+  personOfTurn,
   speaksForPatient,
 } from './referents';
 
@@ -45,14 +47,17 @@ function companion(lines: Line[], index: number): string {
 
 /** A companion who has named an illness of their own goes on about themselves. */
 export function tellsOwnHistory(lines: Line[], index: number): boolean {
-  for (const [, { role, text }] of linesIn(
+  for (const [at, { role, text }] of linesIn(
     lines,
     around(only(index), 3, 0),
   ).reverse()) {
     if (role !== 'other' || OF_ANOTHER.test(text) || lastPerson(text)) break;
+    // "I've got the heart thing. Cardiomyopathy."
+    const before =
+      lines[at - 1]?.role === role ? `${lines[at - 1]?.text} ` : '';
     if (
       termsIn(text, ...CONDITIONS).some(({ start }) =>
-        OWN_AFFAIR.test(text.slice(0, start)),
+        OWN_AFFAIR.test(start === 0 ? before : text.slice(0, start)),
       )
     )
       return true;
@@ -98,7 +103,7 @@ export function whose(
       : named;
   }
   if (isClinician(lines, index)) return undefined;
-  if (isOfNamedPerson(lines, index, lead)) return 'acquaintance';
+  if (isOfNamedPerson(lines, index, lead)) return ACQUAINTANCE;
   const subject = [...lead.matchAll(SUBJECT)].at(-1);
   const isBorrowed =
     /\b(?:tak\w+|took|us\w+|tried|borrow\w+) (?:some of |one of )?(?:his|her) $/i.test(
@@ -121,6 +126,8 @@ export function whose(
   const mayBeOwn =
     OF_SPEAKERS.test(line.text) ||
     termsIn(line.text.slice(start, end), ...SYMPTOMS, 'sign').length > 0;
-  const inFocus = mayBeOwn ? undefined : personInFocus(lines, index);
+  const inFocus = mayBeOwn
+    ? undefined
+    : (personInFocus(lines, index) ?? personOfTurn(lines, index, lead));
   return inFocus ?? personNamedAfter(lines, index);
 }
