@@ -22,12 +22,14 @@ import { checkProblemName } from './rules/problemName';
 import { checkSex } from './rules/sex';
 import { checkSide } from './rules/side';
 import { checkCommand, checkSpeaker } from './rules/source';
+import { checkSpelling } from './rules/spelling';
 import { checkWording } from './rules/wording';
 import { checkSense, checkWorth } from './rules/worth';
 
 /** Whether it belongs at all comes first, then what could do the most harm. */
 const CHECKS: Check[] = [
   checkCommand,
+  checkSpelling,
   checkWorth,
   checkHyperbole,
   checkSpeaker,

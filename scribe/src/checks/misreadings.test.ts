@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { charted } from '../../../test/support/labelledTalk';
+import { charted, noteFrom } from '../../../test/support/labelledTalk';
 
 const charts = (_title, script, facts) =>
   expect(charted(script)).toEqual(facts);
@@ -155,4 +155,40 @@ describe("a problem's side", () => {
       'Frozen shoulder',
     );
   });
+});
+
+test.each([
+  [
+    'D Tender at the olecranon. | > 1 exam Tender at the olecrantin. @0.4',
+    'Tender at the olecranon.',
+  ],
+  [
+    'D Get an x-ray. | > 1 plan Order zusätzliche x-ray. @0.4',
+    '? Order zusätzliche x-ray.',
+  ],
+  [
+    'D The wound is not healing. | > 1 exam Nonhealing wound. @0.4',
+    'Nonhealing wound.',
+  ],
+  ['P I have gout. | > 1 family Gout.', '? Gout.'],
+])('%s gives %s', (script, outcome) => {
+  expect(charted(script)).toEqual([outcome]);
+});
+
+test('a new drug is one order, though its class and duration were said apart', () => {
+  const note = noteFrom(`D I'll start antibiotics.
+    > 1 plan Start antibiotics for the skin.
+    D Start Keflex 500 mg.
+    > 1 plan Start Keflex 500 mg.
+    D Continue the Keflex for 10 days.
+    > 1 plan Continue Keflex for 10 days.`);
+  expect(note.assessmentPlan).toBe('• Start Keflex 500 mg for 10 days.');
+});
+
+test('a follow-up that says nothing gives way to one that does', () => {
+  expect(
+    charted(
+      "D We'll follow up to see how it goes. | > 1 plan Follow up to check progress. | D See me in 2 weeks. | > 1 plan Follow up in 2 weeks.",
+    ),
+  ).toEqual(['Follow up in 2 weeks.']);
 });

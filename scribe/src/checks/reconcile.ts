@@ -11,6 +11,9 @@ import { spokenDrugs } from './talk/spokenDrugs';
 
 const UNNAMED_ORDER = /^(?:Start|Stop|Hold|Increase|Decrease) the medication\b/;
 const NEW_DOSE = /^(?:Change|Increase|Decrease) (\S+) to (?=\d)/;
+const FOR_A_TIME = /^for (?:about )?[\d-]+ (?:day|week|month)s?$/;
+const OWN_DETAIL =
+  /\d|\b(?:if|another|second|cream|ointment|drops|spray|inhaler|injection)\b/;
 const REACH = 10;
 
 const soundActions = (claim: Claim) =>
@@ -106,6 +109,23 @@ function isRedundant(
   return isBareOrder && plans.some(({ action }) => action !== 'mentioned');
 }
 
+/** "Start antibiotics" adds nothing to "Start amoxicillin". */
+function isNamedElsewhere(
+  { text, problem }: Claim,
+  { drug: kind, route }: DrugAction,
+  all: DrugAction[],
+): boolean {
+  if (kind?.kind !== 'class' || route || OWN_DETAIL.test(text)) return false;
+  return all.some(
+    ({ action, drug, fact }) =>
+      action === 'start' &&
+      fact.problem === problem &&
+      drug &&
+      drug.kind !== 'class' &&
+      covers(kind, drug),
+  );
+}
+
 function reconciled(claim: Claim, all: DrugAction[], lines: Line[]): Claim[] {
   const [order, another] = soundActions(claim);
   if (!order || another) return [claim];
@@ -124,7 +144,13 @@ function reconciled(claim: Claim, all: DrugAction[], lines: Line[]): Claim[] {
     ];
   }
   if (claim.kind === 'plan' && isRedundant(claim, order, same)) return [];
+  // "Keep it up for 3 weeks", of a drug that starts today, is part of that order.
+  const isNew =
+    same.length > 0 && same.every(({ action }) => action === 'start');
+  if (order.action === 'continue' && isNew && FOR_A_TIME.test(order.directions))
+    return [{ ...claim, text: claim.text.replace(/^Continue/, 'Start') }];
   if (order.action !== 'start') return [claim];
+  if (isNamedElsewhere(claim, order, all)) return [];
   const taken = same.find(
     ({ action, name, fact }) =>
       action === 'takes' && name === order.name && fact.kind === 'medication',

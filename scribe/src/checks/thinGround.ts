@@ -84,7 +84,8 @@ const unheardUnit: Sign = (claim, lines) => {
     ({ start, elsewhere }) => !elsewhere && /\d $/.test(text.slice(0, start)),
   );
   const [word] =
-    /^(?![ap]m\b)[\w/]+/i.exec(unit ? text.slice(unit.start) : '') ?? [];
+    /^(?![ap]m\b|o'clock)[\w/]+/i.exec(unit ? text.slice(unit.start) : '') ??
+    [];
   return word && `"${word}" was not heard with this number.`;
 };
 

@@ -17,6 +17,7 @@ import { recoverMissed } from '../checks/recovery/recover';
 import { withDrugsNamed } from '../checks/references';
 import { withRefusals } from '../checks/refusals';
 import { withSoftenedDiagnoses } from '../checks/softened';
+import { withoutGuesses } from '../checks/risk/guesses';
 import { withRisksMarked } from '../checks/risk/risks';
 import { withThinGroundMarked } from '../checks/thinGround';
 import { withTreatedProblems } from '../checks/treated';
@@ -62,7 +63,9 @@ export function gatherFacts(
   findings: Finding[],
 ): { facts: CheckedFact[]; heard: CheckedFact[] } {
   const lines = toLines(utterances);
-  const checked = withDrugsNamed(checkFindings(findings, lines), lines);
+  const checked = withoutGuesses(
+    withDrugsNamed(checkFindings(findings, lines), lines),
+  );
   const { claims, heard } = recoverMissed(checked, lines);
   const written = WHOLE_VISIT.reduce(
     (all, pass) => pass(all, lines),

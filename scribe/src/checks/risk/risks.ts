@@ -15,16 +15,17 @@ const LISTED: FactKind[] = ['allergy', 'family', 'diagnosis'];
 export function withRisk(
   finding: Finding,
   lines: Line[],
-): Finding & Pick<Claim, 'risk'> {
+): Finding & Pick<Claim, 'verdicts'> {
   const { chances } = finding;
   if (!chances) return finding;
   return {
     ...finding,
-    risk: likelyVerdicts(signsOf(finding, chances, lines)).wrong,
+    verdicts: likelyVerdicts(signsOf(finding, chances, lines)),
   };
 }
 
-function isRisky({ kind, text, confidence, risk = 0 }: Claim): boolean {
+function isRisky({ kind, text, confidence, verdicts }: Claim): boolean {
+  const risk = verdicts?.wrong ?? 0;
   // A check that put the speaker's own words in its place left it certain.
   if (confidence === 1 || risk <= RISKY) return false;
   // A bare problem name has been held against the talk whole.

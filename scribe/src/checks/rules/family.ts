@@ -9,6 +9,7 @@ import { CONDITIONS, findTerms, ideasOf, shareWithin, termsIn } from '../terms';
 import type { Check, Fault } from './fault';
 
 const IS_RELATIVE = new RegExp(`^${RELATIVE}$`, 'i');
+const OF_KIN = /famil|[mp]aternal|adopt/i;
 const RELATIVES = new RegExp(`\\b${RELATIVE}\\b`, 'gi');
 
 export function isRelative(person: string): boolean {
@@ -88,10 +89,21 @@ function deniedOfFamily(finding: Finding, lines: Line[]): Fault | undefined {
   };
 }
 
+/** Under "Family history", a sentence that names nobody would be taken for a relative's. */
+function ownerlessFault(finding: Finding, lines: Line[]): Fault | undefined {
+  const isOfFamily = (text: string) =>
+    text.match(RELATIVES) ?? OF_KIN.exec(text);
+  return (isOfFamily(finding.text) ?? isOfFamily(textIn(lines, finding)))
+    ? undefined
+    : { doubt: 'No relative was heard with this.' };
+}
+
 /** A relative's illness was affirmed, and of that relative. */
 export const checkFamily: Check = (finding, lines) => {
   if (finding.kind === 'negative') return deniedOfFamily(finding, lines);
   return finding.kind === 'family'
-    ? (unnamedFault(finding, lines) ?? parentFault(finding, lines))
+    ? (unnamedFault(finding, lines) ??
+        parentFault(finding, lines) ??
+        ownerlessFault(finding, lines))
     : undefined;
 };

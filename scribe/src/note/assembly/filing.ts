@@ -103,6 +103,16 @@ function complaintHeading(reason: string, facts: CheckedFact[]): string[] {
   ];
 }
 
+function isVagueFormOf(name: string, names: string[]): boolean {
+  const organ = /^(\w+) (?:disease|problems?|condition)$/.exec(name)?.[1];
+  return names.some(
+    (other) =>
+      organ &&
+      other !== name &&
+      other.toLowerCase().includes(organ.toLowerCase()),
+  );
+}
+
 /** The complaint's problem leads, then those with something new, then the rest. */
 function inOrderOfWeight(filed: CheckedFact[], reason: string): CheckedFact[] {
   const planned = filed.filter(({ kind }) => kind === 'plan');
@@ -129,10 +139,10 @@ function inOrderOfWeight(filed: CheckedFact[], reason: string): CheckedFact[] {
     under
       .get(name)
       ?.some(({ kind, text }) => kind === 'suspected' || CHANGE.test(text));
-  // A symptom with nothing to say of it needs no heading beside real problems.
+  // A symptom or "thyroid problem" with nothing to say of it needs no heading beside real problems.
   const isBare = (name: string) =>
     names.length > 1 &&
-    isSymptomName(name) &&
+    (isSymptomName(name) || isVagueFormOf(name, names)) &&
     !under.get(name)?.some(({ text }) => text);
   const headings = new Set([
     ...(main ? [main] : []),

@@ -1,4 +1,5 @@
 import type { Sentence } from '@chartwren/core';
+import { sidesOf } from '../../checks/sides';
 import {
   CONDITIONS,
   ideasOf,
@@ -28,6 +29,17 @@ function isFullerName(fact: CheckedFact): boolean {
     !onlyNames(fact) &&
     shareWithin(new Set(stemsOf(problem ?? '')), new Set(stemsOf(text))) === 1
   );
+}
+
+/** Under "Left ankle sprain", "Likely ankle sprain or strain" is of the left ankle. */
+function withItsSide(fact: CheckedFact): CheckedFact {
+  const [, side, part] = /\b(left|right) (\w+)/i.exec(fact.problem ?? '') ?? [];
+  if (!side || sidesOf(fact.text).size > 0) return fact;
+  const text = fact.text.replace(
+    ` ${part} `,
+    ` ${side.toLowerCase()} ${part} `,
+  );
+  return { ...fact, text };
 }
 
 /** "Diabetes, poorly controlled": a few words on how it stands join the name. */
@@ -71,8 +83,8 @@ function titled(
   const fuller = sound.findLast(({ kind, text }) =>
     isCertain ? kind === 'diagnosis' && text : HEDGED.test(text),
   );
-  if (fuller && isFullerName(fuller))
-    return { text: withoutStop(fuller.text), taken: [fuller] };
+  if (fuller && isFullerName(withItsSide(fuller)))
+    return { text: withoutStop(withItsSide(fuller).text), taken: [fuller] };
   if (isCertain) return withStatus(name, sound);
   if (naming.every(doubtsOnlyCause)) return { text: name, taken: [] };
   const hedge = naming

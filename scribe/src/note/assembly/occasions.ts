@@ -1,7 +1,7 @@
 import { termsIn } from '../../checks/terms';
 
 const LATER_ORDER =
-  /^(?:Order|Schedule) .*\b(?:repeat|another|again|next|in \d+)\b/;
+  /^(?:Order|Schedule) .*\b(?:another|again|next|in \d+|repeat .* (?:after|before|in|at|when|once))\b/;
 const VISIT_WITH =
   /^(?:(?:Schedule )?follow.up|Return)(?:(?!sooner| if )[^,;])* with (?!me\b|us\b)([^,;]+?)(?: (?:in|for|after|to) |[,;]|$)/i;
 

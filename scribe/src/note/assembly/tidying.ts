@@ -11,8 +11,10 @@ const HOUSEKEEPING =
   /^(?:Refer to|Follow up with|Advised to (?:see|stop)|Schedule)\b.*\b(?:front desk|check-?out|way out|paperwork)\b/;
 const EMPTY_TALK =
   /^Discussed (?:\w+ )?(?:(?:treatment |care )?plan|findings|next steps|questions)\.$/;
-const BARE_FOLLOW_UP =
-  /^Follow up(?: after (?:this|the) visit| (?:with|for) a follow-up \w+)?\.$/;
+const WHEN_OR_WHOM =
+  /\d|day|week|month|year|tomorrow|spring|summer|fall|winter|needed|sooner|\bif\b|result|doctor|primary|provider|surgeon|specialist|(?<= )[A-Z]/;
+const ADHERENCE =
+  /^Takes (?:the |all )?medications? (?:regularly|as |consistently|every day|daily|but )/;
 const NO_QUESTIONS = /^(?:Has no|No|Denies) (?:\w+ )?questions\.$/;
 const ELICITED =
   /\b(?:(?:to|on|with) (?:palpation|pressure|resist\w+|\w*flexion|extension|rotation|a[bd]duction)|on exam(?:ination)?|when (?:press|push|squeez)\w+)\b/;
@@ -20,6 +22,15 @@ const READ_OUT =
   /^[^,;]* (?:show(?:s|ed)?|(?:is|was) (?:\d|normal|negative|positive))/;
 const SEEN_ON_IMAGING =
   /\b(?:regurgitation|ejection fraction|fractures?|infiltrates?)\b/i;
+
+/** It says neither when, nor with whom, nor for what. */
+function isVagueFollowUp(text: string): boolean {
+  return (
+    text.startsWith('Follow up') &&
+    !WHEN_OR_WHOM.test(text) &&
+    findTerms(text).length === 0
+  );
+}
 
 /** "MRI showed a tear", as opposed to a patient's own readings. */
 function isResult(text: string): boolean {
@@ -36,7 +47,7 @@ export function tidied(facts: CheckedFact[]): CheckedFact[] {
     ({ text, doubt }) =>
       !doubt &&
       /^(?:Follow up|Return (?:in|next)) /.test(text) &&
-      !BARE_FOLLOW_UP.test(text),
+      !isVagueFollowUp(text),
   );
 
   const plansNothing = (fact: CheckedFact) => {
@@ -48,7 +59,7 @@ export function tidied(facts: CheckedFact[]): CheckedFact[] {
         exam.some((found) => areNear(fact, found, EXAM_FOLLOWS_WITHIN))
       );
     }
-    if (BARE_FOLLOW_UP.test(text)) return hasFollowUp;
+    if (isVagueFollowUp(text) && hasFollowUp) return true;
     return (
       (HOUSEKEEPING.test(text) || EMPTY_TALK.test(text)) &&
       !/\d|follow-up|week|month|disab|FMLA|leave|insur/.test(text) &&
@@ -68,8 +79,14 @@ export function tidied(facts: CheckedFact[]): CheckedFact[] {
       areNear(before, fact, EXAM_FOLLOWS_WITHIN)
     )
       return { ...fact, kind: 'exam', problem: null };
-    if (kind === 'story' && isResult(text))
+    if ((kind === 'story' || kind === 'exam') && isResult(text))
       return { ...fact, kind: 'result', problem: null };
+    if (
+      kind === 'medication' &&
+      ADHERENCE.test(text) &&
+      findDrugs(text).length === 0
+    )
+      return { ...fact, kind: 'story' };
     if (kind === 'history' && /^No (?:\w+ )?family history/.test(text))
       return { ...fact, kind: 'family' };
     const isImaged =

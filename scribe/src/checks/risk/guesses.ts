@@ -1,0 +1,46 @@
+import { findDrugs } from '../../drugs/lexicon';
+import { namesProblem } from '../../findings/format';
+import type { Claim } from '../claim';
+import { findQuantities } from '../talk/quantities';
+import { findTerms } from '../terms';
+
+/** With less chance than this of being fit to sign, three findings in four are not. */
+const UNFIT = 0.4;
+
+function isGuess({ verdicts, confidence, corrects }: Claim): boolean {
+  // A check that put the speaker's own words in its place left it certain.
+  return !corrects && confidence < 1 && (verdicts?.good ?? 1) < UNFIT;
+}
+
+/** What a reader would miss, told apart by the part of the note that has it. */
+function substanceOf({ kind, text }: Claim): string[] {
+  const part = kind === 'reason' || kind === 'social' ? 'story' : kind;
+  const terms = findTerms(text).filter(
+    ({ term }) =>
+      term.group !== 'word' && (term.group !== 'site' || kind === 'exam'),
+  );
+  const values = findQuantities(text).map(({ value }) => value);
+  return [
+    ...terms.map(({ term }) => term.name),
+    ...findDrugs(text).map(({ name }) => `${text.split(' ')[0]} ${name}`),
+    ...values,
+  ].map((it) => `${part} ${it}`);
+}
+
+/**
+ * Drops what is probably garbled or trivial, unless it alone holds some
+ * clinical term, drug or number. A diagnosis keeps its name.
+ */
+export function withoutGuesses(claims: Claim[]): Claim[] {
+  const held = new Set(
+    claims.filter((it) => !it.doubt && !isGuess(it)).flatMap(substanceOf),
+  );
+  return claims.flatMap((claim) => {
+    const { kind, text } = claim;
+    if (!isGuess(claim) || kind === 'allergy') return claim;
+    if (namesProblem(kind)) return { ...claim, text: '' };
+    const isComment = kind === 'reasoning' || text.startsWith('Discussed');
+    const addsSomething = substanceOf(claim).some((it) => !held.has(it));
+    return addsSomething && !isComment ? claim : [];
+  });
+}
