@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { survivesMutations } from '../../../test/support/mutations';
 import { stripMarkup } from './stripMarkup';
 
 it.each([
@@ -22,4 +23,12 @@ it.each([
   '2 * 3 cm, 4 * 5 cm',
 ])('keeps %j', (text) => {
   expect(stripMarkup(text)).toBe(text);
+});
+
+it('gives text for any mutated input', async () => {
+  const { refused } = await survivesMutations(
+    ['## Plan\n- **Start** `aspirin` <b>81 mg</b> [daily](x)'],
+    stripMarkup,
+  );
+  expect(refused).toBe(0);
 });

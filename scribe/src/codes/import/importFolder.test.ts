@@ -19,7 +19,7 @@ import { importFolder } from './importFolder';
 import { readIndexFile } from './indexFile';
 import { readOrderFile } from './orderFile';
 import { readRxNormFiles } from './rxNormFiles';
-import { readCptFile } from './smallFiles';
+import { readCptFile, readLayTermsFile } from './smallFiles';
 import { readTabularFile } from './tabularFile';
 
 const DATE = '2027-01-15';
@@ -174,7 +174,17 @@ describe('a mutated file is read or clearly refused', () => {
     ['tabular', TABULAR_FILE, readTabularFile],
     ['CPT', 'Code\n99213,"A label"\n', readCptFile],
     [
-      'RxNorm',
+      'lay terms',
+      '[{"primary_name":"Gout","synonyms":["podagra"],"icd10cm":[{"code":"M10.9"}]}]',
+      readLayTermsFile,
+    ],
+    [
+      'RxNorm concepts',
+      RXNCONSO,
+      (concepts) => readRxNormFiles(concepts, file(RXNREL), ''),
+    ],
+    [
+      'RxNorm relations',
       RXNREL,
       (relations) => readRxNormFiles(file(RXNCONSO), relations, ''),
     ],
