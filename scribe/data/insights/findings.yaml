@@ -4,7 +4,7 @@
 # found too. It counts as dealt with if the clinician then says, or the plan has, `addressed`.
 redFlags:
   - name: Suicidal thoughts
-    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living|(?:easier|better) if I (?:\w+ )?w\w+n.t (?:here|around)|no (?:point|reason) (?:in|to) (?:liv|go)\w+(?<!go)|(?:tak|swallow)\w+ (?:the whole bottle|all (?:of )?(?:my|the) pills at once)|go to sleep and (?:not|never) wake up|thought\w* (?:of|about) (?:dying|death|overdos\w+)|better off (?:if I|with me)|(?:n.t|not) (?:be|being) (?:here|around) (?:any ?more|much longer)|(?:sav|stockpil|count)\w+ (?:up |out )?(?:my |the )?pills|(?:sav\w+ up|stockpil\w+|hoard\w+) (?:[\w']+ ){1,3}(?:pills|tablets)|(?:n.t|not) (?:plan|intend)\w* (?:on|to) (?:be|being) (?:here|around|alive)(?! (?:for|on|then|that|next|this|tomorrow)\b)|wr[oi]t\w+ (?:\w+ ){0,2}goodbye (?:letter|note)s?|(?:driv|jump)\w+ (?:\w+ ){0,2}off (?:a|the) (?:bridge|road|overpass|roof)|(?:nobody|no one) would (?:even )?(?:miss me|care if I)|want\w* to die
+    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself(?! (?:at|with|trying|working|to)\b)|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up(?! (?:at (?!all)|with|to|as|so|until|during|every|tired|\w+ing\b))|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living|(?:easier|better) if I (?:\w+ )?w\w+n.t (?:here|around)|no (?:point|reason) (?:in|to) (?:liv\w+(?! (?:in|at|there|here)\b)|go\w* on(?! (?:a|the)\b))|(?:tak|swallow)\w+ (?:the whole bottle|all (?:of )?(?:my|the) pills at once(?! (?:with (?:break|food|dinner|lunch)|in the morning|every)))|go to sleep and (?:not|never) wake up|thought\w* (?:of|about) (?:dying|death|overdos\w+)|better off (?:if I|with me)|(?:n.t|not) (?:be|being) (?:here|around) (?:any ?more|much longer)|(?:sav|stockpil)\w+ (?:up )?(?:my |the )?pills|(?:sav\w+ up|stockpil\w+|hoard\w+) (?:[\w']+ ){1,3}(?:pills|tablets)|(?:n.t|not) (?:plan|intend)\w* (?:on|to) (?:be|being) (?:here|around|alive)(?! (?:for|on|in|then|that|next|this|tomorrow)\b)|(?:driv|jump)\w+ (?:\w+ ){0,2}off (?:a|the) (?:bridge|road|overpass|roof)|(?:nobody|no one) would (?:even )?(?:miss me|care if I)|want\w* to die
     addressed: suicid\w+|988|crisis|safety plan|(?:hurt|harm|kill)\w* yourself|end\w* your life|those thoughts|psychiatr\w+|a plan to|intent
     step: assess suicide risk today
   - name: Chest pain on exertion
@@ -12,7 +12,7 @@ redFlags:
     addressed: &heart E[CK]G|electrocardiogram|stress test|troponin|cardi\w+|angina|nitro\w*|emergency|ER|911|echo\w*|your heart|coronary|asthma|costochondritis|heart failure|pneumonia|COPD
     step: consider an ECG and cardiac work-up
   - name: Black stools
-    words: melena|(?:black|tarry|tar-like),? (?:\w+,? ){0,3}(?:stools?|poop|poo|bowel movements?)|(?:stools?|poop|poo|bowel movements?)(?:.s)? (?:\w+,? ){0,6}(?:black|tarry|like tar)|(?:bathroom|toilet|number (?:2|two)|when I go|bowels|BMs?)\b[^.?]{0,40}\b(?:black|like tar)|black and (?:sticky|tarry)
+    words: melena|(?:black|tarry|tar-like),? (?:\w+,? ){0,3}(?:stools?|poop|poo|bowel movements?)|(?:stools?|poop|poo|bowel movements?)(?:.s)? (?:\w+,? ){0,6}(?:black|tarry|like tar)|(?:bathroom|toilet|number (?:2|two)|when I go|bowels|BMs?)\b[^.?]{0,40}\b(?:black(?! and white)|like tar)|black and (?:sticky|tarry)
     addressed: &gut occult|FIT|guaiac|\w+scopy|EGD|scope|CBC|blood count|hemoglobin|GI|gastro\w+|bleed\w*|rectal exam|h[ae]+morrhoids?|fissure|colitis|crohn.s|pepto|bismuth|from the iron|stool (?:test|stud|sampl|cultur)\w+
     step: evaluate for GI bleeding with a blood count
   - name: Blood in the stool
@@ -20,11 +20,11 @@ redFlags:
     addressed: *gut
     step: examine and consider colonoscopy
   - name: Vomiting blood
-    words: hematemesis|(?:vomit\w*|thr[eo]w\w* up) (?:\w+ ){0,2}blood|coffee[- ]grounds?
+    words: hematemesis|(?:vomit\w*|thr[eo]w\w* up) (?:\w+ ){0,2}blood|like coffee grounds|coffee[- ]ground (?:emesis|vomit)
     addressed: *gut
     step: evaluate for GI bleeding today
   - name: Coughing up blood
-    words: hemoptysis|cough\w* (?:up )?(?:\w+ ){0,4}blood(?! pressure)|blood(?:y|-tinged|-streaked)? (?:in (?:my |the )?)?(?:sputum|phlegm)|blood (?:\w+ ){0,4}when I cough|(?:spit\w*|(?:bring\w*|brought|hack\w*) up) (?:\w+ ){0,3}blood|(?:cough|hack|phlegm|sputum|mucus)\w*[^.?]{0,40}\b(?:streaks? of (?:blood|red)|(?:blood|red) (?:streaks?|specks?|in it)|blood on the)
+    words: hemoptysis|cough\w* (?:up )?(?:\w+ ){0,4}blood(?! pressure)|blood(?:y|-tinged|-streaked)? (?:in (?:my |the )?)?(?:sputum|phlegm)|blood (?:\w+ ){0,4}when I cough|(?:spit\w*|(?:bring\w*|brought|hack\w*) up) (?:\w+ ){0,3}blood(?! (?:pressure|sugar|work|test|thinner|count))|(?:cough|hack|phlegm|sputum|mucus)\w*[^.?]{0,40}\b(?:streaks? of (?:blood|red)|(?:blood|red) (?:streaks?|specks?|in it)|blood on the)
     addressed: x-?ray|CT|imaging|pulmon\w+|bronchoscopy|sputum|TB
     step: consider chest imaging
   - name: Blood in the urine
@@ -45,7 +45,7 @@ redFlags:
     addressed: MRI|cauda|emergency|ER|neurosurg\w+|rectal (?:exam|tone)|bladder scan|stress incontinence
     step: rule out cauda equina syndrome with an urgent MRI
   - name: Fainting
-    words: syncop\w+|(?:passed|blacked) out|fainted|lost consciousness|keeled over|(?:woke up|came to|found myself) on the (?:\w+ )?(?:floor|ground)
+    words: syncop\w+|(?:passed|blacked) out(?! (?:on the (?:couch|sofa)|in bed|candy|flyers))|fainted|lost consciousness|keeled over|(?:woke up|came to|found myself) on the (?:\w+ )?(?:floor|ground)
     addressed: E[CK]G|holter|monitor|echo\w*|cardi\w+|orthosta\w+|vasovagal|syncope|faint\w*|pass\w* out|concussion|CT|seizures?|emergency|hypoglycemia
     step: take its history and get an ECG
   - name: Unintended weight loss

@@ -49,7 +49,7 @@ const OTHER = new RegExp(
   'i',
 );
 const OTHER_AFTER = new RegExp(
-  String.raw`^(?:(?:'s| is| was) (?:my|your)(?: \w+)?)? ${OTHER_PERSON}\b(?!'s \w)|^[^,;]{0,20}\b(?:runs? in|(?:in|on) (?:\w+ ){0,2}(?:family|${OTHER_PERSON}))\b`,
+  String.raw`^ ${OTHER_PERSON}\b|^[^,;]{0,20}\b(?:runs? in|(?:in|on) (?:\w+ ){0,2}(?:family|${OTHER_PERSON}))\b`,
   'i',
 );
 const SELF =

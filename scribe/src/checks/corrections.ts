@@ -5,12 +5,12 @@ import { covers } from '../note/reading/currentDrugs';
 import type { DrugAction } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
 import { contextAt } from './context';
-import { schedulesIn } from './rules/frequency';
+import { WRITTEN_TIMES } from './rules/frequency';
 import { movesDose } from './rules/heldDrug';
 import { withoutPartAt } from './rules/listItems';
 import { textIn } from './talk/passage';
 import { COUNTED, findQuantities, type Quantity } from './talk/quantities';
-import { SECOND_THOUGHT } from './talk/retractions';
+import { OWNS_A_SLIP, SECOND_THOUGHT } from './talk/retractions';
 import { ideasOf, shareWithin, SYMPTOMS, termsIn, type Term } from './terms';
 
 /** What a later claim leaves of an earlier one; undefined if it has no bearing. */
@@ -31,7 +31,8 @@ interface Read {
 
 const BEGINS = ['start', 'increase', 'decrease', 'continue', 'refill'];
 const ENDS = ['stop', 'declined', 'avoid'];
-const IN_STEPS = /\b(?:for (?:\d|an?\b|the first)|then|after|until|if|needed)/;
+const IN_STEPS =
+  /\b(?:for (?:\d|an?\b|the first)|then|after|until|if|needed|extra|except)/;
 const ROUTE = /\b(?:IV\b|intravenous|inject|infus|topical|inhaled|nasal)/;
 
 function admittedIn({ kind, text, corrects }: Claim): Term[] {
@@ -120,7 +121,9 @@ function rescheduled(
   isCorrection: boolean,
 ): Claim[] | undefined {
   const [before, after] = [old, next].map(({ directions }) =>
-    IN_STEPS.test(directions) ? undefined : schedulesIn(directions)[0],
+    IN_STEPS.test(directions)
+      ? undefined
+      : WRITTEN_TIMES.exec(directions)?.[0].replace('once ', ''),
   );
   const isSameOrder = old.action === next.action && old.name === next.name;
   if (!isSameOrder || !old.frequency || !before || !after || before === after)
@@ -144,7 +147,8 @@ const laterDrug: Override = ({ claim, drugs }, later, lines) => {
   const between = textIn(lines, { first: claim.last, last: later.claim.last });
   const isCorrection = later.claim.corrects || SECOND_THOUGHT.test(between);
   if (reverses(old, next, isCorrection)) return [];
-  if (!isRedosed(old, next)) return rescheduled(claim, old, next, isCorrection);
+  if (!isRedosed(old, next))
+    return rescheduled(claim, old, next, OWNS_A_SLIP.test(between));
   const isSameAction = old.action === next.action;
   if (isCorrection)
     return isSameAction ||

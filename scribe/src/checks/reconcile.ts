@@ -9,11 +9,12 @@ import { findQuantities, firstValue } from './talk/quantities';
 import { retractionOf } from './talk/retractions';
 import { spokenDrugs } from './talk/spokenDrugs';
 
-const UNNAMED_ORDER = /^(?:Start|Stop|Hold|Increase|Decrease) the medication\b/;
+const UNNAMED_ORDER =
+  /^(?:Start|Stop|Hold|Increase|Decrease) (?:the medication\b|[\d.]+ (?:mg|mcg|units)(?:\.|,? (?:\d|daily|once|twice|every|at|for|as)\b))/;
 const NEW_DOSE = /^(?:Change|Increase|Decrease) (\S+) to (?=\d)/;
 const FOR_A_TIME = /^for (?:about )?[\d-]+ (?:day|week|month)s?$/;
-const OWN_DETAIL =
-  /\d|\b(?:if|another|second|cream|ointment|drops|spray|inhaler|injection)\b/;
+const ONLY_ITS_KIND =
+  /^Start (?:an? )?(?:\w+\.|antibiotics? (?:for|to) (?!.*\bif\b)\D+)$/;
 const REACH = 10;
 
 const soundActions = (claim: Claim) =>
@@ -112,10 +113,10 @@ function isRedundant(
 /** "Start antibiotics" adds nothing to "Start amoxicillin". */
 function isNamedElsewhere(
   { text, problem }: Claim,
-  { drug: kind, route }: DrugAction,
+  { drug: kind }: DrugAction,
   all: DrugAction[],
 ): boolean {
-  if (kind?.kind !== 'class' || route || OWN_DETAIL.test(text)) return false;
+  if (kind?.kind !== 'class' || !ONLY_ITS_KIND.test(text)) return false;
   return all.some(
     ({ action, drug, fact }) =>
       action === 'start' &&

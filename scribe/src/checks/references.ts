@@ -1,16 +1,14 @@
-import { findDrugs, type DrugMention } from '../drugs/lexicon';
+import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import { covers } from '../note/reading/currentDrugs';
 import { readDosing } from '../note/reading/dosing';
-import { drugActionsOf, type Claim } from './claim';
+import type { Claim } from './claim';
 import { spokenDrugs } from './talk/spokenDrugs';
 
 const UNNAMED =
   /\b(?:the|that|this) (?:[\w-]+ ){0,2}(?:medication|medicine|pill|one)s?\b/;
 const UNNAMED_DOSE =
   /(?<=^(?:Increase|Decrease|Change) )the dos(?:ag)?e(?= to \d)/;
-const BARE_DOSE =
-  /(?<=^(?:Start|Takes) )(?=[\d.]+ (?:mg|mcg|units|tablets?|pills?)\b(?! of))/;
 const WHICH_DRUG = 'It is not clear which drug this changes.';
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 
@@ -59,44 +57,18 @@ function named(claim: Claim, before: Claim[]): Claim {
   return { ...claim, text: merged, first: meant.first, corrects: true };
 }
 
-function onlyDrugBy({ last }: Claim, lines: Line[]): DrugMention | undefined {
-  const [meant, ...others] = spokenDrugs(lines, { first: 0, last });
-  return meant && others.every(({ drug }) => covers(meant.drug, drug))
-    ? meant.drug
-    : undefined;
-}
-
 /** "Increase the dose" is of the only drug that has been spoken of. */
 function withDoseNamed(claim: Claim, lines: Line[]): Claim {
   if (!UNNAMED_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
     return claim;
-  const meant = onlyDrugBy(claim, lines);
-  return meant
-    ? { ...claim, text: claim.text.replace(UNNAMED_DOSE, meant.spoken) }
+  const [meant, ...others] = spokenDrugs(lines, { first: 0, last: claim.last });
+  return meant && others.every(({ drug }) => covers(meant.drug, drug))
+    ? { ...claim, text: claim.text.replace(UNNAMED_DOSE, meant.drug.spoken) }
     : { ...claim, doubt: claim.doubt ?? WHICH_DRUG };
 }
 
-/** "Start 300 mg" is of the only drug that has been spoken of, if that is taken. */
-function withBareDoseNamed(
-  claim: Claim,
-  before: Claim[],
-  lines: Line[],
-): Claim {
-  if (!BARE_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
-    return claim;
-  const meant = onlyDrugBy(claim, lines);
-  const isTaken = before
-    .flatMap(drugActionsOf)
-    .some(({ action, drug }) => action === 'takes' && drug);
-  return meant && isTaken
-    ? { ...claim, text: claim.text.replace(BARE_DOSE, `${meant.spoken} `) }
-    : { ...claim, doubt: claim.doubt ?? 'No drug was named with this dose.' };
-}
-
 export function withDrugsNamed(claims: Claim[], lines: Line[]): Claim[] {
-  return claims.map((claim, at) => {
-    const before = claims.slice(0, at);
-    const dosed = withBareDoseNamed(withDoseNamed(claim, lines), before, lines);
-    return named(dosed, before);
-  });
+  return claims.map((claim, at) =>
+    named(withDoseNamed(claim, lines), claims.slice(0, at)),
+  );
 }

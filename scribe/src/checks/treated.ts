@@ -5,7 +5,13 @@ import { capitalised } from '../text/words';
 import { drugActionsOf, type Claim } from './claim';
 import { contextAt } from './context';
 import { around, isClinician, lineTerms, linesIn } from './talk/passage';
-import { CONDITIONS, SYMPTOMS, termsIn, type Term } from './terms';
+import {
+  CONDITIONS,
+  SYMPTOMS,
+  termsIn,
+  type Term,
+  type TermMention,
+} from './terms';
 
 const TREATS = ['start', 'increase', 'continue', 'refill'];
 const REACH = 12;
@@ -16,6 +22,15 @@ function affirmedIn({ kind, text, doubt }: Claim): Term[] {
     const { past, ...held } = contextAt(text, start, end);
     return Object.values(held).some(Boolean) ? [] : term;
   });
+}
+
+/** "And the asthma?" takes it as the patient's own. */
+function isBroughtUp(text: string, { start, end }: TermMention): boolean {
+  const { asked, ...held } = contextAt(text, start, end);
+  return (
+    /\b(?:the|your|his|her|another) $/i.test(text.slice(0, start)) &&
+    !Object.values(held).some(Boolean)
+  );
 }
 
 /** True unless the heading could be what the drug is for. */
@@ -35,13 +50,17 @@ export function withTreatedProblems(claims: Claim[], lines: Line[]): Claim[] {
   }
   return claims.flatMap((claim): Claim | Claim[] => {
     const [order] = claim.kind === 'plan' ? drugActionsOf(claim) : [];
-    if (!order?.drug || !TREATS.includes(order.action)) return claim;
+    const hasPurpose = / (?:for|to) \D/.test(claim.text);
+    if (!order?.drug || !TREATS.includes(order.action) || hasPurpose)
+      return claim;
     const spelled = spelledOut(order.name);
     const [at, term] =
       linesIn(lines, around(claim, REACH, 0))
         .filter(([at]) => isClinician(lines, at))
         .flatMap(([at, line]) =>
-          lineTerms(line).map(({ term }) => [at, term] as const),
+          lineTerms(line)
+            .filter((it) => isBroughtUp(line.text, it))
+            .map(({ term }) => [at, term] as const),
         )
         .findLast(([, { group }]) => CONDITIONS.includes(group)) ?? [];
     const isFor =

@@ -132,6 +132,13 @@ test.each([
     'a red flag that was taken up',
     ['story Chest pain on walking.', 'plan Order EKG.'],
   ],
+  ...[
+    "I've been killing myself at work.",
+    "I sleep better and I don't wake up at night.",
+    'I count out my pills on Sundays.',
+    'She brought up my blood pressure.',
+    'I put coffee grounds on my roses.',
+  ].map((remark) => [remark, [`P ${remark}`, 'plan Follow up in 1 year.']]),
   [
     'a choice made at home',
     ['medication Takes Advil or Aleve.', 'plan Continue Advil.'],

@@ -13,13 +13,12 @@ import { recoverKeptForm } from './keptForm';
 import { recoverNextVisit, recoverOrders, recoverPrecaution } from './plans';
 import { recoverPregnancy } from './pregnancy';
 import type { Recovery } from './recovered';
-import { recoverAlarm, recoverOrganTrouble, recoverRedFlags } from './redFlags';
+import { recoverOrganTrouble, recoverRedFlags } from './redFlags';
 import { recoverSide } from './side';
 import { recoverPressure, recoverValues } from './values';
 
 const RECOVERIES: Recovery[] = [
   recoverRedFlags,
-  recoverAlarm,
   recoverPregnancy,
   recoverValues,
   recoverPressure,

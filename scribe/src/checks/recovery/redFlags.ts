@@ -1,4 +1,3 @@
-import { findingRules } from '../../insights/insightRules';
 import type { Word } from '../../text/words';
 import { contextAt, FIGURE_OF_SPEECH } from '../context';
 import { NEGATIVE } from '../talk/answers';
@@ -6,17 +5,10 @@ import { asCharted } from '../talk/ownWords';
 import { around, lineTerms, lineWords, only, textIn } from '../talk/passage';
 import { stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
-import { SYMPTOMS, termsIn, termsOfGroup, type Term } from '../terms';
-import {
-  citing,
-  isCovered,
-  recovered,
-  type Heard,
-  type Recovery,
-} from './recovered';
+import { termsOfGroup, type Term } from '../terms';
+import { isCovered, recovered, type Heard, type Recovery } from './recovered';
 
 const CUE_SPREAD = 7;
-const NEAR = 8;
 const ORGAN_TROUBLE =
   /\b(?:stage \d|failing|failure|dialysis|transplant|shot\b|\d+%|weak|bad|scarr|damage)/i;
 const ORGANS: Record<string, RegExp> = {
@@ -49,12 +41,10 @@ function isOwnedTo(
     /\bcan(?:'t|not) (?:really )?$/i.test(text.slice(0, first.start))
   )
     return true;
-  const stances = stancesOn(term, lines, around(only(index), 2, 0));
   return (
     !negated &&
     !NEGATIVE.test(text.slice(first.start, last.end)) &&
-    !stances.has('absent') &&
-    !stances.has('echoed')
+    !stancesOn(term, lines, around(only(index), 2, 0)).has('absent')
   );
 }
 
@@ -88,27 +78,6 @@ export const recoverRedFlags: Recovery = (heard) => {
       quoted !== undefined && subject.test(text),
     ),
   ];
-};
-
-/** Whatever words would raise a red-flag caution belong in the note too. */
-export const recoverAlarm: Recovery = ({ lines, index, text, ...heard }) => {
-  if (heard.byClinician || FIGURE_OF_SPEECH.test(text)) return [];
-  const written = citing(heard.claims, index).filter(({ doubt }) => !doubt);
-  const isMissed = findingRules().redFlags.some(({ words, alongside }) => {
-    const match = words.exec(text);
-    if (!match || written.some((claim) => words.test(claim.text))) return false;
-    const [start, end] = [match.index, match.index + match[0].length];
-    const { uncertain, ...held } = contextAt(text, start, end);
-    return (
-      !Object.values(held).some(Boolean) &&
-      !whose(lines, index, start, end) &&
-      (alongside?.test(textIn(lines, around(only(index), NEAR, NEAR))) ??
-        true) &&
-      termsIn(match[0], ...SYMPTOMS).every(({ term }) => term.name === 'pain')
-    );
-  });
-  const quoted = isMissed && asCharted(text, false);
-  return quoted ? [recovered('story', quoted, only(index))] : [];
 };
 
 /** "The kidney doctor says stage 4": a failing organ, told in no set words. */

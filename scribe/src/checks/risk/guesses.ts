@@ -1,11 +1,15 @@
 import { findDrugs } from '../../drugs/lexicon';
-import { namesProblem } from '../../findings/format';
+import { isFiled, namesProblem } from '../../findings/format';
 import type { Claim } from '../claim';
 import { findQuantities } from '../talk/quantities';
 import { findTerms } from '../terms';
 
 /** With less chance than this of being fit to sign, three findings in four are not. */
 const UNFIT = 0.4;
+
+const IDLE_TALK = /^Discussed (?!.*\b(?:risk|side effect))/;
+const BEARS_ON_SAFETY =
+  /\b(?:gun|firearm|abus|violen|unsafe|driv|pregnan|contracept|birth control|smok|alcohol)/i;
 
 function isGuess({ verdicts, confidence, corrects }: Claim): boolean {
   // A check that put the speaker's own words in its place left it certain.
@@ -29,7 +33,7 @@ function substanceOf({ kind, text }: Claim): string[] {
 
 /**
  * Drops what is probably garbled or trivial, unless it alone holds some
- * clinical term, drug or number. A diagnosis keeps its name.
+ * clinical term, drug or number. Actions stay, and a diagnosis keeps its name.
  */
 export function withoutGuesses(claims: Claim[]): Claim[] {
   const held = new Set(
@@ -38,9 +42,14 @@ export function withoutGuesses(claims: Claim[]): Claim[] {
   return claims.flatMap((claim) => {
     const { kind, text } = claim;
     if (!isGuess(claim) || kind === 'allergy') return claim;
-    if (namesProblem(kind)) return { ...claim, text: '' };
-    const isComment = kind === 'reasoning' || text.startsWith('Discussed');
+    if (namesProblem(kind))
+      return /^\S+(?: \S+){0,2}$/.test(text) ? claim : { ...claim, text: '' };
+    const isAction = kind === 'plan' && !IDLE_TALK.test(text);
     const addsSomething = substanceOf(claim).some((it) => !held.has(it));
-    return addsSomething && !isComment ? claim : [];
+    const isKept =
+      isAction ||
+      BEARS_ON_SAFETY.test(text) ||
+      (addsSomething && !isFiled(kind));
+    return isKept ? claim : [];
   });
 }

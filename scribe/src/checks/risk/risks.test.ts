@@ -26,7 +26,10 @@ test.each([
 test.each([
   ['P We moved in the spring. | > 1 social Moved in the spring.', []],
   ['D It should settle. | > 1 reasoning Should settle.', []],
-  ['D Your asthma is acting up. | > 1 diagnosis [Asthma] Acting up.', ['']],
+  [
+    'D Your asthma is acting up with the cold. | > 1 diagnosis [Asthma] Acting up with the cold.',
+    [''],
+  ],
 ])('%s is left out if the writer doubted it all', (script, left) => {
   expect(written(script, 0.95)).toEqual([script.match(/[A-Z][^A-Z]+$/)[0]]);
   expect(written(script, 0.02)).toEqual(left);

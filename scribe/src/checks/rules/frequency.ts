@@ -26,7 +26,7 @@ const TIMES_A_DAY: [string, RegExp][] = [
     /(?<!\b(?:twice|times|for|in) )\b(?:daily|(?:a|per|every|each|at|in the) (?:single )?(?:day|morning|night|evening)|everyday|nightly|bedtime|breakfast|dinner|supper|q\.?d)\b/i,
   ],
 ];
-const WRITTEN_TIMES =
+export const WRITTEN_TIMES =
   /(?<![\d-]|to |or |times |twice |once )\b(?:(?:once |twice |[34] times )?daily|every other day|(?:once )?weekly)\b/;
 
 const LATER_LINES = 6;
@@ -34,7 +34,7 @@ const LONGEST_SCHEDULE = 5;
 const BARE_SCHEDULE =
   /^\W*(?:(?:no|god|oh|sorry|i meant?|it's|that's|make (?:it|that)|just|only)\W+)*(?:once|twice|\d times|every|weekly|daily)\b/i;
 
-export function schedulesIn(talk: string): string[] {
+function schedulesIn(talk: string): string[] {
   const words = talk.replaceAll('\n', ' ');
   return TIMES_A_DAY.filter(([, cue]) => cue.test(words)).map(([name]) => name);
 }

@@ -34,7 +34,7 @@ const ANSWERS_WITH_PERSON = new RegExp(
 );
 /** What another person does can be the patient's exposure, support or witness. */
 const BEARS_ON_PATIENT =
-  /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
+  /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|hits?\b|beat|abus|threat|violen|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
 
 const SHARED =
   /\b(?:like (?:this|mine|that)|same|too|also|caught)\b|\bis it\b/i;

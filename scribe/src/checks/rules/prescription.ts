@@ -2,13 +2,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { answerTo, isNo, NEGATIVE } from '../talk/answers';
-import {
-  around,
-  isClinician,
-  runningOn,
-  textIn,
-  widened,
-} from '../talk/passage';
+import { around, isClinician, runningOn, textIn } from '../talk/passage';
 import { firstValue } from '../talk/quantities';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
 import type { Fault } from './fault';
@@ -49,6 +43,7 @@ const ENDS_IT =
 /** "@" stands for the drug. */
 const TAKEN_NOW =
   /\b(?:it's|on|takes?|taking|uses?|using) (?:the )?@(?: [\d.]+(?: \w+)?)? (?:now|these days|instead(?! of))\b|\bnow (?:\S+ ){0,2}(?:it's|on|takes?|taking) (?:the )?@/i;
+const OFFERS = /(?:'d|'ll|will|would|to|gonna) (?:start|prescribe) (?!with\b)/i;
 const UP =
   /\b(?:increas|rais|up\b|upping|higher|doubl|bump|boost|more\b|stronger|add)/i;
 const DOWN =
@@ -266,15 +261,12 @@ function offerFault({ finding, lines, said }: Held): Fault | undefined {
   const isOffered =
     offer?.intent === 'start' &&
     offer.index >= first.index - 1 &&
-    /\b(?:start|add|prescribe)\b/i.test(lines[offer.index]?.text ?? '') &&
+    OFFERS.test(lines[offer.index]?.text ?? '') &&
     rest.every(({ intent }) => !intent) &&
     [offer, ...rest].every((it) => isClinician(lines, it.index) && !it.asked);
-  if (!isOffered) return undefined;
-  const text = finding.text.replace('Takes', 'Start');
-  return {
-    doubt: 'This was heard as offered, not as taken.',
-    mend: [widened({ ...finding, kind: 'plan', text }, offer.index)],
-  };
+  return isOffered
+    ? { doubt: 'This may have been offered, and not yet be taken.' }
+    : undefined;
 }
 
 /** What is done with each drug is what was said. */

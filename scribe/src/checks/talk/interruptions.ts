@@ -6,12 +6,13 @@ import { around, only, remembered, textIn } from './passage';
 const ANOTHER_PATIENT =
   /\b(?:in (?:room|bed|bay) \w+|(?:room|bay) \d|(?:lady|woman|man|guy|gentleman|kid|boy|girl|baby|patient) (?:in \d+\b(?! (?:day|week|month|year|hour|min))|next door|down the hall|in the (?:waiting|lobby|hall)|on (?:the phone|line \d))|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+(?:'s| is)? (?:on the phone|on line|called|in the waiting room))/i;
 const FULL_NAME =
-  /\b(?:(?:for|about|on) [A-Z][a-z]+ [A-Z][a-z]+\b|[A-Z][a-z]+ [A-Z][a-z]+'s)/;
+  /\b(?:(?:for|about) [A-Z][a-z]+ [A-Z][a-z]+\b|[A-Z][a-z]+ [A-Z][a-z]+'s)/;
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
   /\b(?:i (?:have|need|'ve got) to|i gotta|let me) (?:take|get|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone))\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
 const BACK_TO_VISIT =
   /\b(?:sorry about that|where were we|now then|back to you|anyway)\b|^(?:okay, )?(?:bye|sorry|apologies)\W*$/i;
+const DISMISSES = /^thank(?:s| you)\.\n(?:okay|ok|all ?right),? so\b/i;
 const NAMED_IN_PASSING =
   /\b(?:for|about|on|tell|give|that's|is|it's) (?:mrs?|ms|miss)\b|^(?:mrs?|ms|miss)\.? \w+(?:(?:'s| (?:is|has|wants|needs))\b|[,?] (?:right|yes|yeah)\W*$)/i;
 const BREAKS_IN =
@@ -65,7 +66,8 @@ function isInterruption(lines: Line[], index: number): boolean {
       return true;
     const turnsBack =
       line.role !== 'other' &&
-      /\byour?\b|^(?:okay|ok|all ?right),? so\b/i.test(line.text) &&
+      (/\byour?\b/i.test(line.text) ||
+        DISMISSES.test(textIn(lines, around(only(at), 1, 0)))) &&
       !OF_ANOTHER.test(line.text);
     if (turnsBack || BACK_TO_VISIT.test(line.text)) return false;
   }

@@ -1,6 +1,5 @@
 import type { DrugMention } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
-import { covers, drugKey } from '../../note/reading/currentDrugs';
 import { isOnlyPossible } from './spokenDrugs';
 import { isSameSubject, remarksIn, threadOf, type Remark } from './threads';
 
@@ -16,7 +15,7 @@ const ENDS = new RegExp(
     String.raw`\b(?:thr[eo]w\w*|put|cross|cut) @ (?:out|away|off|in the (?:trash|garbage|bin))`,
     String.raw`@(?:'s| is| are| was) (?:history|done|finished|over with|an? no\b|out\b(?! of))`,
     String.raw`@(?:'s| is)? off the table`,
-    String.raw`(?:don't|do not) want (?:you|him|her) (?:on|taking|to take) (?:@|another|any more)`,
+    String.raw`(?:don't|do not) want (?:you|him|her) (?:on|taking|to take) @(?= any ?more| again|\W*$)`,
     String.raw`@ (?:(?:has|have|needs?|got) to|can|must|should) (?:stop|retire|go(?=\W*$|,))`,
     String.raw`@ (?:stops|ends|goes in the (?:trash|garbage|bin))`,
     String.raw`(?:n't|\bnot) (?:take|taking|use|using|on|need) @ any ?more`,
@@ -62,24 +61,13 @@ function fateIn(remark: Remark): LastWord['fate'] | undefined {
   return isMeant && !GOES_ON.test(rest) ? 'ended' : 'goesOn';
 }
 
-/** "The water pill" can mean only one drug, when just one of its class was named. */
-function isOnlyOf(kind: DrugMention | undefined, lines: Line[]): boolean {
-  if (kind?.kind !== 'class') return false;
-  const members = remarksIn(lines)
-    .flatMap(({ about }) => about.flatMap(({ drug }) => drug ?? []))
-    .filter((drug) => drug.kind !== 'class' && covers(kind, drug));
-  return new Set(members.map(drugKey)).size === 1;
-}
-
 function statementsOn(drug: DrugMention, lines: Line[]): Remark[] {
   return threadOf(drug, lines).filter(
     ({ asked, strayed, distance, about }) =>
       !asked &&
       !strayed &&
       distance <= NEARBY &&
-      about.some(
-        ({ drug: said }) => said?.name === drug.name || isOnlyOf(said, lines),
-      ),
+      about.some((subject) => subject.drug?.name === drug.name),
   );
 }
 

@@ -2,7 +2,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { isQuestion } from '../context';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
-import { findTerms, otherWords } from '../terms';
+import { CONDITIONS, findTerms, otherWords, termsIn } from '../terms';
 import { around, isClinician, linesIn, only, turnOf } from './passage';
 
 const PERSON = new RegExp(
@@ -35,14 +35,12 @@ const PROPER_NAME =
   /(?<=[\w,.] )(?<!\b(?:Dr\.?|[Dd]octor|in|at|on|to|the|since|last) )[A-Z][a-z]{2,}\b/g;
 const HAS_OR_TAKES =
   /\b(?:s?he(?:'s| is| was)? (?:\w+ )?(?:on|taking|takes|got|has|had|diagnosed with)|(?:him|her) on) (?:(?!(?:i|me|my)\b)\w+ ){0,3}$/i;
-const HAS = String.raw`(?:'s got|'s on| (?:has|had|got|takes|is on|was diagnosed)\b)(?! (?:me|us|to)\b)`;
+const HAS = String.raw`(?:'s got|'s on| (?:has|had|got|takes|is on|was diagnosed)\b)(?! (?:me|us|to|been|gotten)\b)`;
 const TELLS_OF = new RegExp(
   `^(?:(?:oh|well|so|and),? )*my (?:\\w+ )?(${OTHER_PERSON})(?:\\.$|${HAS})`,
   'i',
 );
-const NAME_AS_SUBJECT = new RegExp(
-  `^([A-Z][a-z]{2,})${HAS}|(${PROPER_NAME.source}), s?he(?:'s| is| was| has| had)\\b`,
-);
+const NAME_AS_SUBJECT = new RegExp(`^([A-Z][a-z]{2,})${HAS}`);
 export const ACQUAINTANCE = 'acquaintance';
 const REACH = 8;
 /** A clinician who says "he" in more lines than this means the patient. */
@@ -93,11 +91,11 @@ function isName(word: string): boolean {
   return otherWords(word).length > 0 && findDrugs(word).length === 0;
 }
 
-/** Whom a line sets out to tell of: "My aunt.", "Dolores has…", "I saw Ray, he's…". */
+/** Whom a line sets out to tell of: "My aunt.", "Dolores has…". */
 function personIntroduced(text: string): string | undefined {
   const known = TELLS_OF.exec(text)?.[1];
   if (known) return known.toLowerCase();
-  const name = NAME_AS_SUBJECT.exec(text)?.slice(1).find(Boolean);
+  const name = NAME_AS_SUBJECT.exec(text)?.[1];
   return name && isName(name) ? ACQUAINTANCE : undefined;
 }
 
@@ -108,9 +106,13 @@ export function personOfTurn(
   lead: string,
 ): string | undefined {
   if (lines[index]?.role !== 'patient') return undefined;
-  const earlier = lines.slice(turnOf(lines, index).first, index);
-  for (const text of [lead, ...earlier.map((line) => line.text).reverse()]) {
-    const person = personIntroduced(text);
+  const turn = { first: turnOf(lines, index).first, last: index };
+  for (const [at, line] of linesIn(lines, turn).reverse()) {
+    const text = at === index ? lead : line.text;
+    const isOfHealth =
+      (BARE_PERSON.test(text) && !/\bwho\b/i.test(lines[at - 1]?.text ?? '')) ||
+      termsIn(line.text, ...CONDITIONS).length > 0;
+    const person = isOfHealth ? personIntroduced(text) : undefined;
     const rest = person ? text.replace(/^.*\b(?:my|s?he)\b/i, '') : text;
     if (OF_SPEAKERS.test(rest.replace(/\byou know\b/gi, ''))) return undefined;
     if (person) return speaksForPatient(lines, index) ? undefined : person;

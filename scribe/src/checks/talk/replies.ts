@@ -6,7 +6,7 @@ import { remarksIn, type Remark } from './threads';
 const THAT = String.raw`(?:it|that|this|those|them|any|an?|another|the|one)\b`;
 const REFUSES = new RegExp(
   [
-    String.raw`\b(?:i'm|i am|we're|we are|s?he's) (?:\w+ )?not (?:(?:going to|gonna|willing to|ready to|about to) (?:take|start|do|try|use|get|have|go|put|give|inject)|(?:taking|doing|starting|getting|putting|going on|giving (?:him|her)) ${THAT}(?!.*any ?more)|(?:stick|inject|pok|jabb)ing myself|(?:wear|swallow)ing ${THAT}|interested|ready for|up for|comfortable)`,
+    String.raw`\b(?:i'm|i am|we're|we are|s?he's) (?:\w+ )?not (?:(?:going to|gonna|willing to|ready to|about to) (?:take|start|do|try|use|get|have|go|put|give|inject)|(?:taking|doing|starting|getting|putting|going on|giving (?:him|her)) ${THAT}(?!.*any ?more)|interested|ready for|up for|comfortable)`,
     String.raw`\b(?:i|we) (?:\w+ )?(?:won't|will not|refuse to) (?:take|do|use|be taking|fill|have|go)\b`,
     String.raw`\b(?:i|we) (?:\w+ )?(?:don't|do not) (?:think (?:i|we) )?want (?:${THAT}|to (?:take|start|be on|go on|try|do)|(?:him|her) on|pills|surgery|more)`,
     String.raw`\b(?:i|we)(?:'ll| will|'m (?:\w+ )?(?:going to|gonna)| think i'll) (?:have to )?(?:pass|skip|decline|say no|hold off|go without|live with|take (?:my|our) chances)\b`,

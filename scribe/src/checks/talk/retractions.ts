@@ -13,6 +13,10 @@ import {
 export const SECOND_THOUGHT =
   /\b(?:sorry|i meant?|wait|hang on|hold on|scratch that|strike that|take (?:that|it) back|good catch|correction|misspoke|misread|my (?:mistake|bad)|i lied|wrong (?:line|one|chart|dose|number)|make (?:that|it)|second thought|(?:did i say|i said|i told you)|actually|rather|instead|oops|excuse me|let me redo|forget)\b|(?<=[,.?\n] ?)no\b(?=[,.]| wait| no\b| \d)/i;
 
+/** Surer than a second thought: "actually" and "sorry" are mostly just talk. */
+export const OWNS_A_SLIP =
+  /\b(?:i (?:lied|misspoke|misread|meant(?! to)|was wrong|(?:said|had|got) (?:that|it) wrong|told you wrong)|good catch|my (?:mistake|bad)|(?:scratch|strike) that|correction)\b/i;
+
 /** All that may stand between "sorry" and the value that was meant. */
 const LEADS_TO_VALUE =
   /^(?:\W|\b(?:no|not|sorry|oh|wait|actually|i|meant?|it|it's|that|that's|is|was|make|let's|let|me|do|go|with|say|says|said|be|should|just|only|more|like|about|start|at|to|we'll|the|so|well|yeah|okay|closer|use|want|you|on|bottle|label|here|look|check|see|gentle|safe|lower|i'm|looking|wrong|line|one|my|mistake|bad|misspoke|rather|this|one's|today's)\b)*$/i;
@@ -43,7 +47,9 @@ function replaces(gap: string): boolean {
   const lead = afterthoughts.at(-1);
   const changesSubject =
     findDrugs(gap).length + termsIn(gap, 'test', 'vital').length > 0;
-  return lead !== undefined && LEADS_TO_VALUE.test(lead) && !changesSubject;
+  // "My mistake, I'm 63" gives an age.
+  if (lead === undefined || /\bi'm $/i.test(lead)) return false;
+  return LEADS_TO_VALUE.test(lead) && !changesSubject;
 }
 
 function meantIn(talk: string, slip: Quantity): Quantity | undefined {

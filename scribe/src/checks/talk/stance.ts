@@ -16,7 +16,6 @@ import {
   lineWords,
   runningOn,
   textIn,
-  turnOf,
   type Span,
 } from './passage';
 
@@ -51,8 +50,6 @@ const SUPPOSED =
   /(?:\bwould|'d|'ll) (?:say|tell you|call it|expect)\b|\bask(?:s|ed|ing) (?:me )?about\b|\b(?:going to|gonna) $/i;
 const LAUGHS_OFF =
   /^\W*(?:ha+h?|me\?|are you kidding|not (?:me|once|a bit))(?!\w)/i;
-const CLOSING_NO =
-  /^(?:(?:so|but|anyway),? )(?:no|none|never)(?:, (?:no|none|never))?\.$|^(?:but )?(?:i )?(?:haven't|have not|never) (?:had|found|noticed|seen|felt) (?:any|it)\.$|^(?:but )?i (?:did|do|have) not\.$/i;
 const SINGLED_OUT =
   /\b(?:just|only|but|except|(?:i|s?he) (?:did|do|does)(?!n| not))\b[^,]*$/i;
 
@@ -150,24 +147,6 @@ function isEcho(
   );
 }
 
-/** An answer may talk round the term at length, before it comes to a plain no. */
-function endsInDenial(term: Term, lines: Line[], index: number): boolean {
-  const { first, last } = turnOf(lines, index);
-  const asked = { first: Math.max(0, first - 2), last: first - 1 };
-  const question = lines[asked.last];
-  return (
-    lines
-      .slice(index + 1, last + 1)
-      .some(({ text }) => CLOSING_NO.test(text)) &&
-    !isYes(textIn(lines, { first, last: index })) &&
-    question !== undefined &&
-    lineTerms(question).every(
-      (it) => it.term === term || ['site', 'word'].includes(it.term.group),
-    ) &&
-    occurrences(term, lines, asked).length > 0
-  );
-}
-
 export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
   const { text = '', role } = lines[at.index] ?? {};
   // A denial reaches across a cut: "no rash" "or swelling".
@@ -180,8 +159,7 @@ export function stanceAt(term: Term, lines: Line[], at: Occurrence): Stance[] {
     at.end + offset,
   );
   if (asked) return answered(term, lines, at);
-  if (isEcho(term, lines, at) || endsInDenial(term, lines, at.index))
-    return ['echoed'];
+  if (isEcho(term, lines, at)) return ['echoed'];
   if (/^\w*,? (?:yes|yeah)\b/i.test(text.slice(at.end))) return ['present'];
   const isPunctuated = /[.?!]$/.test(text);
   if (negated && at.named)

@@ -215,8 +215,8 @@ test('a history is coded only if the plan takes it up', () => {
   const visit = ['history History of asthma.', 'diagnosis [Gout]'];
   expect(coded(...visit)).toEqual(['M10.9']);
   expect(coded(...visit, 'plan Refill albuterol for asthma.')).toEqual([
-    'J45.909',
     'M10.9',
+    'J45.909',
   ]);
 });
 
