@@ -340,7 +340,7 @@ conditions:
 
 # Kidney disease with no stage or eGFR counts as an eGFR of `unstaged`.
 kidneys:
-  words: CKD|ESRD|dialysis|(?:kidney|renal) (?:disease|failure|insufficiency|impairment|damage|problems?|transplant)|nephropathy|(?:reduced|low|poor|decreased|impaired) (?:kidney|renal) function|(?:weak|bad) kidneys|kidney(?:s| function) (?:\w+ ){0,4}[1-5]\d(?=%)|kidneys (?:\w+ ){0,3}(?:stage|percent|weak|failing|bad)|(?:one|single|solitary) kidney(?! stone)
+  words: CKD|ESRD|dialysis|(?:kidney|renal) (?:disease|failure|insufficiency|impairment|damage|problems?|transplant)|nephropathy|(?:reduced|low|poor|decreased|impaired) (?:kidney|renal) function|(?:weak|bad) kidneys|kidney(?:s| function) (?:\w+ ){0,4}[1-5]\d(?=%)|kidneys (?:\w+ ){0,3}(?:stage|percent|weak|failing|bad)|kidney (?:(?!cancer|tumor)\w+[.,]? ){1,5}stage \d|(?:one|single|solitary) kidney(?! stone)
   said: kidneys?|renal\w*|e?GFR|CKD|creatinine
   stages: { '1': 90, '2': 60, '3': 44, 3a: 45, 3b: 30, '4': 15, '5': 10 }
   unstaged: 50

@@ -8,17 +8,22 @@ import { spokenDrugs } from './talk/spokenDrugs';
 const UNNAMED =
   /\b(?:the|that|this) (?:[\w-]+ ){0,2}(?:medication|medicine|pill|one)s?\b/;
 const UNNAMED_DOSE =
-  /(?<=^(?:Increase|Decrease|Change) )the dos(?:ag)?e(?= to \d)/;
+  /(?<=^(?:Increase|Decrease|Change) )the (?:dos(?:ag)?e|medication)(?= to \d)/;
 const WHICH_DRUG = 'It is not clear which drug this changes.';
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 
 /** "Start the medication for 7 days" changes one part of an order given before. */
 function named(claim: Claim, before: Claim[]): Claim {
   const { kind, corrects } = claim;
-  const text = claim.text.replace(
-    /^Start ((?:about )?\d+ \w+) of (the medication)\./,
-    'Start $2 for $1.',
-  );
+  const text = claim.text
+    .replace(
+      /^Start ((?:about )?\d+ \w+) of the medication\./,
+      'Start the medication for $1.',
+    )
+    .replace(
+      /^Start (about )?an? ([2-9]|\d\d)[- ](day|week) (?:supply|course)\./,
+      'Start the medication for $1$2 $3s.',
+    );
   const goesOn =
     text.startsWith('Start the medication') &&
     before.at(-1)?.text.startsWith('Start');

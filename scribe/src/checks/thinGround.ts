@@ -84,8 +84,9 @@ const unheardUnit: Sign = (claim, lines) => {
     ({ start, elsewhere }) => !elsewhere && /\d $/.test(text.slice(0, start)),
   );
   const [word] =
-    /^(?![ap]m\b|o'clock)[\w/]+/i.exec(unit ? text.slice(unit.start) : '') ??
-    [];
+    /^(?![ap]m\b|o'clock|score)[\w/]+/i.exec(
+      unit ? text.slice(unit.start) : '',
+    ) ?? [];
   return word && `"${word}" was not heard with this number.`;
 };
 

@@ -13,7 +13,6 @@ import {
   type TermMention,
 } from '../terms';
 import {
-  citing,
   isCovered,
   isOfPatient,
   recovered,
@@ -141,10 +140,7 @@ export const recoverComplaints: Recovery = (heard) => {
       isOfPatient(heard) &&
       !whose(lines, index, mention.start, mention.end) &&
       asCharted(text, false);
-    // A line that the writer passed over whole is charted as it was said.
-    const isSkipped =
-      citing(heard.claims, index).length === 0 &&
-      COMPLAINS.test(text.slice(0, mention.start));
-    return words ? recovered('story', words, only(index), isSkipped) : [];
+    const isPlain = COMPLAINS.test(text.slice(0, mention.start));
+    return words ? recovered('story', words, only(index), isPlain) : [];
   });
 };

@@ -59,7 +59,11 @@ export const recoverDiagnoses = eachStatedTerm(
       !NOT_A_NAME.test(name) &&
       !REACTIONS.includes(term.name) &&
       !(isDiagnosed && term.name === 'infection') &&
-      !known.some(({ kind }) => ['history', 'family'].includes(kind));
+      !known.some(
+        ({ kind, first }) =>
+          kind === 'family' ||
+          (kind === 'history' && (isDiagnosed || first !== index)),
+      );
     // A visit that has named nothing else is about what a test found.
     const isFound =
       !isDiagnosed &&

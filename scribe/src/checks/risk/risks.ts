@@ -1,7 +1,8 @@
 import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
-import type { Claim } from '../claim';
+import { drugActionsOf, type Claim } from '../claim';
+import { spokenDrugs } from '../talk/spokenDrugs';
 import { signsOf } from './signs';
 import { likelyVerdicts } from './verdicts';
 
@@ -34,10 +35,22 @@ function isRisky({ kind, text, confidence, verdicts }: Claim): boolean {
   return !isListed || risk > RISKY_IF_LISTED;
 }
 
+/** The talk gives this very action and dose, so its cautions must not wait for a mark to be cleared. */
+function isOrderAsSpoken(claim: Claim, lines: Line[]): boolean {
+  const [order, another] = drugActionsOf(claim);
+  const [said, also] = spokenDrugs(lines, claim);
+  return (
+    Boolean(order?.dose && !another && !also) &&
+    !claim.text.includes(' then ') &&
+    said?.intent === order?.action &&
+    said?.dose === order?.dose
+  );
+}
+
 /** It runs last, so that such a mark undoes no correction. */
-export function withRisksMarked(claims: Claim[]): Claim[] {
+export function withRisksMarked(claims: Claim[], lines: Line[]): Claim[] {
   return claims.map((claim) =>
-    !claim.doubt && isRisky(claim)
+    !claim.doubt && isRisky(claim) && !isOrderAsSpoken(claim, lines)
       ? { ...claim, doubt: 'This may misread what was said.' }
       : claim,
   );

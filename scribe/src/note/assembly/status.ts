@@ -25,7 +25,9 @@ function withInitialsOf(problem: string, text: string): string {
 export function onlyNames(fact: CheckedFact): boolean {
   if (!namesProblem(fact.kind)) return false;
   const { sites } = readName(fact.problem ?? '');
-  const ideas = ideasOf(withInitialsOf(fact.problem ?? '', fact.text));
+  const ideas = ideasOf(
+    withInitialsOf(fact.problem ?? '', fact.text.replace(/^Positive for /, '')),
+  );
   const adds = /\b(?:no|not|unlikely|new|persistent)\b/i.test(fact.text);
   const repeats =
     shareWithin(
