@@ -14,6 +14,7 @@ import { checkIntolerance } from './rules/intolerance';
 import { checkMeasure, checkVital } from './rules/measure';
 import { checkNegation } from './rules/negation';
 import { checkNumbers } from './rules/number';
+import { checkAge, checkTrend } from './rules/numberSense';
 import { checkOrder } from './rules/order';
 import { checkOutcome } from './rules/outcome';
 import { checkOwner } from './rules/owner';
@@ -44,6 +45,8 @@ const CHECKS: Check[] = [
   checkFrequency,
   checkSharedFrequency,
   checkNumbers,
+  checkTrend,
+  checkAge,
   checkMeasure,
   checkVital,
   checkSide,

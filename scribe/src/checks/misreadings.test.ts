@@ -192,3 +192,26 @@ test('a follow-up that says nothing gives way to one that does', () => {
     ),
   ).toEqual(['Follow up in 2 weeks.']);
 });
+
+test.each([
+  ['D So, Mom, he has croup. | > 1 diagnosis [Croup]', ['Croup']],
+  [
+    'D LDL is 130, it was 110. | > 1 result LDL 130, down from 110.',
+    ['? LDL 130, down from 110.'],
+  ],
+  [
+    'D LDL is 130, it was 110. | > 1 result LDL 130, up from 110.',
+    ['LDL 130, up from 110.'],
+  ],
+  ['D How long have you smoked? | P 30 years. | > 1 story 30-year-old.', []],
+  [
+    "D Start Zocor, that's simvastatin, 20 mg. | > 1 plan Start Zocor 20 mg.",
+    ['Start Zocor 20 mg.'],
+  ],
+  [
+    'D You have sciatica on both sides. | > 1 diagnosis [Sciatica] Both sides.',
+    ['Bilateral sciatica'],
+  ],
+])('%s gives %j', (script, facts) => {
+  expect(charted(script)).toEqual(facts);
+});

@@ -1,5 +1,5 @@
 import type { Line } from '../findings/finding';
-import { capitalised } from '../text/words';
+import { capitalised, uncapitalised } from '../text/words';
 import type { Claim } from './claim';
 import { findSides, PAIRED_PART } from './sides';
 import { around, lineTerms, linesIn } from './talk/passage';
@@ -69,9 +69,7 @@ export function withSidesNamed(claims: Claim[]): Claim[] {
     const { problem } = claim;
     if (!problem || partOf(problem) !== part || findSides(problem).length > 0)
       return claim;
-    const name = problem.replace(/^[A-Z](?=[a-z])/, (first) =>
-      first.toLowerCase(),
-    );
+    const name = uncapitalised(problem);
     return { ...claim, problem: capitalised(`${place.side} ${name}`) };
   });
 }

@@ -2,8 +2,15 @@ import { stripMarkup, type FactKind } from '@chartwren/core';
 import { findDrugs } from '../drugs/lexicon';
 import type { Finding } from '../findings/finding';
 import { isFiled, namesProblem } from '../findings/format';
-import { asSentence, capitalised, spliced, withoutStop } from '../text/words';
+import {
+  asSentence,
+  capitalised,
+  spliced,
+  uncapitalised,
+  withoutStop,
+} from '../text/words';
 import { RELATIVE } from './people';
+import { sidesOf } from './sides';
 import { termsIn } from './terms';
 
 /** Spellings that are misread on a chart, and what to write for them. */
@@ -54,10 +61,11 @@ const PLAINER: [RegExp, string][] = [
   [/^(?:Is )?(\d+) (year|month|week)s? old\.?$/, '$1-$2-old'],
   [/\b([1-4]) plus\b/g, '$1+'],
   [/^Symptoms: /, ''],
-  [/ \((?:\w+ )?allerg(?:y|ic)\)/, ''],
+  [/ \((?:\w+ )?allerg(?:y|ic)(?: to \w+)?\)/, ''],
+  [/^[:,;] ?/, ''],
   [/,? to see how (?:well )?[\w ]+ (?:is|are) (?:doing|going)\b/, ''],
   [
-    /(?<=\b(?:keeps|wakes|woke) )(?:one|you|me)(?= up| awake)(?![^"]*"$)/,
+    /(?<=\b(?:keeps?|wakes?|woke) )(?:one|you|me)(?= up| awake)(?![^"]*"$)/,
     'the patient',
   ],
   [/^Positive for (?=pain|tender)/, ''],
@@ -70,6 +78,7 @@ const PLAINER: [RegExp, string][] = [
   [/\byour\b(?![^"]*"$)/g, 'the'],
 ];
 const HEDGE = /^(?:suspected|possible|probable|likely) /i;
+const BOTH_SIDES = /^(?:(?:On b|B)oth sides|Bilateral)\.$/;
 const OF_RELATIVE = new RegExp(`^${RELATIVE}: `, 'i');
 const INITIALS =
   /\b(?:cbc|[bc]mp|crp|esr|tsh|psa|inr|mri|ct|e[ck]g|egd|copd|uti|chf|gerd|dvt|[ampl]cl)\b/g;
@@ -112,6 +121,8 @@ function kindShown({ kind, text, problem }: Finding): FactKind {
     /\b(?:with|to|on) (?:light |deep )?palpation/.test(text)
   )
     return 'exam';
+  if (kind === 'history' && /^No known (?:drug )?allergies\.$/.test(text))
+    return 'allergy';
   if ((kind === 'story' || kind === 'history') && isFamilyHistory(text))
     return 'family';
   if (!namesProblem(kind)) return kind;
@@ -135,6 +146,20 @@ export function tidied(finding: Finding): Finding[] {
   const heading = isFiled(finding.kind) && /\p{L}/u.test(name) ? name : null;
   const kind = kindShown({ ...finding, text, problem: heading });
   const problem = heading && capitalised(heading.replace(HEDGE, ''));
+  if (
+    problem &&
+    namesProblem(kind) &&
+    BOTH_SIDES.test(text) &&
+    sidesOf(problem).size === 0
+  )
+    return [
+      {
+        ...finding,
+        kind,
+        text: '',
+        problem: `Bilateral ${uncapitalised(problem)}`,
+      },
+    ];
   const charted = kind === 'exam' ? text.replace(/^Denies /, 'No ') : text;
   return text || namesProblem(kind)
     ? [{ ...finding, kind, text: charted, problem }]

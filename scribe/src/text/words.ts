@@ -30,6 +30,11 @@ export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** "COPD" keeps its capitals. */
+export function uncapitalised(text: string): string {
+  return text.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
+}
+
 export function withoutStop(text: string): string {
   return text.trim().replace(/[.;,]$/, '');
 }

@@ -1,3 +1,4 @@
+import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
 import { isRelative, relativeName } from '../rules/family';
 import { answerTo, isNo } from '../talk/answers';
@@ -77,9 +78,7 @@ function toldCondition(
     ...termsIn(text, 'site'),
     ...(term.name === 'cancer' ? otherWords(text) : []),
   ].find((it) => it.end === start - 1);
-  const name = text
-    .slice(site?.start ?? start, end)
-    .replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
+  const name = uncapitalised(text.slice(site?.start ?? start, end));
   const owner = whose(lines, index, start, end);
   if (owner) {
     return isRelative(owner) && name !== 'pregnant' && !/\byour\b/i.test(text)

@@ -1,4 +1,5 @@
 import { namesProblem } from '../../findings/format';
+import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
 import { findSides } from '../sides';
 import { qualifiersIn } from '../talk/namings';
@@ -28,12 +29,8 @@ export const recoverDiagnoses = eachStatedTerm(
       contextAt(text, start, end).uncertain
     )
       return [];
-    const name = text
-      .slice(start, end)
-      .replace(/'s$/, '')
-      .replace(/^[A-Z](?=[a-z])/, (first) =>
-        start === 0 ? first.toLowerCase() : first,
-      );
+    const said = text.slice(start, end).replace(/'s$/, '');
+    const name = start === 0 ? uncapitalised(said) : said;
     const qualifiers = qualifiersIn(text.slice(0, start));
     const opening = text.slice(0, start - qualifiers.length);
     const rest = text.slice(start + name.length);

@@ -4,7 +4,7 @@ import type { Claim } from '../claim';
 import { findQuantities } from '../talk/quantities';
 import { findTerms } from '../terms';
 
-/** With less chance than this of being fit to sign, three findings in four are not. */
+/** With less chance than this of being fit to sign, two findings in three are not. */
 const UNFIT = 0.4;
 
 const IDLE_TALK = /^Discussed (?!.*\b(?:risk|side effect))/;

@@ -34,3 +34,9 @@ test.each([
   expect(written(script, 0.95)).toEqual([script.match(/[A-Z][^A-Z]+$/)[0]]);
   expect(written(script, 0.02)).toEqual(left);
 });
+
+test('an order that was spoken with this action and dose is not marked for doubt alone', () => {
+  expect(
+    written("D Let's try Viagra 25 mg. | > 1 plan Start Viagra 25 mg.", 0.02),
+  ).toEqual(['Start Viagra 25 mg.']);
+});

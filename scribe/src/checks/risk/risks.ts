@@ -7,9 +7,9 @@ import { signsOf } from './signs';
 import { likelyVerdicts } from './verdicts';
 
 /** A greater chance of being wrong is worth a clinician's look. */
-const RISKY = 0.5;
+const RISKY = 0.33;
 /** What feeds a list has strict checks of its own, and a mark silences its codes and cautions. */
-const RISKY_IF_LISTED = 0.7;
+const RISKY_IF_LISTED = 0.6;
 const LISTED: FactKind[] = ['allergy', 'family', 'diagnosis'];
 
 /** Weighs a finding as the writer proposed it, before any check rewords it. */

@@ -1,3 +1,4 @@
+import { covers } from '../../note/reading/currentDrugs';
 import { spliced } from '../../text/words';
 import { around, linesIn, textIn, widened } from '../talk/passage';
 import { findQuantities, firstValue } from '../talk/quantities';
@@ -31,7 +32,10 @@ function borrowedFault(
     (it) => it.value === value,
   );
   const owner = spokenDrugs(lines, finding).find(
-    ({ drug, dose }) => drug.kind !== 'class' && firstValue(dose) === value,
+    ({ drug, dose }) =>
+      drug.kind !== 'class' &&
+      !(written.drug && covers(written.drug, drug)) &&
+      firstValue(dose) === value,
   );
   if (!owner || times.length > 1) return undefined;
   return { doubt: `${written.dose} was heard for ${owner.drug.spoken}.` };

@@ -57,6 +57,13 @@ function drugFault(
   const cited = spokenDrugs(lines, finding);
   if (cited.some(isIt) || wasMisheard(drug, textIn(lines, finding)))
     return undefined;
+  // Under "Vitamin D deficiency", a dose needs no name.
+  if (
+    finding.problem?.toLowerCase() ===
+      `${drug.spoken.toLowerCase()} deficiency` &&
+    cited.length === 0
+  )
+    return undefined;
   const near = stemsIn(lines, around(finding, NEAR, 2));
   const terms = findTerms(drug.spoken);
   if (

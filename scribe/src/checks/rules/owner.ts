@@ -3,6 +3,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { isFiled } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
+import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
 import { namings } from '../talk/namings';
@@ -34,7 +35,7 @@ const ANSWERS_WITH_PERSON = new RegExp(
 );
 /** What another person does can be the patient's exposure, support or witness. */
 const BEARS_ON_PATIENT =
-  /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|hits?\b|beat|abus|threat|violen|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
+  /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|check|measur|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|hits?\b|beat|abus|threat|violen|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
 
 const SHARED =
   /\b(?:like (?:this|mine|that)|same|too|also|caught)\b|\bis it\b/i;
@@ -193,9 +194,7 @@ export const checkOwner: Check = (finding, lines) => {
   )
     return undefined;
   if (kind !== 'history' || !isRelative(owner)) return { doubt, mend: [] };
-  const condition = text
-    .replace(/^History of /, '')
-    .replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
+  const condition = uncapitalised(text.replace(/^History of /, ''));
   return {
     doubt,
     mend: [

@@ -152,6 +152,15 @@ const unheardName: NameCheck = (name, finding, lines) => {
   return { doubt, mend: [{ ...finding, problem, text }] };
 };
 
+/** A guessed name that was said only in another part of the visit. */
+const borrowedName: NameCheck = (name, finding, lines) => {
+  const [part] = unsaidParts(name, finding, lines);
+  const isWhole = part?.start === 0 && part.end === name.length;
+  return isWhole && !finding.text && finding.confidence < GUESSED
+    ? { doubt: `${name} was not heard here.`, mend: [] }
+    : undefined;
+};
+
 const lostQualifiers: NameCheck = (name, finding, lines) => {
   const [term] = findTerms(name);
   if (term?.start !== 0 || term.end < name.length) return undefined;
@@ -180,6 +189,7 @@ export const checkProblemName: Check = (finding, lines) => {
     headedBySymptom(problem, finding, lines) ??
     headedByCause(problem, finding, lines) ??
     unheardName(problem, finding, lines) ??
+    borrowedName(problem, finding, lines) ??
     lostQualifiers(problem, finding, lines)
   );
 };

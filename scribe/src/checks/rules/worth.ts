@@ -91,6 +91,7 @@ export const checkWorth: Check = (finding, lines) => {
   const isChat =
     confidence < least &&
     !ABOUT_HEALTH.test(text) &&
+    !(kind === 'exam' && textIn(lines, finding).includes(text.slice(0, -1))) &&
     (kind !== 'story' ||
       (findTerms(textIn(lines, around(finding, 1, 0))).every(
         ({ term }) => term.group === 'word',

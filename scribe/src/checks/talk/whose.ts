@@ -29,6 +29,7 @@ const INTRODUCED = new RegExp(
 );
 const OWN_AFFAIR =
   /\b(?:i(?:'m| am)(?: also| still)? (?:on|taking|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got|smoke|drink)|i've (?:got|had|been (?:on|taking))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
+const TO_A_PARENT = /^(?:[\w ]{1,9}, )?(?:Mom|Mum|Dad), /;
 const ACTS_ON_SPEAKER = new RegExp(
   `${OTHER_PERSON} (?:bit|hit|\\w+ed) (?:me|my)\\b`,
   'i',
@@ -90,7 +91,9 @@ export function whose(
       line.role === 'clinician' &&
       lines[index + 1]?.role === 'other' &&
       / (?:Mom|Dad)'s /.test(lead);
-    if (asksCarer || ACTS_ON_SPEAKER.test(line.text)) return undefined;
+    const tellsCarer = line.role === 'clinician' && TO_A_PARENT.test(lead);
+    if (asksCarer || tellsCarer || ACTS_ON_SPEAKER.test(line.text))
+      return undefined;
     // A companion's "Mom" or "my husband" is most often the patient.
     const isPatient =
       line.role === 'other'

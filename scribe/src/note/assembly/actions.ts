@@ -74,7 +74,7 @@ function withDrugsTogether(runs: Run[]): Run[] {
     if (/^(?:Start|Increase|Decrease|Continue) /.test(text))
       prescribed.set(drug.name, run);
     const home =
-      /^(?:Advised|Discussed|Consider) /.test(text) &&
+      /^(?:Advised|Discussed|Consider|Refill) /.test(text) &&
       prescribed.get(drug.name);
     if (home) home.push(...run);
     return !home;

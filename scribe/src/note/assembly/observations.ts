@@ -8,7 +8,7 @@ import { inChartWords } from './wording';
 
 /** Each item keeps its preposition, so that no word of one reaches another. */
 const SHARED_OPENING = new RegExp(
-  String.raw`^(?:No |Mild )?(?:pain|tenderness) (?:to palpation )?(?=(?:over|with|at|of|along) (?!.*(?:[,;]| (?:and|or|but) )))|^No (?!other|.* ${LINK} )(?=[\w -]+(?<!ly|ed|present|seen)\.$)`,
+  String.raw`^\w+(?: \w+)? (?:positive|negative) for (?=[\w -]+\.$)|^(?:No |Mild )?(?:pain|tenderness) (?:to palpation )?(?=(?:over|with|at|of|along) (?!.*(?:[,;]| (?:and|or|but) )))|^No (?!other|.* ${LINK} )(?=[\w -]+(?<!ly|ed|present|seen)\.$)`,
   'i',
 );
 const SHARED_ENDING =
