@@ -110,7 +110,7 @@ def main():
     parser.add_argument("run", type=Path, help="the folder that writeExamples.ts wrote")
     parser.add_argument("--adapter", type=Path, default=SHIPPED, help="the adapter to start from")
     parser.add_argument("--threads", type=int, default=os.cpu_count())
-    parser.add_argument("--rate", type=float, default=4e-4)
+    parser.add_argument("--rate", type=float, default=2e-4)
     parser.add_argument("--measure-every", type=int, default=200, metavar="STEPS")
     args = parser.parse_args()
 

@@ -194,6 +194,7 @@ test('a follow-up that says nothing gives way to one that does', () => {
 });
 
 test.each([
+  ['D Show me the MRI. | > 1 result MRI normal.', []],
   ['D So, Mom, he has croup. | > 1 diagnosis [Croup]', ['Croup']],
   [
     'D LDL is 130, it was 110. | > 1 result LDL 130, down from 110.',

@@ -4,6 +4,7 @@ import { isOutsideVisit } from '../talk/interruptions';
 import { isClinician, widened, linesIn } from '../talk/passage';
 import { ideasOf, shareWithin } from '../terms';
 import { namesProblem } from '../../findings/format';
+import { wordCount } from '../../findings/stretches';
 import type { Check } from './fault';
 
 const CLINICIANS_KINDS: FactKind[] = [
@@ -14,6 +15,9 @@ const CLINICIANS_KINDS: FactKind[] = [
   'plan',
 ];
 const SHOW_ME = /^(?:hey,? \w+[,.?]? )?(?:show me|pull up|bring up|open)\b/i;
+
+/** A longer line may go on to read the result out. */
+const LONGEST_REQUEST = 7;
 
 /** Nothing is written that was said only to the AI, or about another patient. */
 export const checkCommand: Check = (finding, lines) => {
@@ -41,14 +45,15 @@ export const checkSpeaker: Check = (finding, lines) => {
   const { kind, text } = finding;
   const cited = linesIn(lines, finding);
   if (
-    kind === 'plan' &&
+    (kind === 'plan' || kind === 'result') &&
     cited.every(
       ([, line]) =>
-        SHOW_ME.test(line.text) ||
+        (SHOW_ME.test(line.text) &&
+          (kind === 'plan' || wordCount(line) <= LONGEST_REQUEST)) ||
         (/^hey\b/i.test(line.text) && line.text.length < 16),
     )
   ) {
-    return { doubt: 'This was looked up, not ordered.', mend: [] };
+    return { doubt: 'This was only looked up.', mend: [] };
   }
   if (!CLINICIANS_KINDS.includes(kind) || /^Declined\b/.test(text))
     return undefined;
