@@ -7,6 +7,15 @@ export function lazy<T extends object>(build: () => T): () => T {
   return () => (value ??= build());
 }
 
+/** Keeps each answer for as long as the returned function lives. */
+export function askedOnce<T>(read: (key: string) => T): (key: string) => T {
+  const known = new Map<string, T>();
+  return (key) => {
+    if (!known.has(key)) known.set(key, read(key));
+    return known.get(key) as T;
+  };
+}
+
 /** The rows of a tab-separated data file, less its `#` comments. */
 export function readTable<Column extends string>(
   path: string,

@@ -1,4 +1,5 @@
 import type { CodeEntry, CodeSystem, CodeTable } from '@chartwren/core';
+import { askedOnce } from '../tables';
 import { wordsOf } from './diagnoses/vocabulary';
 import { codesFolder } from './folder';
 import type { DiagnosisTable, Row } from './tables/diagnosisTable';
@@ -36,17 +37,21 @@ export class Terminology {
     const { imported } = this;
     const source = this.orderFileOn(date);
     if (!source) return starterDiagnoses(date);
+    // One note's sentences ask for the same words and codes over and over.
+    const termsUnder = askedOnce((word) =>
+      imported.termsFiledUnder(word).map(({ phrase, code }) => ({
+        words: wordsOf(phrase),
+        codes: [code],
+        isOurs: false,
+      })),
+    );
     return {
       info: { ...describe('ICD-10-CM', source), current: covers(source, date) },
-      row: (code) => imported.row(source, code),
-      rowsUnder: (prefix) => imported.rowsUnder(source, prefix),
+      row: askedOnce((code) => imported.row(source, code)),
+      rowsUnder: askedOnce((prefix) => imported.rowsUnder(source, prefix)),
       termsFor: (words) => [
         ...starterTerms(words),
-        ...imported.termsFiledUnder(words).map(({ phrase, code }) => ({
-          words: wordsOf(phrase),
-          codes: [code],
-          isOurs: false,
-        })),
+        ...words.flatMap(termsUnder),
       ],
       excludedBy: (code) => imported.excludedBy(code),
     };

@@ -1,4 +1,6 @@
 import type { Fact, FactKind } from '@chartwren/core';
+import { remembered } from '../../checks/talk/passage';
+import { askedOnce } from '../../tables';
 import { withoutStop } from '../../text/words';
 import { assertedTokens, citedSentences, isClinician } from './asserted';
 import { codedFrom, type Coded, type Visit } from './coded';
@@ -33,14 +35,20 @@ function startOf({ tokens }: Match): number {
   return tokens[0]?.start ?? 0;
 }
 
-function matchesOf(text: string, { reading, table }: Visit): Match[] {
-  if (reading.isStruckOff(text)) return [];
-  return codeSentence(text, reading.facts, table);
+/** Many facts cite the same long utterance. */
+const matcherOf = remembered(({ reading, table }: Visit) =>
+  askedOnce((text) =>
+    reading.isStruckOff(text) ? [] : codeSentence(text, reading.facts, table),
+  ),
+);
+
+function matchesOf(text: string, visit: Visit): readonly Match[] {
+  return matcherOf(visit)(text);
 }
 
 /** Whatever a sentence states, in its order. */
 export function factCodes(fact: Fact, visit: Visit): Coded[] {
-  const matches = matchesOf(fact.text, visit).sort(
+  const matches = matchesOf(fact.text, visit).toSorted(
     (a, b) => startOf(a) - startOf(b),
   );
   return codedFrom(matches, sourceOf(fact));

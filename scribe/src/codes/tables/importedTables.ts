@@ -62,10 +62,10 @@ export class ImportedTables {
     );
   }
 
-  termsFiledUnder(words: string[]): { phrase: string; code: string }[] {
+  termsFiledUnder(word: string): { phrase: string; code: string }[] {
     return this.all(
-      'SELECT DISTINCT phrase, code FROM terms WHERE word IN (SELECT value FROM json_each(?))',
-      JSON.stringify(words),
+      'SELECT DISTINCT phrase, code FROM terms WHERE word = ?',
+      word,
     );
   }
 
