@@ -93,7 +93,7 @@ test.describe('with real speech', () => {
     'She smokes.',
     'Scratch that. New paragraph.',
     'Her last period was two weeks ago period',
-    'She takes metformin five hundred milligrams, comma, and has had surgery on the sigmoid colon.',
+    'The patient takes metformin five hundred milligrams, comma, and has had surgery on the sigmoid colon.',
     'Next line. Insert my signature.',
   ];
   test.describe.configure(REAL_TIME_AUDIO);
@@ -123,7 +123,7 @@ test.describe('with real speech', () => {
     await expect(app.text('Copied')).toBeVisible();
     const letter = await app.clipboard();
     expect(letter).toMatch(
-      /^Thank you for seeing this patient\.\n\nHer last period was 2 weeks ago\. She takes metformin,? 500 mg, and has had surgery on the sigmoid colon\.\nRowan Ellery, MD$/i,
+      /^Thank you for seeing this patient\.\n\nHer last period was 2 weeks ago\. The patient takes metformin,? 500 mg, and has had surgery on the sigmoid colon\.\nRowan Ellery, MD$/i,
     );
 
     await app.button('Save').click();
