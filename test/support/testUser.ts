@@ -64,6 +64,13 @@ export class TestUser extends ApiClient {
     return new TestUser(this.url, signedIn, password, device.id);
   }
 
+  /** An access token lasts 15 minutes. */
+  async renew(): Promise<void> {
+    const body = { refreshToken: this.refreshToken };
+    const { accessToken, refreshToken } = await this.call('refresh', { body });
+    Object.assign(this, { accessToken, refreshToken });
+  }
+
   startVisit(fields: VisitFields = {}): Promise<VisitDetail> {
     const now = new Date().toISOString();
     return this.call('createVisit', {
