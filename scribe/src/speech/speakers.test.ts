@@ -3,6 +3,7 @@ import { seededRandom } from '../../../test/support/mutations';
 import { hearSpeakers, newSpeakers } from './speakers';
 
 const LINES = {
+  sibling: 'My hip hurts, and I have a cold in my chest.',
   clinician: 'Does your knee hurt?',
   patient: 'My knee hurts when I take the stairs.',
 };
@@ -11,9 +12,10 @@ const LINES = {
 function listenTo(spokenBy) {
   const random = seededRandom(3);
   const noise = () => Float32Array.from({ length: 96 }, () => random(100));
-  const timbre = { clinician: noise(), patient: noise() };
+  const timbre = { clinician: noise(), patient: noise(), sibling: noise() };
   const speakers = newSpeakers();
   const roles = [];
+  let furthestBack = 0;
   for (let at = 0; at < spokenBy.length; at += 5) {
     const window = spokenBy.slice(at, at + 5).map((who, i) => ({
       index: at + i,
@@ -23,9 +25,10 @@ function listenTo(spokenBy) {
     }));
     for (const [index, role] of hearSpeakers(speakers, window)) {
       roles[index] = role;
+      furthestBack = Math.max(furthestBack, at - index);
     }
   }
-  return { roles, remembered: speakers.sentences.length };
+  return { roles, furthestBack, remembered: speakers.sentences.length };
 }
 
 const dialogue = (length) =>
@@ -48,6 +51,17 @@ describe('speakers', () => {
     const { roles, remembered } = listenTo(visit);
     expect(roles).toEqual(visit);
     expect(remembered).toBeLessThan(150);
+  });
+
+  test('a new voice does not reopen talk from long ago', () => {
+    const visit = [
+      ...dialogue(80),
+      ...monologue(600),
+      ...Array(200).fill('sibling'),
+    ];
+    const { roles, furthestBack } = listenTo(visit);
+    expect(roles.slice(0, 80)).toEqual(dialogue(80));
+    expect(furthestBack).toBeLessThan(300);
   });
 
   test('a second voice that joins late is found', () => {

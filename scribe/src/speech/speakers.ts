@@ -6,6 +6,11 @@ import { likenesses } from './voices';
 const LEARNING_SENTENCES = 60;
 const REVIEW_EVERY = 40;
 const REMEMBERED = 140;
+/**
+ * A rare voice is remembered for hours. Utterances further back than this keep
+ * their labels, or all the talk since would be read again.
+ */
+const SETTLED_AFTER = 2 * REMEMBERED;
 /** How much the flow of the talk counts for, beside a whole sentence's sound. */
 const FLOW = 0.02;
 const FULL_WEIGHT = 20;
@@ -92,7 +97,10 @@ export function hearSpeakers(
   else if (learning) sentences.forEach((each) => (each.role = 'unknown'));
   else if (known.size > 1) label(sentences, before.length, known);
 
-  const changed = sentences.filter(({ role }, i) => role !== before[i]);
+  const settled = (sentences.at(-1)?.index ?? 0) - SETTLED_AFTER;
+  const changed = sentences.filter(
+    ({ index, role }, i) => index > settled && role !== before[i],
+  );
   forgetOldest(speakers);
   return new Map(changed.map(({ index, role }) => [index, role]));
 }
