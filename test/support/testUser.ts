@@ -65,9 +65,9 @@ export class TestUser extends ApiClient {
   }
 
   /** An access token lasts 15 minutes. */
-  async renew(): Promise<void> {
+  async renew(call = this.call.bind(this)): Promise<void> {
     const body = { refreshToken: this.refreshToken };
-    const { accessToken, refreshToken } = await this.call('refresh', { body });
+    const { accessToken, refreshToken } = await call('refresh', { body });
     Object.assign(this, { accessToken, refreshToken });
   }
 
