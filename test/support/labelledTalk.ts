@@ -48,10 +48,13 @@ export function labelledTalk(script: string) {
   return { utterances: parseTranscript(turns.join('\n')), findings };
 }
 
-/** Each fact's words, after a "?" if it is marked. */
-export function charted(script: string): string[] {
+/** Each fact's words, after a "?" if it is marked. `chances` are the writer's, for every finding. */
+export function charted(script: string, chances?: number[]): string[] {
   const { utterances, findings } = labelledTalk(script.replaceAll(' | ', '\n'));
-  return gatherFacts(utterances, findings).facts.map(
+  return gatherFacts(
+    utterances,
+    findings.map((it) => ({ ...it, chances })),
+  ).facts.map(
     ({ text, problem, doubt }) => `${doubt ? '? ' : ''}${text || problem}`,
   );
 }

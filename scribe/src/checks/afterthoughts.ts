@@ -3,15 +3,20 @@ import type { Line } from '../findings/finding';
 import { covers } from '../note/reading/currentDrugs';
 import { drugActionsOf, type Claim } from './claim';
 import { isQuestion } from './context';
-import { linesIn, textIn, turnOf } from './talk/passage';
+import { scheduleIn } from './rules/frequency';
+import { spokenDirections } from './talk/directions';
+import { isClinician, linesIn, textIn, turnOf } from './talk/passage';
 import { findQuantities, type Quantity } from './talk/quantities';
 import { OWNS_A_SLIP } from './talk/retractions';
+import { spokenDrugs } from './talk/spokenDrugs';
 import { termsIn } from './terms';
 
 const REACH = 12;
 const SAID_ALONE = /^(?:[,.]|$| (?:a day|daily|once|twice|every|not)\b)/;
 const LEADS_TO_IT =
   /(?:^|\b(?:it's|it is|says|i meant|make (?:it|that)) |, )$/i;
+
+const IS_TAKEN = /^(?:'s| is| should be| has to be)(?: (?:the|just|only))* /;
 
 function rivalIn(text: string, dose: Quantity): Quantity | undefined {
   return findQuantities(text).find(
@@ -49,10 +54,37 @@ function rethought(claim: Claim, lines: Line[]): Claim {
   return claim;
 }
 
+/** "The methotrexate is once a week", after an order for every day. */
+function rescheduled(claim: Claim, lines: Line[]): Claim {
+  const [order, another] = drugActionsOf(claim);
+  const written = scheduleIn(order?.directions ?? '');
+  const drug = order?.drug;
+  if (!drug || !written || another || claim.doubt || claim.kind !== 'plan')
+    return claim;
+  const after = { first: claim.last + 1, last: claim.last + REACH };
+  for (const said of spokenDrugs(lines, after)) {
+    const rest = lines[said.index]?.text.slice(said.drug.end) ?? '';
+    const [link] = IS_TAKEN.exec(rest) ?? [];
+    const heard = link && scheduleIn(spokenDirections(rest.slice(link.length)));
+    const isStated =
+      !said.asked && !said.conditional && isClinician(lines, said.index);
+    if (
+      !heard ||
+      !isStated ||
+      !covers(drug, said.drug) ||
+      written.endsWith(heard)
+    )
+      continue;
+    const doubt = `"${heard}" was also heard for ${order.name}.`;
+    return { ...claim, last: said.index, doubt };
+  }
+  return claim;
+}
+
 /**
  * "My mistake, it says 25." Some way on in the talk, only a person can tell
- * whether that corrects the dose that the speaker last gave.
+ * whether that corrects the dose or schedule that the speaker last gave.
  */
 export function withAfterthoughts(claims: Claim[], lines: Line[]): Claim[] {
-  return claims.map((claim) => rethought(claim, lines));
+  return claims.map((claim) => rescheduled(rethought(claim, lines), lines));
 }

@@ -97,3 +97,13 @@ export function contextAt(text: string, start: number, end: number): Context {
     asked: isQuestion(sentence),
   };
 }
+
+/** The words are stated of the patient as fact: no flag holds but the allowed ones. */
+export function isStated(
+  held: Context,
+  ...allowed: (keyof Context)[]
+): boolean {
+  return Object.entries(held).every(
+    ([flag, isSet]) => !isSet || allowed.some((it) => it === flag),
+  );
+}

@@ -1,5 +1,5 @@
 import type { Claim } from './claim';
-import { contextAt } from './context';
+import { contextAt, isStated } from './context';
 import { ideasOf, SYMPTOMS, termsIn, type Term } from './terms';
 
 /** A denial of what is so now can stand beside what was so earlier. */
@@ -9,12 +9,9 @@ const GENERAL = /^(?:diseas|problem|issu|condit)/;
 
 function symptomsIn({ kind, text, doubt }: Claim): Term[] {
   if (doubt || kind !== 'story' || NOT_NOW.test(text)) return [];
-  return termsIn(text, ...SYMPTOMS).flatMap(({ term, start, end }) => {
-    const held = contextAt(text, start, end);
-    return term.name === 'pain' || Object.values(held).some(Boolean)
-      ? []
-      : term;
-  });
+  return termsIn(text, ...SYMPTOMS).flatMap(({ term, start, end }) =>
+    term.name !== 'pain' && isStated(contextAt(text, start, end)) ? term : [],
+  );
 }
 
 /** A symptom that is denied outright, with no word of where or when. */

@@ -5,7 +5,7 @@ import { covers } from '../note/reading/currentDrugs';
 import type { DrugAction } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
 import { contextAt } from './context';
-import { WRITTEN_TIMES } from './rules/frequency';
+import { scheduleIn } from './rules/frequency';
 import { movesDose } from './rules/heldDrug';
 import { withoutPartAt } from './rules/listItems';
 import { textIn } from './talk/passage';
@@ -31,8 +31,6 @@ interface Read {
 
 const BEGINS = ['start', 'increase', 'decrease', 'continue', 'refill'];
 const ENDS = ['stop', 'declined', 'avoid'];
-const IN_STEPS =
-  /\b(?:for (?:\d|an?\b|the first)|then|after|until|if|needed|extra|except)/;
 const ROUTE = /\b(?:IV\b|intravenous|inject|infus|topical|inhaled|nasal)/;
 
 function admittedIn({ kind, text, corrects }: Claim): Term[] {
@@ -121,9 +119,7 @@ function rescheduled(
   isCorrection: boolean,
 ): Claim[] | undefined {
   const [before, after] = [old, next].map(({ directions }) =>
-    IN_STEPS.test(directions)
-      ? undefined
-      : WRITTEN_TIMES.exec(directions)?.[0].replace('once ', ''),
+    scheduleIn(directions),
   );
   const isSameOrder = old.action === next.action && old.name === next.name;
   if (!isSameOrder || !old.frequency || !before || !after || before === after)

@@ -1,6 +1,6 @@
 import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
-import { covers } from '../note/reading/currentDrugs';
+import { covers, currentDrugs } from '../note/reading/currentDrugs';
 import { readDosing } from '../note/reading/dosing';
 import type { Claim } from './claim';
 import { spokenDrugs } from './talk/spokenDrugs';
@@ -13,7 +13,7 @@ const WHICH_DRUG = 'It is not clear which drug this changes.';
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 
 /** "Start the medication for 7 days" changes one part of an order given before. */
-function named(claim: Claim, before: Claim[]): Claim {
+function named(claim: Claim, claims: Claim[], at: number): Claim {
   const { kind, corrects } = claim;
   const text = claim.text
     .replace(
@@ -26,13 +26,13 @@ function named(claim: Claim, before: Claim[]): Claim {
     );
   const goesOn =
     text.startsWith('Start the medication') &&
-    before.at(-1)?.text.startsWith('Start');
+    claims[at - 1]?.text.startsWith('Start');
   const isAboutEarlier =
     corrects || goesOn || /^(?:Declined|Do not start)/.test(text);
   if (!isAboutEarlier || !UNNAMED.test(text) || findDrugs(text).length > 0)
     return claim;
-  const candidates = before
-    .slice(goesOn && !corrects ? -1 : 0)
+  const candidates = claims
+    .slice(goesOn && !corrects ? at - 1 : 0, at)
     .filter(
       (it) =>
         it.kind === kind &&
@@ -51,10 +51,10 @@ function named(claim: Claim, before: Claim[]): Claim {
   };
   const old = parts(meant.text.slice(drug.end));
   const merged = parts(text.split(UNNAMED)[1] ?? '').reduce<string>(
-    (order, part, at) => {
+    (order, part, place) => {
       if (!part) return order;
-      return old[at]
-        ? order.replace(old[at], part)
+      return old[place]
+        ? order.replace(old[place], part)
         : order.replace(/\.$/, ` ${part}.`);
     },
     meant.text,
@@ -62,18 +62,23 @@ function named(claim: Claim, before: Claim[]): Claim {
   return { ...claim, text: merged, first: meant.first, corrects: true };
 }
 
-/** "Increase the dose" is of the only drug that has been spoken of. */
-function withDoseNamed(claim: Claim, lines: Line[]): Claim {
+/** "Increase the dose" is of the only drug that has been spoken of, if it is in use. */
+function withDoseNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
   if (!UNNAMED_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
     return claim;
   const [meant, ...others] = spokenDrugs(lines, { first: 0, last: claim.last });
-  return meant && others.every(({ drug }) => covers(meant.drug, drug))
+  const isInUse = currentDrugs(
+    claims.map((it) => ({ ...it, evidence: [it.last] })),
+  ).some(({ drug }) => drug && meant && covers(meant.drug, drug));
+  return meant &&
+    isInUse &&
+    others.every(({ drug }) => covers(meant.drug, drug))
     ? { ...claim, text: claim.text.replace(UNNAMED_DOSE, meant.drug.spoken) }
     : { ...claim, doubt: claim.doubt ?? WHICH_DRUG };
 }
 
 export function withDrugsNamed(claims: Claim[], lines: Line[]): Claim[] {
   return claims.map((claim, at) =>
-    named(withDoseNamed(claim, lines), claims.slice(0, at)),
+    named(withDoseNamed(claim, claims, lines), claims, at),
   );
 }

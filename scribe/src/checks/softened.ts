@@ -1,7 +1,7 @@
 import type { Line } from '../findings/finding';
 import { capitalised, stemsOf, wordsOf } from '../text/words';
 import type { Claim } from './claim';
-import { contextAt } from './context';
+import { contextAt, isStated } from './context';
 import { namings } from './talk/namings';
 import { isClinician, linesIn } from './talk/passage';
 
@@ -44,10 +44,10 @@ function isOnlySoftened(claim: Claim, lines: Line[]): boolean {
     .replace(/\b(?:due to|secondary to|because of)\b/gi, 'from');
   const [own, written] = [stemsOf(name), stemsOf(claim.text)];
   const isDoubted = wordsOf(talk).some(({ stem, start, end }) => {
-    const { past, ...doubts } = contextAt(talk, start, end);
+    const held = contextAt(talk, start, end);
     return own.includes(stem)
-      ? Object.values(doubts).includes(true)
-      : written.includes(stem) && doubts.uncertain;
+      ? !isStated(held, 'past')
+      : written.includes(stem) && held.uncertain;
   });
   return !isDoubted && !AWAITS_PROOF.test(talk);
 }

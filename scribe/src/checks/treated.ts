@@ -3,7 +3,7 @@ import { namesProblem } from '../findings/format';
 import { spelledOut, usualCareOf } from '../note/assembly/problemTable';
 import { capitalised } from '../text/words';
 import { drugActionsOf, type Claim } from './claim';
-import { contextAt } from './context';
+import { contextAt, isStated } from './context';
 import { around, isClinician, lineTerms, linesIn } from './talk/passage';
 import {
   CONDITIONS,
@@ -18,18 +18,16 @@ const REACH = 12;
 
 function affirmedIn({ kind, text, doubt }: Claim): Term[] {
   if (doubt || !['reason', 'story', 'history'].includes(kind)) return [];
-  return termsIn(text, 'chronic condition').flatMap(({ term, start, end }) => {
-    const { past, ...held } = contextAt(text, start, end);
-    return Object.values(held).some(Boolean) ? [] : term;
-  });
+  return termsIn(text, 'chronic condition').flatMap(({ term, start, end }) =>
+    isStated(contextAt(text, start, end), 'past') ? term : [],
+  );
 }
 
 /** "And the asthma?" takes it as the patient's own. */
 function isBroughtUp(text: string, { start, end }: TermMention): boolean {
-  const { asked, ...held } = contextAt(text, start, end);
   return (
     /\b(?:the|your|his|her|another) $/i.test(text.slice(0, start)) &&
-    !Object.values(held).some(Boolean)
+    isStated(contextAt(text, start, end), 'asked')
   );
 }
 

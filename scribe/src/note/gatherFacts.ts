@@ -19,6 +19,7 @@ import { withRefusals } from '../checks/refusals';
 import { withSoftenedDiagnoses } from '../checks/softened';
 import { withoutGuesses } from '../checks/risk/guesses';
 import { withRisksMarked } from '../checks/risk/risks';
+import { withSpeakerNamed } from '../checks/talk/ownWords';
 import { withThinGroundMarked } from '../checks/thinGround';
 import { withTreatedProblems } from '../checks/treated';
 import { withStopNamed } from '../checks/unnamedStop';
@@ -52,7 +53,10 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
 ];
 
 function toFact(claim: Claim, lines: Line[]): CheckedFact {
-  const { kind, text, problem, doubt, first, last } = claim;
+  const { kind, text, problem, doubt, first, last } = withSpeakerNamed(
+    claim,
+    lines,
+  );
   const cited = lines.slice(first, last + 1).map(({ utterance }) => utterance);
   return { kind, text, problem, evidence: [...new Set(cited)], doubt };
 }

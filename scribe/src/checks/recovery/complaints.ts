@@ -24,9 +24,11 @@ import {
 
 /** Too vague to chart without the words around them. */
 const VAGUE =
-  /^(?:pain|injury|fall|appetite|malaise|infection|tear|strain|sputum|discharge|swelling|bleeding|cramping|urgency)$/;
+  /^(?:pain|injury|fall|appetite|malaise|infection|tear|strain|sputum|discharge|swelling|bleeding|cramping|urgency|pregnancy)$/;
 const HAS_IT =
-  /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|his|her|s?he(?: has|'s got)|just the|diagnosed with)(?: (?:an?|some|bad|\d+ weeks|type \d))* $/i;
+  /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|his|her|s?he(?: has|'s got)|just the|diagnosed with)(?: (?:an?|some|bad|type \d))* $/i;
+const NAME_HAS_IT =
+  /\b(?:says|said|told us|found) [A-Z][a-z]+(?: has|'s got) $/;
 const LONGEST_PLAIN_QUESTION = 16;
 const COMPLAINS =
   /^(?:(?:oh|and|also|well),? )*i(?:'ve| have)? (?:get|have|had|keep (?:getting|having)|been (?:getting|having)) (?:(?:the|this|these|an?|some|bad) )*$/i;
@@ -81,23 +83,17 @@ function toldCondition(
   const name = uncapitalised(text.slice(site?.start ?? start, end));
   const owner = whose(lines, index, start, end);
   if (owner) {
-    return isRelative(owner) && name !== 'pregnant' && !/\byour\b/i.test(text)
+    return isRelative(owner) && !/\byour\b/i.test(text)
       ? [recovered('family', `${relativeName(owner)}: ${name}.`, only(index))]
       : [];
   }
-  const lead = HAS_IT.exec(text.slice(0, start))?.[0];
+  const byCompanion = lines[index]?.role === 'other';
+  const [lead] =
+    HAS_IT.exec(text.slice(0, start)) ??
+    (byCompanion ? NAME_HAS_IT.exec(text.slice(0, start)) : null) ??
+    [];
   // Only a companion calls the patient "he".
-  if (/^(?:his|her|s?he)\b/i.test(lead ?? '') && lines[index]?.role !== 'other')
-    return [];
-  if (lead && name === 'pregnant') {
-    return [
-      recovered(
-        'history',
-        `Currently ${/\d+ weeks /.exec(lead)?.[0] ?? ''}pregnant.`,
-        only(index),
-      ),
-    ];
-  }
+  if (/^(?:his|her|s?he)\b/i.test(lead ?? '') && !byCompanion) return [];
   const noun = /ic$|ed$|ese$|oid$/.test(name) ? term.name : name;
   const isReported = /^,? they (?:said|say|told me|called it)/i.test(
     text.slice(end),

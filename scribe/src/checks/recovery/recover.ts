@@ -74,10 +74,11 @@ export function recoverMissed(
         const checked = tidied({ ...found, problem }).flatMap((it) =>
           settled(it, lines),
         );
+        const sound = checked.filter(({ doubt }) => !doubt);
         const into = sure ? claims : heard;
         const place = into.findLastIndex(({ first }) => first <= index) + 1;
-        into.splice(place, 0, ...checked.filter(({ doubt }) => !doubt));
-        near = claimsNear(index);
+        into.splice(place, 0, ...sound);
+        if (sure && sound.length > 0) near = claimsNear(index);
       }
     }
   }

@@ -70,12 +70,14 @@ export const recoverRedFlags: Recovery = (heard) => {
   const subject =
     line.role === 'other' ? /\b(?:s?he|his|her)\b/i : /\b(?:i|my|me|myself)\b/i;
   const quoted = asCharted(text, false);
+  // "I fainted." is too short to quote, and as plain as can be.
+  const isTerse = /^\S+(?: \S+){1,2}\.$/.test(text);
   return [
     recovered(
       'story',
       quoted ?? `Reports ${flag.name}.`,
       only(index),
-      quoted !== undefined && subject.test(text),
+      subject.test(text) && (quoted !== undefined || isTerse),
     ),
   ];
 };

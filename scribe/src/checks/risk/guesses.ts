@@ -9,7 +9,7 @@ const UNFIT = 0.4;
 
 const IDLE_TALK = /^Discussed (?!.*\b(?:risk|side effect))/;
 const BEARS_ON_SAFETY =
-  /\b(?:gun|firearm|abus|violen|unsafe|driv|pregnan|contracept|birth control|smok|alcohol)/i;
+  /\b(?:(?:hand|shot)?gun|firearm|pistol|rifle|weapon|abus|violen|unsafe|driv|pregnan|contracept|birth control|smok|alcohol)/i;
 
 function isGuess({ verdicts, confidence, corrects }: Claim): boolean {
   // A check that put the speaker's own words in its place left it certain.

@@ -1,16 +1,8 @@
 import { expect, test } from 'vitest';
-import { labelledTalk } from '../../../../test/support/labelledTalk';
-import { gatherFacts } from '../../note/gatherFacts';
+import { charted } from '../../../../test/support/labelledTalk';
 
-/** The facts, after a "?" if marked, when the writer gave every token this chance. */
-function written(script, chance) {
-  const { utterances, findings } = labelledTalk(script.replaceAll(' | ', '\n'));
-  const chances = Array(10).fill(chance);
-  return gatherFacts(
-    utterances,
-    findings.map((it) => ({ ...it, chances })),
-  ).facts.map(({ text, doubt }) => `${doubt ? '? ' : ''}${text}`);
-}
+/** The facts when the writer gave every token this chance. */
+const written = (script, chance) => charted(script, Array(10).fill(chance));
 
 test.each([
   ['D The biopsy was normal. | > 1 result', 'Biopsy normal.'],
@@ -28,7 +20,7 @@ test.each([
   ['D It should settle. | > 1 reasoning Should settle.', []],
   [
     'D Your asthma is acting up with the cold. | > 1 diagnosis [Asthma] Acting up with the cold.',
-    [''],
+    ['Asthma'],
   ],
 ])('%s is left out if the writer doubted it all', (script, left) => {
   expect(written(script, 0.95)).toEqual([script.match(/[A-Z][^A-Z]+$/)[0]]);
@@ -39,4 +31,10 @@ test('an order that was spoken with this action and dose is not marked for doubt
   expect(
     written("D Let's try Viagra 25 mg. | > 1 plan Start Viagra 25 mg.", 0.02),
   ).toEqual(['Start Viagra 25 mg.']);
+});
+
+test('a weapon stays in the note, however unsure the writer was', () => {
+  expect(
+    written('P I bought a rifle. | > 1 social Bought a rifle.', 0.02),
+  ).toEqual(['? Bought a rifle.']);
 });

@@ -26,13 +26,23 @@ const TIMES_A_DAY: [string, RegExp][] = [
     /(?<!\b(?:twice|times|for|in) )\b(?:daily|(?:a|per|every|each|at|in the) (?:single )?(?:day|morning|night|evening)|everyday|nightly|bedtime|breakfast|dinner|supper|q\.?d)\b/i,
   ],
 ];
-export const WRITTEN_TIMES =
+const WRITTEN_TIMES =
   /(?<![\d-]|to |or |times |twice |once )\b(?:(?:once |twice |[34] times )?daily|every other day|(?:once )?weekly)\b/;
 
 const LATER_LINES = 6;
 const LONGEST_SCHEDULE = 5;
 const BARE_SCHEDULE =
   /^\W*(?:(?:no|god|oh|sorry|i meant?|it's|that's|make (?:it|that)|just|only)\W+)*(?:once|twice|\d times|every|weekly|daily)\b/i;
+
+const IN_STEPS =
+  /\b(?:for (?:\d|an?\b|the first)|then|after|until|if|needed|extra|except)/;
+
+/** The one schedule of written directions. A course in steps has none. */
+export function scheduleIn(directions: string): string | undefined {
+  return IN_STEPS.test(directions)
+    ? undefined
+    : WRITTEN_TIMES.exec(directions)?.[0].replace('once ', '');
+}
 
 function schedulesIn(talk: string): string[] {
   const words = talk.replaceAll('\n', ' ');

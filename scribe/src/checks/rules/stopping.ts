@@ -1,3 +1,4 @@
+import { covers } from '../../note/reading/currentDrugs';
 import { capitalised } from '../../text/words';
 import { NEGATIVE } from '../talk/answers';
 import { blameOn } from '../talk/lastWord';
@@ -18,6 +19,7 @@ const APPROVES =
   /\b(?:yes|yeah|yep|sure|fine|good|great|safe|work\w*|help\w*|refill\w*|chang\w+|leave|alone|tak(?:e|ing) (?:the|your|it)|us(?:e|ing)|as needed|too|also|plus|job)\b/i;
 const CLAUSE_WORDS = 12;
 const UNSURE = 0.5;
+const RIVAL_LINES = 4;
 
 /** The clauses that name the drug, and the lines that go on about it. */
 function talkOf(held: Held): string {
@@ -35,6 +37,17 @@ function talkOf(held: Held): string {
   const remark =
     spokenDrugs(lines, closing).length === 0 ? textIn(lines, closing) : '';
   return [...leads, followedBy(held, last, 0), remark].join('\n');
+}
+
+/** The clinician said "that one" with two drugs in play, and the writer was unsure which. */
+function isGuessedDrug({ finding, lines, said, written }: Held): boolean {
+  return (
+    finding.confidence < UNSURE &&
+    said.every(({ index }) => !isClinician(lines, index)) &&
+    spokenDrugs(lines, around(finding, RIVAL_LINES, 0)).some(
+      ({ drug }) => written.drug && !covers(written.drug, drug),
+    )
+  );
 }
 
 /** Going on with a drug needs some word for that, and so does a doubtful stop. */
@@ -62,9 +75,11 @@ export function stopFault(held: Held): Fault | undefined {
     if (!isFounded)
       return { doubt: `Nothing was heard about going on with ${name}.` };
   }
+  if (action !== 'stop' && action !== 'hold') return undefined;
+  if (isGuessedDrug(held))
+    return { doubt: 'It is not clear which drug was stopped.' };
   // The writer seldom stops a drug unprompted, so a figure of speech is believed.
   const isGroundless =
-    ['stop', 'hold'].includes(action) &&
     !ENDING.test(talk) &&
     !NEGATIVE.test(talk) &&
     (PLAIN_GOING_ON.test(talk) ||

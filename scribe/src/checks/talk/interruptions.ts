@@ -74,6 +74,22 @@ function isInterruption(lines: Line[], index: number): boolean {
   return false;
 }
 
+/** "That's my phone. Hello?" The call lasts until a goodbye, or another voice. */
+function isVisitorsCall(lines: Line[], index: number): boolean {
+  for (let at = index; at >= index - LONGEST_INTERRUPTION; at--) {
+    const line = lines[at];
+    if (!line || line.role !== lines[index]?.role) return false;
+    if (BACK_TO_VISIT.test(line.text)) return false;
+    if (/^hello\?$/i.test(line.text))
+      return TAKES_A_CALL.test(lines[at - 1]?.text ?? '');
+  }
+  return false;
+}
+
 export function isOutsideVisit(lines: Line[], index: number): boolean {
-  return isCommand(lines, index) || isInterruption(lines, index);
+  return (
+    isCommand(lines, index) ||
+    isInterruption(lines, index) ||
+    isVisitorsCall(lines, index)
+  );
 }

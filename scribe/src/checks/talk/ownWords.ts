@@ -122,3 +122,16 @@ export function inOwnWords(
     : finding.kind;
   return { ...finding, ...only(source.index), kind, text, confidence: 1 };
 }
+
+/** Quoted words are the patient's, unless a companion said them. */
+export function withSpeakerNamed<Told extends Finding>(
+  finding: Told,
+  lines: Line[],
+): Told {
+  return lines[finding.last]?.role === 'other'
+    ? {
+        ...finding,
+        text: finding.text.replace(/^States, /, 'A companion states, '),
+      }
+    : finding;
+}

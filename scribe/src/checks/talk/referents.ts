@@ -10,7 +10,7 @@ const PERSON = new RegExp(
   'gim',
 );
 const AFTERTHOUGHT = new RegExp(
-  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*(?:(?:that(?:'s| is| was)|it was|not me,?) (?:\\w+, )?|(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|,? (?:not|i mean|s?he))`,
+  `^(?:(?:oh|no|sorry|well|i mean)\\W+|\\w+, (?=no\\W))*(?:(?:that(?:'s| is| was)|it was|not me,?) (?:\\w+, |all |really |actually )?|(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|,? (?:not|i mean|s?he))`,
   'i',
 );
 export const NEXT_OF_KIN =

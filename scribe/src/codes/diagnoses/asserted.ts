@@ -1,5 +1,5 @@
 import { splitSentences, type Utterance } from '@chartwren/core';
-import { contextAt } from '../../checks/context';
+import { contextAt, isStated } from '../../checks/context';
 import { findSides } from '../../checks/sides';
 import { tokensOf, type Token } from './vocabulary';
 
@@ -29,8 +29,7 @@ export function assertedTokens(text: string, tokens = tokensOf(text)): Token[] {
       !/\bpositive\b/i.test(text)
     )
       return false;
-    const { past, ...doubts } = contextAt(plain, start, end);
-    return !Object.values(doubts).includes(true);
+    return isStated(contextAt(plain, start, end), 'past');
   });
 }
 

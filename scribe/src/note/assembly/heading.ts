@@ -83,8 +83,9 @@ function titled(
   const fuller = sound.findLast(({ kind, text }) =>
     isCertain ? kind === 'diagnosis' && text : HEDGED.test(text),
   );
-  if (fuller && isFullerName(withItsSide(fuller)))
-    return { text: withoutStop(withItsSide(fuller).text), taken: [fuller] };
+  const sided = fuller && withItsSide(fuller);
+  if (sided && isFullerName(sided))
+    return { text: withoutStop(sided.text), taken: [fuller] };
   if (isCertain) return withStatus(name, sound);
   if (naming.every(doubtsOnlyCause)) return { text: name, taken: [] };
   const hedge = naming

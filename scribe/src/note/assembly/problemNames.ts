@@ -28,7 +28,7 @@ export interface ProblemName {
 const PAIRED =
   /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|finger|toe|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
 const UNAFFECTED =
-  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good|than the (?:left|right)|exam\w* of both)\b/i;
+  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good|last year|years ago|than the (?:left|right)|exam\w* of both)\b/i;
 
 const impliedSites = lazy(() =>
   readTable('note/sites.tsv', ['problem', 'sites']).map((row) => ({
@@ -139,7 +139,9 @@ export function sideAdder(facts: CheckedFact[]): (name: string) => string {
     );
     const [side, another] =
       ofSites.find(({ size }) => size > 0) ?? testedSides(sites, sound);
-    if (!side || another) return name;
+    // The examination may give the other side for a part that no table knows.
+    const isDisputed = sources()[0]?.some((it) => !it.site && it.side !== side);
+    if (!side || another || (isDisputed && !ofSites[0]?.has(side))) return name;
     if (name.includes(' of the '))
       return name.replace(' of the ', `$&${side} `);
     const part =

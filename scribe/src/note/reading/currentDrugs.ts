@@ -25,7 +25,13 @@ function isEndedBy(taken: DrugAction, ending: DrugAction): boolean {
   const isNew = taken.action === 'start';
   if (isSameDrug(taken, ending)) {
     if (ending.action === 'declined') return isNew;
-    if (ending.action === 'past') return ending.fact.kind === 'medication';
+    if (ending.action === 'past') {
+      const { kind, text } = ending.fact;
+      return (
+        kind === 'medication' ||
+        (kind === 'plan' && text.startsWith('No longer'))
+      );
+    }
     // A switch of salt or strength starts one and stops the other.
     const differs =
       taken.drug?.name !== ending.drug?.name ||
