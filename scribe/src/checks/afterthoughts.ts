@@ -16,7 +16,9 @@ const SAID_ALONE = /^(?:[,.]|$| (?:a day|daily|once|twice|every|not)\b)/;
 const LEADS_TO_IT =
   /(?:^|\b(?:it's|it is|says|i meant|make (?:it|that)) |, )$/i;
 
-const IS_TAKEN = /^(?:'s| is| should be| has to be)(?: (?:the|just|only))* /;
+const IS_TAKEN =
+  /^(?:'s| is| should be| has to be)(?: (?:the|just|only))* (.+)/;
+const OPENS_ON_IT = /^(?:(?:no|sorry|so|and|but)\W+)*(?:the |your )?$/i;
 
 function rivalIn(text: string, dose: Quantity): Quantity | undefined {
   return findQuantities(text).find(
@@ -55,28 +57,30 @@ function rethought(claim: Claim, lines: Line[]): Claim {
 }
 
 /** "The methotrexate is once a week", after an order for every day. */
-function rescheduled(claim: Claim, lines: Line[]): Claim {
+function withScheduleDoubted(claim: Claim, lines: Line[]): Claim {
   const [order, another] = drugActionsOf(claim);
   const written = scheduleIn(order?.directions ?? '');
   const drug = order?.drug;
   if (!drug || !written || another || claim.doubt || claim.kind !== 'plan')
     return claim;
   const after = { first: claim.last + 1, last: claim.last + REACH };
-  for (const said of spokenDrugs(lines, after)) {
-    const rest = lines[said.index]?.text.slice(said.drug.end) ?? '';
-    const [link] = IS_TAKEN.exec(rest) ?? [];
-    const heard = link && scheduleIn(spokenDirections(rest.slice(link.length)));
-    const isStated =
-      !said.asked && !said.conditional && isClinician(lines, said.index);
-    if (
-      !heard ||
-      !isStated ||
-      !covers(drug, said.drug) ||
-      written.endsWith(heard)
-    )
-      continue;
+  for (const { index, drug: said, asked } of spokenDrugs(lines, after)) {
+    const { text = '' } = lines[index] ?? {};
+    const [, words] = IS_TAKEN.exec(text.slice(said.end)) ?? [];
+    const isOfOrder =
+      covers(drug, said) &&
+      !asked &&
+      isClinician(lines, index) &&
+      OPENS_ON_IT.test(text.slice(0, said.start));
+    const heard = words && isOfOrder && scheduleIn(spokenDirections(words));
+    // "Every day" is also said of what is taken twice a day.
+    const onlyInsists =
+      written.endsWith('daily') &&
+      heard === 'daily' &&
+      !words?.includes('once');
+    if (!heard || heard === written || onlyInsists) continue;
     const doubt = `"${heard}" was also heard for ${order.name}.`;
-    return { ...claim, last: said.index, doubt };
+    return { ...claim, last: index, doubt };
   }
   return claim;
 }
@@ -86,5 +90,7 @@ function rescheduled(claim: Claim, lines: Line[]): Claim {
  * whether that corrects the dose or schedule that the speaker last gave.
  */
 export function withAfterthoughts(claims: Claim[], lines: Line[]): Claim[] {
-  return claims.map((claim) => rescheduled(rethought(claim, lines), lines));
+  return claims.map((claim) =>
+    withScheduleDoubted(rethought(claim, lines), lines),
+  );
 }

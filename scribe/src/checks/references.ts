@@ -1,8 +1,8 @@
-import { findDrugs } from '../drugs/lexicon';
+import { findDrugs, type DrugMention } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
-import { covers, currentDrugs } from '../note/reading/currentDrugs';
+import { covers } from '../note/reading/currentDrugs';
 import { readDosing } from '../note/reading/dosing';
-import type { Claim } from './claim';
+import { drugActionsOf, type Claim } from './claim';
 import { spokenDrugs } from './talk/spokenDrugs';
 
 const UNNAMED =
@@ -10,6 +10,7 @@ const UNNAMED =
 const UNNAMED_DOSE =
   /(?<=^(?:Increase|Decrease|Change) )the (?:dos(?:ag)?e|medication)(?= to \d)/;
 const WHICH_DRUG = 'It is not clear which drug this changes.';
+const OUT_OF_USE = ['stop', 'hold', 'past', 'declined', 'avoid'];
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 
 /** "Start the medication for 7 days" changes one part of an order given before. */
@@ -62,17 +63,25 @@ function named(claim: Claim, claims: Claim[], at: number): Claim {
   return { ...claim, text: merged, first: meant.first, corrects: true };
 }
 
-/** "Increase the dose" is of the only drug that has been spoken of, if it is in use. */
+/** The claim holds the drug as an allergen, or as one that is not in use. */
+function rulesOut(claim: Claim, drug: DrugMention): boolean {
+  const named =
+    claim.kind === 'allergy'
+      ? findDrugs(claim.text)
+      : drugActionsOf(claim).flatMap(
+          (it) => (OUT_OF_USE.includes(it.action) && it.drug) || [],
+        );
+  return named.some((it) => covers(it, drug));
+}
+
+/** "Increase the dose" is of the only drug that has been spoken of, unless that is out of use. */
 function withDoseNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
   if (!UNNAMED_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
     return claim;
   const [meant, ...others] = spokenDrugs(lines, { first: 0, last: claim.last });
-  const isInUse = currentDrugs(
-    claims.map((it) => ({ ...it, evidence: [it.last] })),
-  ).some(({ drug }) => drug && meant && covers(meant.drug, drug));
   return meant &&
-    isInUse &&
-    others.every(({ drug }) => covers(meant.drug, drug))
+    others.every(({ drug }) => covers(meant.drug, drug)) &&
+    !claims.some((other) => rulesOut(other, meant.drug))
     ? { ...claim, text: claim.text.replace(UNNAMED_DOSE, meant.drug.spoken) }
     : { ...claim, doubt: claim.doubt ?? WHICH_DRUG };
 }

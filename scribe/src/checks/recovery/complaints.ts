@@ -27,8 +27,7 @@ const VAGUE =
   /^(?:pain|injury|fall|appetite|malaise|infection|tear|strain|sputum|discharge|swelling|bleeding|cramping|urgency|pregnancy)$/;
 const HAS_IT =
   /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|his|her|s?he(?: has|'s got)|just the|diagnosed with)(?: (?:an?|some|bad|type \d))* $/i;
-const NAME_HAS_IT =
-  /\b(?:says|said|told us|found) [A-Z][a-z]+(?: has|'s got) $/;
+const NAME_HAS_IT = / [A-Z][a-z]+(?: has|'s got) $/;
 const LONGEST_PLAIN_QUESTION = 16;
 const COMPLAINS =
   /^(?:(?:oh|and|also|well),? )*i(?:'ve| have)? (?:get|have|had|keep (?:getting|having)|been (?:getting|having)) (?:(?:the|this|these|an?|some|bad) )*$/i;
@@ -44,7 +43,7 @@ function answeredSymptom(
     /(?:^|,|\b(?:any|or|and|no)) ?$/i.test(text.slice(0, mention.start)) &&
     /^(?:[,?]| or\b| at all|$)/i.test(text.slice(mention.end)) &&
     !/\b(?:in|with|when|after|from|on)\b/i.test(text.slice(mention.end));
-  if (!reply || !standsAlone) return [];
+  if (!reply || !(standsAlone || mention.term.group === 'red flag')) return [];
   const span = { first: index, last: reply.last };
   const stances = stancesOn(mention.term, lines, span);
   const isEchoed = stances.delete('echoed');
@@ -52,12 +51,13 @@ function answeredSymptom(
   if (another) return [];
   if (
     stance === 'absent' &&
+    standsAlone &&
     (isEchoed || isNo(textIn(lines, reply))) &&
     text.split(' ').length <= LONGEST_PLAIN_QUESTION
   )
     return [recovered('negative', `Denies ${mention.term.name}.`, span)];
   return stance === 'present'
-    ? [recovered('story', `Reports ${mention.term.name}.`, span)]
+    ? [recovered('story', `Reports ${mention.term.name}.`, span, standsAlone)]
     : [];
 }
 
@@ -88,18 +88,18 @@ function toldCondition(
       : [];
   }
   const byCompanion = lines[index]?.role === 'other';
-  const [lead] =
-    HAS_IT.exec(text.slice(0, start)) ??
-    (byCompanion ? NAME_HAS_IT.exec(text.slice(0, start)) : null) ??
-    [];
+  const lead = HAS_IT.exec(text.slice(0, start))?.[0];
   // Only a companion calls the patient "he".
   if (/^(?:his|her|s?he)\b/i.test(lead ?? '') && !byCompanion) return [];
   const noun = /ic$|ed$|ese$|oid$/.test(name) ? term.name : name;
   const isReported = /^,? they (?:said|say|told me|called it)/i.test(
     text.slice(end),
   );
-  return (lead ?? isReported) && term.group === 'chronic condition'
-    ? [recovered('history', `History of ${noun}.`, only(index))]
+  const isSure = Boolean(lead) || isReported;
+  // The name may be the patient's, or anyone's.
+  const isOfName = byCompanion && NAME_HAS_IT.test(text.slice(0, start));
+  return (isSure || isOfName) && term.group === 'chronic condition'
+    ? [recovered('history', `History of ${noun}.`, only(index), isSure)]
     : [];
 }
 

@@ -71,7 +71,7 @@ export const recoverRedFlags: Recovery = (heard) => {
     line.role === 'other' ? /\b(?:s?he|his|her)\b/i : /\b(?:i|my|me|myself)\b/i;
   const quoted = asCharted(text, false);
   // "I fainted." is too short to quote, and as plain as can be.
-  const isTerse = /^\S+(?: \S+){1,2}\.$/.test(text);
+  const isTerse = /^I \w+ed(?: \w+(?<!ing))?\.$/.test(text);
   return [
     recovered(
       'story',

@@ -39,12 +39,14 @@ function talkOf(held: Held): string {
   return [...leads, followedBy(held, last, 0), remark].join('\n');
 }
 
-/** The clinician said "that one" with two drugs in play, and the writer was unsure which. */
+/** The clinician said "that one" some way after two drugs were named, and the writer was unsure which. */
 function isGuessedDrug({ finding, lines, said, written }: Held): boolean {
+  const { last, confidence } = finding;
+  const before = around(finding, RIVAL_LINES, -1);
   return (
-    finding.confidence < UNSURE &&
-    said.every(({ index }) => !isClinician(lines, index)) &&
-    spokenDrugs(lines, around(finding, RIVAL_LINES, 0)).some(
+    confidence < UNSURE &&
+    said.every(({ index }) => index < last - 1 && !isClinician(lines, index)) &&
+    spokenDrugs(lines, before).some(
       ({ drug }) => written.drug && !covers(written.drug, drug),
     )
   );

@@ -1,7 +1,15 @@
 import type { Line } from '../../findings/finding';
 import { OF_ANOTHER } from '../people';
 import { isCommand } from './commands';
-import { around, only, remembered, textIn } from './passage';
+import {
+  around,
+  isClinician,
+  linesIn,
+  only,
+  remembered,
+  textIn,
+  turnOf,
+} from './passage';
 
 const ANOTHER_PATIENT =
   /\b(?:in (?:room|bed|bay) \w+|(?:room|bay) \d|(?:lady|woman|man|guy|gentleman|kid|boy|girl|baby|patient) (?:in \d+\b(?! (?:day|week|month|year|hour|min))|next door|down the hall|in the (?:waiting|lobby|hall)|on (?:the phone|line \d))|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+(?:'s| is)? (?:on the phone|on line|called|in the waiting room))/i;
@@ -10,6 +18,7 @@ const FULL_NAME =
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
   /\b(?:i (?:have|need|'ve got) to|i gotta|let me) (?:take|get|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone))\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
+const HANGS_UP = /bye\b|call you (?:back|later)|wrong number|got(?:ta| to) go/i;
 const BACK_TO_VISIT =
   /\b(?:sorry about that|where were we|now then|back to you|anyway)\b|^(?:okay, )?(?:bye|sorry|apologies)\W*$/i;
 const DISMISSES = /^thank(?:s| you)\.\n(?:okay|ok|all ?right),? so\b/i;
@@ -74,16 +83,22 @@ function isInterruption(lines: Line[], index: number): boolean {
   return false;
 }
 
-/** "That's my phone. Hello?" The call lasts until a goodbye, or another voice. */
+/** A visitor's words from "That's my phone. Hello?" up to a goodbye. */
 function isVisitorsCall(lines: Line[], index: number): boolean {
-  for (let at = index; at >= index - LONGEST_INTERRUPTION; at--) {
-    const line = lines[at];
-    if (!line || line.role !== lines[index]?.role) return false;
-    if (BACK_TO_VISIT.test(line.text)) return false;
-    if (/^hello\?$/i.test(line.text))
-      return TAKES_A_CALL.test(lines[at - 1]?.text ?? '');
-  }
-  return false;
+  const hello = linesIn(
+    lines,
+    around(only(index), LONGEST_INTERRUPTION, 0),
+  ).findLast(
+    ([at, { text }]) =>
+      /^hello\?$/i.test(text) && TAKES_A_CALL.test(lines[at - 1]?.text ?? ''),
+  );
+  if (!hello || isClinician(lines, index)) return false;
+  const turn = linesIn(lines, {
+    first: hello[0],
+    last: turnOf(lines, hello[0]).last,
+  });
+  const [goodbye = -1] = turn.find(([, { text }]) => HANGS_UP.test(text)) ?? [];
+  return index <= goodbye;
 }
 
 export function isOutsideVisit(lines: Line[], index: number): boolean {

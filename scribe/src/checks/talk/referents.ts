@@ -10,7 +10,7 @@ const PERSON = new RegExp(
   'gim',
 );
 const AFTERTHOUGHT = new RegExp(
-  `^(?:(?:oh|no|sorry|well|i mean)\\W+|\\w+, (?=no\\W))*(?:(?:that(?:'s| is| was)|it was|not me,?) (?:\\w+, |all |really |actually )?|(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|,? (?:not|i mean|s?he))`,
+  `^(?:(?:oh|no|sorry|well|i mean|gosh|god|goodness|heavens)\\W+)*(?:(?:that(?:'s| is| was)|it was|not me,?) (?:\\w+, )?|(?<=no\\W+))my (?:\\w+ )?(${OTHER_PERSON})(?:'s)?(?:\\W*$|,? (?:not|i mean|s?he))`,
   'i',
 );
 export const NEXT_OF_KIN =
@@ -30,7 +30,9 @@ export const OF_SPEAKERS =
 const SURPRISE =
   /^(?:\S+ ){0,3}\S+\?$|\b(?:wait|hang on|hold on|chart|record|news to me)\b|n't (?:have|see|know)/i;
 const DISOWNS = /\bnot (?:me|mine)\W*$/i;
-const ASKS_WHO = /\b(?:who|any(?:one|body)|family|else)\b/i;
+/** A person who is named after this answers it, and takes over nothing said before. */
+const NEW_QUESTION =
+  /\b(?:who|any(?:one|body)|family|else)\b|^(?:do|did|are|have|how) you\b/i;
 const PROPER_NAME =
   /(?<=[\w,.] )(?<!\b(?:Dr\.?|[Dd]octor|in|at|on|to|the|since|last) )[A-Z][a-z]{2,}\b/g;
 const HAS_OR_TAKES =
@@ -177,7 +179,7 @@ export function personNamedAfter(
     const named =
       AFTERTHOUGHT.exec(text) ?? (isQueried ? BARE_PERSON.exec(text) : null);
     if (named) return named[1]?.toLowerCase();
-    if (isClinician(lines, at) && ASKS_WHO.test(text)) break;
+    if (isClinician(lines, at) && NEW_QUESTION.test(text)) break;
   }
   return undefined;
 }

@@ -47,7 +47,7 @@ const BEFORE = cues(
   [
     [
       'continue',
-      `${NOT} (?:stop|quit|skip|miss|change|increase|decrease|raise|lower|double|cut|go up|go down)\\w*`,
+      `${NOT} (?:stop|quit|skip|miss|change|increase|decrease|raise|lower|double|cut|go up|go down)\\w*|(?:no longer|\\w+n't) (?:needs?|have) to (?:hold|stop|skip)`,
     ],
     [
       'past',

@@ -28,7 +28,7 @@ export interface ProblemName {
 const PAIRED =
   /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|finger|toe|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
 const UNAFFECTED =
-  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good|last year|years ago|than the (?:left|right)|exam\w* of both)\b/i;
+  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good|than the (?:left|right)|exam\w* of both)\b/i;
 
 const impliedSites = lazy(() =>
   readTable('note/sites.tsv', ['problem', 'sites']).map((row) => ({
@@ -99,7 +99,13 @@ function affectedParts(facts: CheckedFact[]) {
       .filter((text) => !UNAFFECTED.test(text))
       // Quoted talk that names both sides may be putting one of them right.
       .filter((text) => !text.includes('"') || sidesOf(text).size < 2)
-      .flatMap(findSides)
+      .flatMap((text) =>
+        findSides(text).map(({ side, site, end }) => {
+          // "The right cornea" is of the eye.
+          const [part = ''] = /^ \w+/.exec(text.slice(end)) ?? [];
+          return { side, site: site ?? sitesOf(part)[0] };
+        }),
+      )
   );
 }
 
@@ -139,9 +145,7 @@ export function sideAdder(facts: CheckedFact[]): (name: string) => string {
     );
     const [side, another] =
       ofSites.find(({ size }) => size > 0) ?? testedSides(sites, sound);
-    // The examination may give the other side for a part that no table knows.
-    const isDisputed = sources()[0]?.some((it) => !it.site && it.side !== side);
-    if (!side || another || (isDisputed && !ofSites[0]?.has(side))) return name;
+    if (!side || another) return name;
     if (name.includes(' of the '))
       return name.replace(' of the ', `$&${side} `);
     const part =

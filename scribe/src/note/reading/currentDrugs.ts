@@ -29,7 +29,7 @@ function isEndedBy(taken: DrugAction, ending: DrugAction): boolean {
       const { kind, text } = ending.fact;
       return (
         kind === 'medication' ||
-        (kind === 'plan' && text.startsWith('No longer'))
+        (kind === 'plan' && text.startsWith('No longer') && !ending.directions)
       );
     }
     // A switch of salt or strength starts one and stops the other.

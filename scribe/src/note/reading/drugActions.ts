@@ -38,12 +38,12 @@ export interface DrugAction extends Dosing {
 const VERBS: [DrugVerb, string][] = [
   [
     'mentioned',
-    'avoid (?:stopp|miss|skipp)ing|(?:while|when|after|before|since|without) (?:tak|us|stopp|start)ing|(?:do not|not to|never(?: to)?) (?:increase|decrease|exceed|stop|skip|miss|double|change|combine|refill)|declined (?:an? |to )?(?:increas|decreas|stop|higher)\\w*|discuss\\w*|order(?:ed)?|refer|schedule|check|requests?|asks?|wants?|allerg\\w+|intoleran\\w+',
+    'avoid (?:stopp|miss|skipp)ing|no longer needs? to (?:hold|stop|avoid|skip)|(?:while|when|after|before|since|without) (?:tak|us|stopp|start)ing|(?:do not|not to|never(?: to)?) (?:increase|decrease|exceed|stop|skip|miss|double|change|combine|refill)|declined (?:an? |to )?(?:increas|decreas|stop|higher)\\w*|discuss\\w*|order(?:ed)?|refer|schedule|check|requests?|asks?|wants?|allerg\\w+|intoleran\\w+',
   ],
   ['continue', 'no changes? (?:to|in)|continu\\w+|stay on|keep|remain on'],
   [
     'past',
-    '(?:no longer|never|previously|formerly|(?:does|has|did|is) not|not|denies)(?: currently| been| yet)? (?:tak\\w+|took|us\\w+|started|tried|filled|picked up|on)|used to take|(?:has |have )?(?:tried|stopped|finished|completed)|quit|took|used|was (?:on|taking|given|prescribed)|received|treated with',
+    '(?:no longer|never|previously|formerly|(?:does|has|did|is) not|not|denies)(?: currently| been| yet)? (?:tak\\w+|took|us\\w+|started|tried|filled|picked up|on)|used to take|no longer needs? to (?:take|use)|(?:has |have )?(?:tried|stopped|finished|completed)|quit|took|used|was (?:on|taking|given|prescribed)|received|treated with',
   ],
   [
     'avoid',
