@@ -1,6 +1,11 @@
 import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
-import { checkCertainty, checkHistory, checkLeaning } from './rules/certainty';
+import {
+  checkCertainty,
+  checkHistory,
+  checkLeaning,
+  checkRuledOut,
+} from './rules/certainty';
 import { checkCondition } from './rules/condition';
 import { checkAnswer, checkDenial, checkRefusal } from './rules/denial';
 import { checkDosage } from './rules/dosage';
@@ -54,6 +59,7 @@ const CHECKS: Check[] = [
   checkProblemName,
   checkCertainty,
   checkLeaning,
+  checkRuledOut,
   checkHistory,
   checkCondition,
 

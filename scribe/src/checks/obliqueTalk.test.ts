@@ -58,6 +58,21 @@ test.each([
     'D Any seizures? | P 2 to 3 a month.',
     [expect.stringMatching(/^Reports seizure/)],
   ],
+  [
+    'a disease that is ruled out just after it is named is marked',
+    "D Gout likes the big toe. | > 1 diagnosis [Gout] | D But this isn't gout.",
+    ['? Gout'],
+  ],
+  [
+    'the prescription for a raised dose is no second order',
+    'D Increase the Zocor to 40 mg daily. | > 1 plan Increase Zocor to 40 mg daily. | D I will start Zocor 40 mg daily. | > 1 plan Start Zocor 40 mg daily.',
+    ['Increase Zocor to 40 mg daily.'],
+  ],
+  [
+    'a name that shares only its first letter with the spoken one is marked',
+    'P I worry about glaucoma. | D The gout is stable. | > 1 diagnosis [Glaucoma] Stable. @0.5',
+    ['? Stable.', 'Gout'],
+  ],
   ['a fear is no red flag', 'P I fear fainting.', []],
   [
     'once a day is another schedule than twice',

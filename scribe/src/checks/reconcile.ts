@@ -4,6 +4,7 @@ import type { DrugAction } from '../note/reading/drugActions';
 import { capitalised } from '../text/words';
 import { settled } from './checkFindings';
 import { drugActionsOf, type Claim } from './claim';
+import { movesDose } from './rules/heldDrug';
 import { around, isClinician, only } from './talk/passage';
 import { findQuantities, firstValue } from './talk/quantities';
 import { retractionOf } from './talk/retractions';
@@ -94,6 +95,13 @@ function isRedundant(
         (action === 'refill' ||
           (action === 'start' && plans.length === same.length)) &&
         directions.startsWith(order.directions),
+    );
+  }
+  // The prescription for a dose that was just changed.
+  if (order.action === 'start') {
+    return plans.some(
+      ({ action, directions }) =>
+        movesDose(action) && directions === order.directions,
     );
   }
   if (order.action === 'declined') {

@@ -14,7 +14,7 @@ import {
 } from './terms';
 
 const TREATS = ['start', 'increase', 'continue', 'refill'];
-const REACH = 12;
+const REACH = 24;
 
 function affirmedIn({ kind, text, doubt }: Claim): Term[] {
   if (doubt || !['reason', 'story', 'history'].includes(kind)) return [];

@@ -20,6 +20,9 @@ const TAKEN_AS_KNOWN =
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i;
 const CLAIMS_NO_DISEASE = / (?:screening|prevention|vaccination)$/i;
+const RULED_OUT_WITHIN = 6;
+const IS_NOT =
+  /^(?:(?:so|but|no),? )?(?:this|it|that)(?: isn't| is not|'s not) (?:an? )?$/i;
 const AS_AN_EXAMPLE = /^,? for (?:instance|example)\b/i;
 const ASSERTS =
   /\b(?:is|are|'s|have|has|got|shows?|confirms?|with) (?:an? )?(?:\w+ ){0,2}$/i;
@@ -115,6 +118,27 @@ export const checkCertainty: Check = (finding, lines) => {
     ({ named, index }) => named && /[.?]$/.test(lines[index]?.text ?? ''),
   );
   return { doubt, mend: isPlain ? [] : undefined };
+};
+
+/** "Shingles keeps to one side. This isn't shingles." */
+export const checkRuledOut: Check = (finding, lines) => {
+  const { kind, problem, last } = finding;
+  if (!namesProblem(kind) || !problem) return undefined;
+  const isRuledOut = namings(problem, lines, {
+    first: last + 1,
+    last: last + RULED_OUT_WITHIN,
+  }).some(({ index, start, end, named }) => {
+    const { text = '' } = lines[index] ?? {};
+    return (
+      named &&
+      isClinician(lines, index) &&
+      IS_NOT.test(text.slice(0, start)) &&
+      /^[,.]/.test(text.slice(end))
+    );
+  });
+  return isRuledOut
+    ? { doubt: `${problem} was then heard to be ruled out.` }
+    : undefined;
 };
 
 /** One of several possibilities is not "likely" unless the clinician leaned to it. */

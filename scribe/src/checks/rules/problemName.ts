@@ -161,6 +161,20 @@ const borrowedName: NameCheck = (name, finding, lines) => {
     : undefined;
 };
 
+/** The writer may copy only a name's first letter, and go on with another disease. */
+const miscopiedName: NameCheck = (name, finding, lines) => {
+  const talk = textIn(lines, finding);
+  if (
+    finding.confidence >= UNSURE ||
+    shareWithin(ideasOf(name), ideasOf(talk)) > 0
+  )
+    return undefined;
+  const said = termsIn(talk, ...CONDITIONS).find(
+    ({ start }) => talk[start]?.toLowerCase() === name[0]?.toLowerCase(),
+  );
+  return said && { doubt: `It was ${said.term.name} that was heard here.` };
+};
+
 const lostQualifiers: NameCheck = (name, finding, lines) => {
   const [term] = findTerms(name);
   if (term?.start !== 0 || term.end < name.length) return undefined;
@@ -190,6 +204,7 @@ export const checkProblemName: Check = (finding, lines) => {
     headedByCause(problem, finding, lines) ??
     unheardName(problem, finding, lines) ??
     borrowedName(problem, finding, lines) ??
+    miscopiedName(problem, finding, lines) ??
     lostQualifiers(problem, finding, lines)
   );
 };
