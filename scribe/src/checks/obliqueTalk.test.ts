@@ -73,7 +73,12 @@ test.each([
     'P I worry about glaucoma. | D The gout is stable. | > 1 diagnosis [Glaucoma] Stable. @0.5',
     ['? Stable.', 'Gout'],
   ],
-  ['a fear is no red flag', 'P I fear fainting.', []],
+  ['a fear is no red flag', 'P I feared seizures.', []],
+  [
+    'a step of the same size leaves the first order',
+    'D Start Lantus 10 units. | > 1 plan Start Lantus 10 units. | D Then increase Lantus by 10 units. | > 1 plan Increase Lantus by 10 units.',
+    ['Start Lantus 10 units.', 'Increase Lantus by 10 units.'],
+  ],
   [
     'once a day is another schedule than twice',
     'D Start Lipitor 40 mg twice daily. | > 1 plan Start Lipitor 40 mg twice daily. | P Really? | D The Lipitor is just once a day.',

@@ -98,7 +98,7 @@ function isRedundant(
     );
   }
   // The prescription for a dose that was just changed.
-  if (order.action === 'start') {
+  if (order.action === 'start' && order.dose) {
     return plans.some(
       ({ action, directions }) =>
         movesDose(action) && directions === order.directions,
