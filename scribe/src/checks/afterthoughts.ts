@@ -72,7 +72,11 @@ function withScheduleDoubted(claim: Claim, lines: Line[]): Claim {
       !asked &&
       isClinician(lines, index) &&
       OPENS_ON_IT.test(text.slice(0, said.start));
-    const heard = words && isOfOrder && scheduleIn(spokenDirections(words));
+    const heard =
+      words &&
+      isOfOrder &&
+      !/\b(?:if|when)\b/.test(words) &&
+      scheduleIn(spokenDirections(words));
     // "Every day" is also said of what is taken twice a day.
     const onlyInsists =
       written.endsWith('daily') &&

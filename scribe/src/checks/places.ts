@@ -9,7 +9,7 @@ import { termsIn } from './terms';
 const LOCAL =
   /^(?:cellulitis|abscess|(?:osteo)?arthritis|bursitis|tend[io]nitis|sprain|strain|fracture|contusion|laceration)$/i;
 const UNAFFECTED =
-  /\b(?:no|denies|normal|fine|good|resolved|(?<!since )last (?:year|month))\b/i;
+  /\b(?:no|denies|normal|fine|good|better|resolved|(?<!since )last (?:year|month))\b/i;
 const REACH = 12;
 
 function affectedSides(claims: Claim[]) {

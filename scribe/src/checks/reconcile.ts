@@ -100,8 +100,10 @@ function isRedundant(
   // The prescription for a dose that was just changed.
   if (order.action === 'start' && order.dose) {
     return plans.some(
-      ({ action, directions }) =>
-        movesDose(action) && directions === order.directions,
+      ({ action, name, directions }) =>
+        movesDose(action) &&
+        name === order.name &&
+        directions === order.directions,
     );
   }
   if (order.action === 'declined') {

@@ -69,7 +69,11 @@ function rulesOut(claim: Claim, drug: DrugMention): boolean {
     claim.kind === 'allergy'
       ? findDrugs(claim.text)
       : drugActionsOf(claim).flatMap(
-          (it) => (OUT_OF_USE.includes(it.action) && it.drug) || [],
+          (it) =>
+            (OUT_OF_USE.includes(it.action) &&
+              !claim.text.startsWith('Took') &&
+              it.drug) ||
+            [],
         );
   return named.some((it) => covers(it, drug));
 }

@@ -71,9 +71,7 @@ export const recoverRedFlags: Recovery = (heard) => {
     line.role === 'other' ? /\b(?:s?he|his|her)\b/i : /\b(?:i|my|me|myself)\b/i;
   const quoted = asCharted(text, false);
   // "I fainted." is too short to quote, and as plain as can be.
-  const isTerse =
-    /^I \w+ed(?: \w+)?\.$/.test(text) &&
-    flag.cues.some((cue) => placeOf(cue, lineWords(line).slice(0, 2)));
+  const isTerse = /^I \w+ed(?: (?:\w*day|once|twice|again))?\.$/.test(text);
   return [
     recovered(
       'story',

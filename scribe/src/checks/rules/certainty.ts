@@ -3,7 +3,13 @@ import { namesProblem } from '../../findings/format';
 import { contextAt } from '../context';
 import { answerText, isNo } from '../talk/answers';
 import { namings } from '../talk/namings';
-import { around, isClinician, runningOn, textIn } from '../talk/passage';
+import {
+  around,
+  isClinician,
+  runningOn,
+  textIn,
+  turnOf,
+} from '../talk/passage';
 import type { Occurrence } from '../talk/stance';
 import { unsaidParts } from '../talk/unsaid';
 import { whose } from '../talk/whose';
@@ -20,7 +26,6 @@ const TAKEN_AS_KNOWN =
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i;
 const CLAIMS_NO_DISEASE = / (?:screening|prevention|vaccination)$/i;
-const RULED_OUT_WITHIN = 6;
 const IS_NOT =
   /^(?:(?:so|but|no),? )?(?:this|it|that)(?: isn't| is not|'s not) (?:an? )?$/i;
 const AS_AN_EXAMPLE = /^,? for (?:instance|example)\b/i;
@@ -126,7 +131,7 @@ export const checkRuledOut: Check = (finding, lines) => {
   if (!namesProblem(kind) || !problem) return undefined;
   const isRuledOut = namings(problem, lines, {
     first: last + 1,
-    last: last + RULED_OUT_WITHIN,
+    last: turnOf(lines, last).last,
   }).some(({ index, start, end, named }) => {
     const { text = '' } = lines[index] ?? {};
     return (

@@ -169,10 +169,14 @@ const miscopiedName: NameCheck = (name, finding, lines) => {
     shareWithin(ideasOf(name), ideasOf(talk)) > 0
   )
     return undefined;
-  const said = termsIn(talk, ...CONDITIONS).find(
-    ({ start }) => talk[start]?.toLowerCase() === name[0]?.toLowerCase(),
-  );
-  return said && { doubt: `It was ${said.term.name} that was heard here.` };
+  const [said] = termsIn(talk, ...CONDITIONS);
+  const isMiscopied =
+    said &&
+    talk[said.start]?.toLowerCase() === name[0]?.toLowerCase() &&
+    termsIn(talk, 'test', 'vital').length === 0;
+  return isMiscopied
+    ? { doubt: `It was ${said.term.name} that was heard here.` }
+    : undefined;
 };
 
 const lostQualifiers: NameCheck = (name, finding, lines) => {

@@ -7,7 +7,7 @@ export const NEGATIVE =
 export const ALL_WELL =
   /\b(?:fine|normal(?:ly)?|okay|ok|good|great|well|all right|alright|clear|same|steady|stable|regular|perfect|healthy|wish|gone)\b/i;
 const YES =
-  /^\W*(?:(?:oh|well|so|mm|hmm|i mean|actually|honestly|now that you mention it)\W+)*(?:yes|yeah|yep|yup|uh[- ]huh|mm-?hmm?|i do|i have(?! yet\b| to\b)|i did|i am|a (?:little|bit|lot|few|couple)|some(?:times)?|kind of|kinda|sort of|definitely|occasionally|once|twice|all the time|\d+)\b(?!n't| not| no\b| never)/i;
+  /^\W*(?:(?:oh|well|so|mm|hmm|i mean|actually|honestly|now that you mention it)\W+)*(?:yes|yeah|yep|yup|uh[- ]huh|mm-?hmm?|i do|i have(?! yet\b)|i did|i am|a (?:little|bit|lot|few|couple)|some(?:times)?|kind of|kinda|sort of|definitely|occasionally|once|twice|all the time|\d+)\b(?!n't| not| no\b| never)/i;
 export const PLAIN_NO =
   /(?:^|[\n,.] ?)(?:but )?(?:no|nada|nope|nah|none|nothing|neither|never|not really|not at all|uh[- ]uh|nuh[- ]uh|mm[- ]mm)(?:[,.\n]|$| of)/i;
 const LONGEST_QUESTION = 4;

@@ -18,7 +18,8 @@ const FULL_NAME =
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
   /\b(?:i (?:have|need|'ve got) to|i gotta|let me) (?:take|get|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone))\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
-const HANGS_UP = /bye\b|call you (?:back|later)|wrong number|got(?:ta| to) go/i;
+const HANGS_UP =
+  /bye\b|call you (?:back|later)|wrong number|got(?:ta| to) go\W*$|hung up|nobody there/i;
 const BACK_TO_VISIT =
   /\b(?:sorry about that|where were we|now then|back to you|anyway)\b|^(?:okay, )?(?:bye|sorry|apologies)\W*$/i;
 const DISMISSES = /^thank(?:s| you)\.\n(?:okay|ok|all ?right),? so\b/i;

@@ -128,7 +128,8 @@ export function withSpeakerNamed<Told extends Finding>(
   finding: Told,
   lines: Line[],
 ): Told {
-  return lines[finding.last]?.role === 'other'
+  const roles = linesIn(lines, finding).map(([, { role }]) => role);
+  return roles.includes('other') && !roles.includes('patient')
     ? {
         ...finding,
         text: finding.text.replace(/^States, /, 'A companion states, '),

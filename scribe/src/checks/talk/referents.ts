@@ -32,7 +32,7 @@ const SURPRISE =
 const DISOWNS = /\bnot (?:me|mine)\W*$/i;
 /** A person who is named after this answers it, and takes over nothing said before. */
 const NEW_QUESTION =
-  /\b(?:who|any(?:one|body)|family|else)\b|^(?:do|did|are|have|how) you\b/i;
+  /\b(?:who|any(?:one|body)|family|else)\b|^(?:do|did|are|have|how) you\b(?!.*\b(?:it|that|yourself)\b)/i;
 const PROPER_NAME =
   /(?<=[\w,.] )(?<!\b(?:Dr\.?|[Dd]octor|in|at|on|to|the|since|last) )[A-Z][a-z]{2,}\b/g;
 const HAS_OR_TAKES =

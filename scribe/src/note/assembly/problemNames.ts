@@ -28,7 +28,7 @@ export interface ProblemName {
 const PAIRED =
   /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|finger|toe|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
 const UNAFFECTED =
-  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good|than the (?:left|right)|exam\w* of both)\b/i;
+  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good|intact|strong|than the (?:left|right)|exam\w* of both)\b/i;
 
 const impliedSites = lazy(() =>
   readTable('note/sites.tsv', ['problem', 'sites']).map((row) => ({

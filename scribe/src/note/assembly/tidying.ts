@@ -8,7 +8,7 @@ const EXAM_FOLLOWS_WITHIN = 10;
 const ANNOUNCES_EXAM =
   /^Order (?!.*\b(?:eye|retinal|repeat|annual|diabetic|pelvic|skin|hearing|kidney|liver|thyroid)\b).*\b(?:exam|examination|check)s?\.$/;
 const HOUSEKEEPING =
-  /^(?:Refer to|Follow up with|Advised to (?:see|stop)|Schedule)\b.*\b(?:front desk|check-?out|way out|paperwork)\b|^Refer to the nurse\.$/;
+  /^(?:Refer to|Follow up with|Advised to (?:see|stop)|Schedule)\b.*\b(?:front desk|check-?out|way out|paperwork)\b/;
 const EMPTY_TALK =
   /^Discussed (?:\w+ )?(?:(?:treatment |care )?plan|findings|next steps|questions)\.$/;
 const WHEN_OR_WHOM =
