@@ -73,6 +73,11 @@ test.each([
     'P I worry about glaucoma. | D The gout is stable. | > 1 diagnosis [Glaucoma] Stable. @0.5',
     ['? Stable.', 'Gout'],
   ],
+  [
+    'a misspelt name gives way to the spoken one',
+    'D This is diverticulitis. | > 1 diagnosis [Diverticualitis]  @0.5',
+    ['Diverticulitis'],
+  ],
   ['a fear is no red flag', 'P I feared seizures.', []],
   [
     'a step of the same size leaves the first order',

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
@@ -22,6 +23,7 @@ type NameCheck = (
 ) => Fault | undefined;
 
 const UNSURE = 0.6;
+const MOST_SLIPS = 2;
 const VERDICT =
   /^(?!(?:little|bit|lot|good|mild|big)\b)([^,.;]+?)(?:(?: (?=from )|, )(.+)|\.)$/i;
 
@@ -174,9 +176,15 @@ const miscopiedName: NameCheck = (name, finding, lines) => {
     said &&
     talk[said.start]?.toLowerCase() === name[0]?.toLowerCase() &&
     termsIn(talk, 'test', 'vital').length === 0;
-  return isMiscopied
-    ? { doubt: `It was ${said.term.name} that was heard here.` }
-    : undefined;
+  if (!isMiscopied) return undefined;
+  const spoken = talk.slice(said.start, said.end).toLowerCase();
+  const isMisspelt =
+    findTerms(name).length === 0 &&
+    distance(spoken, name.toLowerCase()) <= MOST_SLIPS;
+  return {
+    doubt: `It was ${said.term.name} that was heard here.`,
+    mend: isMisspelt ? [{ ...finding, problem: spoken }] : undefined,
+  };
 };
 
 const lostQualifiers: NameCheck = (name, finding, lines) => {
