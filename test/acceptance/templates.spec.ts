@@ -22,18 +22,22 @@ test('check 5: a note follows the order of its template', async ({
   await page.getByRole('dialog').getByRole('button', { name: /^SOAP/ }).click();
   await app.field('Name').fill('Plan first');
 
-  await grip(app, 'Assessment & Plan').hover();
-  const top = (await grip(app, 'Subjective').boundingBox())!;
-  await page.mouse.down();
-  // A move that comes before the grip has taken hold counts as scrolling.
-  await page.waitForTimeout(500);
-  await page.mouse.move(top.x + top.width / 2, top.y - 20, { steps: 30 });
-  await page.waitForTimeout(500);
-  await page.mouse.up();
-  await expect(grip(app, 'Assessment & Plan')).toHaveAttribute(
-    'aria-valuenow',
-    '1',
-  );
+  // The list ignores a press until it has measured its cards.
+  await expect(async () => {
+    await grip(app, 'Assessment & Plan').hover();
+    const top = (await grip(app, 'Subjective').boundingBox())!;
+    await page.mouse.down();
+    // A move that comes before the grip has taken hold counts as scrolling.
+    await page.waitForTimeout(500);
+    await page.mouse.move(top.x + top.width / 2, top.y - 20, { steps: 30 });
+    await page.waitForTimeout(500);
+    await page.mouse.up();
+    await expect(grip(app, 'Assessment & Plan')).toHaveAttribute(
+      'aria-valuenow',
+      '1',
+      { timeout: 2000 },
+    );
+  }).toPass({ timeout: 30_000 });
   await expectAccessible(page, 'Template editor');
   await app.button('Save template').click();
   await expect(app.button(/^Plan first · /)).toBeVisible();
