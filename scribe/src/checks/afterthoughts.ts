@@ -72,16 +72,11 @@ function withScheduleDoubted(claim: Claim, lines: Line[]): Claim {
       !asked &&
       isClinician(lines, index) &&
       OPENS_ON_IT.test(text.slice(0, said.start));
-    const heard =
-      words &&
-      isOfOrder &&
-      !/\b(?:if|when)\b/.test(words) &&
-      scheduleIn(spokenDirections(words));
+    if (!words || !isOfOrder || /\b(?:if|when)\b/.test(words)) continue;
+    const heard = scheduleIn(spokenDirections(words));
     // "Every day" is also said of what is taken twice a day.
     const onlyInsists =
-      written.endsWith('daily') &&
-      heard === 'daily' &&
-      !words?.includes('once');
+      written.endsWith('daily') && heard === 'daily' && !words.includes('once');
     if (!heard || heard === written || onlyInsists) continue;
     const doubt = `"${heard}" was also heard for ${order.name}.`;
     return { ...claim, last: index, doubt };

@@ -2,6 +2,7 @@ import { findDrugs, type DrugMention } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import { covers } from '../note/reading/currentDrugs';
 import { readDosing } from '../note/reading/dosing';
+import { OUT_OF_USE } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
 import { spokenDrugs } from './talk/spokenDrugs';
 
@@ -10,7 +11,6 @@ const UNNAMED =
 const UNNAMED_DOSE =
   /(?<=^(?:Increase|Decrease|Change) )the (?:dos(?:ag)?e|medication)(?= to \d)/;
 const WHICH_DRUG = 'It is not clear which drug this changes.';
-const OUT_OF_USE = ['stop', 'hold', 'past', 'declined', 'avoid'];
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 
 /** "Start the medication for 7 days" changes one part of an order given before. */
@@ -65,17 +65,13 @@ function named(claim: Claim, claims: Claim[], at: number): Claim {
 
 /** The claim holds the drug as an allergen, or as one that is not in use. */
 function rulesOut(claim: Claim, drug: DrugMention): boolean {
-  const named =
-    claim.kind === 'allergy'
-      ? findDrugs(claim.text)
-      : drugActionsOf(claim).flatMap(
-          (it) =>
-            (OUT_OF_USE.includes(it.action) &&
-              !claim.text.startsWith('Took') &&
-              it.drug) ||
-            [],
-        );
-  return named.some((it) => covers(it, drug));
+  if (claim.kind === 'allergy')
+    return findDrugs(claim.text).some((it) => covers(it, drug));
+  // "Took it this morning" is past only in its tense.
+  if (claim.text.startsWith('Took')) return false;
+  return drugActionsOf(claim).some(
+    (it) => OUT_OF_USE.includes(it.action) && it.drug && covers(it.drug, drug),
+  );
 }
 
 /** "Increase the dose" is of the only drug that has been spoken of, unless that is out of use. */

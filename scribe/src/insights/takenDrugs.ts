@@ -5,7 +5,11 @@ import { findDrugs } from '../drugs/lexicon';
 import type { HistoryItem } from '../history';
 import { covers, drugKey } from '../note/reading/currentDrugs';
 import { readDosing, type Dosing } from '../note/reading/dosing';
-import { readDrugActions, type DrugAction } from '../note/reading/drugActions';
+import {
+  OUT_OF_USE,
+  readDrugActions,
+  type DrugAction,
+} from '../note/reading/drugActions';
 import type { Sourced } from './insight';
 
 /** A drug that the patient is on, or was given, as of the end of the visit. */
@@ -22,7 +26,6 @@ export interface Taken extends Sourced, Dosing {
 
 const LOCAL_FORM =
   /\b(?:topical(?:ly)?|cream|ointment|gel|lotion|shampoo|(?:eye|ear) ?drops?|drops|ophthalmic|otic|vaginal(?:ly)?(?! ring))\b/i;
-const ENDINGS = ['stop', 'hold', 'past', 'avoid', 'declined'];
 
 function isLocal(drug: DrugName, wording: string): boolean {
   return drug.classes.includes('local') || LOCAL_FORM.test(wording);
@@ -100,7 +103,7 @@ export function takenDrugs(
     return drug && taken.action !== 'hold' ? fromAction(taken, drug) : [];
   });
   const ended = actions.filter(
-    ({ action, fact }) => ENDINGS.includes(action) && fact.kind !== 'story',
+    ({ action, fact }) => OUT_OF_USE.includes(action) && fact.kind !== 'story',
   );
   const recorded = recordedDrugs(record).filter(
     ({ drug }) =>

@@ -1,5 +1,5 @@
 import { uncapitalised } from '../../text/words';
-import { contextAt } from '../context';
+import { contextAt, isStated } from '../context';
 import { isRelative, relativeName } from '../rules/family';
 import { answerTo, isNo } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
@@ -66,16 +66,12 @@ function toldCondition(
   mention: TermMention,
 ): Recovered[] {
   const { term, start, end } = mention;
-  const { negated, uncertain, conditional, asked } = contextAt(
-    text,
-    start,
-    end,
-  );
+  const held = contextAt(text, start, end);
   const isHearsay =
     /\b(?:internet|google|web ?md|online|read|afraid|scared|could get|feel like|giv\w+ me)\b/i.test(
       text.slice(0, start),
     );
-  if (negated || uncertain || conditional || asked || isHearsay) return [];
+  if (!isStated(held, 'past', 'other') || isHearsay) return [];
   const site = [
     ...termsIn(text, 'site'),
     ...(term.name === 'cancer' ? otherWords(text) : []),

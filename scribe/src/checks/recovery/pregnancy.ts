@@ -1,4 +1,4 @@
-import { contextAt } from '../context';
+import { contextAt, isStated } from '../context';
 import { only } from '../talk/passage';
 import { recovered, type Recovery } from './recovered';
 
@@ -9,18 +9,14 @@ const IS_PREGNANT =
 export const recoverPregnancy: Recovery = ({ lines, index, text, claims }) => {
   const said = lines[index]?.role === 'patient' && IS_PREGNANT.exec(text);
   if (!said) return [];
-  const { negated, conditional, uncertain, asked } = contextAt(
-    text,
-    said.index,
-    said.index + said[0].length,
-  );
+  const held = contextAt(text, said.index, said.index + said[0].length);
   const isCharted = claims.some(
     (it) =>
       !it.doubt &&
       it.kind !== 'plan' &&
       /pregnan(?!cy test)|gestation/i.test(`${it.problem} ${it.text}`),
   );
-  if (negated || conditional || uncertain || asked || isCharted) return [];
+  if (!isStated(held, 'past', 'other') || isCharted) return [];
   const stage = said[1] ? `${said[1]} ` : '';
   return [recovered('history', `Currently ${stage}pregnant.`, only(index))];
 };

@@ -86,6 +86,7 @@ function isInterruption(lines: Line[], index: number): boolean {
 
 /** A visitor's words from "That's my phone. Hello?" up to a goodbye. */
 function isVisitorsCall(lines: Line[], index: number): boolean {
+  if (isClinician(lines, index)) return false;
   const hello = linesIn(
     lines,
     around(only(index), LONGEST_INTERRUPTION, 0),
@@ -93,7 +94,7 @@ function isVisitorsCall(lines: Line[], index: number): boolean {
     ([at, { text }]) =>
       /^hello\?$/i.test(text) && TAKES_A_CALL.test(lines[at - 1]?.text ?? ''),
   );
-  if (!hello || isClinician(lines, index)) return false;
+  if (!hello) return false;
   const turn = linesIn(lines, {
     first: hello[0],
     last: turnOf(lines, hello[0]).last,

@@ -23,6 +23,15 @@ export type DrugVerb =
   | 'given'
   | 'mentioned';
 
+/** After one of these, the drug is not being taken. */
+export const OUT_OF_USE: DrugVerb[] = [
+  'stop',
+  'hold',
+  'past',
+  'avoid',
+  'declined',
+];
+
 export interface DrugAction extends Dosing {
   action: DrugVerb;
   /** As it is written in the fact. */
