@@ -78,6 +78,8 @@ const PLAINER: [RegExp, string][] = [
   [/\byour\b(?![^"]*"$)/g, 'the'],
 ];
 const HEDGE = /^(?:suspected|possible|probable|likely) /i;
+const NAMED_ALLERGY =
+  /^(?:History of )?(?:an? )?((?:pea|tree )?nut|(?:shell)?fish|egg|latex|sulfa|penicillin|contrast) allergy\.?$/i;
 const BOTH_SIDES = /^(?:(?:On b|B)oth sides|Bilateral)\.$/;
 const OF_RELATIVE = new RegExp(`^${RELATIVE}: `, 'i');
 const INITIALS =
@@ -114,6 +116,17 @@ function isFamilyHistory(text: string): boolean {
   );
 }
 
+function withAllergyPlaced(text: string, kind: FactKind): string {
+  // Whether a complaint is an allergy is what the visit will decide.
+  if (kind === 'reason')
+    return text.replace(
+      /^Allergic (?:reaction )?to /,
+      'Symptoms attributed to ',
+    );
+  const allergen = kind === 'history' && NAMED_ALLERGY.exec(text)?.[1];
+  return allergen ? `Allergic to ${allergen.toLowerCase()}` : text;
+}
+
 function kindShown({ kind, text, problem }: Finding): FactKind {
   if (/^\d+-\w+-old(?: \w+)?\.$/.test(text)) return 'story';
   if (
@@ -123,6 +136,7 @@ function kindShown({ kind, text, problem }: Finding): FactKind {
     return 'exam';
   if (kind === 'history' && /^No known (?:drug )?allergies\.$/.test(text))
     return 'allergy';
+  if (kind === 'history' && text.startsWith('Allergic to ')) return 'allergy';
   if ((kind === 'story' || kind === 'history') && isFamilyHistory(text))
     return 'family';
   if (!namesProblem(kind)) return kind;
@@ -133,14 +147,7 @@ function kindShown({ kind, text, problem }: Finding): FactKind {
 /** A finding in chart spelling, of the kind that its wording shows. None if empty. */
 export function tidied(finding: Finding): Finding[] {
   const spelled = tidyText(finding.text);
-  // Whether it is an allergy is what the visit will decide.
-  const words =
-    finding.kind === 'reason'
-      ? spelled.replace(
-          /^Allergic (?:reaction )?to /,
-          'Symptoms attributed to ',
-        )
-      : spelled;
+  const words = withAllergyPlaced(spelled, finding.kind);
   const text = /[\p{L}\d]/u.test(words) ? asSentence(words) : '';
   const name = withoutStop(tidyText(finding.problem ?? ''));
   const heading = isFiled(finding.kind) && /\p{L}/u.test(name) ? name : null;

@@ -16,9 +16,13 @@ function labelledKinds(body: string, start: number): FactKind[] | undefined {
   const part = body.slice(body.lastIndexOf('\n\n', start) + 1, start);
   const [own = '', ...above] = part.split('\n').reverse();
   // A label with text after it speaks only for its own line.
-  return [own, ...above.filter((line) => /:\s*$/.test(line))]
+  const [first, heading] = [own, ...above.filter((line) => /:\s*$/.test(line))]
     .map(labelKinds)
-    .find((kinds) => kinds.length > 0);
+    .filter((kinds) => kinds.length > 0);
+  // In a review of systems, "Respiratory:" is no examination.
+  return first?.includes('exam') && heading?.includes('negative')
+    ? heading
+    : first;
 }
 
 /** A heading that was edited, marked or removed takes its diagnosis with it. */

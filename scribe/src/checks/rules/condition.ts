@@ -20,6 +20,9 @@ const AS_POSSIBILITY: Record<string, string> = {
 };
 const IF_CLAUSE =
   /\bif (?:(?!\b(?:then|we|i|let's|you(?:'d|'ll| can| could| should| would))\b)[^,.])+/i;
+/** A condition that is addressed to someone, or that breaks off. */
+const UNCHARTABLE =
+  /\byou\b| (?:an?|the|to|of|and|or|but|that|with|for|is|was)$/;
 const IF_AFTER =
   /^(?:[\w-]+,? ){1,4}(?<!see |check |out |and )(?:only )?if (?:we need to|needed|(?:\S+ ){1,3}(?:still|not|no better|doesn't|don't|worse|persists?|positive))/i;
 const DID_NOT_HAPPEN =
@@ -87,7 +90,7 @@ export const checkCondition: Check = (finding, lines) => {
       .replace(/\byou (?:have|get|develop)\b/g, 'there is')
       .replace(/\b(?:you're|you are|it's|there's) /g, '')
       .replace(/\byour\b/g, 'the') ?? '';
-  const possible = `Consider ${action}${text.slice(verb.length, -1)}${/\byou\b/.test(condition) ? ' if needed' : condition}.`;
+  const possible = `Consider ${action}${text.slice(verb.length, -1)}${UNCHARTABLE.test(condition) ? ' if needed' : condition}.`;
   return {
     doubt: 'This was spoken of only as a possibility.',
     mend: [{ ...finding, text: possible }],

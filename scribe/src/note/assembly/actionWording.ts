@@ -2,11 +2,11 @@ import type { Sentence } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import { withoutStop } from '../../text/words';
 import { withArticle, withArticleAfter, withPossessives } from './determiners';
-import { hasVerb, LINK, lowered } from './grammar';
+import { hasVerb, LINK } from './grammar';
 import { groupedBy, sentence } from './pieces';
 import type { Action } from './sameAction';
 import { inEvenParts, series } from './series';
-import { PATIENT, said, type Pronoun } from './voice';
+import type { Pronoun } from './voice';
 
 const LONGEST_LIST = 150;
 const FIRST_LINK = new RegExp(` ${LINK}\\b(?!-)|$`);
@@ -29,7 +29,7 @@ const NEEDS_THE =
   /(?<=^Discussed )(?=(?:most \w+|(?:higher |increased )?(?:risks?|possibility|importance|use|need|options?|goal|benefits?) (?:of|for|to|and benefits))\b)/;
 
 /** One is advised to do a thing, or that it is so; the thing itself is recommended. */
-function inOneVoice(text: string, pronoun: Pronoun): string {
+export function inOneVoice(text: string, pronoun: Pronoun): string {
   if (!text.startsWith('Advised ')) return text.replace(NEEDS_THE, 'the ');
   const advice = withPossessives(text.slice('Advised '.length), pronoun);
   const isThing =
@@ -91,44 +91,16 @@ function shared(actions: [Action, ...Action[]]): string {
   return `${first.opening}${series(items, joint)}${first.ending}.`;
 }
 
-/** Counseling gets a subject. Other actions keep the verb that a brief finds them by. */
-function withSubject(text: string, before: string, pronoun: Pronoun): string {
-  const told = lowered(text);
-  const [verb] =
-    /^(?:advised(?= (?:to|that|not|against|on) )|recommended|discussed)/.exec(
-      told,
-    ) ?? [];
-  if (!verb) return text;
-  const also =
-    before.includes(verb) && !before.includes(`also ${verb}`) ? 'also ' : '';
-  if (verb !== 'advised')
-    return `${verb === 'discussed' ? 'We' : 'I'} ${also}${told}`;
-  return pronoun === 'They' && !before.includes(verb)
-    ? `${PATIENT} was ${told}`
-    : `${said(pronoun, 'was')} ${also}${told}`;
-}
-
 /** Actions as sentences, with those that open and end alike in one. */
-export function actionSentences(
-  actions: Action[],
-  pronoun: Pronoun,
-): Sentence[] {
-  const worded = actions.map((it) => ({
-    ...it,
-    text: inOneVoice(it.text, pronoun),
-  }));
-  let before = '';
-  return [...groupedBy(worded, frameOf).values()]
+export function actionSentences(actions: Action[]): Sentence[] {
+  return [...groupedBy(actions, frameOf).values()]
     .flatMap((alike) =>
       inEvenParts(alike, (it) => cut(it)?.item ?? '', LONGEST_LIST),
     )
-    .map((part) => {
-      const text = shared(part);
-      const worded = withSubject(text, before, pronoun);
-      before = worded;
-      return sentence(
-        worded,
+    .map((part) =>
+      sentence(
+        shared(part),
         part.flatMap(({ facts }) => facts),
-      );
-    });
+      ),
+    );
 }

@@ -1,6 +1,6 @@
 import type { Sentence } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
-import { actionSentences, frameOf } from './actionWording';
+import { actionSentences, frameOf, inOneVoice } from './actionWording';
 import { groupedBy, runsOf, type CheckedFact } from './pieces';
 import { toActions, type Action } from './sameAction';
 import { inEvenParts } from './series';
@@ -20,9 +20,9 @@ const STEPS: { opening: RegExp; line?: string }[] = [
   { opening: /^(?:Order|Schedule)\b/ },
   { opening: /^Refer\b/ },
   { opening: /^(?:Consider|Declined|No(?! change))\b/ },
-  { opening: /^Discussed\b/, line: 'discussion' },
-  { opening: /^Advised\b/, line: 'advice' },
-  { opening: /^Avoid\b/, line: 'advice' },
+  { opening: /^(?:Advised|Recommended)\b/ },
+  { opening: /^Avoid\b/ },
+  { opening: /^Discussed\b/ },
   { opening: /^If\b|^Consider .* if\b/ },
   {
     opening:
@@ -37,15 +37,20 @@ const STEPS: { opening: RegExp; line?: string }[] = [
 ];
 /** An action with no usual opening goes with the options. */
 const OTHER_STEP = 5;
+/** Help that is wanted now, not in case of something, comes before all else. */
+const EMERGENCY =
+  /^(?!.*\b(?:if|for|when|should|case|with)\b)(?:Call|Order|Go to|Refer to) (?:an |the )?(?:ambulance|911|999|emergency (?:room|department))/;
 const LONGEST_LINE = 320;
 /** Only an "if" about the illness's course can stand apart from the action before. */
 const LEANS_BACK =
   /^(?:Then|Otherwise|If(?![^,]*(?:persist|improv|wors|better|recur|resolv|still|not work)))\b|^(?:If [^,]+, )?(?:\S+ ){1,3}(?:it(?! easy)|them|this(?! week| month| year| time)|these)\b|\b(?:instead(?! of)|afterwards?|the (?:medication|dose|test|results?|procedure|injection))\b/;
 /** The risks that were discussed are those of the drug, operation or refusal before. */
-const RISKS = /^(?:Discussed|Advised) (?:\w+ ){0,3}(?:side effects?|risks?)\b/;
+const RISKS =
+  /^(?:Discussed|Advised|Recommended) (?:\w+ ){0,3}(?:side effects?|risks?)\b/;
 const HAS_RISKS = /^(?:Start|Increase|Schedule|Consider|Declined)\b/;
 
 function stepOf({ text }: Pick<Action, 'text'>): number {
+  if (EMERGENCY.test(text)) return -1;
   const step = STEPS.findLastIndex(({ opening }) => opening.test(text));
   return step < 0 ? OTHER_STEP : step;
 }
@@ -74,7 +79,7 @@ function withDrugsTogether(runs: Run[]): Run[] {
     if (/^(?:Start|Increase|Decrease|Continue) /.test(text))
       prescribed.set(drug.name, run);
     const home =
-      /^(?:Advised|Discussed|Consider|Refill) /.test(text) &&
+      /^(?:Advised|Recommended|Discussed|Consider|Refill) /.test(text) &&
       prescribed.get(drug.name);
     if (home) home.push(...run);
     return !home;
@@ -92,12 +97,16 @@ export function actionLines(
   facts: CheckedFact[],
   pronoun: Pronoun,
 ): Sentence[][] {
-  const runs = withDrugsTogether(runsOf(toActions(facts), leansOn)).sort(
+  const actions = toActions(facts).map((it) => ({
+    ...it,
+    text: inOneVoice(it.text, pronoun),
+  }));
+  const runs = withDrugsTogether(runsOf(actions, leansOn)).sort(
     ([a], [b]) => stepOf(a) - stepOf(b),
   );
   return [...groupedBy(runs, lineOf).values()]
     .flatMap((line) =>
       inEvenParts(line.flat(), ({ text }) => text, LONGEST_LINE),
     )
-    .map((line) => actionSentences(line, pronoun));
+    .map(actionSentences);
 }

@@ -6,7 +6,7 @@ import { beyondHeading } from './heading';
 import { withVerb } from './linkingVerb';
 import { runsOf, sentence, type CheckedFact } from './pieces';
 import { HEDGED, onlyNames, statusOf } from './status';
-import { PATIENT, type Pronoun } from './voice';
+import { said, type Pronoun } from './voice';
 
 const QUALIFIED = /[,;]|\b(?:and|but|not|based|likely|probably|possibly)\b/;
 const FARING =
@@ -14,8 +14,7 @@ const FARING =
 
 /** Under "Likely strain", "Likely strain; X-ray is normal." is its second half. */
 function remark(fact: CheckedFact, pronoun: Pronoun): string {
-  if (FARING.test(fact.text))
-    return `${pronoun === 'They' ? PATIENT : pronoun} is ${lowered(fact.text)}`;
+  if (FARING.test(fact.text)) return said(pronoun, `is ${lowered(fact.text)}`);
   const [, name = '', rest = ''] = /^(.+?); (.+)$/.exec(fact.text) ?? [];
   const repeats =
     HEDGED.test(name) &&

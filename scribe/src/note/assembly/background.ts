@@ -7,7 +7,7 @@ import { series } from './series';
 import type { Pronoun } from './voice';
 
 const ABSENT =
-  /^(?:no\b(?! longer)|not |denies |never |does not |has (?:not|never) )/i;
+  /^(?:no\b(?! longer)|not |denies |never |does not |takes no |has (?:not|never) )/i;
 
 /** "History of asthma.", with no detail that would trip up a list. */
 export function isPlainHistory({ kind, text, doubt }: CheckedFact): boolean {
@@ -63,7 +63,10 @@ export function underLabel(sentences: Sentence[]): Sentence[] {
     text: capitalised(
       it.text
         .replace(SAID_BY_LABEL, '')
-        .replace(/^Takes no medications\.$/, 'None.')
+        .replace(
+          /^Takes no medications\.$/,
+          sentences.length > 1 ? 'No other medications.' : 'None.',
+        )
         .replace(/^Takes no /, 'No '),
     ),
   }));
@@ -88,6 +91,7 @@ export function socialSentences(
   pronoun: Pronoun,
 ): Sentence[] {
   return prose(ranked(facts, socialPlace), pronoun, {
+    introduced: true,
     related: (first, second) => socialPlace(first) === socialPlace(second),
   });
 }

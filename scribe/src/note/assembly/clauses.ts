@@ -17,7 +17,7 @@ import {
   shapeOf,
   subjectOfVerb,
 } from './grammar';
-import { PATIENT, possessive, said, type Pronoun } from './voice';
+import { owned, PATIENT, possessive, type Pronoun } from './voice';
 
 /** A finding cut after its subject, so that several can share one. */
 export interface Clause {
@@ -60,7 +60,7 @@ const SETTING =
 function determined(subject: string, pronoun: Pronoun): string {
   const name = subject.toLowerCase();
   if (OWN.test(name) || A_CARER.test(name))
-    return capitalised(`${possessive(pronoun)} ${lowered(subject)}`);
+    return capitalised(owned(pronoun, lowered(subject)));
   const part = name.replace(SIDE, '').replace(TOPIC, '');
   const [site] = termsIn(part, 'site');
   const isPart =
@@ -106,7 +106,7 @@ function firstClause(text: string, pronoun: Pronoun): Clause {
     predicate: withOwnBody(
       withPossessives(predicate, pronoun),
       pronoun,
-    ).replace(HURT_PART, `$&${possessive(pronoun)} `),
+    ).replace(HURT_PART, `$&${pronoun ? possessive(pronoun) : 'the'} `),
   });
   if (
     A_PERSON.test(rest) &&
@@ -184,7 +184,7 @@ export function toClause({ kind, text }: Fact, pronoun: Pronoun): Clause {
     );
   if (clause.subject === PATIENT && isPlain)
     return { ...clause, predicate: `${first}, and ${predicate}` };
-  const added = lowered(said(pronoun, predicate));
+  const added = pronoun ? `${lowered(pronoun)} ${predicate}` : second;
   return setting
     ? { subject: '', predicate: `${first}, ${added}` }
     : { ...clause, predicate: `${first}; ${added}` };

@@ -14,7 +14,7 @@ const EXACT =
   /[\d.]+|\b(?:left|right|bilateral|stop|hold|increase|decrease|refill|urgent\w*|mg|mcg|units|topical|morning|bedtime|(?:minute|hour|day|night|week|month|year)(?:s|ly)?)\b/gi;
 /** What is added after one of these takes nothing from what came before it. */
 const ADDITION =
-  /(?:;|,? (?:with no|without|and no|(?:or )?sooner)|, (?:no|which)) .*/;
+  /(?:;|,? (?:with no|without|and no|(?:or )?sooner)|, (?:no|which|with|well|stable)) .*/;
 
 /** What an action is of ends at its reason or its time. */
 const OBJECT_END =

@@ -2,13 +2,27 @@ import type { Sentence } from '@chartwren/core';
 import { findTerms, ideasOf, SYMPTOMS, termsIn } from '../../checks/terms';
 import { lazy, readTable } from '../../tables';
 import { listed, withoutStop } from '../../text/words';
-import { partition, sentence, type CheckedFact } from './pieces';
+import {
+  groupedBy,
+  joined,
+  paragraph,
+  partition,
+  prefixed,
+  runsOf,
+  sentence,
+  type CheckedFact,
+  type Pieces,
+} from './pieces';
 import { prose } from './prose';
 import { inEvenParts, series } from './series';
-import { PATIENT, said, type Pronoun } from './voice';
+import { PATIENT, type Pronoun } from './voice';
 
 /** Past this, a reader loses hold of the "denies" that a list began with. */
 const LONGEST_LIST = 160;
+const LONGEST_PAIR = 100;
+const FEWEST_BY_SYSTEM = 13;
+const ITEM_END = /,? (?:or|and) |, /;
+const QUALIFIER = / (?=(?:with|in|on|of|at|when|down|from) )(.*)/;
 const PLAIN_DENIAL =
   /^Denies ((?:(?!\b(?:but|though|except|other than|apart)\b)[^;:(])+)$/;
 
@@ -17,14 +31,17 @@ const FACULTY =
 
 const systems = lazy(() =>
   readTable('note/systems.tsv', ['name', 'symptoms']).map(
-    ({ symptoms }) => new RegExp(symptoms, 'i'),
+    ({ name, symptoms }) => ({
+      name,
+      symptoms: new RegExp(symptoms, 'i'),
+    }),
   ),
 );
 
 /** Head to toe. "Other symptoms" and lists of their own come last. */
 function placeOf(item: string): number {
   const last = systems().length;
-  const system = systems().findLastIndex((symptoms) => symptoms.test(item));
+  const system = systems().findLastIndex(({ symptoms }) => symptoms.test(item));
   const isOther = /^other\b/.test(item);
   return (system < 0 ? last : system) + (isOther ? 0.5 : 0);
 }
@@ -33,7 +50,7 @@ function placeOf(item: string): number {
 function deniedItems(text: string): string[] {
   const list = PLAIN_DENIAL.exec(withoutStop(text))?.[1]?.replace(/^any /, '');
   if (!list) return [];
-  const items = list.split(/,? (?:or|and) |, /);
+  const items = list.split(ITEM_END);
   const standsAlone = (item: string) => {
     if (items.every((each) => !each.includes(' '))) return true;
     if (/^\w+ (?:problems|changes|symptoms)$/.test(item)) return true;
@@ -67,49 +84,99 @@ function deniedItems(text: string): string[] {
 function isPhrase(item: string): boolean {
   const [term] = findTerms(item);
   if (term?.start === 0 && term.end === item.length) return false;
+  if (item === 'other symptoms') return false;
   return /,|^other | (?:or|and|from|with|at|on|when|while|after|since|during|over|around|in|down|outside) /.test(
     item,
   );
 }
 
-/** Denials merged into as few sentences as stay easy to read. */
-export function denialSentences(
+interface Denied {
+  item: string;
+  facts: CheckedFact[];
+}
+
+/** "Burning with urination" is one of the things that "burning or pain with urination" denies. */
+function isListedIn(item: string, list: string): boolean {
+  const [head = '', tail = ''] = item.split(QUALIFIER);
+  const [heads = '', shared = ''] = list.split(QUALIFIER);
+  const named = heads.split(ITEM_END);
+  return (
+    named.length > head.split(ITEM_END).length &&
+    tail === shared &&
+    head.split(ITEM_END).every((it) => named.includes(it))
+  );
+}
+
+/** Each thing once, head to toe. */
+function deniedIn(facts: CheckedFact[]): Denied[] {
+  const byIdea = new Map<string, Denied>();
+  const told = facts.flatMap((fact) =>
+    deniedItems(fact.text).map((item) => ({ item, fact })),
+  );
+  for (const { item: own, fact } of told) {
+    const fuller = told.find(
+      (it) => QUALIFIER.test(own) && isListedIn(own, it.item),
+    );
+    const item = fuller?.item ?? own;
+    const key =
+      [...ideasOf(item.replace(/^skin (?=rash)/, ''))].sort().join() ||
+      item.replace(/^other /, '');
+    const known = byIdea.get(key) ?? { item, facts: [] };
+    byIdea.set(key, { ...known, facts: [...known.facts, fact] });
+  }
+  return [...byIdea.values()].sort((a, b) => placeOf(a.item) - placeOf(b.item));
+}
+
+function wordsOf(denied: Denied[]): string {
+  const items = denied.map(({ item }) => item);
+  return items.some(isPhrase) ? series(items) : listed(items, 'or');
+}
+
+/** As few sentences as stay easy to read. Only the first has a subject. */
+function inSentences(denied: Denied[], opening: string): Sentence[] {
+  const [phrases, names] = partition(denied, ({ item }) => isPhrase(item));
+  const [lists, short] = partition(phrases, ({ item }) => item.includes(','));
+  const parts = [names, short, ...lists.map((list) => [list])].flatMap(
+    (group) => inEvenParts(group, ({ item }) => item, LONGEST_LIST),
+  );
+  const fitTogether = ([first, second]: Denied[][], next: Denied[]) =>
+    !second &&
+    `${wordsOf(first ?? [])}${wordsOf(next)}`.length <= LONGEST_PAIR &&
+    next.length === 1;
+  return runsOf(parts, fitTogether).map((run, at) => {
+    const denies = at % 2 ? 'Also denies' : 'Denies';
+    return sentence(
+      `${at === 0 ? opening : denies} ${run.map(wordsOf).join(', as well as ')}.`,
+      [...new Set(run.flat().flatMap(({ facts }) => facts))],
+    );
+  });
+}
+
+/** Denials in a sentence or two, or a line for each system after a long review. */
+export function denialPieces(
   facts: CheckedFact[],
   pronoun: Pronoun,
-): Sentence[] {
+  label: string,
+): Pieces {
   const [plain, others] = partition(
     facts,
     ({ text, doubt }) => !doubt && deniedItems(text).length > 0,
   );
-  const byIdea = new Map<string, { item: string; facts: CheckedFact[] }>();
-  for (const fact of plain) {
-    for (const item of deniedItems(fact.text)) {
-      const key =
-        [...ideasOf(item.replace(/^skin (?=rash)/, ''))].sort().join() ||
-        item.replace(/^other /, '');
-      const known = byIdea.get(key) ?? { item, facts: [] };
-      byIdea.set(key, { ...known, facts: [...known.facts, fact] });
-    }
+  const denied = deniedIn(plain);
+  const rest = prose(others, pronoun, { introduced: denied.length > 0 });
+  if (denied.length < FEWEST_BY_SYSTEM) {
+    const merged = inSentences(denied, `${PATIENT} denies`);
+    return prefixed(label && `${label} `, paragraph([...merged, ...rest]));
   }
-
-  const entries = [...byIdea.values()].sort(
-    (a, b) => placeOf(a.item) - placeOf(b.item),
+  const bySystem = groupedBy(
+    denied,
+    ({ item }) => systems()[Math.floor(placeOf(item))]?.name ?? 'Other',
   );
-  const [phrases, names] = partition(entries, ({ item }) => isPhrase(item));
-  const [lists, short] = partition(phrases, ({ item }) => item.includes(','));
-  const merged = [names, short, ...lists.map((list) => [list])]
-    .flatMap((group) => inEvenParts(group, ({ item }) => item, LONGEST_LIST))
-    .map((part, at) => {
-      const items = part.map(({ item }) => item);
-      const list = items.some(isPhrase) ? series(items) : listed(items, 'or');
-      const denies =
-        at % 2 ? said(pronoun, 'also denies') : `${PATIENT} denies`;
-      return sentence(`${denies} ${list}.`, [
-        ...new Set(part.flatMap((it) => it.facts)),
-      ]);
-    });
-  return [
-    ...merged,
-    ...prose(others, pronoun, { introduced: merged.length > 0 }),
-  ];
+  const lines = [...bySystem].map(([name, own]) =>
+    prefixed(`${name}: `, paragraph(inSentences(own, 'Denies'))),
+  );
+  return prefixed(
+    label && `${label}\n`,
+    joined([...lines, paragraph(rest)], '\n'),
+  );
 }

@@ -56,7 +56,8 @@ export function withArticleAfter(opening: RegExp, text: string): string {
 
 /** "Cannot bend the left knee" is "cannot bend her left knee". */
 export function withOwnBody(predicate: string, pronoun: Pronoun): string {
-  if (predicate.includes('"') || SOMEONE_ELSE.test(predicate)) return predicate;
+  if (!pronoun || predicate.includes('"') || SOMEONE_ELSE.test(predicate))
+    return predicate;
   return predicate.replace(BODY_PART, (the, part: string) =>
     part === 'back' || termsIn(part, 'site').length > 0
       ? possessive(pronoun)
@@ -66,7 +67,7 @@ export function withOwnBody(predicate: string, pronoun: Pronoun): string {
 
 /** For what is said of the patient: "lives with wife" is "lives with his wife". */
 export function withPossessives(predicate: string, pronoun: Pronoun): string {
-  if (predicate.includes('"')) return predicate;
+  if (!pronoun || predicate.includes('"')) return predicate;
   return predicate.replace(
     BEFORE_OWNED,
     (whole, before: string, thing: string, noun: string, at: number) => {

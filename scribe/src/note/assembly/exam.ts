@@ -59,6 +59,8 @@ const DECISIVE: [System, RegExp][] = [
 ];
 const LIMB =
   /\b(?:arms?|forearms?|legs?|thighs?|calf|calves|heels?|extremit|bony|muscle|phalan|malleol|patell|epicondyl)/i;
+const HEART_AND_LUNGS =
+  /^Heart and lungs (?:are |sound )?(normal(?: on auscultation)?)$/;
 const GENERAL =
   /\b(?:distress|appear(?:s|ing|ance)|alert|comfortable|toxic|nourished)\b/i;
 
@@ -118,9 +120,11 @@ function systemNamed(fact: CheckedFact, current?: System): System | undefined {
 
 /** "Lungs clear; no murmur" is two findings, unless a part leans on another. */
 function apart(fact: CheckedFact): CheckedFact[] {
-  const texts = withoutStop(fact.text).split(
-    /^No /.test(fact.text) ? /; |, (?=no )/ : /[;,] (?!with |and |but )/,
-  );
+  const texts = withoutStop(fact.text)
+    .replace(HEART_AND_LUNGS, 'Heart is $1; lungs are $1')
+    .split(
+      /^No /.test(fact.text) ? /; |, (?=no )/ : /[;,] (?!with |and |but )/,
+    );
   const parts = texts.map((text) => ({ ...fact, text: asSentence(text) }));
   if (parts.length < 2 || fact.doubt || sidesOf(fact.text).size > 0)
     return [fact];

@@ -56,7 +56,7 @@ const OF_COURSE =
   /^(?:(?:much|slightly) )?(?:worse|worst|better) (?:with|when|on|in|at|after|during)\b/;
 /** After a helping verb these are said of the symptom, not of the patient. */
 const OF_SYMPTOM =
-  /^(?:(?:has|had|does|did|is|was|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang|grow|hurt(?! the)|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|moved?(?! the)\b|help|reliev|wake|bother|interfer|affect|increas(?!ingly)|locat|cross|blanch|drain|ooz)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
+  /^(?:(?:has|had|does|did|is|was|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang(?=\w*(?:$|[.,;]| (?:in|with|since|over|much|colou?r|size|shape)\b))|grow|hurt(?! the)|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|moved?(?! the)\b|help|reliev|wake|bother|interfer|affect|increas(?!ingly)|locat|cross|blanch|drain|ooz)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
 /** Verbs that a symptom could take too, in wordings that only a person does. */
 const OF_PATIENT =
   /^(?:(?:gets|got|became|becomes|seems) (?:\w+ ){0,3}?(?:short of breath|winded|dizzy|lightheaded|tired|shaky|nauseated|anxious|confused)|goes to (?:the (?:toilet|bathroom|gym)|bed|school|work)|(?:made|got|ordered) an? (?!little|bit|lot)\w+|brings up|falls asleep|followed up|became (?:\w+ )?(?:ill|sick)|(?:may|might) have had|keeps (?:active|fluids|food)|continues to (?:take|use|smoke|drink|work|have))\b/;
@@ -72,7 +72,7 @@ const LAST_IN_TIME =
 const PLURAL_NOUN =
   /^(?:symptom|episode|problem|issue|change|spell|attack|bout|spot|reading|contact|craving|nightmare)s$/;
 const NOT_A_NOUN =
-  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|last|day(?= \d)|painful(?= to)|(?:a (?:little|bit) )?(?:tender|sore|stiff)(?= (?:with|to|in|on|when|after))|(?:itchy|sore|painful|red)(?= and \w+(?:$|[.,])|[.,]|$)|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
+  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|last|almost|born|open(?= to)|\w+-free|day(?= \d)|painful(?= to)|(?:a (?:little|bit) )?(?:tender|sore|stiff)(?= (?:with|to|in|on|when|after))|(?:itchy|sore|painful|red)(?= and \w+(?:$|[.,])|[.,]|$)|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
 
 /** For the middle of a sentence: names and abbreviations keep their capitals. */
 export function lowered(text: string): string {

@@ -17,6 +17,8 @@ import { HEDGED, onlyNames, statusOf } from './status';
 
 const LONGEST_HEADING = 75;
 const LONGEST_STATUS = 4;
+/** Nobody suspects one. */
+const OPERATION = /^(?:\w+ ){0,2}(?:surgery|\w+(?:ectomy|otomy|plasty))$/i;
 
 /** "Likely strain from lifting" can head its problem, and need not follow it. */
 function isFullerName(fact: CheckedFact): boolean {
@@ -87,7 +89,8 @@ function titled(
   if (sided && isFullerName(sided))
     return { text: withoutStop(sided.text), taken: [fuller] };
   if (isCertain) return withStatus(name, sound);
-  if (naming.every(doubtsOnlyCause)) return { text: name, taken: [] };
+  if (naming.every(doubtsOnlyCause) || OPERATION.test(name))
+    return { text: name, taken: [] };
   const hedge = naming
     .map(({ text }) => HEDGED.exec(text)?.[0])
     .findLast(Boolean);

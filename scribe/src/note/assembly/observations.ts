@@ -16,6 +16,8 @@ const SHARED_ENDING =
 /** Said of a study's first finding, these would seem to be said of its next. */
 const REACHES_ON =
   /\b(?:no|not|without|possibl[ey]|probabl[ey]|likely|suspected|questionable|old|healed|resolv\w+|stable|unchanged)\b/;
+const NONE_AT =
+  /^No (\w+(?:(?:, | or )\w+)*)( (?:over|of|at|in) the [a-z ]+\.)$/;
 const UNNAMED_STUDY = /^(?:X-rays?|MRI|CT(?: scan)?|Ultrasound) show/i;
 const STATEMENT = /^([^,;]+?) (is|are|was|were|shows?|showed) (.+)\.$/;
 
@@ -30,6 +32,14 @@ function withEndingShared(first: string, next: string): string | undefined {
   // A first item's "possible" or "urine" would be said of the others too.
   if (all.slice(0, -1).some((it) => it.includes(' '))) return undefined;
   return `${listed(all)} ${verdict ? `are ${verdict}` : spot}.`;
+}
+
+/** "No edema of the knee" and "No effusion of the knee". */
+function withSpotShared(first: string, next: string): string | undefined {
+  const [, things = '', spot] = NONE_AT.exec(first) ?? [];
+  const [, more = '', sameSpot] = NONE_AT.exec(next) ?? [];
+  if (!spot || spot !== sameSpot) return undefined;
+  return `No ${listed([...new Set(`${things}, ${more}`.split(/, | or /))], 'or')}${spot}`;
 }
 
 /** Two sentences about one study or value, as one. */
@@ -100,7 +110,9 @@ export function observationSentences(facts: CheckedFact[]): Sentence[] {
       last &&
       !both.some(({ doubt }) => doubt) &&
       !mayBeAnotherStudy(run[0], last.facts) &&
-      (withSubjectShared(last.text, text) ?? withEndingShared(last.text, text));
+      (withSubjectShared(last.text, text) ??
+        withEndingShared(last.text, text) ??
+        withSpotShared(last.text, text));
     if (one) written.splice(-1, 1, { text: one, facts: both });
     else written.push({ text, facts: run });
   }

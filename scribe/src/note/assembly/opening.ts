@@ -26,6 +26,9 @@ const DATED =
   /^(.+?) (?:((?:began|started) .*\b(?:ago|yesterday|last|this morning)\b.*)|(?:ha(?:s|ve) been )?(?:present |going on |ongoing )?((?:for|since) .*\b(?:hour|\w*day|week|month|year)s?))\.$/;
 const GLUE =
   'a the is are has in on of for located recently reports here presents';
+const HAS_ONSET = /\b(?:for .*(?:hour|day|week|month|year)s?|ago|yesterday)$/;
+/** After "nausea for 9 days", "Symptoms began 9 days ago" adds nothing. */
+const ONSET_GLUE = 'symptoms have been present began started about ago';
 /** The complaint is told again within this many findings, if at all. */
 const RETOLD_WITHIN = 20;
 
@@ -90,7 +93,9 @@ export function withItsTelling(
   const name = withoutStop((fuller ?? reason).text);
   const dated = isOnlyReason ? withOnset(name, story) : undefined;
   const text = dated?.text ?? name;
-  const stated = new Set(stemsOf(`${text} ${GLUE}`));
+  const stated = new Set(
+    stemsOf(`${text} ${GLUE} ${HAS_ONSET.test(text) ? ONSET_GLUE : ''}`),
+  );
   // "Pain is in the right elbow" adds nothing to "right elbow pain".
   const echoes = story.filter(
     (fact) => !fact.doubt && stemsOf(fact.text).every((it) => stated.has(it)),

@@ -88,9 +88,9 @@ describe('the assessment and plan', () => {
     ];
 
     expect(linesOf(...plan)).toEqual([
-      '• Start naproxen 500 mg twice daily for 5 days. I recommended taking naproxen with food.',
+      '• Start naproxen 500 mg twice daily for 5 days. Recommended taking naproxen with food.',
       '• Order an ultrasound. If positive, refer to urology.',
-      '• The patient was advised to rest.',
+      '• Advised to rest.',
       '• Follow up in 1 week. Call if fever develops or for vomiting.',
     ]);
   });
@@ -111,7 +111,7 @@ describe('the assessment and plan', () => {
     ]);
   });
 
-  it('puts advice on one line, and a marked action on its own', () => {
+  it('puts like advice on one line, and a marked action on its own', () => {
     expect(
       planOf(
         'plan Advised rest.',
@@ -120,14 +120,25 @@ describe('the assessment and plan', () => {
         'plan Advised ice at night.',
       ),
     ).toEqual([
-      '• I recommended ice at night and rest. Avoid stairs.',
-      '• I recommended heat.',
+      '• Recommended ice at night and rest.',
+      '• Recommended heat.',
+      '• Avoid stairs.',
     ]);
   });
 
   it('lists no advice after a limit', () => {
     expect(linesOf('Advised limiting salt.', 'Advised walking daily.')).toEqual(
-      ['• I recommended limiting salt. I also recommended walking daily.'],
+      ['• Recommended limiting salt.', '• Recommended walking daily.'],
+    );
+  });
+
+  it('leads with an ambulance that is wanted now, and closes with one that may be', () => {
+    const aspirin = 'Start aspirin.';
+    expect(linesOf(aspirin, 'Call an ambulance.')[0]).toBe(
+      '• Call an ambulance.',
+    );
+    expect(linesOf('Call 911 for chest pain.', aspirin)[0]).toBe(
+      `• ${aspirin}`,
     );
   });
 
@@ -224,7 +235,7 @@ describe('the assessment and plan', () => {
     expect(bodies[2].split(/\n+/)).toEqual([
       '1. Hypertension',
       '• Stop glipizide.',
-      '• I recommended less salt.',
+      '• Recommended less salt.',
       '2. Diabetes',
       '• Order hemoglobin A1c.',
     ]);

@@ -20,13 +20,13 @@ const INTRODUCED = new RegExp(
 const SPOKEN_FOR =
   /\b(?:(?:my|your|our) (?:son|daughter|child|baby|kid|little \w+)|s?he(?:'s| has) been)\b/i;
 
-function onlyOne(isMale: boolean, isFemale: boolean): Pronoun | undefined {
-  if (isMale === isFemale) return undefined;
+function onlyOne(isMale: boolean, isFemale: boolean): Pronoun {
+  if (isMale === isFemale) return null;
   return isMale ? 'He' : 'She';
 }
 
 /** A title in a greeting may be a parent's, so it counts only with nobody else about. */
-function cliniciansPronoun(utterances: Utterance[]): Pronoun | undefined {
+function cliniciansPronoun(utterances: Utterance[]): Pronoun {
   const opening = utterances
     .slice(0, OPENING)
     .filter(({ role }) => role === 'clinician' || role === 'unknown')
@@ -50,7 +50,5 @@ export function pronounOf(
   const who = facts.filter(isWho).map(({ text }) => text);
   const says = (sex: string) =>
     new RegExp(`\\b${sex}\\b`, 'i').test(who.join());
-  return (
-    onlyOne(says(MALE), says(FEMALE)) ?? cliniciansPronoun(utterances) ?? 'They'
-  );
+  return onlyOne(says(MALE), says(FEMALE)) ?? cliniciansPronoun(utterances);
 }

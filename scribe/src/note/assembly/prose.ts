@@ -13,7 +13,7 @@ interface Told extends Clause {
 interface Setting {
   /** Whether two things said of the patient belong in one sentence. */
   related?: (first: CheckedFact, second: CheckedFact) => boolean;
-  /** It follows a sentence whose subject is the patient. */
+  /** The reader already knows that the patient is meant. */
   introduced?: boolean;
 }
 
@@ -33,6 +33,9 @@ const QUALIFIER = new RegExp(
 /** "Lives alone" and "lives in a condo" are one home, as two "works" are one job. */
 const ONE_SETTING =
   /^((lives|works) (\w+)\b.*)\n\2 (?!\3)(?=(?:in|at|with) |alone)/m;
+/** With no subject, these would read as the clinician's. */
+const OPINION =
+  /^(?:(?:is|was|does|not|also|still) )*(?:concerned|worrie[sd]|think|thought|believe|suspect|wonder|unsure)/;
 const PLAIN_NEGATIVE = /^does not \w+(?: \w+){0,2}$/;
 
 const isReport = (predicate: string) => /^reports (?!no\b)/.test(predicate);
@@ -110,15 +113,18 @@ function together(predicates: string[]): string {
   return listed(predicates.join('\n').replace(ONE_SETTING, '$1 ').split('\n'));
 }
 
-/** After a sentence about a relative, or about "symptoms", a pronoun could be theirs. */
-function isClear(pronoun: Pronoun, before?: Clause): boolean {
-  if (!before) return pronoun !== 'They';
+/** After a sentence about a relative, a pronoun or a missing subject could be theirs. */
+function isClear(
+  pronoun: Pronoun,
+  { kind }: CheckedFact,
+  before?: Clause,
+): boolean {
+  if (!before) return pronoun !== null;
   const { subject, predicate } = before;
-  // "Lives with a partner. They smoke" could be said of either, or of both.
+  const mayBeTheirs = pronoun === null && kind !== 'social';
   if (subject === PATIENT)
-    return !(pronoun === 'They' ? SOMEONE_ELSE : /\bwho\b/).test(predicate);
-  if (SOMEONE_ELSE.test(subject || predicate)) return false;
-  return pronoun !== 'They' || /^(?!.* and ).*(?:[^s]|ss)$/.test(subject);
+    return !(mayBeTheirs ? SOMEONE_ELSE : /\bwho\b/).test(predicate);
+  return !SOMEONE_ELSE.test(subject || predicate);
 }
 
 /** Findings as running prose: each gets a subject, and related ones share it. */
@@ -133,7 +139,6 @@ export function prose(
     : undefined;
   let reports = 0;
   let pronouns = 0;
-  let wasNamed = Boolean(setting.introduced);
 
   const varied = (predicate: string) => {
     if (isReport(predicate)) {
@@ -155,17 +160,13 @@ export function prose(
       isOneThing(first.subject) && first.subject === before?.subject;
     const subject = repeats ? 'It' : first.subject;
     const worded = subject === PATIENT ? varied(predicate) : predicate;
-    // "They report" could be the patient and whoever came along.
-    const namesReporter =
-      pronoun === 'They' && worded.startsWith('reports ') && !wasNamed;
     const usesPronoun =
       subject === PATIENT &&
-      !namesReporter &&
-      isClear(pronoun, before) &&
+      isClear(pronoun, first.fact, before) &&
+      (pronoun !== null || !OPINION.test(worded)) &&
       pronouns < MOST_PRONOUNS_IN_A_ROW;
     const text = usesPronoun ? said(pronoun, worded) : `${subject} ${worded}`;
-    pronouns = text.startsWith(`${pronoun} `) ? pronouns + 1 : 0;
-    wasNamed = text.startsWith(PATIENT);
+    pronouns = usesPronoun && pronoun ? pronouns + 1 : 0;
     // A marked sentence may be removed, so the next does not lean on it.
     before = first.fact.doubt
       ? undefined

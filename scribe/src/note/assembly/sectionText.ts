@@ -17,7 +17,7 @@ import {
   underLabel,
 } from './background';
 import { problemPieces, problemSentences } from './byProblem';
-import { denialSentences } from './denials';
+import { denialPieces } from './denials';
 import { examPieces } from './exam';
 import { observationSentences } from './observations';
 import {
@@ -80,11 +80,10 @@ function inParts(
   const labelled = parts.size > 1;
   const isTitle = (label: string) =>
     label.toLowerCase() === section.title.toLowerCase();
+  const labelOf = (kind: FactKind) =>
+    labelled && !isTitle(PART_LABELS[kind]) ? `${PART_LABELS[kind]}:` : '';
   const part = (kind: FactKind, run: Pieces) =>
-    prefixed(
-      labelled && !isTitle(PART_LABELS[kind]) ? `${PART_LABELS[kind]}: ` : '',
-      run,
-    );
+    prefixed(labelOf(kind) && `${labelOf(kind)} `, run);
   const { opening, reasons, ofKind } = introduce(
     facts,
     facts.some(({ kind }) => kind === 'story'),
@@ -113,7 +112,7 @@ function inParts(
         'story',
         storyPieces(opening, story, pronoun, all.find(isPlainReason)?.text),
       ),
-      written('negative', (denials) => denialSentences(denials, pronoun)),
+      denialPieces(ofKind('negative'), pronoun, labelOf('negative')),
       ...BACKGROUND.map((kind) => written(kind, backgroundSentences)),
       written('social', (habits) => socialSentences(habits, pronoun)),
       examPieces(ofKind('exam'), labelled),

@@ -11,7 +11,7 @@ import {
 } from './pieces';
 import { prose } from './prose';
 import { inClinicalOrder } from './storyOrder';
-import { possessive, type Pronoun } from './voice';
+import { owned, type Pronoun } from './voice';
 
 const FEWEST_IN_PARAGRAPH = 4;
 
@@ -23,7 +23,7 @@ function regarding(
   if (!first) return [];
   if (shareWithin(ideasOf(problem), ideasOf(first.text)) > 0)
     return [first, ...rest];
-  const text = `Regarding ${possessive(pronoun)} ${lowered(problem)}, ${lowered(first.text)}`;
+  const text = `Regarding ${owned(pronoun, lowered(problem))}, ${lowered(first.text)}`;
   return [{ ...first, text }, ...rest];
 }
 
@@ -45,7 +45,11 @@ export function storyPieces(
   });
   const reviewed = [...stories].map(([name, story]) =>
     name
-      ? regarding(name, prose(story, pronoun, { introduced: true }), pronoun)
+      ? regarding(
+          name,
+          prose(story, pronoun, { introduced: pronoun !== null }),
+          pronoun,
+        )
       : [],
   );
   return joined([...main, ...reviewed].map(paragraph), '\n');

@@ -3,7 +3,7 @@ import { shapeOf } from './grammar';
 import { areNear, groupedBy, partition, type CheckedFact } from './pieces';
 
 const ONSET =
-  /^(?:\w+ ){0,4}(?:began|started|onset|appeared)\b|^(?:\w+ ){1,4}(?:for (?:about |the (?:past|last) |almost |over |maybe )?(?:\d|a few|a couple|several)|(?<!ever )since )/i;
+  /^(?:\w+ ){0,4}(?:began|started|onset|appeared)\b|^(?:injury|fall|accident) (?:occurred|happened|was) .*\b(?:ago|yesterday|last|this)\b|^(?:\w+ ){1,4}(?:for (?:about |the (?:past|last) |almost |over |maybe )?(?:\d|a few|a couple|several)|(?<!ever )since )/i;
 const MISHAP =
   /^(?:slipped|tripped|fell(?! asleep)|twisted|rolled|injured|landed|(?:heard|felt) a (?:pop|snap|crack))\b(?!.*\b(?:years?|before|previously|again)\b)/i;
 const TRIED =
