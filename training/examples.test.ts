@@ -14,9 +14,31 @@ test('an example has digits and marks, as the product gives them to the writer',
   expect(examplesOf(visit)).toEqual([
     {
       source:
-        'Problem: - Earlier: Chart: und doctor This is gout. der doctor Colchicine, 0.6 mg.',
-      target: 'und und diagnosis [Gout] und der plan! Start colchicine 0.6 mg.',
+        'Problem: - Earlier: Chart: und doctor this is gout. der doctor colchicine, 0.6 mg.',
+      target:
+        'und und diagnosis [ gout] und der plan! start colchicine 0.6 mg.',
+      mistakes: [],
     },
+  ]);
+});
+
+test('a mistake takes the place of its correction, after the labels before it', () => {
+  const [{ target, mistakes }] = examplesOf(
+    parseVisit([
+      'P My foot is sore.',
+      '1 HPI Sore foot.',
+      'extra 1 HPI Has a foot.',
+      'D No tingling?',
+      'P Only in the toes.',
+      'wrong 2 ROS Denies tingling.',
+      '2-3 HPI Tingling in the toes.',
+    ]),
+  );
+  expect(target).toBe(
+    'und und story sore foot. der von story tingling in the toes.',
+  );
+  expect(mistakes).toEqual([
+    'und und story sore foot. der von negative denies tingling.',
   ]);
 });
 
@@ -55,10 +77,12 @@ test('drugs and sides change in talk and findings together', () => {
   const example = {
     source: 'Keep the naproxen for the left knee.',
     target: 'Continue naproxen for the left knee.',
+    mistakes: ['Stop naproxen for the left knee.'],
   };
   expect(withOtherDrugs(example, ['celecoxib'], () => 0)).toEqual({
     source: 'Keep the celecoxib for the left knee.',
     target: 'Continue celecoxib for the left knee.',
+    mistakes: ['Stop celecoxib for the left knee.'],
   });
   expect(
     withOtherSides(
@@ -68,5 +92,6 @@ test('drugs and sides change in talk and findings together', () => {
   ).toEqual({
     source: 'Keep that one for the right knee.',
     target: 'Continue the medication for the right knee.',
+    mistakes: ['Stop the medication for the right knee.'],
   });
 });

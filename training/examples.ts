@@ -1,6 +1,7 @@
 import { findDrugs } from '@chartwren/scribe/drugs/lexicon';
-import type { Line } from '@chartwren/scribe/findings/finding';
+import type { Finding, Line } from '@chartwren/scribe/findings/finding';
 import {
+  namesProblem,
   NOTHING,
   sourceText,
   targetText,
@@ -13,7 +14,8 @@ import {
   stretchEnd,
 } from '@chartwren/scribe/findings/stretches';
 import { toDigits } from '@chartwren/scribe/text/numbers';
-import type { LabelledVisit } from './labelledVisits';
+import { stemsOf } from '@chartwren/scribe/text/words';
+import type { Label, LabelledVisit } from './labelledVisits';
 import {
   misheard,
   withOtherDrugs,
@@ -27,6 +29,33 @@ const EMPTY_KEPT = 0.5;
 
 export function withDigits(lines: Line[]): Line[] {
   return lines.map((line) => ({ ...line, text: toDigits(line.text) }));
+}
+
+/** The label that a reviewer put in a mistake's place: on its lines, with most of its words. */
+function correctionOf(mistake: Label, findings: Label[]): Label | undefined {
+  const wordsOf = ({ text, problem }: Label) =>
+    stemsOf(text || (problem ?? ''));
+  const words = new Set(wordsOf(mistake));
+  const likeness = (label: Label) =>
+    wordsOf(label).filter((word) => words.has(word)).length;
+  return findings
+    .filter(({ first, last }) => first <= mistake.last && mistake.first <= last)
+    .filter((label) => likeness(label) > 0)
+    .sort((a, b) => likeness(b) - likeness(a))[0];
+}
+
+/** For each mistake, the labels up to its correction, with the mistake in that place. */
+function miswritten(own: Label[], visit: LabelledVisit): Finding[][] {
+  return visit.mistakes.flatMap((mistake) => {
+    if (mistake.judged === 'extra') return [];
+    const correction = correctionOf(mistake, visit.findings);
+    if (!correction || !own.includes(correction)) return [];
+    const { first, last } = correction;
+    const before = own.slice(0, own.indexOf(correction));
+    // Only a diagnosis is mistaken for its heading.
+    const { problem } = namesProblem(mistake.kind) ? mistake : correction;
+    return [[...before, { ...mistake, first, last, problem }]];
+  });
 }
 
 /** A visit's stretches as the product cuts them, but never inside a finding. */
@@ -48,13 +77,17 @@ export function examplesOf(
       contextStart(lines, start),
       ...own.map((finding) => finding.first),
     );
+    const source = sourceText({
+      problem,
+      lines: lines.slice(first, end),
+      start: start - first,
+    });
+    const answer = (labels: Finding[]) =>
+      targetText(shifted(labels, -first), problem, source);
     examples.push({
-      source: sourceText({
-        problem,
-        lines: lines.slice(first, end),
-        start: start - first,
-      }),
-      target: targetText(shifted(own, -first), problem),
+      source,
+      target: answer(own),
+      mistakes: miswritten(own, visit).map(answer),
     });
     problem = problemAfter(own, problem);
     start = end;

@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { ChartwrenError, type FactKind, type Role } from '@chartwren/core';
-import { VERDICTS, type Verdict } from '@chartwren/scribe/checks/risk/verdicts';
 import type { Finding, Line } from '@chartwren/scribe/findings/finding';
 import {
   isFiled,
@@ -11,6 +10,7 @@ import {
 
 /** Training commands run from the repository's root. */
 const CORPUS = 'training/corpus';
+const WRITTEN = join(CORPUS, 'written');
 const MAX_CITED_LINES = 8;
 
 const ROLES: Record<string, Role> = {
@@ -34,14 +34,17 @@ const KINDS = new Map<string, FactKind>([
   ['WHY', 'reasoning'],
   ['PLAN', 'plan'],
 ]);
+const MISTAKES = ['extra', 'poor', 'wrong'] as const;
 const TALK = /^(?:\d+ )?([DPO]) (.*)$/;
 const LABEL = new RegExp(
-  String.raw`^(?:(?:${VERDICTS.join('|')}) )?(?:> (?<back>\d+)|(?<from>\d+)(?:-(?<to>\d+))?) (?<code>[A-Z]+\??)(?<corrects>!?)(?: \[(?<problem>[^\]]+)\])?(?: (?!@)(?<text>.*?))?(?: @(?<chances>[\d.,]+))?$`,
+  String.raw`^(?:(?:${MISTAKES.join('|')}) )?(?:> (?<back>\d+)|(?<from>\d+)(?:-(?<to>\d+))?) (?<code>[A-Z]+\??)(?<corrects>!?)(?: \[(?<problem>[^\]]+)\])?(?: (?<text>.*))?$`,
 );
 
+export type Judgement = 'good' | (typeof MISTAKES)[number];
+
 export interface Label extends Finding {
-  /** Any but `good` makes it a mistake of the writer's, to be recognised. */
-  judged: Verdict;
+  /** Any but `good` makes it a mistake of the writer's, to be unlearned. */
+  judged: Judgement;
 }
 
 export interface LabelledVisit {
@@ -83,8 +86,7 @@ function readLabel(row: string, lineCount: number): Label {
     last,
     corrects: Boolean(corrects),
     confidence: 1,
-    chances: parts.chances?.split(',').map(Number),
-    judged: VERDICTS.find((verdict) => row.startsWith(verdict)) ?? 'good',
+    judged: MISTAKES.find((word) => row.startsWith(word)) ?? 'good',
   };
 }
 
@@ -97,11 +99,10 @@ export function talkRow({ role, text }: Line, index: number): string {
 }
 
 export function labelRow(finding: Finding): string {
-  const { first, last, kind, corrects, problem, text, chances = [] } = finding;
+  const { first, last, kind, corrects, problem, text } = finding;
   const heading = isFiled(kind) ? ` [${problem ?? NO_PROBLEM}]` : '';
   const code = `${codeOf(KINDS, kind)}${corrects ? '!' : ''}`;
-  const label = `${first + 1}-${last + 1} ${code}${heading} ${text}`.trim();
-  return `${label} @${chances.map((chance) => chance.toFixed(3)).join()}`;
+  return `${first + 1}-${last + 1} ${code}${heading} ${text}`.trim();
 }
 
 /** Reads rows of talk and labels, as corpus/GUIDE.md describes them. */
@@ -144,27 +145,27 @@ function blocksIn(folder: string) {
 }
 
 /** Visits that hold their own talk, as the fictional ones do. */
-export function writtenVisits(
-  folder = join(CORPUS, 'written'),
-): LabelledVisit[] {
-  return blocksIn(folder).map(({ rows, ...names }) => ({
+export function writtenVisits(): LabelledVisit[] {
+  return blocksIn(WRITTEN).map(({ rows, ...names }) => ({
     ...names,
     ...parseVisit(rows),
     isHeldOut: false,
   }));
 }
 
-/** Our labels on public talk, which lies in the data folder. */
+/** Labels that lie apart from their talk: public talk in the data folder, or a written visit's. */
 export function publicVisits(dataFolder: string): LabelledVisit[] {
   const talk = new Map(
-    blocksIn(join(dataFolder, 'corpus/talk')).map((block) => [block.id, block]),
+    [join(dataFolder, 'corpus/talk'), WRITTEN]
+      .flatMap(blocksIn)
+      .map((block) => [block.id, block]),
   );
   return blocksIn(join(CORPUS, 'labels')).map(({ rows, ...names }) => {
     const spoken = talk.get(names.id);
     if (!spoken) throw new Error(`${dataFolder} has no talk for ${names.id}.`);
     return {
       ...names,
-      ...parseVisit([...spoken.rows, ...rows]),
+      ...parseVisit([...spoken.rows.filter((row) => TALK.test(row)), ...rows]),
       isHeldOut: spoken.group === 'aci-valid',
     };
   });

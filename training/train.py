@@ -9,7 +9,8 @@ from pathlib import Path
 import torch
 from safetensors.torch import load_file, save_file
 
-from model import Model, load_examples
+from example import load_examples
+from model import Model
 
 BATCH = 10
 WARM_UP_STEPS = 10
@@ -37,7 +38,7 @@ def replace(path, write):
 
 
 def per_token(loss, examples):
-    return float(loss) / sum(len(target) for _, target in examples)
+    return float(loss) / sum(len(example.target) for example in examples)
 
 
 class Run:
@@ -70,6 +71,10 @@ class Run:
         state = (self.step, self.least_loss, self.average, self.snapshot(), self.optimizer.state_dict())
         replace(self.folder / "state.pt", lambda path: torch.save(state, path))
 
+    def export(self, file):
+        halves = {name: value.half() for name, value in self.average.items()}
+        replace(self.folder / file, lambda path: save_file(halves, path))
+
     def gradients(self, example):
         loss = self.model.summed_loss(example)
         return loss.item(), torch.autograd.grad(loss, list(self.read.values()))
@@ -98,8 +103,7 @@ class Run:
         self.restore(current)
         is_best = self.least_loss is not None and loss < self.least_loss
         if is_best:
-            halves = {name: value.half() for name, value in self.average.items()}
-            replace(self.folder / "adapter.safetensors", lambda path: save_file(halves, path))
+            self.export("adapter.safetensors")
         self.least_loss = min(loss, self.least_loss or loss)
         print(f"step {self.step}: held-out loss {loss:.4f}{', kept' * is_best}", flush=True)
 
@@ -116,7 +120,7 @@ def main():
 
     one_core()
     examples = load_examples(args.base, args.run / "train.jsonl")
-    examples = [pair for pair in examples if sum(map(len, pair)) <= MAX_TOKENS]
+    examples = [it for it in examples if len(it.source) + len(it.fed) <= MAX_TOKENS]
     # Every third stretch is enough to rank checkpoints.
     held_out = load_examples(args.base, args.run / "held-out.jsonl")[::3]
     steps = len(examples) // BATCH
@@ -135,6 +139,7 @@ def main():
             if run.step % args.measure_every < SAVE_EVERY or run.step == steps:
                 run.measure(held_out)
             run.save()
+            run.export("latest.safetensors")
 
 
 if __name__ == "__main__":

@@ -9,6 +9,8 @@ export type Random = () => number;
 export interface Example {
   source: string;
   target: string;
+  /** Each is the answer as far as one finding, which is as the writer miswrote it. */
+  mistakes: string[];
 }
 
 const SIDE =
@@ -20,8 +22,18 @@ const OTHER_SIDE: Record<string, string> = {
   Right: 'Left',
 };
 
-function inBoth(example: Example, change: (text: string) => string): Example {
-  return { source: change(example.source), target: change(example.target) };
+type Change = (text: string) => string;
+
+function changed(
+  example: Example,
+  inTalk: Change,
+  inAnswers = inTalk,
+): Example {
+  return {
+    source: inTalk(example.source),
+    target: inAnswers(example.target),
+    mistakes: example.mistakes.map(inAnswers),
+  };
 }
 
 /** The talk with wrong speaker tags, with none, or with no punctuation. */
@@ -66,15 +78,16 @@ export function withOtherDrugs(
     if (!varied.source.match(mention)) continue;
     if (draw < 0.3) {
       const other = drugs[Math.floor(random() * drugs.length)] ?? name;
-      varied = inBoth(varied, (text) =>
+      varied = changed(varied, (text) =>
         text.replace(new RegExp(`\\b${name}\\b`, 'gi'), other),
       );
     } else if (draw > 0.85 && isOnlyDrug) {
       const unnamed = random() < 0.7 ? 'it' : 'that one';
-      varied = {
-        source: varied.source.replace(mention, unnamed),
-        target: varied.target.replace(mention, 'the medication'),
-      };
+      varied = changed(
+        varied,
+        (talk) => talk.replace(mention, unnamed),
+        (answer) => answer.replace(mention, 'the medication'),
+      );
     }
   }
   return varied;
@@ -84,7 +97,7 @@ export function withOtherDrugs(
 export function withOtherSides(example: Example, random: Random): Example {
   const rest = `${example.source} ${example.target}`.replace(SIDE, '');
   if (random() < 0.5 || /\b(?:left|right)\b/i.test(rest)) return example;
-  return inBoth(example, (text) =>
+  return changed(example, (text) =>
     text.replace(SIDE, (side) => OTHER_SIDE[side] ?? side),
   );
 }

@@ -3,7 +3,7 @@
 
 import { isPlain } from '@chartwren/scribe/checks/plainWords';
 import { drugNamed } from '@chartwren/scribe/drugs/lexicon';
-import { targetText } from '@chartwren/scribe/findings/format';
+import { sourceText, targetText } from '@chartwren/scribe/findings/format';
 import {
   ALWAYS,
   lettersOf,
@@ -30,9 +30,16 @@ function count(counts: Counts, key: string, value: string): void {
 
 function phraseRows(visits: LabelledVisit[], split: Split): string[] {
   const successors: Counts = new Map();
-  for (const finding of visits.flatMap(({ findings }) => findings)) {
+  const answers = visits.flatMap(({ lines, findings }) =>
+    findings.map((finding) => {
+      const { first, last, problem } = finding;
+      const cited = { lines: lines.slice(first, last + 1), start: 0, problem };
+      return targetText([finding], problem, sourceText(cited));
+    }),
+  );
+  for (const answer of answers) {
     // Without the two marks and the end token.
-    const pieces = split(targetText([finding], finding.problem)).slice(2, -1);
+    const pieces = split(answer).slice(2, -1);
     pieces.slice(1).forEach((piece, index) => {
       const keys = new Set(phraseKeys(pieces.slice(0, index + 1)));
       for (const key of keys) count(successors, key, piece);

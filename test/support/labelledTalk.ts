@@ -48,12 +48,15 @@ export function labelledTalk(script: string) {
   return { utterances: parseTranscript(turns.join('\n')), findings };
 }
 
-/** Each fact's words, after a "?" if it is marked. `chances` are the writer's, for every finding. */
-export function charted(script: string, chances?: number[]): string[] {
+/** Each fact's words, after a "?" if it is marked. `verdicts` are the critic's, for every finding. */
+export function charted(
+  script: string,
+  verdicts?: Finding['verdicts'],
+): string[] {
   const { utterances, findings } = labelledTalk(script.replaceAll(' | ', '\n'));
   return gatherFacts(
     utterances,
-    findings.map((it) => ({ ...it, chances })),
+    findings.map((it) => ({ ...it, verdicts })),
   ).facts.map(
     ({ text, problem, doubt }) => `${doubt ? '? ' : ''}${text || problem}`,
   );

@@ -2,11 +2,13 @@ import type { Finding, Line } from '../findings/finding';
 import { namesProblem } from '../findings/format';
 import type { Claim } from './claim';
 import { faultsOf } from './faults';
-import { withRisk } from './risk/risks';
 import { around } from './talk/passage';
 import { tidied } from './tidy';
 
 const MOST_REPAIRS = 6;
+/** Without such a word, "Cancer screening" would be a disease that the patient has. */
+const OF_PREVENTION =
+  /\b(?:screening|prevention|prophylaxis|risk|vaccin\w+)\b/i;
 
 /** A repair is checked like any finding. What cannot be repaired is marked. */
 export function settled(finding: Finding, lines: Line[], repairs = 0): Claim[] {
@@ -27,7 +29,11 @@ function heading(finding: Finding, lines: Line[]): string | null {
     { ...finding, ...span, kind: 'suspected', text: '' },
     lines,
   );
-  return claim && !claim.doubt ? claim.problem : null;
+  if (!claim || claim.doubt) return null;
+  const losesPurpose =
+    OF_PREVENTION.test(finding.problem ?? '') &&
+    !OF_PREVENTION.test(claim.problem ?? '');
+  return losesPurpose ? null : claim.problem;
 }
 
 /** Each finding repaired, dropped or marked, in the order of the talk. */
@@ -37,7 +43,6 @@ export function checkFindings(findings: Finding[], lines: Line[]): Claim[] {
     .filter(
       ({ first, last }) => 0 <= first && first <= last && last < lines.length,
     )
-    .map((finding) => withRisk(finding, lines))
     .flatMap(tidied)
     .flatMap((finding) => {
       const claims = settled(finding, lines);

@@ -79,7 +79,7 @@ const PLAINER: [RegExp, string][] = [
 ];
 const HEDGE = /^(?:suspected|possible|probable|likely) /i;
 const NAMED_ALLERGY =
-  /^(?:History of )?(?:an? )?((?:pea|tree )?nut|(?:shell)?fish|egg|latex|sulfa|penicillin|contrast) allergy\.?$/i;
+  /^((?:pea|tree )?nut|(?:shell)?fish|egg|latex|sulfa|penicillin|contrast) allergy\.?$/i;
 const BOTH_SIDES = /^(?:(?:On b|B)oth sides|Bilateral)\.$/;
 const OF_RELATIVE = new RegExp(`^${RELATIVE}: `, 'i');
 const INITIALS =

@@ -1,4 +1,6 @@
+import { capitalised } from '../text/words';
 import { beliefIn, Citing, fulfils } from './citing';
+import type { Critic } from './critic';
 import type { Finding } from './finding';
 import {
   END,
@@ -12,10 +14,12 @@ import {
 } from './format';
 import type { Grounding } from './grounding';
 import { saidNumbers } from './saidNumbers';
+import { signsOf } from './signs';
 import type { Tape } from './tape';
 import { choosePiece, isEndedBy, type Body } from './wording';
 import type { Stretch, Written } from './writer';
 
+const MARKS_IN_HEAD = 2;
 const BODY = /^(!?)(?: \[([^\]]+)\])?(.*)$/;
 
 /** Writes a finding from its second mark on. Undefined if it cannot be ended. */
@@ -49,10 +53,10 @@ async function writeBody(
 
 function readBody({ kind, text }: Body, current: string | null) {
   const [, corrects, named, sentence = ''] = BODY.exec(text) ?? [];
-  const heading = named?.trim() ?? current;
+  const heading = named ? capitalised(named.trim()) : current;
   return {
     kind,
-    text: sentence.trim(),
+    text: capitalised(sentence.trim()),
     problem: isFiled(kind) && heading !== NO_PROBLEM ? heading : null,
     corrects: Boolean(corrects),
   };
@@ -79,6 +83,7 @@ export async function writeAnswer(
   tape: Tape,
   stretch: Stretch,
   grounding: Grounding,
+  critic: Critic,
 ): Promise<Written> {
   const findings: Finding[] = [];
   const citing = new Citing(stretch);
@@ -101,7 +106,6 @@ export async function writeAnswer(
       first,
       last,
       confidence: Math.min(...chances),
-      chances: [beliefIn({ first, last }, choices), ...chances],
     };
     if (!fulfils(finding, opening)) {
       tape.rewind(place);
@@ -109,8 +113,15 @@ export async function writeAnswer(
       tape.rewind(place);
       choices = choices.filter(({ piece }) => piece !== markOf(first));
     } else {
+      const effort = {
+        chances: [beliefIn(finding, choices), ...chances],
+        states: (layer: number) => tape.states(layer, place + MARKS_IN_HEAD),
+      };
       // One that ends in the earlier lines was charted with them.
-      if (last >= stretch.start) findings.push(finding);
+      if (last >= stretch.start) {
+        const verdicts = critic(signsOf(finding, effort, stretch.lines));
+        findings.push({ ...finding, verdicts });
+      }
       choices = following;
     }
   }

@@ -1,6 +1,7 @@
 import { basename } from 'node:path';
 import pLimit from 'p-limit';
 import { writeAnswer } from './answer';
+import { fittedCritic } from './critic';
 import { sourceText } from './format';
 import { createGrounding } from './grounding';
 import { guessAhead } from './guessing';
@@ -10,7 +11,11 @@ import type { Stretch, Writer, Written } from './writer';
 
 const MAX_SOURCE_TOKENS = 512;
 
-export function writerOn(network: Network, id: string): Writer {
+export function writerOn(
+  network: Network,
+  id: string,
+  critic = fittedCritic,
+): Writer {
   const grounding = createGrounding(network.split);
 
   async function write(stretch: Stretch): Promise<Written> {
@@ -21,7 +26,7 @@ export function writerOn(network: Network, id: string): Writer {
     const tape = new Tape(decoding, (pieces) =>
       guessAhead(pieces, source, stretch),
     );
-    return writeAnswer(tape, stretch, grounding);
+    return writeAnswer(tape, stretch, grounding, critic);
   }
 
   // Passes cannot overlap anyway, and each open stretch holds about 60 MB.

@@ -1,4 +1,5 @@
 import type { FactKind, Role } from '@chartwren/core';
+import type { Verdicts } from './critic';
 
 /** A sentence or clause of talk: the unit that the writer reads and cites. */
 export interface Line {
@@ -20,9 +21,6 @@ export interface Finding {
   corrects: boolean;
   /** The probability of its least likely token. */
   confidence: number;
-  /**
-   * From the built-in writer: the probability of a finding on these lines, of
-   * its kind, and of each token after that.
-   */
-  chances?: number[];
+  /** From the built-in writer: what a reviewer would probably say of it. */
+  verdicts?: Verdicts;
 }

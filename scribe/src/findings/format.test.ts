@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sourceText } from './format';
+import { sourceText, targetText } from './format';
 import { speakersOf } from './speakers';
 
 const linesOf = (role, ...texts) =>
@@ -11,9 +11,39 @@ test('the writer sees the problem, the earlier lines and the lines to chart', ()
     ...linesOf('patient', 'Once <70.</s>'),
   ];
   expect(sourceText({ lines, start: 1, problem: 'Diabetes' })).toBe(
-    'Problem: Diabetes Earlier: und doctor Any lows? Chart: der patient Once under 70. /s>',
+    'Problem: diabetes Earlier: und doctor any lows? Chart: der patient once under 70. /s>',
   );
 });
+
+test.each([
+  [
+    'Schizophrenia, stable.',
+    'Schizophrenia',
+    'Stable.',
+    '[ schizophrenia] stable.',
+  ],
+  ['It is Lyme disease.', 'Lyme disease', '', '[ Lyme disease]'],
+  [
+    'Zyrtec helps the hives.',
+    'Hives',
+    'Zyrtec helps.',
+    '[ hives] Zyrtec helps.',
+  ],
+  ['A mitral murmur.', 'Murmur', 'Mitral.', '[ murmur] Mitral.'],
+])(
+  'the answer to "%s" is spelled as the writer sees it',
+  (said, problem, text, answer) => {
+    const source = sourceText({
+      lines: linesOf('clinician', said),
+      start: 0,
+      problem: null,
+    });
+    const finding = { first: 0, last: 0, kind: 'diagnosis', problem, text };
+    expect(targetText([finding], null, source)).toBe(
+      `und und diagnosis ${answer}`,
+    );
+  },
+);
 
 test("a lone voice that dictates is the clinician's", () => {
   const lines = linesOf(

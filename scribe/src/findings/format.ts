@@ -2,7 +2,10 @@
 // on exactly this, so a change here needs training to go with it.
 
 import { factKindSchema, type FactKind } from '@chartwren/core';
+import { findDrugs } from '../drugs/lexicon';
+import { uncapitalised } from '../text/words';
 import type { Finding } from './finding';
+import { lettersOf } from './grounding';
 import { speakersOf } from './speakers';
 import type { Stretch } from './writer';
 
@@ -63,12 +66,25 @@ function readable(text: string): string {
     .replaceAll('<', ' ');
 }
 
+/**
+ * The model copies tokens, and a capital changes them: "schizophrenia" is one,
+ * and "Schizophrenia" seven. So only a brand keeps the capital that opens a text.
+ */
+function asMidSentence(text: string): string {
+  const [drug] = findDrugs(text);
+  return drug?.start === 0 && drug.kind === 'brand'
+    ? text
+    : uncapitalised(text);
+}
+
 export function sourceText({ lines, start, problem }: Stretch): string {
   const speakers = speakersOf(lines);
-  const talk = lines.map(({ text }, i) => `${MARKS[i]} ${speakers[i]} ${text}`);
+  const talk = lines.map(
+    ({ text }, i) => `${MARKS[i]} ${speakers[i]} ${asMidSentence(text)}`,
+  );
   return readable(
     [
-      `Problem: ${problem ?? NO_PROBLEM} Earlier:`,
+      `Problem: ${asMidSentence(problem ?? NO_PROBLEM)} Earlier:`,
       ...talk.slice(0, start),
       'Chart:',
       ...talk.slice(start),
@@ -76,16 +92,31 @@ export function sourceText({ lines, start, problem }: Stretch): string {
   );
 }
 
+/** A first word has a capital only if the source spells it so. */
+function asSpelled(text: string, source: string): string {
+  const [word = ''] = lettersOf(text);
+  return lettersOf(source).includes(word) ? text : uncapitalised(text);
+}
+
 /** The answer that a stretch with these findings should get. */
-export function targetText(findings: Finding[], before: string | null): string {
+export function targetText(
+  findings: Finding[],
+  before: string | null,
+  source: string,
+): string {
   const parts = findings.flatMap((finding, index) => {
     const { first, last, kind, corrects, problem, text } = finding;
     const isNew = problem !== problemAfter(findings.slice(0, index), before);
     const isNamed = namesProblem(kind) || (isFiled(kind) && isNew);
+    const name = problem ? ` ${asSpelled(problem, source)}` : NO_PROBLEM;
+    const sentence = asSpelled(text, source);
+    // After a bare name, the "mit" of "mitral" would open the next finding.
+    const isMistakable =
+      namesProblem(kind) && MARKS.some((mark) => sentence.startsWith(mark));
     return [
       `${MARKS[first]} ${MARKS[last]} ${kind}${corrects ? '!' : ''}`,
-      ...(isNamed ? [`[${problem ?? NO_PROBLEM}]`] : []),
-      ...(text ? [text] : []),
+      ...(isNamed ? [`[${name}]`] : []),
+      ...(text ? [isMistakable ? text : sentence] : []),
     ];
   });
   return parts.join(' ') || NOTHING;

@@ -3,6 +3,7 @@
 
 import { stemmer } from 'stemmer';
 import { items, lazy, readTable } from '../tables';
+import { capitalised, uncapitalised } from '../text/words';
 
 /** The cue of words that need none. */
 export const ALWAYS = '*';
@@ -27,7 +28,7 @@ function beginnings(words: string[], split: Split): Set<string> {
   const found = new Set<string>();
   for (const word of new Set(words)) {
     found.add(stemmer(word));
-    const spellings = [word, word.charAt(0).toUpperCase() + word.slice(1)];
+    const spellings = [uncapitalised(word), capitalised(word)];
     if (word.length <= 4) spellings.push(word.toUpperCase());
     let soFar = '';
     for (const piece of split(spellings.join(' ')).slice(0, -1)) {

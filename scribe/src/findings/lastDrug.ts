@@ -55,6 +55,6 @@ export async function withLastDrug(
       second.confidence >= CONVINCING,
   );
   if (!again) return finding;
-  const { text, confidence, chances } = again;
-  return { ...finding, text, confidence, chances };
+  const { text, confidence, verdicts } = again;
+  return { ...finding, text, confidence, verdicts };
 }

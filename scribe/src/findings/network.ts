@@ -4,7 +4,7 @@ import { Tokenizer } from '@huggingface/tokenizers';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Choice } from './format';
 
-const WIDTH = 1024;
+export const WIDTH = 1024;
 const UNKNOWN = 2;
 
 /** The decoder at work on one source text. */
@@ -14,6 +14,8 @@ export interface Decoding {
    * gives the likeliest successors of each.
    */
   feed(position: number, pieces: string[]): Promise<Choice[][]>;
+  /** What a layer made of the piece that was fed at a position. */
+  state(layer: number, position: number): Float32Array;
 }
 
 export interface Network {
@@ -64,6 +66,12 @@ export async function loadNetwork(
     const feeds = { ...(await encoder.run({ ids: idsOf(source) })) };
     const cache = new Float32Array(cached.length * room * WIDTH);
     return {
+      // Attention's cached values are a projection of the state, and cost nothing.
+      state(layer, position) {
+        const from =
+          (cached.indexOf(`past_v${layer}`) * room + position) * WIDTH;
+        return cache.subarray(from, from + WIDTH);
+      },
       async feed(position, pieces) {
         cached.forEach((name, index) => {
           const from = index * room * WIDTH;

@@ -42,6 +42,13 @@ export class Tape {
     return this.#ahead.shift()?.following ?? [];
   }
 
+  /** A layer's state at each piece from a position on. */
+  states(layer: number, from: number): Float32Array[] {
+    return Array.from({ length: this.length - from }, (_, at) =>
+      this.decoding.state(layer, from + at),
+    );
+  }
+
   rewind(length: number): void {
     this.#pieces.length = length;
     this.#ahead = [];

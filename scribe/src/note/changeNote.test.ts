@@ -2,6 +2,7 @@ import { markedSentences, SOAP_TEMPLATE } from '@chartwren/core';
 import { describe, expect, it } from 'vitest';
 import { noteFrom } from '../../../test/support/labelledTalk';
 import { changeNote, regeneratedNote } from './changeNote';
+import { standingFacts } from './standingFacts';
 
 const VISIT = `
   P I take metformin, 500 mg daily.
@@ -152,4 +153,14 @@ describe('Regenerate', () => {
 
     expect(markedSentences(regeneratedNote(kept, DRAFT))).toEqual([]);
   });
+});
+
+it('reads an edited line of a review of systems as no examination', () => {
+  const note = typed(
+    STORY,
+    'Review of systems:\nRespiratory: Denies cough. Denies wheezing.',
+  );
+  const kinds = standingFacts(note).map(({ kind }) => kind);
+  expect(kinds.filter((kind) => kind === 'negative')).toHaveLength(2);
+  expect(kinds).not.toContain('exam');
 });

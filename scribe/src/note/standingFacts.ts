@@ -9,7 +9,7 @@ import {
   type NoteSection,
 } from '@chartwren/core';
 import { namesProblem } from '../findings/format';
-import { labelKinds, typedFacts } from './typedFacts';
+import { labelKinds, namesSystem, typedFacts } from './typedFacts';
 
 /** The kinds under the nearest label above, as far back as a blank line. */
 function labelledKinds(body: string, start: number): FactKind[] | undefined {
@@ -19,10 +19,7 @@ function labelledKinds(body: string, start: number): FactKind[] | undefined {
   const [first, heading] = [own, ...above.filter((line) => /:\s*$/.test(line))]
     .map(labelKinds)
     .filter((kinds) => kinds.length > 0);
-  // In a review of systems, "Respiratory:" is no examination.
-  return first?.includes('exam') && heading?.includes('negative')
-    ? heading
-    : first;
+  return first && heading && namesSystem(first, heading) ? heading : first;
 }
 
 /** A heading that was edited, marked or removed takes its diagnosis with it. */

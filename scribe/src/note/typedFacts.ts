@@ -60,6 +60,11 @@ export function labelKinds(text: string): FactKind[] {
   return sectionKinds({ title, instruction: '' });
 }
 
+/** Under "Review of systems:", a label such as "Respiratory:" is no examination. */
+export function namesSystem(own: FactKind[], above: FactKind[]): boolean {
+  return own.includes('exam') && above.join() === 'negative';
+}
+
 /** "Likely gout, left foot - improving" is a name, a certainty and a remark. */
 function problemFact(text: string): Fact {
   const [, head = text, remark = ''] =
@@ -139,7 +144,8 @@ function toldKind(text: string, kinds: FactKind[]): FactKind {
 export function typedFacts(typed: string, place: Place): Fact[] {
   const own = labelKinds(typed);
   const text = own.length > 0 ? typed.replace(LABELLED, '') : typed;
-  const kinds = own.length > 0 ? own : place.kinds;
+  const kinds =
+    own.length > 0 && !namesSystem(own, place.kinds) ? own : place.kinds;
   const decided = kinds.filter((kind) => ASSESSMENT_PLAN_KINDS.includes(kind));
   const isDecision =
     decided.length > 0 &&

@@ -4,8 +4,10 @@ import type { Claim } from '../claim';
 import { findQuantities } from '../talk/quantities';
 import { findTerms } from '../terms';
 
-/** With less chance than this of being fit to sign, two findings in three are not. */
-const UNFIT = 0.4;
+/** A finding is a guess if its chance of being unfit is over this. */
+const UNFIT = 0.5;
+/** One that is surely about a key fact may have this much more. */
+const BENEFIT_OF_DOUBT = 0.3;
 
 const IDLE_TALK = /^Discussed (?!.*\b(?:risk|side effect))/;
 const BEARS_ON_SAFETY =
@@ -13,7 +15,8 @@ const BEARS_ON_SAFETY =
 
 function isGuess({ verdicts, confidence, corrects }: Claim): boolean {
   // A check that put the speaker's own words in its place left it certain.
-  return !corrects && confidence < 1 && (verdicts?.good ?? 1) < UNFIT;
+  if (!verdicts || corrects || confidence === 1) return false;
+  return verdicts.unfit > UNFIT + BENEFIT_OF_DOUBT * verdicts.key;
 }
 
 /** What a reader would miss, told apart by the part of the note that has it. */
@@ -33,7 +36,7 @@ function substanceOf({ kind, text }: Claim): string[] {
 
 /**
  * Drops what is probably garbled or trivial, unless it alone holds some
- * clinical term, drug or number. Actions stay, and a diagnosis keeps its name.
+ * clinical term, drug or number. Orders stay, and a diagnosis keeps its name.
  */
 export function withoutGuesses(claims: Claim[]): Claim[] {
   const held = new Set(
@@ -44,8 +47,10 @@ export function withoutGuesses(claims: Claim[]): Claim[] {
     if (!isGuess(claim) || kind === 'allergy') return claim;
     if (namesProblem(kind))
       return /^\S+(?: \S+){0,2}$/.test(text) ? claim : { ...claim, text: '' };
-    const isAction = kind === 'plan' && !IDLE_TALK.test(text);
     const addsSomething = substanceOf(claim).some((it) => !held.has(it));
+    const isIdle =
+      IDLE_TALK.test(text) || (text.startsWith('Advised ') && !addsSomething);
+    const isAction = kind === 'plan' && !isIdle;
     const isKept =
       isAction ||
       BEARS_ON_SAFETY.test(text) ||

@@ -1,38 +1,25 @@
 import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
-import type { Finding, Line } from '../../findings/finding';
+import type { Line } from '../../findings/finding';
 import { drugActionsOf, type Claim } from '../claim';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { signsOf } from './signs';
-import { likelyVerdicts } from './verdicts';
 
-/** A greater chance of being wrong is worth a clinician's look. */
-const RISKY = 0.33;
+/** A greater chance of doing harm is worth a clinician's look. */
+const RISKY = 0.15;
 /** What feeds a list has strict checks of its own, and a mark silences its codes and cautions. */
 const RISKY_IF_LISTED = 0.6;
-const LISTED: FactKind[] = ['allergy', 'family', 'diagnosis'];
-
-/** Weighs a finding as the writer proposed it, before any check rewords it. */
-export function withRisk(
-  finding: Finding,
-  lines: Line[],
-): Finding & Pick<Claim, 'verdicts'> {
-  const { chances } = finding;
-  if (!chances) return finding;
-  return {
-    ...finding,
-    verdicts: likelyVerdicts(signsOf(finding, chances, lines)),
-  };
-}
+const LISTED: FactKind[] = ['reason', 'allergy', 'family', 'diagnosis'];
+/** What is this likely to be unfit, and was too weighty to drop, is worth a look too. */
+const GARBLED = 0.7;
 
 function isRisky({ kind, text, confidence, verdicts }: Claim): boolean {
-  const risk = verdicts?.wrong ?? 0;
   // A check that put the speaker's own words in its place left it certain.
-  if (confidence === 1 || risk <= RISKY) return false;
+  if (!verdicts || confidence === 1) return false;
   // A bare problem name has been held against the talk whole.
   if (!text) return false;
-  const isListed = LISTED.includes(kind) || findDrugs(text).length > 0;
-  return !isListed || risk > RISKY_IF_LISTED;
+  if (LISTED.includes(kind) || findDrugs(text).length > 0)
+    return verdicts.harmful > RISKY_IF_LISTED;
+  return verdicts.harmful > RISKY || verdicts.unfit > GARBLED;
 }
 
 /** The talk gives this very action and dose, so its cautions must not wait for a mark to be cleared. */

@@ -112,8 +112,9 @@ export const checkFrequency = forEachDrug((held) => {
     last &&
     followedBy(held, last, 0).match(new RegExp(WRITTEN_TIMES, 'g'))?.at(-1) ===
       times;
+  const corrected = correctedSchedule(held);
   const spoken =
-    correctedSchedule(held) ??
+    corrected ??
     (isLastSaid && schedule !== 'daily' ? schedule : ownSchedule(held));
   const heard = spoken
     ? [spoken]
@@ -127,6 +128,9 @@ export const checkFrequency = forEachDrug((held) => {
     !finding.text.includes(`to ${times}`) &&
     schedulesIn(textIn(lines, finding)).length === 0;
   if (!spoken && !isAssumed) return { doubt };
+  // The "daily" that was said last may be putting an earlier "weekly" right.
+  if (isLastSaid && spoken === 'weekly' && !corrected)
+    return { doubt: `"weekly" was also heard for ${written.name}.` };
   const { end } = written.drug;
   const rest = finding.text
     .slice(end)

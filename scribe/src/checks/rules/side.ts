@@ -11,6 +11,9 @@ const NEAR = 6;
 const FAR = 400;
 const BOTH = /\b(?:both|either|each)\b/i;
 const IS_WELL = /\b(?:fine|good|okay|normal|no|not)\b/i;
+/** The side that is called this has no problem to be named for. */
+const IS_THE_GOOD_ONE =
+  /^\w+(?: \w+)?(?:'s| is) (?:(?:my|the) good|fine|okay|normal)\b/i;
 const PLURAL = /\b(?:two|2|symmetric\w*|\w+s|feet)\b/i;
 
 /** The sides that the talk gives for a part: nearest lines first. */
@@ -21,9 +24,11 @@ function sidesHeard(
 ): Side[] {
   const isComplaint = finding.kind === 'reason';
   for (const reach of [isComplaint ? NEAR : 0, NEAR, FAR]) {
-    const said = standingSides(
-      lines,
-      around(finding, reach, reach === FAR ? FAR : 3),
+    const span = around(finding, reach, reach === FAR ? FAR : 3);
+    const said = standingSides(lines, span).filter(
+      ({ start }) =>
+        !namesProblem(finding.kind) ||
+        !IS_THE_GOOD_ONE.test(textIn(lines, span).slice(start)),
     );
     const settled = said.findLast(({ settles }) => settles);
     if (settled && isComplaint) return [settled.side];

@@ -39,7 +39,7 @@ const STEPS: { opening: RegExp; line?: string }[] = [
 const OTHER_STEP = 5;
 /** Help that is wanted now, not in case of something, comes before all else. */
 const EMERGENCY =
-  /^(?!.*\b(?:if|for|when|should|case|with)\b)(?:Call|Order|Go to|Refer to) (?:an |the )?(?:ambulance|911|999|emergency (?:room|department))/;
+  /^(?:Call|Order|Go to|Refer to) (?:an |the )?(?:ambulance|911|999|emergency (?:room|department))(?: now| immediately| today| for (?:transfer|transport))?\.$/;
 const LONGEST_LINE = 320;
 /** Only an "if" about the illness's course can stand apart from the action before. */
 const LEANS_BACK =

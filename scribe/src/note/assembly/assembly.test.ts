@@ -61,6 +61,7 @@ describe('the history', () => {
   });
 
   it.each([
+    ['Is a little short of breath.', 'Is slightly short of breath.'],
     ['Is unable to kneel.', 'Unable to kneel.'],
     ['Was tired; does not nap.', 'Was tired; does not nap.'],
     ['Cannot bend the left knee.', 'Cannot bend the left knee.'],

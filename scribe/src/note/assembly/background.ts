@@ -58,6 +58,9 @@ const SAID_BY_LABEL =
 
 /** Under "Allergies:", "Allergic to" goes without saying. */
 export function underLabel(sentences: Sentence[]): Sentence[] {
+  const takesSome = sentences.some(({ text }) =>
+    /^(?:Takes|Uses) (?!no\b)/.test(text),
+  );
   return sentences.map((it) => ({
     ...it,
     text: capitalised(
@@ -65,7 +68,7 @@ export function underLabel(sentences: Sentence[]): Sentence[] {
         .replace(SAID_BY_LABEL, '')
         .replace(
           /^Takes no medications\.$/,
-          sentences.length > 1 ? 'No other medications.' : 'None.',
+          takesSome ? 'No other medications.' : 'None.',
         )
         .replace(/^Takes no /, 'No '),
     ),

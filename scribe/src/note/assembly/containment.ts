@@ -31,6 +31,7 @@ const VERBS = {
   arrange:
     /^(?:Order|Schedule|Refer|Start (?:physical|occupational) therapy)\b/,
   start: /^Start\b/,
+  perform: /^(?:Performed|Administered)\b/,
   continue: /^Continue\b/,
   discuss: /^Discussed\b/,
   call: /\bcall\b/i,

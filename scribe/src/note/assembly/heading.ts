@@ -18,7 +18,7 @@ import { HEDGED, onlyNames, statusOf } from './status';
 const LONGEST_HEADING = 75;
 const LONGEST_STATUS = 4;
 /** Nobody suspects one. */
-const OPERATION = /^(?:\w+ ){0,2}(?:surgery|\w+(?:ectomy|otomy|plasty))$/i;
+const OPERATION = /^(?:cataract surgery|\w+(?:ectomy|otomy|plasty))$/i;
 
 /** "Likely strain from lifting" can head its problem, and need not follow it. */
 function isFullerName(fact: CheckedFact): boolean {

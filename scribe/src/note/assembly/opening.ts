@@ -26,7 +26,8 @@ const DATED =
   /^(.+?) (?:((?:began|started) .*\b(?:ago|yesterday|last|this morning)\b.*)|(?:ha(?:s|ve) been )?(?:present |going on |ongoing )?((?:for|since) .*\b(?:hour|\w*day|week|month|year)s?))\.$/;
 const GLUE =
   'a the is are has in on of for located recently reports here presents';
-const HAS_ONSET = /\b(?:for .*(?:hour|day|week|month|year)s?|ago|yesterday)$/;
+const HAS_ONSET =
+  /^(?:(?! for | after | and ).)+ for (?:about |the \w+ )?[\w-]+ (?:hour|day|week|month|year)s?$/;
 /** After "nausea for 9 days", "Symptoms began 9 days ago" adds nothing. */
 const ONSET_GLUE = 'symptoms have been present began started about ago';
 /** The complaint is told again within this many findings, if at all. */

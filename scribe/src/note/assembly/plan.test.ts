@@ -137,7 +137,7 @@ describe('the assessment and plan', () => {
     expect(linesOf(aspirin, 'Call an ambulance.')[0]).toBe(
       '• Call an ambulance.',
     );
-    expect(linesOf('Call 911 for chest pain.', aspirin)[0]).toBe(
+    expect(linesOf('Call 911 after the third dose.', aspirin)[0]).toBe(
       `• ${aspirin}`,
     );
   });
@@ -240,4 +240,10 @@ describe('the assessment and plan', () => {
       '• Order hemoglobin A1c.',
     ]);
   });
+});
+
+it('keeps a procedure that was done apart from advice about it', () => {
+  expect(
+    linesOf('Performed Epley maneuver.', 'Advised the Epley maneuver at home.'),
+  ).toHaveLength(2);
 });

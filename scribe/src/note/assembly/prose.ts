@@ -114,14 +114,12 @@ function together(predicates: string[]): string {
 }
 
 /** After a sentence about a relative, a pronoun or a missing subject could be theirs. */
-function isClear(
-  pronoun: Pronoun,
-  { kind }: CheckedFact,
-  before?: Clause,
-): boolean {
+function isClear(pronoun: Pronoun, next: Told, before?: Clause): boolean {
   if (!before) return pronoun !== null;
   const { subject, predicate } = before;
-  const mayBeTheirs = pronoun === null && kind !== 'social';
+  const mayBeTheirs =
+    pronoun === null &&
+    (next.fact.kind !== 'social' || /^(?:is|was|has) /.test(next.predicate));
   if (subject === PATIENT)
     return !(mayBeTheirs ? SOMEONE_ELSE : /\bwho\b/).test(predicate);
   return !SOMEONE_ELSE.test(subject || predicate);
@@ -162,7 +160,7 @@ export function prose(
     const worded = subject === PATIENT ? varied(predicate) : predicate;
     const usesPronoun =
       subject === PATIENT &&
-      isClear(pronoun, first.fact, before) &&
+      isClear(pronoun, first, before) &&
       (pronoun !== null || !OPINION.test(worded)) &&
       pronouns < MOST_PRONOUNS_IN_A_ROW;
     const text = usesPronoun ? said(pronoun, worded) : `${subject} ${worded}`;

@@ -18,5 +18,7 @@ export function owned(pronoun: Pronoun, thing: string): string {
 export function said(pronoun: Pronoun, predicate: string): string {
   return pronoun
     ? `${pronoun} ${predicate}`
-    : capitalised(predicate.replace(/^is (?:an? )?/, ''));
+    : capitalised(
+        predicate.replace(/^is (?!an? |.* and (?:is|has|was|\w+s)\b)/, ''),
+      );
 }
