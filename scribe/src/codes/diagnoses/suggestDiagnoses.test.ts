@@ -47,6 +47,15 @@ describe('detail that the heading lacks', () => {
     ).toEqual(['J45.909']);
   });
 
+  test('is not taken from a denial that was typed in two words', () => {
+    expect(
+      coded(
+        "D This is asthma, and I do n't see a flare.",
+        '> 1 diagnosis [Asthma]',
+      ),
+    ).toEqual(['J45.909']);
+  });
+
   test('may be a side from the complaint, but not that of another part', () => {
     expect(coded('reason Right knee pain.', 'diagnosis [MCL sprain]')).toEqual([
       'S83.411A',
