@@ -113,11 +113,11 @@ function deniedIn(facts: CheckedFact[]): Denied[] {
   const told = facts.flatMap((fact) =>
     deniedItems(fact.text).map((item) => ({ item, fact })),
   );
+  const lists = [...new Set(told.map(({ item }) => item))].filter(
+    (item) => QUALIFIER.test(item) && ITEM_END.test(item),
+  );
   for (const { item: own, fact } of told) {
-    const fuller = told.find(
-      (it) => QUALIFIER.test(own) && isListedIn(own, it.item),
-    );
-    const item = fuller?.item ?? own;
+    const item = lists.find((list) => isListedIn(own, list)) ?? own;
     const key =
       [...ideasOf(item.replace(/^skin (?=rash)/, ''))].sort().join() ||
       item.replace(/^other /, '');
