@@ -69,11 +69,18 @@ export function reviewNote(source: ReviewSource): Suggestions {
 
   // A danger is no smaller for having been left out of the note.
   const heard = [...facts, ...note.omissions.map(({ fact }) => fact)];
+  const marked = markedSentences(note).flatMap(
+    ({ sentence }) => sentence.facts,
+  );
   return {
     codes: withConflicts(codes, date, terminology),
     insights: visitInsights(
       {
         reading: readNote(heard, note.listEdits),
+        ifMarksHold:
+          marked.length > 0
+            ? readNote([...heard, ...marked], note.listEdits)
+            : undefined,
         utterances,
         history,
         date,

@@ -1,3 +1,4 @@
+import { markedSentences } from '@chartwren/core';
 import { describe, expect, test } from 'vitest';
 import { noteFrom } from '../../../test/support/labelledTalk';
 import { reviewOf, verbatim } from '../../../test/support/reviewed';
@@ -262,5 +263,28 @@ describe('earlier notes', () => {
     expect(insightsOf(['plan Start amoxicillin.'], history)).toEqual(
       only('caution', /from an earlier note/),
     );
+  });
+});
+
+describe('a marked sentence', () => {
+  test('raises its caution, which says that it rests on the mark', () => {
+    const script = `
+      P I take that blood thinner, warfarin I think.
+      > 1 medication Takes warfarin 7 mg.
+      D Start naproxen.
+      > 1 plan Start naproxen.`;
+    expect(noteFrom(script).medications).toEqual(['Naproxen']);
+    expect(reviewOf(script).insights).toEqual(
+      only('caution', /^If the marked text is right: .*warfarin.*bleeding/i),
+    );
+  });
+
+  test('silences no caution', () => {
+    const script = `${verbatim('medication Takes warfarin.', 'plan Start naproxen.')}
+      D Good. Now about your sleep. It has been poor. Try a set bedtime.
+      D Read a book. Dim the lights. Keep the room cool. Cut out the coffee.
+      > 1 plan Stop warfarin.`;
+    expect(markedSentences(noteFrom(script))).toHaveLength(1);
+    expect(reviewOf(script).insights).toEqual(only('caution', /^(?!If )/));
   });
 });

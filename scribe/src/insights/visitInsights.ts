@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { LIMITS, type Insight } from '@chartwren/core';
+import type { NoteReading } from '../codes/noteReading';
 import type { Terminology } from '../codes/terminology';
 import { evidenceOf } from '../note/reading/problems';
 import { allergyCautions } from './allergyCautions';
@@ -10,7 +11,7 @@ import { drugPairCautions } from './drugPairCautions';
 import { familyScreening } from './familyScreening';
 import type { Flag } from './insight';
 import { missingMonitoring, unplannedResults } from './monitoring';
-import { patientOf, type PatientSource } from './patient';
+import { patientOf, type Patient, type PatientSource } from './patient';
 import { redFlags } from './redFlags';
 import { sideEffects } from './sideEffects';
 import { skippedOverCost } from './skippedOverCost';
@@ -33,6 +34,20 @@ const RULES = [
   familyScreening,
 ];
 
+/** A drug's danger must be seen before its mark is cleared, while the patient may still be there. */
+const RULES_FOR_MARKED = [
+  allergyCautions,
+  doseCautions,
+  conditionCautions,
+  drugPairCautions,
+];
+
+interface VisitSource extends PatientSource {
+  terminology: Terminology;
+  /** The note read with its marked sentences, when it has some. */
+  ifMarksHold?: NoteReading;
+}
+
 /** Cautions first, and of each severity what this visit touched before the rest. */
 function rankOf({ severity, sources }: Flag): number {
   const isOnlyRecord = sources.every(({ item }) => item);
@@ -44,14 +59,28 @@ function idOf({ kind, subject }: Flag): string {
   return `${kind}-${digest.slice(0, 12)}`;
 }
 
+function cautionsIfMarksHold(patient: Patient): Flag[] {
+  return RULES_FOR_MARKED.flatMap((rule) => rule(patient))
+    .filter(({ severity }) => severity === 'caution')
+    .map((flag) => ({
+      ...flag,
+      text: `If the marked text is right: ${flag.text}`,
+    }));
+}
+
 export function visitInsights(
-  { terminology, ...source }: PatientSource & { terminology: Terminology },
+  { terminology, ifMarksHold, ...source }: VisitSource,
   previous: Insight[],
 ): Insight[] {
-  const patient = patientOf(source, (name) => identifyDrug(name, terminology));
+  const patientBy = (reading: NoteReading) =>
+    patientOf({ ...source, reading }, (name) =>
+      identifyDrug(name, terminology),
+    );
+  const patient = patientBy(source.reading);
   const flags = [
     ...RULES.flatMap((rule) => rule(patient)),
     ...unlistedDrugs(source.reading.drugs, terminology),
+    ...(ifMarksHold ? cautionsIfMarksHold(patientBy(ifMarksHold)) : []),
   ].sort((a, b) => rankOf(a) - rankOf(b));
 
   const insights = new Map<string, Insight>();
