@@ -15,7 +15,14 @@ describe('the history', () => {
     ],
     ['Chills for the last 2 days.', 'She reports chills for the last 2 days.'],
     ['Nausea.', 'She reports nausea.'],
-    ['No prior migraines.', 'She reports no prior migraines.'],
+    ['No prior migraines.', 'She denies any prior migraines.'],
+    ['No relief from ice.', 'She reports no relief from ice.'],
+    ['No known sick contacts.', 'She reports no known sick contacts.'],
+    ['Appetite normal.', 'Her appetite is normal.'],
+    [
+      'Unable to stand after the fall.',
+      'She was unable to stand after the fall.',
+    ],
     ['Bitten by a cat on Monday.', 'She was bitten by a cat on Monday.'],
     [
       'Very tired for the past month.',
@@ -112,6 +119,18 @@ describe('the history', () => {
       'presents as a new patient referral for tremor.',
     ],
     [['Gout.', 'Feels well.'], 'presents for gout.'],
+    [
+      ['Blisters on the lip.', 'Symptoms for 2 days.'],
+      'presents with blisters on the lip for 2 days.',
+    ],
+    [
+      ['Wrist injury.', 'Injury occurred yesterday.'],
+      'presents with a wrist injury that occurred yesterday.',
+    ],
+    [
+      ['Possible shingles.', 'Symptoms for 2 days.'],
+      'presents with possible shingles.',
+    ],
   ])('opens %j in one sentence', ([reason, story], expected) => {
     expect(assembled(`reason ${reason}`, `story ${story}`).texts[0]).toBe(
       `The patient ${expected}`,
@@ -131,7 +150,7 @@ describe('the history', () => {
       'The patient presents with hip pain.',
       'The pain is dull.',
       'The hip pain is worse on stairs.',
-      'Has a headache.',
+      'The patient has a headache.',
       'The pain began 2 days ago.',
     ]);
   });
@@ -143,6 +162,30 @@ describe('the history', () => {
       'She reports fatigue, bloating and dizziness.',
       'She also notes mild nausea.',
     ]);
+  });
+
+  it('takes a bare age as who the patient is', () => {
+    expect(textsOf('story', ['Age 9.'])).toEqual([
+      'The patient is 9 years old.',
+    ]);
+  });
+
+  it('names a plural subject once', () => {
+    expect(
+      textsOf('story', [
+        'Headaches are dull and constant.',
+        'Headaches are worse at night.',
+      ]),
+    ).toEqual([
+      'The headaches are dull and constant.',
+      'They are worse at night.',
+    ]);
+  });
+
+  it('gives each substance its sentence', () => {
+    expect(
+      ofHer('social', ['Smokes 1 pack daily.', 'Drinks wine on weekends.']),
+    ).toEqual(['She smokes 1 pack daily.', 'She drinks wine on weekends.']);
   });
 
   it('groups a social history by subject', () => {
@@ -166,7 +209,8 @@ describe('the history', () => {
     expect(
       ofHer('negative', ['Denies appetite or skin changes.', 'Denies cough.']),
     ).toEqual([
-      'The patient denies cough, as well as appetite or skin changes.',
+      'The patient denies cough.',
+      'Denies appetite or skin changes.',
     ]);
   });
 
@@ -363,6 +407,13 @@ describe('chart wording', () => {
       'Blood pressure is high normal.',
     ],
     ['medication', 'Takes MOM for constipation.', 'MOM for constipation.'],
+    ['history', 'Has a-fib.', 'Has A-fib.'],
+    ['history', 'Has prader-Willi syndrome.', 'Has Prader-Willi syndrome.'],
+    ['exam', 'Nails normal.', 'Nails are normal.'],
+    ['exam', 'Feet normal.', 'Feet are normal.'],
+    ['exam', 'Neurovascularly intact.', 'Neurovascularly intact.'],
+    ['exam', 'Soft nontender.', 'Soft nontender.'],
+    ['exam', 'Feet appear normal.', 'Feet appear normal.'],
     ['result', 'Vitamin b12 is low.', 'Vitamin B12 is low.'],
     [
       'history',
@@ -415,6 +466,21 @@ describe('the exam and results', () => {
       ['Decreased sensation over the foot.', 'Swelling over the foot.'],
       'Decreased sensation over the foot. Swelling over the foot.',
     ],
+    [
+      'exam',
+      ['Blood pressure 152/94.', 'Blood pressure is elevated.'],
+      'Blood pressure is elevated at 152/94.',
+    ],
+    [
+      'exam',
+      ['Mild effusion of the knee.', 'Small effusion around the knee.'],
+      'Mild effusion of the knee.',
+    ],
+    [
+      'result',
+      ['EKG is normal.', 'EKG shows no ischemia.'],
+      'EKG is normal and shows no ischemia.',
+    ],
     ['result', ['TSH 9.2.', 'TSH elevated.'], 'TSH is elevated at 9.2.'],
     [
       'result',
@@ -447,7 +513,7 @@ describe('the exam and results', () => {
     expect(bodies[1].split('\n').slice(1)).toEqual([
       'Respiratory: No wheezes.',
       'Abdomen: Soft.',
-      'Other: Rest of exam normal.',
+      'Other: Rest of exam is normal.',
     ]);
   });
 
@@ -485,7 +551,7 @@ describe('the exam and results', () => {
 
     expect(bodies).toEqual([
       'Not discussed.',
-      'Physical exam: Pain with flexion and with extension. Kneecap hurts on palpation.\n\n' +
+      'Physical exam:\nMusculoskeletal: Pain with flexion and with extension. Kneecap hurts on palpation.\n\n' +
         'Results: X-ray shows a small cyst. No fracture.',
       'Not discussed.',
     ]);

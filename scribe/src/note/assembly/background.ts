@@ -75,11 +75,12 @@ export function underLabel(sentences: Sentence[]): Sentence[] {
   }));
 }
 
+const SUBSTANCES: Topic[] = ['tobacco', 'alcohol', 'drugUse'];
 /** A social history goes from work and home, through daily life, to substances. */
 const SOCIAL_ORDER: Topic[][] = [
   ['work', 'home'],
   ['diet', 'exercise'],
-  ['tobacco', 'alcohol', 'drugUse'],
+  SUBSTANCES,
   ['sexual'],
 ];
 
@@ -89,12 +90,20 @@ function socialPlace(fact: CheckedFact): number | undefined {
     .find((place) => place >= 0);
 }
 
+/** Work goes with home, but tobacco does not go with alcohol. */
+function socialSubject(fact: CheckedFact): Topic | number | undefined {
+  return (
+    topicsOf(fact).find((topic) => SUBSTANCES.includes(topic)) ??
+    socialPlace(fact)
+  );
+}
+
 export function socialSentences(
   facts: CheckedFact[],
   pronoun: Pronoun,
 ): Sentence[] {
   return prose(ranked(facts, socialPlace), pronoun, {
     introduced: true,
-    related: (first, second) => socialPlace(first) === socialPlace(second),
+    related: (first, second) => socialSubject(first) === socialSubject(second),
   });
 }

@@ -17,6 +17,7 @@ import {
   shapeOf,
   subjectOfVerb,
 } from './grammar';
+import { withVerdict } from './linkingVerb';
 import { owned, PATIENT, possessive, type Pronoun } from './voice';
 
 /** A finding cut after its subject, so that several can share one. */
@@ -29,7 +30,7 @@ export interface Clause {
 const LONGEST_SUBJECT = 4;
 const SIDE = /^(?:(?:left|right)(?:-sided)? )?(?:(?:low|lower|upper) )?/;
 const TOPIC =
-  /(?:^| )(?:pain|cough|rash|headaches?|swelling|numbness|lump|mole|injury|dizziness|discomfort|spot|area|episodes?|fall|wound|runny nose|sore throat|discharge|stiffness|tingling|nausea|ulcer|twitch|cramps|diarrhea|itching|aching|bleeding|lesion|attacks|inhaler)$/;
+  /(?:^| )(?:pain|cough|rash|headaches?|swelling|numbness|lump|mole|injury|dizziness|discomfort|spot|area|episodes?|fall|wound|runny nose|sore throat|discharge|stiffness|tingling|nausea|ulcer|twitch|cramps|diarrhea|itching|aching|bleeding|lesion|attacks|inhaler|sores?|scar|redness|vomiting|hoarseness|soreness|sting|bite|burning|pressure|tightness|weakness)$/;
 const OWN =
   /^(?:symptoms|(?:home |morning )?blood (?:pressure|sugar)s?|diet|appetite|mood|vision|hearing|weight|sleep|energy|breathing|urine|skin|periods|speech|work|last \w+|fasting (?:glucose|sugars?))$/;
 const A_CARER =
@@ -40,11 +41,14 @@ const HURT_PART =
 const SO_FAR =
   /^[^;,]*\b(?:since|lately|recently|(?:for|over) (?:about |almost )?(?:the (?:last|past)|(?:[\d.-]+|a few|a couple of|several) (?:day|week|month|year)))/i;
 const PAST =
-  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b|^(?:short of breath|dizzy|lightheaded|nauseated|sick)[^;,]* (?:after|during) [^;,]*\b(?:ago|yesterday|the weekend)$/;
+  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b|^(?:short of breath|dizzy|lightheaded|nauseated|sick)[^;,]* (?:after|during) [^;,]*\b(?:ago|yesterday|the weekend)$|^(?:short of breath|dizzy|lightheaded) (?:(?!\b(?:and|since|start\w*|began)\b)[^;,])*\b(?:ago|yesterday|on \w+day)(?:$|;)|^(?:un)?able [^;,]* after the (?:injury|fall|accident)\b/;
 const A_PERSON =
   /^(?:(?!no |never )(?:[\w-]+ ){0,2}(?:(?:non-?)?smoker|drinker|student)(?!s)|\d+-\w+-old (?:[\w-]+ ){0,3}(?:(?:fe)?male|(?:wo)?man|boy|girl|twin|student))\b/;
 const ABSENT =
   /^no (?!longer|one|better|worse)(?:(?:known |recent )*sick )?(.+)/;
+/** One does not "deny" relief, what is not known, or what the sentence goes on to tell. */
+const UNDENIABLE =
+  /[,;(]|.\b(?:no|not|but|and|with|known|relief|improvement|benefit|changes?|difference|help|more|further|children|kids|siblings|pets|warning|exercise|appetite|energy|sleep|bowel movements?|periods?)\b/;
 /** After a semicolon, these may still be said of the first half's subject. */
 const ANYONES_VERB =
   /^(?:\w+ )??(?:is|was|has|had|does|did|feels|felt|may|can|could|would|hurt|wakes|woke|went|stopped|stays|stayed|works|worked|takes|needs|fell|passed)\b/;
@@ -115,7 +119,10 @@ function firstClause(text: string, pronoun: Pronoun): Clause {
   )
     return ofPatient(`is ${withIndefinite(rest)}`);
   const absent = ABSENT.exec(rest)?.[1];
-  if (absent && shapeOf(absent) === 'noun') return ofPatient(`reports ${rest}`);
+  if (absent && shapeOf(absent) === 'noun')
+    return ofPatient(
+      UNDENIABLE.test(rest) ? `reports ${rest}` : `denies any ${rest.slice(3)}`,
+    );
   switch (shapeOf(text)) {
     case 'patientVerb':
       return ofPatient(
@@ -149,7 +156,7 @@ function isHabit(text: string): boolean {
 
 /** Gives a finding the subject, verb and articles that it was written without. */
 export function toClause({ kind, text }: Fact, pronoun: Pronoun): Clause {
-  const finding = withoutStop(text);
+  const finding = withoutStop(kind === 'story' ? withVerdict(text) : text);
   const clause =
     kind === 'social' && isHabit(finding)
       ? { subject: PATIENT, predicate: lowered(finding) }

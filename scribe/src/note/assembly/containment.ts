@@ -105,7 +105,18 @@ function inPlainWords({ kind, text }: CheckedFact): string {
       ? text.replace(/^(?:Prior|Previous|Status post) /, '')
       : text
   )
-    .replace(/\b(?:a (?:little|bit)(?: bit)?|slightly|mildly)\b/gi, 'mild')
+    .replace(
+      /\b(?:a (?:little|bit)(?: bit)?|slight(?:ly)?|mildly|small(?= effusion))\b/gi,
+      'mild',
+    )
+    .replace(/\bheart (?=murmur)/i, '')
+    .replace(/\bheard before\b/, 'heard in the past')
+    .replace(
+      /\b(?:inside|inner side|medial (?:aspect|side))(?= of the (?:\w+ )?(?:knee|ankle|elbow))/,
+      'medial',
+    )
+    .replace(/\bpain (?:to|with|on) palpation\b/i, 'tenderness')
+    .replace(/\bno evidence of\b/, 'no')
     .replace(/\b(?:(?:every|each) day|(?<=twice |times )a day)\b/g, 'daily')
     .replace(
       /(?<=^Tenderness) (?:with|to|on) (?:touch|palpation|exam\w*)\.$/,

@@ -8,24 +8,24 @@ import {
   paragraph,
   partition,
   prefixed,
-  runsOf,
   sentence,
   type CheckedFact,
   type Pieces,
 } from './pieces';
 import { prose } from './prose';
-import { inEvenParts, series } from './series';
+import { inEvenParts } from './series';
 import { PATIENT, type Pronoun } from './voice';
 
 /** Past this, a reader loses hold of the "denies" that a list began with. */
 const LONGEST_LIST = 160;
-const LONGEST_PAIR = 100;
-const FEWEST_BY_SYSTEM = 13;
+const FEWEST_BY_SYSTEM = 5;
+const OTHER = 'Other';
 const ITEM_END = /,? (?:or|and) |, /;
 const QUALIFIER = / (?=(?:with|in|on|of|at|when|down|from) )(.*)/;
 const PLAIN_DENIAL =
   /^Denies ((?:(?!\b(?:but|though|except|other than|apart)\b)[^;:(])+)$/;
 
+const UNDERSTOOD = /^(?:skin (?=rash)|muscle (?=weakness$))/;
 const FACULTY =
   /^(?:appetite|weight|sleep|energy|mood|memory|vision|hearing|smell|taste)$/;
 
@@ -48,7 +48,10 @@ function placeOf(item: string): number {
 
 /** "Fever or chills" is two things; "numbness or tingling in the arms" one. */
 function deniedItems(text: string): string[] {
-  const list = PLAIN_DENIAL.exec(withoutStop(text))?.[1]?.replace(/^any /, '');
+  const list = PLAIN_DENIAL.exec(withoutStop(text))?.[1]?.replace(
+    /^(?:any|an?(?= \w+$)) /,
+    '',
+  );
   if (!list) return [];
   const items = list.split(ITEM_END);
   const standsAlone = (item: string) => {
@@ -119,7 +122,7 @@ function deniedIn(facts: CheckedFact[]): Denied[] {
   for (const { item: own, fact } of told) {
     const item = lists.find((list) => isListedIn(own, list)) ?? own;
     const key =
-      [...ideasOf(item.replace(/^skin (?=rash)/, ''))].sort().join() ||
+      [...ideasOf(item.replace(UNDERSTOOD, ''))].sort().join() ||
       item.replace(/^other /, '');
     const known = byIdea.get(key) ?? { item, facts: [] };
     byIdea.set(key, { ...known, facts: [...known.facts, fact] });
@@ -127,32 +130,22 @@ function deniedIn(facts: CheckedFact[]): Denied[] {
   return [...byIdea.values()].sort((a, b) => placeOf(a.item) - placeOf(b.item));
 }
 
-function wordsOf(denied: Denied[]): string {
-  const items = denied.map(({ item }) => item);
-  return items.some(isPhrase) ? series(items) : listed(items, 'or');
-}
-
-/** As few sentences as stay easy to read. Only the first has a subject. */
+/** The names in one list, then each phrase on its own. Only the first has a subject. */
 function inSentences(denied: Denied[], opening: string): Sentence[] {
   const [phrases, names] = partition(denied, ({ item }) => isPhrase(item));
-  const [lists, short] = partition(phrases, ({ item }) => item.includes(','));
-  const parts = [names, short, ...lists.map((list) => [list])].flatMap(
-    (group) => inEvenParts(group, ({ item }) => item, LONGEST_LIST),
-  );
-  const fitTogether = ([first, second]: Denied[][], next: Denied[]) =>
-    !second &&
-    `${wordsOf(first ?? [])}${wordsOf(next)}`.length <= LONGEST_PAIR &&
-    next.length === 1;
-  return runsOf(parts, fitTogether).map((run, at) => {
-    const denies = at % 2 ? 'Also denies' : 'Denies';
+  return [
+    ...inEvenParts(names, ({ item }) => item, LONGEST_LIST),
+    ...phrases.map((phrase) => [phrase]),
+  ].map((part, at) => {
+    const items = part.map(({ item }) => item);
     return sentence(
-      `${at === 0 ? opening : denies} ${run.map(wordsOf).join(', as well as ')}.`,
-      [...new Set(run.flat().flatMap(({ facts }) => facts))],
+      `${at === 0 ? opening : 'Denies'} ${listed(items, 'or')}.`,
+      [...new Set(part.flatMap(({ facts }) => facts))],
     );
   });
 }
 
-/** Denials in a sentence or two, or a line for each system after a long review. */
+/** Denials in a sentence or two, or a line for each system when several were reviewed. */
 export function denialPieces(
   facts: CheckedFact[],
   pronoun: Pronoun,
@@ -164,14 +157,15 @@ export function denialPieces(
   );
   const denied = deniedIn(plain);
   const rest = prose(others, pronoun, { introduced: denied.length > 0 });
-  if (denied.length < FEWEST_BY_SYSTEM) {
+  const bySystem = groupedBy(
+    denied,
+    ({ item }) => systems()[Math.floor(placeOf(item))]?.name ?? OTHER,
+  );
+  const named = [...bySystem.keys()].filter((name) => name !== OTHER);
+  if (denied.length < FEWEST_BY_SYSTEM || named.length < 2) {
     const merged = inSentences(denied, `${PATIENT} denies`);
     return prefixed(label && `${label} `, paragraph([...merged, ...rest]));
   }
-  const bySystem = groupedBy(
-    denied,
-    ({ item }) => systems()[Math.floor(placeOf(item))]?.name ?? 'Other',
-  );
   const lines = [...bySystem].map(([name, own]) =>
     prefixed(`${name}: `, paragraph(inSentences(own, 'Denies'))),
   );

@@ -20,9 +20,8 @@ import {
   type Pieces,
 } from './pieces';
 
-type System = Topic | 'genitalExam' | 'remainder';
+type System = Topic | 'breastExam' | 'genitalExam' | 'remainder';
 
-const OTHER = 'Other';
 /** Head to toe. */
 const SYSTEMS: [System, string][] = [
   ['exam', 'General'],
@@ -30,15 +29,16 @@ const SYSTEMS: [System, string][] = [
   ['headExam', 'Head and neck'],
   ['heartExam', 'Cardiovascular'],
   ['lungExam', 'Respiratory'],
+  ['breastExam', 'Breasts'],
   ['abdomenExam', 'Abdomen'],
   ['genitalExam', 'Genitourinary'],
   ['jointExam', 'Musculoskeletal'],
   ['skinExam', 'Skin'],
   ['nerveExam', 'Neurological'],
   ['mentalStatus', 'Mental status'],
-  ['remainder', OTHER],
+  ['remainder', 'Other'],
 ];
-const FEWEST_BY_SYSTEM = 3;
+const FEWEST_BY_SYSTEM = 2;
 const SKIN_LESION =
   /\b(?:rash|lesion|mole|ulcer|wound|plaque|papule|vesicle|abscess|necro|cellulitis|blister)/i;
 /** Words that settle a finding's system, whatever else it names. */
@@ -50,7 +50,13 @@ const DECISIVE: [System, RegExp][] = [
   ['exam', /\b(?:well|ill)-appearing|^No (?:acute |apparent )?distress/i],
   ['jointExam', /retinacul/],
   ['eyeExam', /opia\b/],
-  ['headExam', /tonsil|uvula/i],
+  ['headExam', /tonsil|uvula|\b(?:throat|thrush|tongue|lips|temples?)\b/i],
+  [
+    'heartExam',
+    /^(?!.*sensat).*\b(?:(?:radial|pedal|pedis|tibial)(?: artery)? pulse|cap(?:illary)? refill|pitting|[1-4]\+ swelling)/i,
+  ],
+  ['breastExam', /\b(?:breast|nipple)s?\b(?! ?bone)/i],
+  ['mentalStatus', /\b(?:agitat|anxi|tearful)/i],
   ['nerveExam', /\b(?:heel-(?:to-)?toe|tandem|neurologic)/i],
   [
     'remainder',
@@ -60,14 +66,14 @@ const DECISIVE: [System, RegExp][] = [
 const LIMB =
   /\b(?:arms?|forearms?|legs?|thighs?|calf|calves|heels?|extremit|bony|muscle|phalan|malleol|patell|epicondyl)/i;
 const HEART_AND_LUNGS =
-  /^Heart and lungs (?:are |sound )?(normal(?: on auscultation)?)$/;
+  /^Heart and lungs (?:are |sound |appear |look )?(normal(?: on auscultation)?)$/;
 const GENERAL =
   /\b(?:distress|appear(?:s|ing|ance)|alert|comfortable|toxic|nourished)\b/i;
 
 function isVital({ text }: CheckedFact): boolean {
   const [first] = termsIn(text, 'vital');
   if (
-    /^(?:(?:other )?vital|afebrile|(?:(?:no|slight|low-grade) )?fever(?:\.| of| today)|oxygen|normal (?:temp|blood pressure))/i.test(
+    /^(?:(?:other )?vital|afebrile|breathing rate|(?:(?:no|slight|low-grade) )?fever(?:\.| of| today)|oxygen|normal (?:temp|blood pressure))/i.test(
       text,
     )
   )
@@ -83,6 +89,9 @@ function vitalPieces(facts: CheckedFact[]): Pieces {
     facts,
     ({ text, doubt }) => !doubt && /^[^,;]*\d[^,;]*$/.test(text),
   );
+  // One reading takes in what was said of it: "elevated at 150/90".
+  if (short.length === 1 && /\d%?\.$/.test(short[0]?.text ?? ''))
+    return paragraph(observationSentences([...short, ...others]));
   const values = short.map(({ text }) => lowered(withoutStop(text))).join(', ');
   const text = `${capitalised(values)}.`;
   const merged = sentence(short.length > 1 ? text : withVerb(text), short);
@@ -155,7 +164,7 @@ function bySystem(facts: CheckedFact[]): [string, CheckedFact[]][] {
 function underSystem(label: string, facts: CheckedFact[]): Sentence[] {
   return observationSentences(facts).map((it) => ({
     ...it,
-    text: capitalised(it.text.replace(new RegExp(`^${label} is `), '')),
+    text: capitalised(it.text.replace(new RegExp(`^${label} (?:is|are) `), '')),
   }));
 }
 
@@ -164,9 +173,10 @@ export function examPieces(facts: CheckedFact[], labelled: boolean): Pieces {
   const [vitals, examined] = partition(facts, isVital);
   const findings = examined.flatMap(apart);
   const systems = bySystem(findings);
+  const placed = findings.filter((fact) => systemNamed(fact)).length;
   const isLong =
-    findings.length >= FEWEST_BY_SYSTEM &&
-    systems.filter(([label]) => label !== OTHER).length > 1;
+    placed >= FEWEST_BY_SYSTEM &&
+    (placed > findings.length / 2 || systems.length > 1);
   const lines = isLong
     ? systems.map(([label, found]) =>
         prefixed(`${label}: `, paragraph(underSystem(label, found))),

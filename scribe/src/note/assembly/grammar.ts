@@ -17,7 +17,7 @@ type WordClass =
 
 /** Words that end a noun phrase. */
 export const LINK =
-  '(?:about|across|after|along|and|around|as|at|because|before|behind|but|by|during|for|from|if|in|into|near|of|on|or|over|since|that|to|under|until|when|whether|which|while|with|within|without|today|tomorrow|yesterday|this|last|next|every|daily|weekly|twice|once|now|again|lately|recently|regularly|closely)';
+  '(?:about|across|after|along|and|around|as|at|because|before|behind|but|by|during|for|from|if|in|into|near|of|on|or|over|since|that|to|under|until|when|whether|which|while|with|within|without|today|tomorrow|yesterday|this|last|next|every|daily|weekly|twice|once|now|again|lately|recently|regularly|closely|regarding)';
 
 const wordClasses = lazy(
   () =>
@@ -44,11 +44,11 @@ export const ADVERB =
   '(?:sometimes|still|usually|previously|currently|recently|occasionally|generally|typically|frequently|regularly|reportedly|mostly(?= \\w+(?:s|ing)\\b)|at times|often|always|never|normally|also|now|only|first|initially|then|rarely|maybe(?= (?:lost|gained|had))|probably(?= (?:has|had|does|ate|\\w+ing)\\b)|no longer|last(?= (?:saw|seen|took|had|ate|used)))';
 const ADVERBS = new RegExp(`^(?:${ADVERB} )+`);
 const DEGREE =
-  /^(?:(?:not|really|very|more|less|pretty|quite|otherwise|sexually|physically|a (?:little bit|bit|little)) )+/;
+  /^(?:(?:not|really|very|slightly|mildly|somewhat|extremely|increasingly|more|less|pretty|quite|otherwise|sexually|physically|a (?:little bit|bit|little)) )+/;
 const STATE =
-  /^(?:short of breath|(?:right|left)-hand(?:ed| dominant)|\d+ weeks (?:\d days? )?pregnant|(?:about )?\d+ (?:year|month|week)s old|under (?:\w+ ){0,4}stress|about to|back (?:to|at) (?:work|school))\b/;
+  /^(?:short of breath|(?:right|left)-hand(?:ed| dominant)|\d+ weeks (?:\d days? )?pregnant|(?:about )?\d+ (?:year|month|week)s old(?! at| when)|under (?:\w+ ){0,4}stress|about to|back (?:to|at) (?:work|school))\b/;
 const ACTIVITY =
-  /^(?:doing|taking|feeling(?! of)|trying|using|struggling|tolerating|staying|studying|having|exercising|watching|living|attending|breastfeeding|following(?= (?:an? |the )?(?:\S+ )?diet)|training for|(?:coughing|bringing) up|coughing a lot|urinating (?:more|less)|(?:eating|sleeping|drinking) (?:well|like|normally|poorly|less|more|very|and))\b/;
+  /^(?:doing|taking|feeling(?! of)|trying|using|struggling|tolerating|staying|studying|having|exercising|watching|living|attending|breastfeeding|managing|limping(?=$|[.,])|avoiding|considering|following(?= (?:an? |the )?(?:\S+ )?diet)|training for|(?:coughing|bringing) up|coughing a lot|urinating (?:more|less)|(?:eating|sleeping|drinking|walking) (?:plenty|well|like|normally|poorly|less|more|very|and))\b/;
 const STANDS_ALONE = new RegExp(`^\\w+(?:$|[.,;]| ${LINK}\\b)`);
 const HAS_AGENT =
   /^(?:(?:told|advised|instructed) (?:to|that|by)|(?!told)\w+ (?:by|with|for|in|at|to|on|from))\b/;
@@ -56,10 +56,10 @@ const OF_COURSE =
   /^(?:(?:much|slightly) )?(?:worse|worst|better) (?:with|when|on|in|at|after|during)\b/;
 /** After a helping verb these are said of the symptom, not of the patient. */
 const OF_SYMPTOM =
-  /^(?:(?:has|had|does|did|is|was|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang(?=\w*(?:$|[.,;]| (?:in|with|since|over|much|colou?r|size|shape)\b))|grow|hurt(?! the)|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|moved?(?! the)\b|help|reliev|wake|bother|interfer|affect|increas(?!ingly)|locat|cross|blanch|drain|ooz)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
+  /^(?!has had )(?:(?:has|had|does|did|is|was|not|been|much|gotten|getting|gradually|slowly) )+(?:radiat|wors|improv|spread|resolv|persist|present|constant|intermittent|going on|ongoing|chang(?=\w*(?:$|[.,;]| (?:in|with|since|over|much|colou?r|size|shape)\b))|grow|hurt(?! the)|happen|occur|last|sharp|dull|there|painful|itch|bleed|go away|come|moved?(?! the)\b|help|reliev|wake|bother|interfer|affect|increas(?!ingly|ed (?:the|his|her) )|locat|cross|blanch|drain|ooz)|^(?:feels|felt) like|^wakes (?:the patient|from sleep)/;
 /** Verbs that a symptom could take too, in wordings that only a person does. */
 const OF_PATIENT =
-  /^(?:(?:gets|got|became|becomes|seems) (?:\w+ ){0,3}?(?:short of breath|winded|dizzy|lightheaded|tired|shaky|nauseated|anxious|confused)|goes to (?:the (?:toilet|bathroom|gym)|bed|school|work)|(?:made|got|ordered) an? (?!little|bit|lot)\w+|brings up|falls asleep|followed up|became (?:\w+ )?(?:ill|sick)|(?:may|might) have had|keeps (?:active|fluids|food)|continues to (?:take|use|smoke|drink|work|have))\b/;
+  /^(?:(?:gets|got|became|becomes|seems) (?:\w+ ){0,3}?(?:short of breath|winded|dizzy|lightheaded|tired|shaky|nauseated|anxious|confused)|goes to (?:the (?:toilet|bathroom|gym)|bed|school|work)|(?:made|got|ordered) an? (?!little|bit|lot)\w+|brings up|came down (?:on|with)|falls asleep|followed up|became (?:\w+ )?(?:ill|sick)|(?:may|might) have had|keeps (?:active|fluids|food)|continues to (?:take|use|smoke|drink|work|have))\b/;
 /** "Coughing produces mucus", "itches a lot". */
 const UNLISTED_VERB =
   /^\w+ing (?!and|episodes|spells|fits|problems|sugars|symptoms)\w+[^su]s\b|\w[^su\W]s (?:a|an|the)\b(?! (?:day|week|month|night|year|few|couple))/;
@@ -72,7 +72,7 @@ const LAST_IN_TIME =
 const PLURAL_NOUN =
   /^(?:symptom|episode|problem|issue|change|spell|attack|bout|spot|reading|contact|craving|nightmare)s$/;
 const NOT_A_NOUN =
-  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|last|almost|born|open(?= to)|\w+-free|day(?= \d)|painful(?= to)|(?:a (?:little|bit) )?(?:tender|sore|stiff)(?= (?:with|to|in|on|when|after))|(?:itchy|sore|painful|red)(?= and \w+(?:$|[.,])|[.,]|$)|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
+  /^(?:no|not|none|nothing|when|if|after|before|at|in|on|since|with|without|worse|worst|better|present|about|maybe|probably|possibly|mainly|mostly|otherwise|both|told|seen|stung|bitten|struck|cut|very|too|much|more|less|so|now|still|sick|ill|weak|dizzy|unconscious|irritable|same|last|almost|always|\d+ \w+ old|born|open(?= to)|\w+-free|day(?= \d)|painful(?= to)|(?:a (?:little|bit) )?(?:tender|sore|stiff)(?= (?:with|to|in|on|when|after))|(?:itchy|sore|painful|red)(?= and \w+(?:$|[.,])|[.,]|$)|\w+ly|\w+ed)\b(?<!belly|daily|decreased|increased|blurred|generalized|reduced|associated|\bred)/;
 
 /** For the middle of a sentence: names and abbreviations keep their capitals. */
 export function lowered(text: string): string {
@@ -124,7 +124,7 @@ function verblessShape(bare: string): Shape | undefined {
   if (hasVerb(head)) return undefined;
   if (ACTIVITY.test(plain))
     return / \w+ed(?:$|[.,]| a | the )/.test(
-      head.replace(/ as \w+ed|^feeling.*/, ''),
+      head.replace(/ as \w+ed|^(?:feeling|staying).*/, ''),
     )
       ? 'whole'
       : 'state';
@@ -169,6 +169,7 @@ export function shapeOf(text: string): Shape {
     !PLURAL_NOUN.test(first) &&
     findTerms(first).length === 0;
   if (mayBeVerb || UNLISTED_VERB.test(clause)) return 'whole';
+  if (/^(?:slightly|mildly) (?:de|in)creased \w+\.?$/.test(bare)) return 'noun';
   return rest.some(isVerb) || NOT_A_NOUN.test(text.toLowerCase())
     ? 'whole'
     : 'noun';

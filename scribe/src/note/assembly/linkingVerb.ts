@@ -15,20 +15,39 @@ const QUALIFIER = / (?:of|to|in|on|over) /;
 const OBSERVED_GROUPS = ['test', 'vital', 'site'];
 /** What can be examined or measured, beyond the table's tests, vitals and sites. */
 const EXAMINED =
-  /(?:^| )(?:exam|examination|sounds|signs|reflexes|pulses|pupils|sensation|strength|motion|movements|gait|skin|vision|acuity|refill|nerves|membranes|tonsils|oropharynx|affect|speech|labs|levels?|panel|profile|count|tests?|titer|function|cholesterol|hormone|reading|sign|movement|grips?)$/i;
+  /(?:^| )(?:exam|examination|sounds|signs|reflexes|pulses|pupils|sensation|strength|motion|movements|gait|skin|vision|acuity|refill|nerves|membranes|tonsils|oropharynx|affect|speech|labs|levels?|panel|profile|count|tests?|titer|function|cholesterol|hormone|reading|sign|movement|grips?|hemoglobin|fraction|score|flow|enzymes?)$/i;
 /** "Tenderness over the knee" is a finding already, not a thing examined. */
 const IS_FINDING =
-  /^(?:no|not|normal|negative|positive|mild|slight|some|full|decreased|limited|good|regular)\b|[,;:(]| with /i;
+  /^(?:no|not|normal|negative|positive|mild|slight|some|full|decreased|limited|good|regular|brisk|strong|faint|small|able|can)\b|[,;:(]| with /i;
 
-function isExamined(subject: string): boolean {
+/** Whatever stands before one of these is what was examined. */
+const VERDICT =
+  /^(?:(?:not|very|still|all|otherwise|\w+ly) )?(?:normal|negative|unremarkable|intact|clear|nontender|elevated|stable|unchanged|well healed|within normal limits)(?:$|[.,;]| (?:at|to|on|with|for|bilaterally|today)\b)/;
+
+/** "Grossly" and "Soft" are part of the verdict that they stand before. */
+function isThing(subject: string): boolean {
+  const last = subject.split(' ').at(-1) ?? '';
+  return (
+    !isOfClass('observed', last) &&
+    !/(?:ly|wise|ed)$|^(?:all|both|still|now|not|very|also|back|near|almost|mostly|borderline|overall|feeling|looking|appearing)$/i.test(
+      last,
+    )
+  );
+}
+
+function isExamined(subject: string, found: string): boolean {
   const [head = ''] = subject.split(QUALIFIER);
   const last = findTerms(head).at(-1);
   const isTerm =
     last?.end === head.length && OBSERVED_GROUPS.includes(last.term.group);
   return (
-    (isTerm || EXAMINED.test(head)) &&
+    (isTerm ||
+      EXAMINED.test(head) ||
+      (VERDICT.test(found) && isThing(subject))) &&
     !IS_FINDING.test(subject) &&
-    !/ (?:of|to|the|left|right|both|and|at|on|in)$/.test(subject)
+    !/ (?:of|to|the|left|right|both|and|at|on|in|than|sound|(?:appear|look|feel|seem|remain)s?)$/.test(
+      subject,
+    )
   );
 }
 
@@ -49,10 +68,18 @@ export function withVerb(text: string): string {
   const rest = words.slice(end).join(' ');
   if (subject === 'Heart' && rest.startsWith('regular rate'))
     return `Heart has a ${rest}`;
-  if (!isExamined(subject) || NOT_A_VALUE.test(rest)) return text;
+  if (!isExamined(subject, rest) || NOT_A_VALUE.test(rest)) return text;
   const [head = ''] = subject.split(QUALIFIER);
-  const isPlural = / and |[^siu]s$/.test(head);
+  const isPlural =
+    / and |(?:[^siu]s|ae|feet|teeth)$(?<!diabetes|shingles|lens)/i.test(head);
   const isPast = PAST.test(text.split(/[;,]| from /)[0] ?? '');
   const [one, many] = isPast ? ['was', 'were'] : ['is', 'are'];
   return `${subject} ${isPlural ? many : one} ${rest}`;
+}
+
+/** In a history, only "Appetite normal" and its like lack a verb that is certain. */
+export function withVerdict(text: string): string {
+  return /^\w+(?: \w+)? (?:normal|unchanged|stable)\.$/.test(text)
+    ? withVerb(text)
+    : text;
 }

@@ -1,4 +1,5 @@
 import type { Sentence } from '@chartwren/core';
+import { termsIn } from '../../checks/terms';
 import { listed, withoutStop } from '../../text/words';
 import { evidenceOf } from '../reading/problems';
 import { hasVerb, LINK, lowered } from './grammar';
@@ -8,49 +9,59 @@ import { inChartWords } from './wording';
 
 /** Each item keeps its preposition, so that no word of one reaches another. */
 const SHARED_OPENING = new RegExp(
-  String.raw`^\w+(?: \w+)? (?:positive|negative) for (?=[\w -]+\.$)|^(?:No |Mild )?(?:pain|tenderness) (?:to palpation )?(?=(?:over|with|at|of|along) (?!.*(?:[,;]| (?:and|or|but) )))|^No (?!other|.* ${LINK} )(?=[\w -]+(?<!ly|ed|present|seen)\.$)`,
+  String.raw`^\w+(?: \w+)? (?:positive|negative) for (?=[\w -]+\.$)|^(?:No |Mild )?(?:pain|tenderness) (?:to palpation )?(?=(?:over|with|at|of|along|on|in) (?!.*(?:[,;]| (?:and|or|but) )))|^No (?!other|.* ${LINK} )(?=[\w -]+(?<!ly|ed|present|seen)\.$)`,
   'i',
 );
 const SHARED_ENDING =
-  /^(?!.*\b(?:no|not|without)\b)([^;]+?) (?:(?:is|are) (normal|negative|intact|satisfactory|elevated)|((?:over|of|at) the [a-z ]+))\.$/i;
+  /^(?<no>No )?(?!.*\b(?:no|not|without)\b)(?<things>[^;]+?) (?:(?:is|are) (?<verdict>normal|negative|intact|satisfactory|elevated)|(?<spot>(?:over|of|at|in) the [a-z ]+))\.$/i;
 /** Said of a study's first finding, these would seem to be said of its next. */
 const REACHES_ON =
   /\b(?:no|not|without|possibl[ey]|probabl[ey]|likely|suspected|questionable|old|healed|resolv\w+|stable|unchanged)\b/;
-const NONE_AT =
-  /^No (\w+(?:(?:, | or )\w+)*)( (?:over|of|at|in) the [a-z ]+\.)$/;
 const UNNAMED_STUDY = /^(?:X-rays?|MRI|CT(?: scan)?|Ultrasound) show/i;
 const STATEMENT = /^([^,;]+?) (is|are|was|were|shows?|showed) (.+)\.$/;
 
-/** "Pulses are normal" and "Gait is normal", or two findings at one spot. */
-function withEndingShared(first: string, next: string): string | undefined {
-  const [, things = '', verdict, spot] = SHARED_ENDING.exec(first) ?? [];
-  const [, thing = '', sameVerdict, sameSpot] = SHARED_ENDING.exec(next) ?? [];
-  if (!things || !thing || verdict !== sameVerdict || spot !== sameSpot)
-    return undefined;
-  if (hasVerb(`${things} ${thing}`)) return undefined;
-  const all = [...things.split(/, | and /), ...lowered(thing).split(' and ')];
-  // A first item's "possible" or "urine" would be said of the others too.
-  if (all.slice(0, -1).some((it) => it.includes(' '))) return undefined;
-  return `${listed(all)} ${verdict ? `are ${verdict}` : spot}.`;
+function isOneName(item: string): boolean {
+  const [vital] = termsIn(item, 'vital');
+  return (
+    !item.includes(' ') || (vital?.start === 0 && vital.end === item.length)
+  );
 }
 
-/** "No edema of the knee" and "No effusion of the knee". */
-function withSpotShared(first: string, next: string): string | undefined {
-  const [, things = '', spot] = NONE_AT.exec(first) ?? [];
-  const [, more = '', sameSpot] = NONE_AT.exec(next) ?? [];
-  if (!spot || spot !== sameSpot) return undefined;
-  return `No ${listed([...new Set(`${things}, ${more}`.split(/, | or /))], 'or')}${spot}`;
+/** "Pulses are normal" and "Gait is normal", or two findings present or absent at one spot. */
+function withEndingShared(first: string, next: string): string | undefined {
+  const [a, b] = [first, next].map((text) => SHARED_ENDING.exec(text)?.groups);
+  if (!a || !b || ['no', 'verdict', 'spot'].some((part) => a[part] !== b[part]))
+    return undefined;
+  const { no, things = '', verdict, spot = '' } = a;
+  const both = `${things}, ${lowered(b.things ?? '')}`;
+  const all = [...new Set(both.split(no ? /, | or / : /, | and /))];
+  // A first item's "possible" or "urine" would be said of the others too.
+  if (hasVerb(both) || !all.slice(0, -1).every(isOneName)) return undefined;
+  if (no) return verdict ? undefined : `No ${listed(all, 'or')} ${spot}.`;
+  return `${listed(all)} ${verdict ? `are ${verdict}` : spot}.`;
 }
 
 /** Two sentences about one study or value, as one. */
 function withSubjectShared(first: string, next: string): string | undefined {
   const [, subject = '', verb = '', found = ''] = STATEMENT.exec(first) ?? [];
-  const [, again = '', nextVerb = '', more = ''] = STATEMENT.exec(next) ?? [];
+  const [, again = '', nextVerb = '', more = ''] =
+    STATEMENT.exec(next.replace(/^Show/, () => `${subject} show`)) ?? [];
   const isStudy = verb.startsWith('show') && nextVerb.startsWith('show');
+  // "X-ray shows" goes on about the "X-ray of the knee" before it.
   const isSame =
-    subject !== '' && subject === again && (isStudy || verb === nextVerb);
-  if (!isSame || PAST.test(first) !== PAST.test(next) || /;/.test(first + next))
+    subject !== '' &&
+    (subject === again ||
+      (nextVerb.startsWith('show') && subject.startsWith(`${again} of `)));
+  if (
+    !isSame ||
+    PAST.test(first) !== PAST.test(`${again} ${more}`) ||
+    /;/.test(first + next)
+  )
     return undefined;
+  if (!isStudy && verb !== nextVerb)
+    return nextVerb.startsWith('show') && !found.includes(' ')
+      ? `${withoutStop(first)} and ${nextVerb} ${more}.`
+      : undefined;
   const [[value], [reading]] = partition([found, more], (it) => /^\d/.test(it));
   if (!isStudy && value) {
     return reading && /^(?:\w+ )?(?:elevated|high|low|normal)$/.test(reading)
@@ -110,9 +121,7 @@ export function observationSentences(facts: CheckedFact[]): Sentence[] {
       last &&
       !both.some(({ doubt }) => doubt) &&
       !mayBeAnotherStudy(run[0], last.facts) &&
-      (withSubjectShared(last.text, text) ??
-        withEndingShared(last.text, text) ??
-        withSpotShared(last.text, text));
+      (withSubjectShared(last.text, text) ?? withEndingShared(last.text, text));
     if (one) written.splice(-1, 1, { text: one, facts: both });
     else written.push({ text, facts: run });
   }

@@ -1,5 +1,11 @@
 import type { Sentence } from '@chartwren/core';
-import { ideasOf, shareWithin, termsIn } from '../../checks/terms';
+import {
+  CONDITIONS,
+  ideasOf,
+  shareWithin,
+  SYMPTOMS,
+  termsIn,
+} from '../../checks/terms';
 import { capitalised, listed, stemsOf, withoutStop } from '../../text/words';
 import { withArticle, withIndefinite } from './determiners';
 import { LINK, lowered, shapeOf } from './grammar';
@@ -23,7 +29,9 @@ const AN_ERRAND =
   /^(?:\S+ ){0,3}?(?:follow-?up|exam|physical|check(?:-?up)?|visit|review|(?:re)?evaluation|recheck|refill|screening|testing|consult|referral|appointment|removal|clearance|opinion|discussion|cessation|management|vaccin)\w*\b(?! (?:pain|injury))/i;
 
 const DATED =
-  /^(.+?) (?:((?:began|started) .*\b(?:ago|yesterday|last|this morning)\b.*)|(?:ha(?:s|ve) been )?(?:present |going on |ongoing )?((?:for|since) .*\b(?:hour|\w*day|week|month|year)s?))\.$/;
+  /^(.+?) (?:((?:began|started|(?<=[Ii]njury )occurred) .*\b(?:ago|yesterday|last|this morning|on \w+day)\b.*)|(?:ha(?:s|ve) been )?(?:present |going on |ongoing )?((?:for|since) .*\b(?:hour|\w*day|night|week|month|year)s?))\.$/;
+const AILMENT =
+  /\b(?:problems|trouble|difficulty|decline|ringing|sores|blisters)\b/i;
 const GLUE =
   'a the is are has in on of for located recently reports here presents';
 const HAS_ONSET =
@@ -51,21 +59,32 @@ export function isPlainReason({ kind, text, doubt }: CheckedFact): boolean {
 function withOnset(name: string, story: CheckedFact[]): Telling | undefined {
   if (
     AN_ERRAND.test(name) ||
-    new RegExp(`,| (?!in |of |at the )${LINK} `).test(name)
+    new RegExp(
+      `,| (?!in |of |(?:at|on|by|near|under|behind|around) the )${LINK} `,
+    ).test(name)
   )
     return undefined;
-  const words = new Set(stemsOf(name));
-  for (const fact of ofComplaint(story, name)) {
+  const onsets = ofComplaint(story, name).flatMap((fact) => {
     const [, subject = '', began, lasting] = DATED.exec(fact.text) ?? [];
-    const isOfReason = shareWithin(new Set(stemsOf(subject)), words) === 1;
-    if (
-      isOfReason &&
-      !fact.doubt &&
-      !/;|, (?!with|after)| and /.test(fact.text)
-    )
-      return { text: `${name} ${lasting ?? `that ${began}`}`, facts: [fact] };
-  }
-  return undefined;
+    return subject && !fact.doubt && !/;|, (?!with|after)| and /.test(fact.text)
+      ? {
+          subject,
+          text: `${name} ${lasting ?? `that ${began}`}`,
+          facts: [fact],
+        }
+      : [];
+  });
+  const words = new Set(stemsOf(name));
+  // A disease or an injury may be older than its symptoms.
+  const isSymptom =
+    (termsIn(name, ...SYMPTOMS).length > 0 || AILMENT.test(name)) &&
+    termsIn(name, ...CONDITIONS).length === 0 &&
+    !/possible|injur|fall|bite/i.test(name);
+  return (
+    onsets.find(
+      ({ subject }) => shareWithin(new Set(stemsOf(subject)), words) === 1,
+    ) ?? onsets.find(({ subject }) => isSymptom && subject === 'Symptoms')
+  );
 }
 
 /** "Cough" and "Dry cough at night" open the history as one phrase. */

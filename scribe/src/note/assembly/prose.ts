@@ -36,12 +36,22 @@ const ONE_SETTING =
 /** With no subject, these would read as the clinician's. */
 const OPINION =
   /^(?:(?:is|was|does|not|also|still) )*(?:concerned|worrie[sd]|think|thought|believe|suspect|wonder|unsure)/;
+const MAIN_VERB = /^(?:has )?(?:been )?(?!is |was |had )(\w{4})/;
+const PLAIN_DENIAL = new RegExp(`^denies (?!.*(?:,| ${LINK} ))`);
 const PLAIN_NEGATIVE = /^does not \w+(?: \w+){0,2}$/;
 
 const isReport = (predicate: string) => /^reports (?!no\b)/.test(predicate);
 const isBareReport = (it: string) => isReport(it) && !QUALIFIER.test(it);
 const isOneThing = (subject: string) =>
   subject !== PATIENT && /^The .*(?:[^s]|ss)$/.test(subject);
+
+/** What stands for a subject that was just named. */
+function standIn(subject: string): string {
+  if (isOneThing(subject)) return 'It';
+  return /^(?:The [\w -]+[^su]|(?:His |Her )?[Ss]ymptom)s$/.test(subject)
+    ? 'They'
+    : subject;
+}
 
 function continuesSubject(first: Told, next: Told): boolean {
   if (first.subject === next.subject) return first.subject !== '';
@@ -74,6 +84,8 @@ function canJoin(run: Told[], next: Told, { related = areNear }: Setting) {
     return false;
   if (arePlainNegatives(predicates)) return true;
   if (predicates.every((it) => /^reports no [^,]+$/.test(it))) return true;
+  if (predicates.some((it) => it.startsWith('denies ')))
+    return predicates.every((it) => PLAIN_DENIAL.test(it));
   if (REACHES_ON.test(last.predicate)) return false;
   // "Without relief" after two remedies would be said of both.
   if (/\b(tried|took|used|began) .* \1 (?!while|after|when)/.test(all))
@@ -81,9 +93,14 @@ function canJoin(run: Told[], next: Told, { related = areNear }: Setting) {
   if (first.subject !== PATIENT) return true;
   // "Smokes and drinks daily" would say how often of both.
   if (!last.predicate.includes(' ')) return false;
-  if (predicates.some(isReport))
-    return run.length === 1 && predicates.every(isReport);
-  return related(last.fact, next.fact);
+  if (predicates.some((it) => it.startsWith('reports '))) return false;
+  // "Smokes at parties and smokes weekly" is one habit told twice.
+  const verbs = new Set(predicates.map((it) => MAIN_VERB.exec(it)?.[1] ?? it));
+  return (
+    (verbs.size === predicates.length ||
+      ONE_SETTING.test(predicates.join('\n'))) &&
+    related(last.fact, next.fact)
+  );
 }
 
 /** Predicates in one, with a verb that they share said once. */
@@ -99,7 +116,7 @@ function together(predicates: string[]): string {
   if (predicates.every(isBareReport))
     return listed(without(/^reports /).flatMap((it) => it.split(/,? and /)));
   if (allOpen('reports no ')) return listed(without(/^reports /));
-  if (allOpen('reports ')) return without(/^reports /).join(', as well as ');
+  if (allOpen('denies ')) return listed(without(/^denies (?:any )?/), 'or');
   if (allOpen('began ')) return without(/^began /).join(', ');
   if (arePlainNegatives(predicates)) {
     const sharesUse = allOpen('does not use ');
@@ -122,6 +139,8 @@ function isClear(pronoun: Pronoun, next: Told, before?: Clause): boolean {
     (next.fact.kind !== 'social' || /^(?:is|was|has) /.test(next.predicate));
   if (subject === PATIENT)
     return !(mayBeTheirs ? SOMEONE_ELSE : /\bwho\b/).test(predicate);
+  // After "The pain is sharp", a bare "Woke at night" would be said of the pain.
+  if (pronoun === null && next.fact.kind === 'story') return false;
   return !SOMEONE_ELSE.test(subject || predicate);
 }
 
@@ -154,17 +173,18 @@ export function prose(
   return runsOf(told, (run, next) => canJoin(run, next, setting)).map((run) => {
     const [first] = run;
     const predicate = together(run.map((it) => it.predicate));
-    const repeats =
-      isOneThing(first.subject) && first.subject === before?.subject;
-    const subject = repeats ? 'It' : first.subject;
+    const subject =
+      first.subject === before?.subject
+        ? standIn(first.subject)
+        : first.subject;
     const worded = subject === PATIENT ? varied(predicate) : predicate;
     const usesPronoun =
       subject === PATIENT &&
       isClear(pronoun, first, before) &&
       (pronoun !== null || !OPINION.test(worded)) &&
-      pronouns < MOST_PRONOUNS_IN_A_ROW;
+      (pronouns < MOST_PRONOUNS_IN_A_ROW || first.fact.kind === 'social');
     const text = usesPronoun ? said(pronoun, worded) : `${subject} ${worded}`;
-    pronouns = usesPronoun && pronoun ? pronouns + 1 : 0;
+    pronouns = usesPronoun ? pronouns + 1 : 0;
     // A marked sentence may be removed, so the next does not lean on it.
     before = first.fact.doubt
       ? undefined

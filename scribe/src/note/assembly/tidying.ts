@@ -15,7 +15,11 @@ const WHEN_OR_WHOM =
   /\d|day|week|month|year|tomorrow|spring|summer|fall|winter|needed|sooner|\bif\b|result|doctor|primary|provider|surgeon|specialist|(?<= )[A-Z]/;
 const ADHERENCE =
   /^Takes (?:the |all )?medications? (?:regularly|as |consistently|every day|daily|but )/;
-const NO_QUESTIONS = /^(?:Has no|No|Denies) (?:\w+ )?questions\.$/;
+/** Managing an illness, which names nothing that is taken. */
+const SELF_CARE = /^(?:Monitors|Checks|Sees|Follows) /;
+const BARE_AGE = /^(?:Age (\d+)|(\d+) years old)\.$/;
+const NO_QUESTIONS =
+  /^(?:Has no|No|Denies) (?:\w+ )?questions(?: or concerns)?\.$/;
 const ELICITED =
   /\b(?:(?:to|on|with) (?:palpation|pressure|resist\w+|\w*flexion|extension|rotation|a[bd]duction)|on exam(?:ination)?|when (?:press|push|squeez)\w+)\b/;
 const READ_OUT =
@@ -83,10 +87,14 @@ export function tidied(facts: CheckedFact[]): CheckedFact[] {
       return { ...fact, kind: 'result', problem: null };
     if (
       kind === 'medication' &&
-      ADHERENCE.test(text) &&
+      (ADHERENCE.test(text) || SELF_CARE.test(text)) &&
       findDrugs(text).length === 0
     )
       return { ...fact, kind: 'story' };
+    if (kind === 'result' && text.startsWith('Vital signs '))
+      return { ...fact, kind: 'exam' };
+    if (kind === 'story' && BARE_AGE.test(text))
+      return { ...fact, text: text.replace(BARE_AGE, '$1$2-year-old.') };
     if (kind === 'history' && /^No (?:\w+ )?family history/.test(text))
       return { ...fact, kind: 'family' };
     const isImaged =

@@ -24,21 +24,22 @@ const wordings = lazy(() =>
 
 /** Abbreviations and eponyms get their capitals: "b12", "colles". */
 export function withCapitals(text: string): string {
-  return text.replace(
-    /[\p{L}\d]+/gu,
-    (word) => spellings().get(word.toLowerCase()) ?? word,
-  );
+  return text
+    .replace(
+      /[\p{L}\d]+/gu,
+      (word) => spellings().get(word.toLowerCase()) ?? word,
+    )
+    .replace(/\b[a-z]+(?=-[A-Z][a-z]+ (?:syndrome|disease))/g, capitalised);
 }
 
 /** Lay words give way to the chart's, where those are certain. Quotes and abbreviations stay. */
 export function inChartWords(text: string, kind?: FactKind): string {
   if (text.includes('"')) return text;
-  return capitalised(
-    wordings()
-      .filter(({ kinds }) => kinds.length === 0 || kinds.includes(kind ?? ''))
-      .reduce(
-        (worded, { lay, clinical }) => worded.replace(lay, clinical),
-        lowered(text),
-      ),
-  );
+  const charted = wordings()
+    .filter(({ kinds }) => kinds.length === 0 || kinds.includes(kind ?? ''))
+    .reduce(
+      (worded, { lay, clinical }) => worded.replace(lay, clinical),
+      lowered(text),
+    );
+  return capitalised(withCapitals(charted));
 }
