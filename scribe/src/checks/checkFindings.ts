@@ -6,9 +6,6 @@ import { around } from './talk/passage';
 import { tidied } from './tidy';
 
 const MOST_REPAIRS = 6;
-/** Without such a word, "Cancer screening" would be a disease that the patient has. */
-const OF_PREVENTION =
-  /\b(?:screening|prevention|prophylaxis|risk|vaccin\w+)\b/i;
 
 /** A repair is checked like any finding. What cannot be repaired is marked. */
 export function settled(finding: Finding, lines: Line[], repairs = 0): Claim[] {
@@ -29,11 +26,7 @@ function heading(finding: Finding, lines: Line[]): string | null {
     { ...finding, ...span, kind: 'suspected', text: '' },
     lines,
   );
-  if (!claim || claim.doubt) return null;
-  const losesPurpose =
-    OF_PREVENTION.test(finding.problem ?? '') &&
-    !OF_PREVENTION.test(claim.problem ?? '');
-  return losesPurpose ? null : claim.problem;
+  return !claim || claim.doubt ? null : claim.problem;
 }
 
 /** Each finding repaired, dropped or marked, in the order of the talk. */

@@ -2,6 +2,7 @@ import type { Finding, Line } from '../findings/finding';
 import { checkAllergy } from './rules/allergy';
 import {
   checkCertainty,
+  checkControl,
   checkHistory,
   checkLeaning,
   checkRuledOut,
@@ -60,6 +61,7 @@ const CHECKS: Check[] = [
   checkCertainty,
   checkLeaning,
   checkRuledOut,
+  checkControl,
   checkHistory,
   checkCondition,
 

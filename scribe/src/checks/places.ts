@@ -1,75 +1,139 @@
 import type { Line } from '../findings/finding';
-import { capitalised, uncapitalised } from '../text/words';
+import { sitesOf, withSideIn } from '../note/assembly/problemNames';
+import { capitalised, spliced } from '../text/words';
 import type { Claim } from './claim';
-import { findSides, PAIRED_PART } from './sides';
+import {
+  affectedSides,
+  findSides,
+  isPaired,
+  PAIRED_PART,
+  type Side,
+} from './sides';
 import { around, lineTerms, linesIn } from './talk/passage';
+import { settledSides } from './talk/settledSides';
 import { termsIn } from './terms';
 
 /** Diseases of one place, whose names do not say which. */
 const LOCAL =
-  /^(?:cellulitis|abscess|(?:osteo)?arthritis|bursitis|tend[io]nitis|sprain|strain|fracture|contusion|laceration)$/i;
-const UNAFFECTED =
-  /\b(?:no|denies|normal|fine|good|better|resolved|(?<!since )last (?:year|month))\b/i;
+  /^(?:(?:mild|acute|minor|simple|(?:stage|grade) \d|\w+-degree|pressure|venous|stress|infected) )*(?:cellulitis|abscess|(?:osteo)?arthritis|bursitis|tend[io]n(?:itis|opathy)|sprain|strain|fracture|contusion|bruise|laceration|abrasion|wound|burn|ulcer|lump|mass|cyst)$/i;
 const REACH = 12;
+/** A sentence of these kinds may be of an older trouble on the other side. */
+const TELLING = ['story', 'exam', 'result'];
 
-function affectedSides(claims: Claim[]) {
-  return claims
-    .filter(
-      ({ kind, doubt }) => !doubt && ['reason', 'story', 'exam'].includes(kind),
-    )
-    .flatMap(({ text }) => text.split(/[;,]/))
-    .filter((text) => !UNAFFECTED.test(text))
-    .flatMap(findSides);
+function textsOf(claims: Claim[], ...kinds: string[]): string[] {
+  return claims.flatMap(({ kind, doubt, text }) =>
+    !doubt && kinds.includes(kind) ? text : [],
+  );
+}
+
+/** A side that was put right later in the visit is put right in all that came before. */
+export function withSidesCorrected(claims: Claim[], lines: Line[]): Claim[] {
+  const corrected = (text: string, from: number) => {
+    const [written, another] = affectedSides(text);
+    if (!written || another || written.side === 'bilateral') return text;
+    const later = (written.site ? [written.site] : sitesOf(text))
+      .map((part) => settledSides(lines).get(part))
+      .find((it) => (it?.correctedAt ?? -1) >= from);
+    return later && later.side !== written.side
+      ? capitalised(spliced(text, written, later.side))
+      : text;
+  };
+  const names = new Map<string, string>();
+  return claims.map((claim) => {
+    const { problem: name, first, kind } = claim;
+    if (name && !names.has(name)) names.set(name, corrected(name, first));
+    const problem = name && (names.get(name) ?? name);
+    const text = corrected(claim.text, first);
+    if (text === claim.text || kind === 'history' || kind === 'family')
+      return problem === name ? claim : { ...claim, problem };
+    return TELLING.includes(kind)
+      ? { ...claim, doubt: claim.doubt ?? 'The side was corrected later.' }
+      : { ...claim, problem, text };
+  });
+}
+
+/** The one place that the examination gives, or else the story, the talk or the complaint. */
+function onlyPlace(claims: Claim[], lines: Line[]) {
+  const sided = (...kinds: string[]) =>
+    textsOf(claims, ...kinds)
+      .flatMap(affectedSides)
+      .filter(({ site }) => site);
+  const complained = textsOf(claims, 'reason')
+    .flatMap(sitesOf)
+    .filter(isPaired);
+  const sources: { side?: Side; site: string | null }[][] = [
+    sided('exam'),
+    sided('reason', 'story'),
+    complained.map((site) => ({ site })),
+    [...settledSides(lines).keys()].map((site) => ({ site })),
+  ];
+  const [place, ...others] = sources.find(({ length }) => length > 0) ?? [];
+  return others.every(
+    ({ side, site }) => side === place?.side && site === place?.site,
+  )
+    ? place
+    : undefined;
 }
 
 /** "Cellulitis" is named for its place, when the visit was about just one. */
 export function withPlacesNamed(claims: Claim[], lines: Line[]): Claim[] {
   const named = claims.find(({ problem }) => LOCAL.test(problem ?? ''));
-  if (!named?.problem) return claims;
-  const [place, ...others] = affectedSides(claims).filter(({ site }) => site);
-  if (
-    !place ||
-    others.some(({ side, site }) => side !== place.side || site !== place.site)
-  )
-    return claims;
+  const place = named && onlyPlace(claims, lines);
+  if (!named?.problem || !place?.site) return claims;
   const isOnlyProblem = claims.every(
     ({ kind, problem }) =>
       kind !== 'diagnosis' ||
       problem === named.problem ||
       termsIn(problem ?? '', 'chronic condition').length > 0,
   );
-  const isNear = linesIn(lines, around(named, REACH, 0)).some(([, line]) =>
-    lineTerms(line).some(({ term }) => term.name === place.site),
+  const near = linesIn(lines, around(named, REACH, 0)).flatMap(([, line]) =>
+    lineTerms(line).map(({ term }) => term.name),
   );
+  const isComplaint =
+    settledSides(lines).has(place.site) ||
+    textsOf(claims, 'reason').flatMap(sitesOf).includes(place.site);
+  const isChronic = termsIn(named.problem, 'chronic condition').length > 0;
+  const isNear = near.includes(place.site) || (isComplaint && !isChronic);
   if (!isOnlyProblem || !isNear) return claims;
   const problem = capitalised(
-    `${place.side} ${place.site} ${named.problem.toLowerCase()}`,
+    `${place.side ?? ''} ${place.site} ${named.problem.toLowerCase()}`.trim(),
   );
   return claims.map((claim) =>
     claim.problem === named.problem ? { ...claim, problem } : claim,
   );
 }
 
-/** The one side that was stated for the complaint is that of its problem. */
-export function withSidesNamed(claims: Claim[]): Claim[] {
-  const partOf = (text = '') => text.toLowerCase().match(PAIRED_PART)?.[0];
-  const part = partOf(claims.find(({ kind }) => kind === 'reason')?.text);
+/** The one side that was stated for the complaint, and the part that it is of. */
+function complaintSide(claims: Claim[]) {
+  const reason = claims.find(({ kind }) => kind === 'reason')?.text ?? '';
+  const part = reason.toLowerCase().match(PAIRED_PART)?.[0];
   const [place, ...others] = [
-    ...affectedSides(claims),
+    ...textsOf(claims, 'reason', 'story', 'exam').flatMap(affectedSides),
     ...claims.flatMap(({ problem }) => findSides(problem ?? '')),
   ];
-  if (
-    !part ||
-    !place ||
-    (place.site ?? part) !== part ||
-    others.some(({ side }) => side !== place.side)
-  )
-    return claims;
+  return part &&
+    place &&
+    (place.site ?? part) === part &&
+    others.every(({ side }) => side === place.side)
+    ? { part, side: place.side }
+    : undefined;
+}
+
+/** A problem takes the side that the talk settled on for its part, or the complaint's. */
+export function withSidesNamed(claims: Claim[], lines: Line[]): Claim[] {
+  const complaint = complaintSide(claims);
+  const sideOf = (name: string) => {
+    const [settled] = sitesOf(name).flatMap(
+      (it) => settledSides(lines).get(it) ?? [],
+    );
+    const part = name.toLowerCase().match(PAIRED_PART)?.[0];
+    return (
+      settled ?? (part && part === complaint?.part ? complaint : undefined)
+    )?.side;
+  };
   return claims.map((claim) => {
     const { problem } = claim;
-    if (!problem || partOf(problem) !== part || findSides(problem).length > 0)
-      return claim;
-    const name = uncapitalised(problem);
-    return { ...claim, problem: capitalised(`${place.side} ${name}`) };
+    const side = problem && findSides(problem).length === 0 && sideOf(problem);
+    return side ? { ...claim, problem: withSideIn(problem, side) } : claim;
   });
 }

@@ -13,6 +13,13 @@ export interface SideMention {
 export const PAIRED_PART =
   /\b(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)\b/gi;
 
+const PAIRED_SITE = new RegExp(
+  `^(?:${PAIRED_PART.source}|finger|toe|shin|forearm)$`,
+);
+const WELL =
+  /^\s*(?:no|denies)\b|(?<!\b(?:not|less|\w+n't) (?:\w+ )?)\b(?:normal|fine|okay|good|clear|intact|healthy|strong|unaffected|asymptomatic|resolved|never|20\/20|no (?:pain|problems?|trouble)|exam\w* of both|(?<!since )last (?:year|month))\b/i;
+const CLAUSE_END = /[,;.?](?: |$)| (?:and|but|with|without) /;
+const CLAUSE_REACH = 80;
 const SIDE_WORD = /\b(?:left|right|bilateral(?:ly)?|both)\b/gi;
 const POINTS_TO_SIDE =
   /\b(?:the|my|your|his|her|their|an?|on|of|in|with|for|that|this|lower|upper|mild|acute|chronic|bottom|top) $/i;
@@ -83,4 +90,30 @@ export function findSides(text: string): SideMention[] {
 
 export function sidesOf(text: string): Set<Side> {
   return new Set(findSides(text).map(({ side }) => side));
+}
+
+export function isPaired(site: string): boolean {
+  return PAIRED_SITE.test(site);
+}
+
+/** "The right knee is fine", "No pain on the left", "worse than the right". */
+export function isUnaffected(
+  text: string,
+  { start, end }: Pick<SideMention, 'start' | 'end'>,
+): boolean {
+  const before = text.slice(Math.max(0, start - CLAUSE_REACH), start);
+  const lead = before.split(/[,;.?] |\n| but /).at(-1) ?? '';
+  const [sentence = ''] = text.slice(end, end + CLAUSE_REACH).split(/[.?] |\n/);
+  const [own = '', next = ''] = sentence.split(CLAUSE_END);
+  // "The right heel, skin's intact."
+  const isBare = /^(?:(?:the|your) )? ?\w*$/i.test(lead + own);
+  return (
+    lead.endsWith('than the ') ||
+    WELL.test(`${lead}${text.slice(start, end)}${own} ${isBare ? next : ''}`)
+  );
+}
+
+/** The sides of a text that something is wrong with. */
+export function affectedSides(text: string): SideMention[] {
+  return findSides(text).filter((it) => !isUnaffected(text, it));
 }

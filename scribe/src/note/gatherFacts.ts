@@ -11,7 +11,11 @@ import { withContradictionsMarked } from '../checks/contradictions';
 import { applyCorrections } from '../checks/corrections';
 import { withDrugFates } from '../checks/drugFates';
 import { withHearingDoubts } from '../checks/hearing';
-import { withPlacesNamed, withSidesNamed } from '../checks/places';
+import {
+  withPlacesNamed,
+  withSidesCorrected,
+  withSidesNamed,
+} from '../checks/places';
 import { reconcileDrugs } from '../checks/reconcile';
 import { recoverMissed } from '../checks/recovery/recover';
 import { withDrugsNamed } from '../checks/references';
@@ -21,7 +25,11 @@ import { withoutGuesses } from '../checks/risk/guesses';
 import { withRisksMarked } from '../checks/risk/risks';
 import { withSpeakerNamed } from '../checks/talk/ownWords';
 import { withThinGroundMarked } from '../checks/thinGround';
-import { withTreatedProblems } from '../checks/treated';
+import {
+  withReviewedProblem,
+  withTreatedProblems,
+  withWellVisitNamed,
+} from '../checks/treated';
 import { withStopNamed } from '../checks/unnamedStop';
 import type { Finding, Line } from '../findings/finding';
 import { toLines } from '../findings/lines';
@@ -38,6 +46,7 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withDrugFates,
   withStopNamed,
   reconcileDrugs,
+  withSidesCorrected,
   withSidesCompared,
   withPlacesNamed,
   withSidesNamed,
@@ -46,6 +55,8 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withContradictionsMarked,
   withSoftenedDiagnoses,
   withTreatedProblems,
+  withReviewedProblem,
+  withWellVisitNamed,
   withSubjects,
   withWorriesNamed,
   withThinGroundMarked,

@@ -1,4 +1,5 @@
 import { namesProblem } from '../../findings/format';
+import { usualCareOf } from '../../note/assembly/problemTable';
 import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
 import { findSides } from '../sides';
@@ -10,10 +11,9 @@ import { eachStatedTerm, namesTerm, recovered } from './recovered';
 const DIAGNOSES =
   /(?:^(?:(?:yep|yeah|okay|so|well|(?:very|so) common), )*|\b(?:this is|that's|that is|it's|it is|these are|you have|you(?:'ve)? got|s?he(?: has|'s got)|diagnosis is|confirm(?:s|ed)|positive for|criteria for|came back as|which (?:is|means)|makes (?:it|this)|call (?:it|this|that)) |, so )(?:(?:an?|just|classic|called|left|right) )*$/i;
 const STATUS =
-  /^(?:'s| is| isn't| looks| seems)(?: \w+){0,2} (?:(?:un|under)?(?:controlled|treated)|stable|good|improv\w+|better|worse|flaring|at goal|under control)\b/i;
+  /^(?:'s|,| is| isn't| looks| seems)(?: \w+){0,2} (?:(?:un|under)?(?:controlled|treated)|stable|good|improv\w+|better|worse|flaring|at goal|under control)\b/i;
 const TREATED = /\b(?:for|about) (?:the|your) @[,.]|@ needs\b/i;
-const FOUND =
-  /\b(?:show(?:s|ed)|found|reveal(?:s|ed)) (?:an? )?@|@ (?:test|swab) (?:is|was|came back) positive/i;
+const FOUND = /\b(?:show(?:s|ed)|found|reveal(?:s|ed)) (?:an? )?@/i;
 const ENDS_NAME =
   /^(?:[.,](?! (?:no\b|maybe|or\b|though|probably|right))| (?:on|in|of) (?:the|your|both) | with(?:out)? \w+\.)/;
 /** "Ms." and "depressing" look like diseases to the table of terms. */
@@ -24,14 +24,18 @@ const REACTIONS = ['anaphylaxis', 'angioedema'];
 /** "That's acute sinusitis", or "your asthma is well controlled". */
 export const recoverDiagnoses = eachStatedTerm(
   ({ text, index, claims }, { term, start, end }) => {
+    const qualifiers = qualifiersIn(text.slice(0, start));
+    // "Generalized anxiety" is a disease, where "anxiety" is a symptom.
+    const isChronic =
+      term.group === 'chronic condition' ||
+      (qualifiers !== '' && usualCareOf(term.name) !== undefined);
     if (
-      !CONDITIONS.includes(term.group) ||
+      !(CONDITIONS.includes(term.group) || isChronic) ||
       contextAt(text, start, end).uncertain
     )
       return [];
     const said = text.slice(start, end).replace(/'s$/, '');
     const name = start === 0 ? uncapitalised(said) : said;
-    const qualifiers = qualifiersIn(text.slice(0, start));
     const opening = text.slice(0, start - qualifiers.length);
     const rest = text.slice(start + name.length);
     const known = claims.filter(
@@ -43,8 +47,7 @@ export const recoverDiagnoses = eachStatedTerm(
     const isAssessed =
       /\b(?:the|your|his|her) $/i.test(opening) &&
       (STATUS.test(rest) ||
-        ((term.group === 'chronic condition' || !isDiagnosed) &&
-          TREATED.test(`${opening}@${rest}`)));
+        ((isChronic || !isDiagnosed) && TREATED.test(`${opening}@${rest}`)));
     const isNamed =
       DIAGNOSES.test(opening) &&
       ENDS_NAME.test(rest) &&
@@ -67,8 +70,7 @@ export const recoverDiagnoses = eachStatedTerm(
       claims.some(({ kind, last }) => kind === 'plan' && last >= index) &&
       FOUND.test(`${opening}@${rest}`) &&
       !contextAt(text, start, end).past;
-    const isReviewed =
-      opening === '' && term.group === 'chronic condition' && STATUS.test(rest);
+    const isReviewed = opening === '' && isChronic && STATUS.test(rest);
     if (
       !(isNamed || isAssessed || isFound || isReviewed) ||
       known.some(({ problem }) => problem)

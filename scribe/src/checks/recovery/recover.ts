@@ -9,6 +9,7 @@ import { recoverComplaints } from './complaints';
 import { recoverDiagnoses } from './diagnoses';
 import { recoverDrugs, recoverStopIt } from './drugs';
 import { recoverExamination } from './examination';
+import { recoverFoundProblem } from './foundProblems';
 import { recoverKeptForm } from './keptForm';
 import { recoverNextVisit, recoverOrders, recoverPrecaution } from './plans';
 import { recoverPregnancy } from './pregnancy';
@@ -22,6 +23,7 @@ const RECOVERIES: Recovery[] = [
   recoverPregnancy,
   recoverValues,
   recoverPressure,
+  recoverFoundProblem,
   recoverDiagnoses,
   recoverOrders,
   recoverNextVisit,

@@ -2,13 +2,13 @@ import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { contextAt } from '../context';
 import { answerText, isNo } from '../talk/answers';
-import { namings } from '../talk/namings';
+import { isOfPrevention, namings } from '../talk/namings';
 import {
   around,
   isClinician,
   runningOn,
   textIn,
-  turnOf,
+  linesIn,
 } from '../talk/passage';
 import type { Occurrence } from '../talk/stance';
 import { unsaidParts } from '../talk/unsaid';
@@ -25,9 +25,15 @@ const TAKEN_AS_KNOWN =
   /\b(?:your|for the|plan for this|brings (?:me|us) to the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $/i;
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i;
-const CLAIMS_NO_DISEASE = / (?:screening|prevention|vaccination)$/i;
 const IS_NOT =
   /^(?:(?:so|but|no),? )?(?:this|it|that)(?: isn't| is not|'s not) (?:an? )?$/i;
+/** The name after these is what someone else made of it. */
+const REPORTED =
+  /\b(?:they|their|(?:the|that|your) (?:\w+ )?(?:note|referral|paperwork|sheet|slip|nurse|doctor|clinic|hospital|ER|line|service|dentist|school)|urgent care|triage)\b[^.?]{0,30}\b(?:sa(?:ys?|id)|call(?:ed|ing)|th(?:ought|inks?)|wrote|told you|diagnosed|treated you for|sent you \w+ (?:for|with)|put down|label+ed)\b[^.?]{0,25}$/i;
+const OVERRULES =
+  /\b(?:(?:that|this|it|diagnosis)(?:'s| is| was) (?:off the table|ruled out|wrong|not (?:it|that|what (?:this|it) is))|(?:it|this) isn't (?:that|it)|rules? (?:it|that) out|i (?:disagree|don't agree))\b/i;
+/** A diagnosis may be ruled out this many lines after it was named. */
+const SECOND_LOOK = 40;
 const AS_AN_EXAMPLE = /^,? for (?:instance|example)\b/i;
 const ASSERTS =
   /\b(?:is|are|'s|have|has|got|shows?|confirms?|with) (?:an? )?(?:\w+ ){0,2}$/i;
@@ -38,6 +44,10 @@ const LEANS =
   /likel|probab|th[io][nu]|suspect|suspici|consistent|like\b|believ|bet|most|classic|typical|guess|hunch|fit|seem|appear|lean|money|point|suggest|presum|work|top|first|lead|sure|expect|feel|keeping|concern|worr/i;
 const ONLY_POSSIBLE =
   /\b(?:could|can|might|may(?:be)?|perhaps|possib\w+|or|versus|rul\w+|whether|if|for)\b/i;
+const CONTROLLED =
+  /\b(?:(?:well[- ])?controlled|under (?:good )?control|at (?:goal|target))\b/gi;
+const UNCONTROLLED =
+  /\b(?:out of control|uncontrolled|(?:above|over) (?:goal|target))\b/i;
 const ONLY_RAISED =
   /\b(?:you mentioned(?! (?:that )?you)|worried|afraid|scared|concern\w*|wonder\w*|internet|google\w*|read|could be|might (?:be|have)|is it|think it(?:'s| is))\b[^,]*$/i;
 
@@ -71,7 +81,9 @@ function holding(at: Occurrence, lines: Line[]): Holding {
     (conditional && !uncertain) ||
     PREVENTED.test(lead) ||
     AS_AN_EXAMPLE.test(rest) ||
-    /^ (?:screen|vaccine|shot|test)/i.test(rest);
+    /^ (?:screen|vaccine|shot|test|coverage|prophyla)(?![^,.]{0,20} positive)/i.test(
+      rest,
+    );
   if (isOfAnother || isDenied || isHypothetical) return 'unfounded';
   // In "I think the asthma is better", only the "better" is hedged.
   const isSubject =
@@ -102,7 +114,7 @@ function unspokenFault(
 /** A diagnosis keeps the clinician's certainty, and one that was ruled out goes. */
 export const checkCertainty: Check = (finding, lines) => {
   const { kind, problem } = finding;
-  if (!namesProblem(kind) || !problem || CLAIMS_NO_DISEASE.test(problem))
+  if (!namesProblem(kind) || !problem || isOfPrevention(problem))
     return undefined;
   const cited = namings(problem, lines, finding);
   const places =
@@ -125,25 +137,60 @@ export const checkCertainty: Check = (finding, lines) => {
   return { doubt, mend: isPlain ? [] : undefined };
 };
 
-/** "Shingles keeps to one side. This isn't shingles." */
+/** "Shingles keeps to one side. This isn't shingles", or another's diagnosis that is overruled. */
 export const checkRuledOut: Check = (finding, lines) => {
   const { kind, problem, last } = finding;
   if (!namesProblem(kind) || !problem) return undefined;
-  const isRuledOut = namings(problem, lines, {
-    first: last + 1,
-    last: turnOf(lines, last).last,
-  }).some(({ index, start, end, named }) => {
-    const { text = '' } = lines[index] ?? {};
-    return (
-      named &&
-      isClinician(lines, index) &&
-      IS_NOT.test(text.slice(0, start)) &&
-      /^[,.]/.test(text.slice(end))
+  const textAt = (index: number) => lines[index]?.text ?? '';
+  const after = { first: last + 1, last: last + SECOND_LOOK };
+  const later = namings(problem, lines, after).filter(
+    ({ index, named }) => named && isClinician(lines, index),
+  );
+  const doubt = `${problem} was then heard to be ruled out.`;
+  const cited = namings(problem, lines, finding);
+  const isReported =
+    cited.length > 0 &&
+    cited.every(({ index, start }) =>
+      REPORTED.test(textAt(index).slice(0, start)),
     );
-  });
-  return isRuledOut
-    ? { doubt: `${problem} was then heard to be ruled out.` }
-    : undefined;
+  if (isReported) {
+    const isOverruled =
+      later.every((at) => holding(at, lines) !== 'certain') &&
+      (later.some(
+        ({ index, start, end }) => contextAt(textAt(index), start, end).negated,
+      ) ||
+        linesIn(lines, after).some(
+          ([at, { text }]) => OVERRULES.test(text) && isClinician(lines, at),
+        ));
+    if (isOverruled) return { doubt, mend: [] };
+  }
+  const isRuledOut = later.some(
+    ({ index, start, end }) =>
+      IS_NOT.test(textAt(index).slice(0, start)) &&
+      /^(?:[,.]| after all| at all)/.test(textAt(index).slice(end)),
+  );
+  return isRuledOut ? { doubt } : undefined;
+};
+
+/** A problem is not "controlled" when all that was said of its control is that it lacks it. */
+export const checkControl: Check = (finding, lines) => {
+  const [written] = finding.text.matchAll(CONTROLLED);
+  if (finding.kind !== 'diagnosis' || written?.index !== 0) return undefined;
+  const talk = textIn(lines, finding);
+  const said = [...talk.matchAll(CONTROLLED)];
+  const isLacking = said.every(
+    ({ 0: words, index }) =>
+      contextAt(talk, index, index + words.length).negated ||
+      /\b(?:not|\w+n't|poorly)(?: \w+)? $/.test(
+        talk.slice(0, index).slice(-20),
+      ),
+  );
+  if (!isLacking || (said.length === 0 && !UNCONTROLLED.test(talk)))
+    return undefined;
+  return {
+    doubt: 'It was heard to be not controlled.',
+    mend: [{ ...finding, text: 'Not controlled.' }],
+  };
 };
 
 /** One of several possibilities is not "likely" unless the clinician leaned to it. */

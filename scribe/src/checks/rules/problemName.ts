@@ -2,8 +2,14 @@ import { distance } from 'fastest-levenshtein';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
+import { usualCareOf } from '../../note/assembly/problemTable';
 import { spliced, wordsOf } from '../../text/words';
-import { namesDisease, namings, qualifiersIn } from '../talk/namings';
+import {
+  isOfPrevention,
+  namesDisease,
+  namings,
+  qualifiersIn,
+} from '../talk/namings';
 import { isClinician, linesIn, textIn } from '../talk/passage';
 import { unsaidParts, type UnsaidPart } from '../talk/unsaid';
 import {
@@ -24,6 +30,8 @@ type NameCheck = (
 
 const UNSURE = 0.6;
 const MOST_SLIPS = 2;
+const IDLE_REMARK =
+  /^(?:[\d/ ]+|well|for now|(?:(?:primary|main|first|second|third|last|next) )+(?:diagnosis|problem))\.$/i;
 const VERDICT =
   /^(?!(?:little|bit|lot|good|mild|big)\b)([^,.;]+?)(?:(?: (?=from )|, )(.+)|\.)$/i;
 
@@ -80,11 +88,13 @@ const noDiagnosis: NameCheck = (name, finding) => {
   const doubt = 'This is no diagnosis.';
   if (
     findDrugs(name)[0]?.spoken.length === name.length ||
-    name.endsWith('-old')
+    /-old$|^(?:true )?allergy$/i.test(name)
   )
     return { doubt, mend: [] };
   const [drug] = findDrugs(finding.text);
-  return drug?.start === 0 && /^ \d/.test(finding.text.slice(drug.end))
+  const isOrder =
+    drug?.start === 0 && /^ \d/.test(finding.text.slice(drug.end));
+  return isOrder || IDLE_REMARK.test(finding.text)
     ? { doubt, mend: [{ ...finding, text: '' }] }
     : undefined;
 };
@@ -143,7 +153,8 @@ const unheardName: NameCheck = (name, finding, lines) => {
   const problem = spokenName(name, unsaid, cited.join('\n'));
   const isInvented =
     finding.confidence < (words(unsaid) === name ? UNSURE : GUESSED);
-  if (!problem || problem === name)
+  const losesPurpose = isOfPrevention(name) && !isOfPrevention(problem ?? '');
+  if (!problem || problem === name || losesPurpose)
     return {
       doubt,
       mend: isInvented && !finding.text ? [] : undefined,
@@ -158,7 +169,14 @@ const unheardName: NameCheck = (name, finding, lines) => {
 const borrowedName: NameCheck = (name, finding, lines) => {
   const [part] = unsaidParts(name, finding, lines);
   const isWhole = part?.start === 0 && part.end === name.length;
-  return isWhole && !finding.text && finding.confidence < GUESSED
+  // "For the toe", just after the hypertension, makes no "Toe hypertension".
+  const [site, disease] = findTerms(name);
+  const isGrafted =
+    site?.term.group === 'site' &&
+    disease &&
+    usualCareOf(disease.term.name) &&
+    namings(name, lines, finding).length === 0;
+  return (isWhole || isGrafted) && !finding.text && finding.confidence < GUESSED
     ? { doubt: `${name} was not heard here.`, mend: [] }
     : undefined;
 };

@@ -1,19 +1,16 @@
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { capitalised, spliced } from '../../text/words';
-import { findSides, type Side, type SideMention } from '../sides';
+import { findSides, isUnaffected, type Side, type SideMention } from '../sides';
 import { around, only, textIn, widened } from '../talk/passage';
 import { SECOND_THOUGHT } from '../talk/retractions';
+import { settledSides } from '../talk/settledSides';
 import { standingSides } from '../talk/spokenSides';
 import { firstFault, type Check, type Fault } from './fault';
 
 const NEAR = 6;
 const FAR = 400;
 const BOTH = /\b(?:both|either|each)\b/i;
-const IS_WELL = /\b(?:fine|good|okay|normal|no|not)\b/i;
-/** The side that is called this has no problem to be named for. */
-const IS_THE_GOOD_ONE =
-  /^\w+(?: \w+)?(?:'s| is) (?:(?:my|the) good|fine|okay|normal)\b/i;
 const PLURAL = /\b(?:two|2|symmetric\w*|\w+s|feet)\b/i;
 
 /** The sides that the talk gives for a part: nearest lines first. */
@@ -25,10 +22,10 @@ function sidesHeard(
   const isComplaint = finding.kind === 'reason';
   for (const reach of [isComplaint ? NEAR : 0, NEAR, FAR]) {
     const span = around(finding, reach, reach === FAR ? FAR : 3);
+    const talk = textIn(lines, span);
+    // The good side has no problem to be named for.
     const said = standingSides(lines, span).filter(
-      ({ start }) =>
-        !namesProblem(finding.kind) ||
-        !IS_THE_GOOD_ONE.test(textIn(lines, span).slice(start)),
+      (it) => !namesProblem(finding.kind) || !isUnaffected(talk, it),
     );
     const settled = said.findLast(({ settles }) => settles);
     if (settled && isComplaint) return [settled.side];
@@ -47,16 +44,27 @@ function sidesHeard(
 }
 
 function isBorneOut(
-  { side }: SideMention,
+  written: SideMention,
   heard: Side[],
   finding: Finding,
   lines: Line[],
 ): boolean {
+  const { side, site } = written;
   const talk = textIn(lines, around(finding, 1, 0));
   const cited = standingSides(lines, finding).map((it) => it.side);
   if (heard.includes(side) || heard.join() === 'bilateral') return true;
-  const before =
-    finding.kind === 'exam' && !IS_WELL.test(finding.text) ? NEAR : 1;
+  const isWell = isUnaffected(finding.text, written);
+  // To settle which side is ill takes back nothing that was said of the good one.
+  if (
+    isWell &&
+    cited.includes(side) &&
+    !SECOND_THOUGHT.test(textIn(lines, around(finding, 0, 1)))
+  )
+    return true;
+  const isComplaint = ['reason', 'story'].includes(finding.kind) && !isWell;
+  if (isComplaint && site && settledSides(lines).get(site)?.side === side)
+    return true;
+  const before = finding.kind === 'exam' && !isWell ? NEAR : 1;
   const isSettled = standingSides(lines, around(finding, before, 2)).some(
     (it) => it.settles,
   );
@@ -110,15 +118,15 @@ function sideFault(
       (it) =>
         it.side === written.side && (!it.site || it.site === written.site),
     );
+    const next = lines[finding.last + 1];
     const isSaidNext = standingSides(lines, only(finding.last + 1)).some(
-      (it) => it.side === written.side,
+      (it) => it.side === written.side && !isUnaffected(next?.text ?? '', it),
     );
     if (
       isSaidToo &&
       isSaidNext &&
-      lines[finding.last + 1]?.role === 'patient' &&
-      finding.kind === 'story' &&
-      !IS_WELL.test(lines[finding.last + 1]?.text ?? '')
+      next?.role === 'patient' &&
+      finding.kind === 'story'
     )
       return { doubt, mend: [widened(finding, finding.last + 1)] };
     if (

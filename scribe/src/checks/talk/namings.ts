@@ -17,6 +17,11 @@ export function areTwoDiseases(a: string, b: string): boolean {
   return mark(a) !== mark(b);
 }
 
+/** "Cancer screening" names a disease that the patient does not have. */
+export function isOfPrevention(name: string): boolean {
+  return /\b(?:screening|prevention|prophylaxis|risk|vaccin\w+)\b/i.test(name);
+}
+
 /** False for the words that any problem's name may have. */
 export function namesDisease(word: string): boolean {
   return !NO_DISEASE.test(word);

@@ -25,6 +25,11 @@ const THE_OTHER =
   /^(?:\w+,? ){0,2}(?:it's|it is|no,) (?:actually )?(?:the|my|his|her) other (?:\w+)(?: now| this time| today)?[.!]?$/i;
 const LONGEST_SECOND_THOUGHT = 60;
 
+/** The side after these words is someone else's account of it. */
+export function isQuoted(lead: string): boolean {
+  return QUOTED.test(lead);
+}
+
 function notThePatients({ text, role }: Pick<Line, 'text' | 'role'>): RegExp {
   if (!PATIENTS_SIDE.test(text)) return NOT_THIS;
   return role === 'patient' &&
@@ -82,7 +87,7 @@ function isTakenBack(
     isSamePart &&
     gap.length < LONGEST_SECOND_THOUGHT &&
     (SECOND_THOUGHT.test(gap) ||
-      (QUOTED.test(talk.slice(0, said.start)) &&
+      (isQuoted(talk.slice(0, said.start)) &&
         /\b(?:but|it's|wrong)\b/i.test(gap)))
   );
 }

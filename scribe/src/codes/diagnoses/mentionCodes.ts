@@ -46,6 +46,18 @@ function matchesOf(text: string, visit: Visit): readonly Match[] {
   return matcherOf(visit)(text);
 }
 
+/** What talk states, less any disease that the note gives to a relative. */
+function spokenMatches(sentence: string, visit: Visit): Match[] {
+  const inherited = visit.reading.family.map(({ condition }) =>
+    wordsOf(condition),
+  );
+  return matchesOf(sentence, visit).filter(({ term }) => {
+    const telling = term.words.filter(isTelling);
+    const own = telling.length > 0 ? telling : term.words;
+    return !inherited.some((words) => own.every((it) => words.includes(it)));
+  });
+}
+
 /** Whatever a sentence states, in its order. */
 export function factCodes(fact: Fact, visit: Visit): Coded[] {
   const matches = matchesOf(fact.text, visit).toSorted(
@@ -123,8 +135,12 @@ function statedCodes(fact: Fact, visit: Visit, isDictated: boolean): Coded[] {
   const written = assertedTokens(text).map(({ word }) => word);
   const isWritten = (word: string) =>
     !isQualifier(word) && written.some((own) => own.startsWith(word));
-  const matches = [text, ...citedSentences(evidence, visit.utterances)]
-    .flatMap((sentence) => matchesOf(sentence, visit))
+  const matches = [
+    ...matchesOf(text, visit),
+    ...citedSentences(evidence, visit.utterances).flatMap((sentence) =>
+      spokenMatches(sentence, visit),
+    ),
+  ]
     .filter(({ term }) => term.words.some(isWritten))
     .filter((match) => isDictated || match.term.isOurs || isNamedDisease(match))
     .sort((a, b) => b.score - a.score);
@@ -150,7 +166,7 @@ function spokenCodes(visit: Visit, isDictated: boolean): Coded[] {
       .filter((sentence) => sentence.endsWith('.'))
       .flatMap((sentence) => {
         const isTold = isDictated || DIAGNOSING.test(sentence);
-        const matches = matchesOf(sentence, visit).filter((match) =>
+        const matches = spokenMatches(sentence, visit).filter((match) =>
           isNamedDisease(match)
             ? isTold || match.term.words.some((word) => subjects.has(word))
             : isDictated && match.term.isOurs,

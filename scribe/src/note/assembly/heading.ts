@@ -13,12 +13,11 @@ import { hasVerb, lowered, shapeOf } from './grammar';
 import { withVerb } from './linkingVerb';
 import { partition, sentence, type CheckedFact } from './pieces';
 import { isSymptomName } from './problemNames';
+import { coveredBy } from './problemTable';
 import { HEDGED, onlyNames, statusOf } from './status';
 
 const LONGEST_HEADING = 75;
 const LONGEST_STATUS = 4;
-/** Nobody suspects one. */
-const OPERATION = /^(?:cataract surgery|\w+(?:ectomy|otomy|plasty))$/i;
 
 /** "Likely strain from lifting" can head its problem, and need not follow it. */
 function isFullerName(fact: CheckedFact): boolean {
@@ -57,6 +56,7 @@ function withStatus(name: string, sound: CheckedFact[]) {
       termsIn(status, ...SYMPTOMS, ...CONDITIONS).length === 0 &&
       status.split(' ').length <= LONGEST_STATUS &&
       shareWithin(ideasOf(name), ideasOf(status)) === 0 &&
+      !text.includes(`, ${status.split(' ')[0]} `) &&
       text.length + status.length <= LONGEST_HEADING;
     if (fits) text += `, ${status}`;
     return fits;
@@ -89,7 +89,10 @@ function titled(
   if (sided && isFullerName(sided))
     return { text: withoutStop(sided.text), taken: [fuller] };
   if (isCertain) return withStatus(name, sound);
-  if (naming.every(doubtsOnlyCause) || OPERATION.test(name))
+  // Nobody suspects an operation.
+  const isOperation =
+    !HEDGED.test(fuller?.text ?? '') && coveredBy('surgery')?.test(name);
+  if (naming.every(doubtsOnlyCause) || isOperation)
     return { text: name, taken: [] };
   const hedge = naming
     .map(({ text }) => HEDGED.exec(text)?.[0])

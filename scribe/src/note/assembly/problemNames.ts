@@ -1,5 +1,10 @@
 import { topicsOf } from '@chartwren/core';
-import { findSides, sidesOf, type Side } from '../../checks/sides';
+import {
+  affectedSides,
+  isPaired,
+  sidesOf,
+  type Side,
+} from '../../checks/sides';
 import { areTwoDiseases } from '../../checks/talk/namings';
 import {
   CONDITIONS,
@@ -25,11 +30,6 @@ export interface ProblemName {
   isSymptom: boolean;
 }
 
-const PAIRED =
-  /^(?:eye|ear|shoulder|arm|elbow|wrist|hand|thumb|finger|toe|breast|hip|thigh|knee|leg|calf|ankle|heel|foot)$/;
-const UNAFFECTED =
-  /^\s*(?:no|denies)\b|\b(?:normal|fine|clear|unaffected|asymptomatic|good|intact|strong|than the (?:left|right)|exam\w* of both)\b/i;
-
 const impliedSites = lazy(() =>
   readTable('note/sites.tsv', ['problem', 'sites']).map((row) => ({
     problem: new RegExp(row.problem, 'i'),
@@ -37,7 +37,8 @@ const impliedSites = lazy(() =>
   })),
 );
 
-function sitesOf(name: string): string[] {
+/** The parts that a name holds or implies. */
+export function sitesOf(name: string): string[] {
   const named = termsIn(name, 'site').map(({ term }) => term.name);
   const spelled = spelledOut(name);
   const implied = impliedSites().find(({ problem }) => problem.test(spelled));
@@ -63,7 +64,7 @@ export function isSymptomName(name: string): boolean {
 }
 
 export function isOfLimb(text: string): boolean {
-  return sitesOf(text).some((site) => PAIRED.test(site));
+  return sitesOf(text).some(isPaired);
 }
 
 export function readName(text: string): ProblemName {
@@ -73,7 +74,7 @@ export function readName(text: string): ProblemName {
     sites: sitesOf(text),
     ideas: ideasOf(
       text.replace(
-        /\b(?:left|right|bilateral|newly diagnosed|(?<=\w )lesion)\b/gi,
+        /\b(?:left|right|bilateral|newly diagnosed|muscle(?= strain)|(?<=\w )lesion)\b/gi,
         '',
       ),
     ),
@@ -86,7 +87,8 @@ export function givesWayTo(name: ProblemName, other: ProblemName): boolean {
   const bothSided = name.sides.size > 0 && other.sides.size > 0;
   if (bothSided && shareWithin(name.sides, other.sides) === 0) return false;
   if (/\b(?:family|screening|risk)\b/i.test(other.text)) return false;
-  if (shareWithin(name.ideas, other.ideas) === 1)
+  const isCutShort = other.text.startsWith(`${name.text} `);
+  if (isCutShort || shareWithin(name.ideas, other.ideas) === 1)
     return !areTwoDiseases(name.text, other.text);
   const isSameSite = name.sites.some((site) => other.sites.includes(site));
   return name.isSymptom && !other.isSymptom && isSameSite;
@@ -96,11 +98,10 @@ function affectedParts(facts: CheckedFact[]) {
   return (
     facts
       .flatMap(({ text, problem }) => [problem ?? '', ...text.split(';')])
-      .filter((text) => !UNAFFECTED.test(text))
       // Quoted talk that names both sides may be putting one of them right.
       .filter((text) => !text.includes('"') || sidesOf(text).size < 2)
       .flatMap((text) =>
-        findSides(text).map(({ side, site, end }) => {
+        affectedSides(text).map(({ side, site, end }) => {
           // "The right cornea" is of the eye.
           const [part = ''] = /^ \w+/.exec(text.slice(end)) ?? [];
           return { side, site: site ?? sitesOf(part)[0] };
@@ -121,6 +122,21 @@ function testedSides(sites: string[], facts: CheckedFact[]): Set<Side> {
       sitesOf(fact.text).length === 0,
   );
   return new Set(tests.flatMap(({ text }) => [...sidesOf(text)]));
+}
+
+/** "Acute left otitis media", "Sprain of the left wrist", "Left eye stye". */
+export function withSideIn(name: string, side: Side): string {
+  if (name.includes(' of the ')) return name.replace(' of the ', `$&${side} `);
+  const part =
+    name.includes(' ') || termsIn(name, 'site').length > 0
+      ? ''
+      : `${sitesOf(name)[0]} `;
+  return capitalised(
+    lowered(name).replace(
+      /^(?:(?:acute|chronic|recurrent|mild|status post|history of) )*/,
+      `$&${side} ${part}`,
+    ),
+  );
 }
 
 /** Adds a name's side only when the examination, or failing that the story, gives just one. */
@@ -145,19 +161,7 @@ export function sideAdder(facts: CheckedFact[]): (name: string) => string {
     );
     const [side, another] =
       ofSites.find(({ size }) => size > 0) ?? testedSides(sites, sound);
-    if (!side || another) return name;
-    if (name.includes(' of the '))
-      return name.replace(' of the ', `$&${side} `);
-    const part =
-      name.includes(' ') || termsIn(name, 'site').length > 0
-        ? ''
-        : `${sites[0]} `;
-    return capitalised(
-      lowered(name).replace(
-        /^(?:(?:acute|chronic|recurrent|mild|status post|history of) )*/,
-        `$&${side} ${part}`,
-      ),
-    );
+    return !side || another ? name : withSideIn(name, side);
   };
 }
 

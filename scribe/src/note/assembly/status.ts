@@ -28,7 +28,7 @@ export function onlyNames(fact: CheckedFact): boolean {
   const ideas = ideasOf(
     withInitialsOf(fact.problem ?? '', fact.text.replace(/^Positive for /, '')),
   );
-  const adds = /\b(?:no|not|unlikely|new|persistent)\b/i.test(fact.text);
+  const adds = /\b(?:no|not|unlikely|new|persistent|doing)\b/i.test(fact.text);
   const repeats =
     shareWithin(
       ideas,
