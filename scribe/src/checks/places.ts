@@ -68,9 +68,13 @@ function onlyPlace(claims: Claim[], lines: Line[]) {
     [...settledSides(lines).keys()].map((site) => ({ site })),
   ];
   const [place, ...others] = sources.find(({ length }) => length > 0) ?? [];
-  return others.every(
-    ({ side, site }) => side === place?.side && site === place?.site,
-  )
+  const isDisputed = textsOf(claims, 'exam')
+    .flatMap(affectedSides)
+    .some(({ side, site }) => !site && place?.side && side !== place.side);
+  return !isDisputed &&
+    others.every(
+      ({ side, site }) => side === place?.side && site === place?.site,
+    )
     ? place
     : undefined;
 }

@@ -12,7 +12,7 @@ import {
 } from './recovered';
 
 const POSITIVE =
-  /\b(?:positive for (?:the )?@|@(?: \w+){0,2}(?:'s| is| was| came back) positive|positive @ (?:test|swab))/i;
+  /(?:positive for (?:the )?@|@(?: \w+){0,2}(?:'s| is| was| came back) positive|positive @ (?:test|swab))/i;
 const STUDY_SHOWS =
   /\b(?:biopsy|pathology|ultrasound|scan|x-rays?|mri|ct|films?) (?:show(?:s|ed)?|found|confirm(?:s|ed)|came back as) (?:an? )?((?:[\w-]+ ){0,3}?(?:cyst|stone|nodule|polyp|hernia|fracture|pneumonia|\w+(?:plasia|oma|itis|osis)))\b(?: (?:on|in|of) (?:the|your|his|her) ((?:left |right )?\w+)(?=[,.]))?/i;
 const WOUND = /\b(?:laceration|cut|gash|wound)\b/i;

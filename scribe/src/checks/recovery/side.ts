@@ -1,6 +1,6 @@
 import { findSides, PAIRED_PART } from '../sides';
 import { around, only, textIn } from '../talk/passage';
-import { standingSides } from '../talk/spokenSides';
+import { OF_HABIT, standingSides } from '../talk/spokenSides';
 import { recovered, type Recovery } from './recovered';
 
 const REACH = 5;
@@ -20,10 +20,8 @@ export const recoverSide: Recovery = ({ lines, index, claims }) => {
   const [part, another] = new Set(
     textIn(lines, span).toLowerCase().match(PAIRED_PART),
   );
-  const isOfHandedness = /\b(?:dominant|write|handed)\b/i.test(
-    textIn(lines, span),
-  );
-  return stands && !isCharted && part && !another && !isOfHandedness
+  const isOfHabit = OF_HABIT.test(textIn(lines, span));
+  return stands && !isCharted && part && !another && !isOfHabit
     ? [recovered('story', `Symptoms are in the ${said.side} ${part}.`, span)]
     : [];
 };

@@ -19,6 +19,8 @@ import { GUESSED, type Check, type Fault } from './fault';
 type Holding = 'certain' | 'uncertain' | 'unfounded';
 
 const FAR = 400;
+/** The writer may cite the lines that lead up to a name. */
+const SOON = 12;
 /** Talk runs on without stops, so only this many words before a name count. */
 const LEAD_WORDS = 11;
 const TAKEN_AS_KNOWN =
@@ -118,7 +120,9 @@ export const checkCertainty: Check = (finding, lines) => {
     return undefined;
   const cited = namings(problem, lines, finding);
   const places =
-    cited.length > 0 ? cited : namings(problem, lines, around(finding, FAR, 3));
+    cited.length > 0
+      ? cited
+      : namings(problem, lines, around(finding, FAR, SOON));
   const spoken = places.filter(({ index }) => isClinician(lines, index));
   if (spoken.length === 0) return unspokenFault(problem, finding, lines);
   const held = new Set(spoken.map((at) => holding(at, lines)));

@@ -3,7 +3,12 @@ import { contextAt, isStated } from '../context';
 import { isPaired, isUnaffected, type Side } from '../sides';
 import { around, lineTerms, only, remembered, textIn } from './passage';
 import { SECOND_THOUGHT } from './retractions';
-import { isQuoted, standingSides, type SpokenSide } from './spokenSides';
+import {
+  isQuoted,
+  OF_HABIT,
+  standingSides,
+  type SpokenSide,
+} from './spokenSides';
 
 /** The side of a part that the talk ended on. */
 export interface SettledSide {
@@ -66,8 +71,11 @@ export const settledSides = remembered((lines: Line[]) => {
         continue;
       }
       const near = textIn(lines, around(only(at), 2, 1));
+      const exchange = textIn(lines, around(only(at), 1, 0));
       const isPointedOut =
-        (said.settles || POINTS_OUT.test(lead)) && !OF_BOTH.test(near);
+        (said.settles || POINTS_OUT.test(lead)) &&
+        !OF_BOTH.test(exchange) &&
+        !(exchange.includes('?') && OF_HABIT.test(exchange));
       const known = settled.get(part);
       if (isPointedOut) {
         const corrects =

@@ -1,5 +1,10 @@
 import type { Line } from '../../findings/finding';
-import { findSides, type SideMention } from '../sides';
+import {
+  findSides,
+  isUnaffected,
+  PAIRED_PART,
+  type SideMention,
+} from '../sides';
 import { linesIn, remembered, textIn, type Span } from './passage';
 import { SECOND_THOUGHT } from './retractions';
 
@@ -23,6 +28,9 @@ const QUOTED =
   /\b(?:wrote|written|says?|said|put|listed|booked|down) (?:(?:down|as|for|it's|the|my|your|his|her) )*$/i;
 const THE_OTHER =
   /^(?:\w+,? ){0,2}(?:it's|it is|no,) (?:actually )?(?:the|my|his|her) other (?:\w+)(?: now| this time| today)?[.!]?$/i;
+/** The side that answers these is not that of the complaint. */
+export const OF_HABIT = /\b(?:dominant|write|handed|(?:sleep|lie|lay) on)\b/i;
+const ADDS_A_SIDE = /^(?: \w+)?,? (?:too|also|as well)\b/i;
 const LONGEST_SECOND_THOUGHT = 60;
 
 /** The side after these words is someone else's account of it. */
@@ -31,6 +39,7 @@ export function isQuoted(lead: string): boolean {
 }
 
 function notThePatients({ text, role }: Pick<Line, 'text' | 'role'>): RegExp {
+  if (role === 'clinician' && SETTLING.test(text)) return NOT_THEIRS;
   if (!PATIENTS_SIDE.test(text)) return NOT_THIS;
   return role === 'patient' &&
     /\b(?:it's|that's) your (?:left|right)[,.]|\bmy (?:left|right)\b/i.test(
@@ -65,6 +74,12 @@ function otherSide(lines: Line[], index: number): SpokenSide[] {
   return [{ ...said, side, start: 0, end: 0, settles: true }];
 }
 
+/** Between two sides, the talk turned to another part or to a habit. */
+function changesSubject(said: SpokenSide, gap: string): boolean {
+  const part = gap.toLowerCase().match(PAIRED_PART)?.at(-1);
+  return OF_HABIT.test(gap) || Boolean(said.site && part && part !== said.site);
+}
+
 function isTakenBack(
   said: SpokenSide,
   later: SpokenSide[],
@@ -72,10 +87,11 @@ function isTakenBack(
 ): boolean {
   if ([said, ...later].some(({ side, denied }) => denied && side === said.side))
     return true;
-  const settled = later.findLast(({ settles }) => settles);
+  const settled = later.findLast(({ settles, denied }) => settles && !denied);
   if (
     settled &&
     settled.side !== said.side &&
+    !changesSubject(said, talk.slice(said.end, settled.start)) &&
     (settled.start === settled.end || !/\bother\b/i.test(talk))
   )
     return true;
@@ -86,6 +102,9 @@ function isTakenBack(
   return (
     isSamePart &&
     gap.length < LONGEST_SECOND_THOUGHT &&
+    !changesSubject(said, gap) &&
+    !ADDS_A_SIDE.test(talk.slice(next.end)) &&
+    (isUnaffected(talk, said) || !isUnaffected(talk, next)) &&
     (SECOND_THOUGHT.test(gap) ||
       (isQuoted(talk.slice(0, said.start)) &&
         /\b(?:but|it's|wrong)\b/i.test(gap)))
