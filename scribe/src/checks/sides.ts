@@ -17,7 +17,7 @@ const PAIRED_SITE = new RegExp(
   `^(?:${PAIRED_PART.source}|finger|toe|shin|forearm)$`,
 );
 const WELL =
-  /^\s*(?:no|denies)\b|(?<!\b(?:not|less|\w+n't) (?:\w+ )?)\b(?:normal|fine|okay|good|clear|intact|healthy|strong|unaffected|asymptomatic|resolved|never|20\/20|no (?:pain|problems?|trouble)|exam\w* of both|(?<!since )last (?:year|month))\b/i;
+  /^\s*(?:no|denies)\b|(?<!\b(?:not|less|\w+n't) (?:\w+ )?)\b(?:normal|fine|okay|good|clear|intact|healthy|strong|unaffected|asymptomatic|resolved|never|20\/?20|no (?:pain|problems?|trouble)|exam\w* of both|(?<!since )last (?:year|month))\b/i;
 const CLAUSE_END = /[,;.?](?: |$)| (?:and|but|with|without) /;
 const CLAUSE_REACH = 80;
 const SIDE_WORD = /\b(?:left|right|bilateral(?:ly)?|both)\b/gi;

@@ -8,6 +8,8 @@ import { isClinician, linesIn } from './talk/passage';
 /** The "I think" of "I think you have a sprain". */
 const SOFTENER =
   /\bI (?:do |really )?(?:think|believe)(?: is going on is)?(?: that)?(?: what)? (?=(?:you|s?he)(?:['’](?:ve|s got|re having)|(?: do| does| just)? (?:have|has))\b(?! to\b))/gi;
+const OUTRIGHT =
+  /^(?:(?:so|okay|well|yes),? )*(?:that's|this is|it's|you have|you've got) (?:an? )?@[.!]$/i;
 const AWAITS_PROOF =
   /\b(?:confirm\w*|rule out|pending|versus|differential|(?:could|may|might) (?:also )?be)\b/i;
 const NO_TREATMENT = /^(?:Order|Follow up|Consider)\b/;
@@ -27,14 +29,17 @@ function unhedged({ text, problem }: Claim): string | undefined {
   return isClean ? capitalised(rest) : undefined;
 }
 
-/** The clinician named it after "I think you have", and with no other doubt. */
+/** The clinician named it outright or after "I think you have", and with no other doubt. */
 function isOnlySoftened(claim: Claim, lines: Line[]): boolean {
   const name = claim.problem ?? '';
-  const isSoftened = namings(name, lines, claim).some(
-    ({ index, start }) =>
+  const isSoftened = namings(name, lines, claim).some(({ index, start }) => {
+    const { text = '' } = lines[index] ?? {};
+    const frame = text.toLowerCase().replace(name.toLowerCase(), '@');
+    return (
       isClinician(lines, index) &&
-      lines[index]?.text.slice(0, start).match(SOFTENER),
-  );
+      (OUTRIGHT.test(frame) || text.slice(0, start).match(SOFTENER))
+    );
+  });
   if (!isSoftened) return false;
   // A doubt reaches past "due to", though it opens a new clause.
   const talk = linesIn(lines, claim)

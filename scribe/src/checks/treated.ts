@@ -4,16 +4,7 @@ import { spelledOut, usualCareOf } from '../note/assembly/problemTable';
 import { capitalised } from '../text/words';
 import { drugActionsOf, type Claim } from './claim';
 import { contextAt, isStated } from './context';
-import { recovered } from './recovery/recovered';
-import {
-  around,
-  isClinician,
-  lineTerms,
-  linesIn,
-  only,
-  textIn,
-} from './talk/passage';
-import { whose } from './talk/whose';
+import { around, isClinician, lineTerms, linesIn } from './talk/passage';
 import {
   CONDITIONS,
   SYMPTOMS,
@@ -24,9 +15,6 @@ import {
 
 const TREATS = ['start', 'increase', 'continue', 'refill'];
 const REACH = 24;
-const WELL = /^Healthy(?: [\w-]+){0,2}$(?<!diet|weight|eating|lifestyle)/;
-const CHILD =
-  /\b(?:baby|infant|newborn|toddler|child|kid|boy|girl|teen\w*|(?:\d+[- ](?:week|month)|(?:1[0-7]|\d)[- ]year)[- ]old)\b/i;
 
 function affirmedIn({ kind, text, doubt }: Claim): Term[] {
   if (doubt || !['reason', 'story', 'history'].includes(kind)) return [];
@@ -36,7 +24,10 @@ function affirmedIn({ kind, text, doubt }: Claim): Term[] {
 }
 
 /** "And the asthma?" takes it as the patient's own. */
-function isBroughtUp(text: string, { start, end }: TermMention): boolean {
+export function isBroughtUp(
+  text: string,
+  { start, end }: TermMention,
+): boolean {
   return (
     /\b(?:the|your|his|her|another) $/i.test(text.slice(0, start)) &&
     isStated(contextAt(text, start, end), 'asked')
@@ -81,43 +72,4 @@ export function withTreatedProblems(claims: Claim[], lines: Line[]): Claim[] {
     const named = { first: at, text: '', doubt: null, confidence: 1 };
     return [{ ...filed, ...named, kind: 'diagnosis' }, filed];
   });
-}
-
-/** A visit that names no problem is about the chronic one that was asked after and has a drug. */
-export function withReviewedProblem(claims: Claim[], lines: Line[]): Claim[] {
-  if (claims.some(({ kind, problem }) => problem || kind === 'reason'))
-    return claims;
-  const drugs = claims.flatMap(({ kind, text, doubt }) =>
-    !doubt && (kind === 'medication' || kind === 'plan') ? text : [],
-  );
-  const care = spelledOut(drugs.join(' '));
-  for (const [at, line] of lines.entries()) {
-    const reviewed = lineTerms(line).find(
-      (it) =>
-        it.term.group === 'chronic condition' &&
-        isBroughtUp(line.text, it) &&
-        usualCareOf(it.term.name)?.test(care),
-    );
-    if (
-      !reviewed ||
-      !isClinician(lines, at) ||
-      whose(lines, at, reviewed.start, reviewed.end)
-    )
-      continue;
-    const problem = capitalised(reviewed.term.name);
-    const named = recovered('diagnosis', '', only(at));
-    return [...claims, { ...named, problem, doubt: null }];
-  }
-  return claims;
-}
-
-/** "A healthy baby" is the finding of a well-child visit, and no disease. */
-export function withWellVisitNamed(claims: Claim[], lines: Line[]): Claim[] {
-  const named = claims.find(({ problem }) => WELL.test(problem ?? ''));
-  if (!named) return claims;
-  const isOfChild = CHILD.test(textIn(lines, around(named, 1, 0)));
-  const problem = isOfChild ? 'Well child' : 'Health maintenance';
-  return claims.map((claim) =>
-    claim.problem === named.problem ? { ...claim, problem } : claim,
-  );
 }

@@ -25,11 +25,13 @@ import { withoutGuesses } from '../checks/risk/guesses';
 import { withRisksMarked } from '../checks/risk/risks';
 import { withSpeakerNamed } from '../checks/talk/ownWords';
 import { withThinGroundMarked } from '../checks/thinGround';
+import { withTreatedProblems } from '../checks/treated';
 import {
-  withReviewedProblem,
-  withTreatedProblems,
+  withHeadingsDeclared,
+  withoutInheritedHeading,
+  withVisitProblem,
   withWellVisitNamed,
-} from '../checks/treated';
+} from '../checks/unnamedProblems';
 import { withStopNamed } from '../checks/unnamedStop';
 import type { Finding, Line } from '../findings/finding';
 import { toLines } from '../findings/lines';
@@ -46,6 +48,9 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withDrugFates,
   withStopNamed,
   reconcileDrugs,
+  withoutInheritedHeading,
+  withHeadingsDeclared,
+  withVisitProblem,
   withSidesCorrected,
   withSidesCompared,
   withPlacesNamed,
@@ -55,7 +60,6 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withContradictionsMarked,
   withSoftenedDiagnoses,
   withTreatedProblems,
-  withReviewedProblem,
   withWellVisitNamed,
   withSubjects,
   withWorriesNamed,

@@ -1,5 +1,5 @@
 import { editedLists, type Fact, type Note } from '@chartwren/core';
-import { contextAt } from '../checks/context';
+import { contextAt, isStated } from '../checks/context';
 import { CONDITIONS, SYMPTOMS, termsIn } from '../checks/terms';
 import { capitalised, withoutStop } from '../text/words';
 import { readAllergies } from './reading/allergies';
@@ -11,6 +11,8 @@ import { standingFacts } from './standingFacts';
 
 const REMARK =
   /,? (?:but|because|which|though|without|with (?:\w+ )?relief|to (?:see|help|reduce|prevent))\b.*/;
+const FOLLOWED =
+  /^(?:follow-up|recheck)(?: \d+ \w+)? (?:of|for|after) (?:an? )?([\w' -]{1,40})\.$/i;
 const COMPLAINT_END = /[,;(]| (?:for|since|after|when|that|with|and follow)\b/;
 
 /** The complaint stands in for a diagnosis that is not yet certain. */
@@ -31,6 +33,32 @@ function complaints(facts: Fact[]): string[] {
   });
 }
 
+/** With no complaint either, it is what the plan is for or the reasoning is about. */
+function subjects(facts: Fact[]): string[] {
+  return facts.flatMap(({ kind, text }) =>
+    termsIn(text, ...SYMPTOMS).flatMap(({ start, end }) => {
+      const isSubject =
+        kind === 'plan'
+          ? text.slice(0, start).endsWith(' for the ') &&
+            text.slice(end) === '.'
+          : kind === 'reasoning' && start === 0 && text.startsWith(' is ', end);
+      return isSubject ? capitalised(text.slice(start, end)) : [];
+    }),
+  );
+}
+
+/** "Follow-up 4 weeks after left wrist fracture" names a problem that is known. */
+function followed(facts: Fact[]): string[] {
+  return facts.flatMap(({ kind, text }) => {
+    const [, name = ''] = (kind === 'reason' && FOLLOWED.exec(text)) || [];
+    const last = termsIn(name, ...CONDITIONS).at(-1);
+    return last?.end === name.length &&
+      isStated(contextAt(name, last.start, last.end))
+      ? capitalised(name)
+      : [];
+  });
+}
+
 function problemList(facts: Fact[]): string[] {
   const problems = readProblems(facts);
   const isExplained = problems[0]?.status === 'established';
@@ -39,10 +67,13 @@ function problemList(facts: Fact[]): string[] {
       status === 'established' ||
       (status === 'history' && termsIn(name, 'chronic condition').length > 0),
   );
-  return [
+  const listed = [
     ...(isExplained ? [] : complaints(facts)),
     ...active.map(({ name }) => name),
   ];
+  if (listed.length > 0 || problems.some(({ status }) => status !== 'history'))
+    return listed;
+  return [...followed(facts), ...subjects(facts)].slice(0, 1);
 }
 
 function allergyList(facts: Fact[]): string[] {

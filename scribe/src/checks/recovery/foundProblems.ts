@@ -14,11 +14,10 @@ import {
 const POSITIVE =
   /(?:positive for (?:the )?@|@(?: \w+){0,2}(?:'s| is| was| came back) positive|positive @ (?:test|swab))/i;
 const STUDY_SHOWS =
-  /\b(?:biopsy|pathology|ultrasound|scan|x-rays?|mri|ct|films?) (?:show(?:s|ed)?|found|confirm(?:s|ed)|came back as) (?:an? )?((?:[\w-]+ ){0,3}?(?:cyst|stone|nodule|polyp|hernia|fracture|pneumonia|\w+(?:plasia|oma|itis|osis)))\b(?: (?:on|in|of) (?:the|your|his|her) ((?:left |right )?\w+)(?=[,.]))?/i;
-const WOUND = /\b(?:laceration|cut|gash|wound)\b/i;
-const CLOSED =
-  /\b(?:stitch|sutur|staple|glue|dermabond|steri-?strip|clos\w+ .*strips)/i;
-const REACH = 12;
+  /\b(?:biopsy|pathology|ultrasound|monitor|e[ck]g|echo|scan|x-rays?|mri|ct|films?) (?:show(?:s|ed)?|found|confirm(?:s|ed)|came back as) (?:an? )?((?:[\w-]+ ){0,3}?(?:cyst|stone|nodule|polyp|hernia|fracture|pneumonia|contractions|\w+(?:plasia|oma|itis|osis)))\b(?: (?:on|in|of) (?:the|your|his|her) ((?:left |right )?\w+)(?=[,.]))?/i;
+const CUT = /\b(?:lacerat|slic|gash|cut\b(?! (?:back|down|out|off)))/i;
+const CLOSES = /\b(?:stitch|sutur|staples|glue|dermabond|strips)/i;
+const REACH = 24;
 
 /** "Your swab is positive for influenza A", whatever else the visit has named. */
 function testedPositive({ text, claims }: Heard): string | undefined {
@@ -44,23 +43,20 @@ function seenInStudy({ text }: Heard): string | undefined {
   return place ? `${name} of the ${place}` : name;
 }
 
-/** A wound that is closed at this visit, by the place that the clinician gave it. */
-function closedWound({ text, claims, lines, index }: Heard) {
-  const [place] = affectedSides(text);
-  const isClosed = claims.some(
-    (it) =>
-      it.kind === 'plan' &&
-      /^(?:Performed|Closed|Placed|Applied|Sutured)\b/.test(it.text) &&
-      CLOSED.test(it.text) &&
-      index <= it.last &&
-      it.last <= index + REACH * 2,
+/** A cut that is closed at this visit, by the one place that was given for it. */
+function closedWound({ text, lines, index }: Heard): string | undefined {
+  if (!CLOSES.test(text) || /\b(?:no|not|if)\b|n't\b/i.test(text)) return;
+  const talk = textIn(lines, around(only(index), REACH, 0));
+  const [place, another] = new Set(
+    affectedSides(talk).flatMap(({ side, site, end }) => {
+      const [digit = ''] =
+        /^ (?:index|middle|ring|little)\b/.exec(talk.slice(end)) ?? [];
+      return site ? `${side}${digit} ${site}` : [];
+    }),
   );
-  if (!place?.site || !isClosed) return undefined;
-  const told = claims.flatMap((it) => (it.kind === 'exam' ? it.text : []));
-  if (!WOUND.test(textIn(lines, around(only(index), REACH, 2)) + told.join()))
-    return undefined;
-  const digit = /^ (?:index|middle|ring|little)\b/.exec(text.slice(place.end));
-  return `${place.side}${digit?.[0] ?? ''} ${place.site} laceration`;
+  return place && !another && CUT.test(talk)
+    ? `${place} laceration`
+    : undefined;
 }
 
 /** A visit that names no problem is about what was found and then dealt with. */

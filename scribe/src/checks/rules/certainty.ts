@@ -24,7 +24,7 @@ const SOON = 12;
 /** Talk runs on without stops, so only this many words before a name count. */
 const LEAD_WORDS = 11;
 const TAKEN_AS_KNOWN =
-  /\b(?:your|for the|plan for this|brings (?:me|us) to the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $/i;
+  /\b(?:your|for the|plan for this|brings (?:me|us) to the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $|\b(?:for|touch|treat|cover|help|clear|control|fix) (?:this|these) (?:(?!is|are|was|to|not)\w+ )?$/i;
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i;
 const IS_NOT =

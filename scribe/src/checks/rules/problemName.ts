@@ -31,7 +31,7 @@ type NameCheck = (
 const UNSURE = 0.6;
 const MOST_SLIPS = 2;
 const IDLE_REMARK =
-  /^(?:[\d/ ]+|well|for now|(?:(?:primary|main|first|second|third|last|next) )+(?:diagnosis|problem))\.$/i;
+  /^(?:[\d/ ]+|well|for now|(?:at )?\d+ years old|(?:(?:primary|main|first|second|third|last|next) )+(?:diagnosis|problem))\.$/i;
 const VERDICT =
   /^(?!(?:little|bit|lot|good|mild|big)\b)([^,.;]+?)(?:(?: (?=from )|, )(.+)|\.)$/i;
 
@@ -88,7 +88,7 @@ const noDiagnosis: NameCheck = (name, finding) => {
   const doubt = 'This is no diagnosis.';
   if (
     findDrugs(name)[0]?.spoken.length === name.length ||
-    /-old$|^(?:true )?allergy$/i.test(name)
+    /-old$|^(?:(?:true )?allergy|side effect|intolerance)$/i.test(name)
   )
     return { doubt, mend: [] };
   const [drug] = findDrugs(finding.text);

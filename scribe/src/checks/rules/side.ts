@@ -15,22 +15,32 @@ const PLURAL = /\b(?:two|2|symmetric\w*|\w+s|feet)\b/i;
 
 /** The sides that the talk gives for a part: nearest lines first. */
 function sidesHeard(
-  { site }: SideMention,
+  written: SideMention,
   finding: Finding,
   lines: Line[],
 ): Side[] {
+  const { site } = written;
   const isComplaint = finding.kind === 'reason';
+  const isSignPutRight =
+    finding.kind === 'exam' &&
+    !isUnaffected(finding.text, written) &&
+    SECOND_THOUGHT.test(textIn(lines, only(finding.last + 1)));
   for (const reach of [isComplaint ? NEAR : 0, NEAR, FAR]) {
     const span = around(finding, reach, reach === FAR ? FAR : 3);
     const talk = textIn(lines, span);
-    // The good side has no problem to be named for.
+    const citedLength = reach === 0 ? textIn(lines, finding).length : 0;
+    // The good side has no problem to be named for, and lends no side to a sign.
     const said = standingSides(lines, span).filter(
-      (it) => !namesProblem(finding.kind) || !isUnaffected(talk, it),
+      (it) =>
+        !isUnaffected(talk, it) ||
+        !(
+          namesProblem(finding.kind) ||
+          (isSignPutRight && reach === 0 && it.start >= citedLength)
+        ),
     );
     const settled = said.findLast(({ settles }) => settles);
     if (settled && isComplaint) return [settled.side];
     const fitting = said.filter((it) => !site || !it.site || it.site === site);
-    const citedLength = reach === 0 ? textIn(lines, finding).length : 0;
     const cited = fitting.filter(({ start }) => start < citedLength);
     if (cited.length > 0) return [...new Set(cited.map(({ side }) => side))];
     // Parts go by many names, so a side said of another one is better than none.

@@ -18,7 +18,7 @@ export interface SettledSide {
 }
 
 const POINTS_OUT =
-  /^(?:(?:oh|no|okay|ah|sorry|wait|actually|doc\w*|but|yes),? )*(?:so,? (?:it's )?|(?:it's|that's|this is|it is|i meant?|you mean|(?:it )?should (?:be|say)|make that) (?:(?:actually|really|(?:over )?here,|on|in) )*)(?:(?:the|your|my|his|her) )?$/i;
+  /\bmy (?:left|right), (?:so )?your $|(?:^|\bbut )(?:(?:oh|no|okay|ah|sorry|wait|actually|doc\w*|but|yes),? )*(?:so,? (?:it's )?|(?:it's|that's|this is|it is|i meant?|you mean|(?:it )?should (?:be|say)|make that) (?:(?:actually|really|(?:over )?here,|on|in) )*)(?:(?:the|your|my|his|her) )?$/i;
 const IDENTIFIES = /\b(?:that's|this is) (?:\w+ )?(?:my|his|her) $/i;
 const MIX_UP =
   /\b(?:wrong|mixed|flip\w*|backwards?|mirror\w*|swapped|reversed|typo)\b/i;
@@ -72,10 +72,14 @@ export const settledSides = remembered((lines: Line[]) => {
       }
       const near = textIn(lines, around(only(at), 2, 1));
       const exchange = textIn(lines, around(only(at), 1, 0));
+      const before = lines[at - 1]?.text ?? '';
+      const asked = before.endsWith('?')
+        ? (before.split(',').at(-1) ?? '')
+        : '';
       const isPointedOut =
         (said.settles || POINTS_OUT.test(lead)) &&
         !OF_BOTH.test(exchange) &&
-        !(exchange.includes('?') && OF_HABIT.test(exchange));
+        !OF_HABIT.test(asked);
       const known = settled.get(part);
       if (isPointedOut) {
         const corrects =

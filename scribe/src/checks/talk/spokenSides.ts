@@ -22,6 +22,7 @@ const OFFERS_BOTH =
 const NOT_THIS = /\bnot (?:the |my |your |his |her )?$/i;
 /** "Your right, my left": the speaker's own side is not the patient's. */
 const PATIENTS_SIDE = /\b(?:your|his|her) (?:left|right)\b/i;
+const OWN_SIDE = /\bmy (?:left|right)\W*$/i;
 const NOT_THEIRS = new RegExp(`${NOT_THIS.source}|\\bmy $`, 'i');
 const NOT_MINE = new RegExp(`${NOT_THIS.source}|\\byour $`, 'i');
 const QUOTED =
@@ -39,7 +40,7 @@ export function isQuoted(lead: string): boolean {
 }
 
 function notThePatients({ text, role }: Pick<Line, 'text' | 'role'>): RegExp {
-  if (role === 'clinician' && SETTLING.test(text)) return NOT_THEIRS;
+  if (role === 'clinician' && OWN_SIDE.test(text)) return NOT_THEIRS;
   if (!PATIENTS_SIDE.test(text)) return NOT_THIS;
   return role === 'patient' &&
     /\b(?:it's|that's) your (?:left|right)[,.]|\bmy (?:left|right)\b/i.test(

@@ -97,6 +97,7 @@ function titled(
   const hedge = naming
     .map(({ text }) => HEDGED.exec(text)?.[0])
     .findLast(Boolean);
+  if (!hedge && name.endsWith(' pain')) return { text: name, taken: [] };
   return { text: `${hedge ?? 'Suspected'} ${lowered(name)}`, taken: [] };
 }
 
