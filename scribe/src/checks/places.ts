@@ -137,7 +137,8 @@ export function withSidesNamed(claims: Claim[], lines: Line[]): Claim[] {
   };
   return claims.map((claim) => {
     const { problem } = claim;
-    const side = problem && findSides(problem).length === 0 && sideOf(problem);
+    if (!problem || findSides(problem).length > 0) return claim;
+    const side = sideOf(problem);
     return side ? { ...claim, problem: withSideIn(problem, side) } : claim;
   });
 }

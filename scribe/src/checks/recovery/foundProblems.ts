@@ -38,14 +38,16 @@ function testedPositive({ text, claims }: Heard): string | undefined {
 function seenInStudy({ text }: Heard): string | undefined {
   const [said = '', name = '', place] = STUDY_SHOWS.exec(text) ?? [];
   const end = text.indexOf(said) + said.indexOf(name) + name.length;
-  if (!name || /\b(?:old|healed|incidental|and|or)\b/.test(name)) return;
-  if (!isStated(contextAt(text, end - 1, end))) return;
+  if (!name || /\b(?:old|healed|incidental|and|or)\b/.test(name))
+    return undefined;
+  if (!isStated(contextAt(text, end - 1, end))) return undefined;
   return place ? `${name} of the ${place}` : name;
 }
 
 /** A cut that is closed at this visit, by the one place that was given for it. */
 function closedWound({ text, lines, index }: Heard): string | undefined {
-  if (!CLOSES.test(text) || /\b(?:no|not|if)\b|n't\b/i.test(text)) return;
+  if (!CLOSES.test(text) || /\b(?:no|not|if)\b|n't\b/i.test(text))
+    return undefined;
   const talk = textIn(lines, around(only(index), REACH, 0));
   const [place, another] = new Set(
     affectedSides(talk).flatMap(({ side, site, end }) => {
