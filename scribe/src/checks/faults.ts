@@ -17,6 +17,7 @@ import type { Check, Fault } from './rules/fault';
 import { checkFrequency, checkSharedFrequency } from './rules/frequency';
 import { checkHyperbole } from './rules/hyperbole';
 import { checkIntolerance } from './rules/intolerance';
+import { checkKinship } from './rules/kinship';
 import { checkMeasure, checkVital } from './rules/measure';
 import { checkNegation } from './rules/negation';
 import { checkNumbers } from './rules/number';
@@ -42,6 +43,7 @@ const CHECKS: Check[] = [
   checkSpeaker,
   checkExamination,
   checkOwner,
+  checkKinship,
   checkFamily,
   checkDrug,
   checkIntolerance,

@@ -2,8 +2,11 @@
 export const RELATIVE =
   "(?:great[- ])?(?:grand(?:mother|father|parent|ma|pa|mom|dad|ad|son|daughter|child)|granny|nana|mother|father|mom|mum|mama|dad|daddy|parent|brother|sister|sibling|twin|son|daughter|child(?:ren(?!'s))?|aunt|auntie|uncle|cousin|niece|nephew|relative)s?(?![- ]in[- ]law)";
 
-const UNRELATED =
-  '(?:(?:mother|father|brother|sister|son|daughter)[- ]in[- ]law|step(?:mother|father|mom|dad|son|daughter)|wife|husband|spouse|partner|boyfriend|girlfriend|fianc[eé]e?|ex|friend|buddy|pal|neighbou?r|roommate|flatmate|housemate|co-?worker|colleague|boss|foreman|supervisor|employee|tenant|client|customer|pastor|babysitter|classmate|teammate|landlord|dog|cat)s?';
+/** People whom a companion would not be bringing to the doctor. */
+export const OUTSIDER =
+  '(?:co-?worker|colleague|boss|foreman|supervisor|employee|tenant|customer|pastor|(?:baby)?sitter|nanny|classmate|teammate|landlord|landlady|hairdresser|barber)';
+
+const UNRELATED = `(?:(?:mother|father|brother|sister|son|daughter)[- ]in[- ]law|step(?:mother|father|mom|dad|son|daughter)|wife|husband|spouse|partner|boyfriend|girlfriend|fianc[eé]e?|ex|friend|buddy|pal|neighbou?r|roommate|flatmate|housemate|client|${OUTSIDER}|dog|cat)s?`;
 
 export const OTHER_PERSON = `(?:${UNRELATED}|${RELATIVE})`;
 

@@ -1,5 +1,6 @@
 import { isQuestion } from '../checks/context';
 import { isCommand } from '../checks/talk/commands';
+import { literally } from '../checks/talk/figures';
 import { whose } from '../checks/talk/whose';
 import type { Patient, Statement } from './patient';
 
@@ -12,11 +13,11 @@ export function spokenOfPatient(
   words: RegExp,
 ): Statement[] {
   return lines.flatMap(({ role, text, utterance }, at) => {
-    const match = role !== 'clinician' && words.exec(text);
+    const match = role !== 'clinician' && words.exec(literally(text));
     const subject = role === 'other' ? BY_COMPANION : OF_ONESELF;
     if (!match || !subject.test(text) || isQuestion(text)) return [];
     const end = match.index + match[0].length;
     const isOwn = !whose(lines, at, match.index, end) && !isCommand(lines, at);
-    return isOwn ? { text, evidence: [utterance] } : [];
+    return isOwn ? { text: literally(text), evidence: [utterance] } : [];
   });
 }

@@ -1,5 +1,6 @@
 import type { Utterance } from '@chartwren/core';
 import { withAfterthoughts } from '../checks/afterthoughts';
+import { withoutBorrowedHistory } from '../checks/borrowed';
 import { checkFindings } from '../checks/checkFindings';
 import type { Claim } from '../checks/claim';
 import {
@@ -42,6 +43,7 @@ import { withSubjects, withWorriesNamed } from './assembly/subjects';
 
 /** The passes that weigh each claim against the others, in order. */
 const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
+  withoutBorrowedHistory,
   applyCorrections,
   withAfterthoughts,
   withRefusals,

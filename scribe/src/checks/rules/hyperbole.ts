@@ -1,22 +1,29 @@
-import { textIn } from '../talk/passage';
+import { literally } from '../talk/figures';
+import { linesIn, textIn } from '../talk/passage';
+import { CONDITIONS, ideasOf, SYMPTOMS, termsIn } from '../terms';
 import type { Check } from './fault';
 
-const CALAMITY = '(stroke|heart attack|coronary|aneurysm)';
-const HYPERBOLE = new RegExp(
-  String.raw`\b(?:(?:going to|gonna|enough to) give|(?:about|nearly|almost) gave) (?:me|anyone) an? ${CALAMITY}|\b(?:about|nearly|almost) had an? ${CALAMITY} when i (?:saw|heard|read|opened|found out)`,
-  'i',
-);
-const IN_EARNEST = /\b(?:worr|afraid|scared|fear|concern|asks)/i;
+const GRAVE = /\b(?:die[ds]?|dying|death|suicid|allergic)/i;
 
 /** "That noise nearly gave me a heart attack" reports no heart attack. */
 export const checkHyperbole: Check = (finding, lines) => {
   const { kind, text } = finding;
-  if (!['reason', 'story', 'history'].includes(kind) || IN_EARNEST.test(text))
+  if (!['reason', 'story', 'history', 'family', 'allergy'].includes(kind))
     return undefined;
-  const calamity = HYPERBOLE.exec(textIn(lines, finding))
-    ?.slice(1)
-    .find(Boolean);
-  return calamity && text.toLowerCase().includes(calamity)
-    ? { doubt: 'This was a figure of speech.', mend: [] }
-    : undefined;
+  const said = textIn(lines, finding);
+  const meant = linesIn(lines, finding)
+    .map(([, line]) => literally(line.text))
+    .join('\n');
+  if (meant === said) return undefined;
+  const [inAll, inEarnest] = [ideasOf(said), ideasOf(meant)];
+  const named = termsIn(text, ...CONDITIONS, ...SYMPTOMS).map(
+    ({ term }) => term.name,
+  );
+  const isFigure =
+    named.some((name) => inAll.has(name) && !inEarnest.has(name)) ||
+    (GRAVE.test(text) && GRAVE.test(said) && !GRAVE.test(meant));
+  if (!isFigure) return undefined;
+  const doubt = 'This may have been a figure of speech.';
+  const holdsMore = named.some((name) => inEarnest.has(name));
+  return holdsMore ? { doubt } : { doubt, mend: [] };
 };

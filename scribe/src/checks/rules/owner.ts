@@ -5,16 +5,16 @@ import { isFiled } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
 import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
-import { OF_ANOTHER, OTHER_PERSON } from '../people';
+import { OF_ANOTHER, OTHER_PERSON, OUTSIDER } from '../people';
 import { namings } from '../talk/namings';
-import { around, isClinician, linesIn, textIn } from '../talk/passage';
+import { around, isClinician, linesIn, textIn, turnOf } from '../talk/passage';
 import { NEXT_OF_KIN, whomClinicianMeans } from '../talk/referents';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences, type Occurrence } from '../talk/stance';
 import { tellsOwnHistory, whose } from '../talk/whose';
 import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
 import { isRelative, relativeName } from './family';
-import type { Check } from './fault';
+import { GUESSED, type Check } from './fault';
 
 const PATIENTS_OWN: FactKind[] = [
   'reason',
@@ -40,6 +40,12 @@ const BEARS_ON_PATIENT =
 const SHARED =
   /\b(?:like (?:this|mine|that)|same|too|also|caught)\b|\bis it\b/i;
 const ASKS_AGE = new RegExp(`\\bhow old\\b.* your (${OTHER_PERSON})\\b`, 'i');
+const OWN_AGE = /\bhow old are you\b|\bi(?:'m| am) \d/i;
+const ADULT = 18;
+const FRIEND_WHO = new RegExp(
+  `\\b(?:friend|buddy|neighbou?r|${OUTSIDER}),? who (?:is|has|had|was|takes) (.+)`,
+  'i',
+);
 const BACK_TO_WORK = /^(?:but )?(?:anyway|anyhow|enough about me)\b/i;
 const OF_SELF =
   /\bi\b(?!(?:'ve|'m)? (?:\w+n't |not |been )?(?:think|mean|guess|believe|know|sure|remember|g[ai]v|notic|s[ae][weyi]|brought))/i;
@@ -135,6 +141,25 @@ function companionFault(finding: Finding, lines: Line[]): ReturnType<Check> {
     : undefined;
 }
 
+function isAnothersAge(finding: Finding, lines: Line[]): boolean {
+  const age = /^(\d+)-\w+-old\b/.exec(finding.text)?.[1];
+  if (!age) return false;
+  const talk = textIn(lines, around(finding, 1, 0));
+  const [, aged] = ASKS_AGE.exec(talk) ?? [];
+  if (aged) return !NEXT_OF_KIN.test(aged);
+  const [at = -1, line] =
+    linesIn(lines, finding).find(([, { text }]) => text.includes(age)) ?? [];
+  // A parent answers for a child who is asked.
+  return (
+    line?.role === 'other' &&
+    Number(age) >= ADULT &&
+    OWN_AGE.test(talk) &&
+    !OF_ANOTHER.test(line.text) &&
+    (/\bi\b/i.test(line.text) ||
+      lines[turnOf(lines, at - 1).first - 1]?.role === 'other')
+  );
+}
+
 /** Another person's drug or illness never becomes the patient's. */
 export const checkOwner: Check = (finding, lines) => {
   const { kind, text } = finding;
@@ -171,9 +196,15 @@ export const checkOwner: Check = (finding, lines) => {
     return { doubt: 'The clinician may have said this of themselves.' };
   }
   if (isFiled(kind)) return planFault(finding, lines);
-  const [, aged] = ASKS_AGE.exec(textIn(lines, around(finding, 1, 0))) ?? [];
-  if (aged && !NEXT_OF_KIN.test(aged) && /^\d+-\w+-old\b/.test(text))
-    return { doubt: `This is the age of the ${aged}.`, mend: [] };
+  if (isAnothersAge(finding, lines))
+    return { doubt: "This is another person's age.", mend: [] };
+  const ofFriend = FRIEND_WHO.exec(text)?.[1];
+  if (
+    ofFriend &&
+    !BEARS_ON_PATIENT.test(ofFriend) &&
+    finding.confidence < GUESSED
+  )
+    return { doubt: "This is another person's affair.", mend: [] };
   const isOwnWorry = /^(?:Asks|Worried|Concerned|Suspects)\b/.test(text);
   if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text) || isOwnWorry)
     return undefined;

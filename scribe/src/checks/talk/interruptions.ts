@@ -1,6 +1,7 @@
 import type { Line } from '../../findings/finding';
 import { OF_ANOTHER } from '../people';
 import { isCommand } from './commands';
+import { advisesCompanion } from './consultations';
 import {
   around,
   isClinician,
@@ -17,7 +18,7 @@ const FULL_NAME =
   /\b(?:(?:for|about) [A-Z][a-z]+ [A-Z][a-z]+\b|[A-Z][a-z]+ [A-Z][a-z]+'s)/;
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
-  /\b(?:i (?:have|need|'ve got) to|i gotta|let me) (?:take|get|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone))\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
+  /\b(?:i(?:'ve got| have| need|'ll have| just need|'m going to have) to|i gotta|i(?:'d)? better|i should|let me(?: just)?|mind if i) (?:take|get|grab|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone|page))(?: real quick| quickly)?(?:\W*$|, (?:it's|that's|sorry|one|i'm))|^(?:(?:yes|hello|hi)\W+)+speaking\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
 const HANGS_UP =
   /bye\b|call you (?:back|later)|wrong number|got(?:ta| to) go\W*$|hung up|nobody there/i;
 const BACK_TO_VISIT =
@@ -29,7 +30,11 @@ const BREAKS_IN =
   /\b(?:phone|pag(?:er?|ing)|pharmacy|(?:one|a) (?:sec|second|moment)|hang on|excuse me|sorry to|quick question|real quick)\b/i;
 const OF_THE_PRACTICE =
   /\b(?:knock|interrupt|excuse me|sorry to|quick(?:ly)?|phone|(?:lab|radiology|pharmacy|hospital|desk)(?:'s| is| just)? (?:call|say|want|on|need)\w*)\b/i;
+const PICKS_UP =
+  /^(?:hello\?|(?:(?:yes|hello|hi)\W+)*(?:this is (?:dr\.?|doctor) \w+|(?:dr\.?|doctor) \w+ (?:here|speaking)|speaking)\W*$)/i;
+const THANKS = /^(?:\w+, )?thank(?:s| you)(?:, \w+)?\W*$/i;
 const LONGEST_INTERRUPTION = 8;
+const LONGEST_CALL = 16;
 
 const opens = remembered(({ text, role }: Line) =>
   role === 'other'
@@ -66,6 +71,30 @@ const entranceIn = remembered((lines: Line[]): number => {
     thirdPerson.every((at) => first < at && at <= first + LONGEST_INTERRUPTION);
   return isApart ? first : -1;
 });
+
+/** The clinician answers a call, and has yet to end it within this turn. */
+function isMidCall(lines: Line[], index: number): boolean {
+  const role = lines[index]?.role;
+  let from = index;
+  while (index - from < LONGEST_CALL && lines[from - 1]?.role === role) from--;
+  const turn = linesIn(lines, around(only(from), 0, LONGEST_CALL));
+  const [answered] =
+    turn.find(
+      ([at, line]) =>
+        opens(line) ||
+        (PICKS_UP.test(line.text) &&
+          BREAKS_IN.test(textIn(lines, around(only(at), 2, -1)))),
+    ) ?? [];
+  if (role !== 'clinician' || answered === undefined || answered > index)
+    return false;
+  const end = turn.find(
+    ([at, line]) =>
+      at > answered + 1 &&
+      (line.role !== role ||
+        [HANGS_UP, BACK_TO_VISIT, THANKS].some((it) => it.test(line.text))),
+  );
+  return end?.[1].role === role && index < end[0];
+}
 
 /** True while the clinician talks with staff, or on the phone, about another patient. */
 function isInterruption(lines: Line[], index: number): boolean {
@@ -107,6 +136,8 @@ export function isOutsideVisit(lines: Line[], index: number): boolean {
   return (
     isCommand(lines, index) ||
     isInterruption(lines, index) ||
-    isVisitorsCall(lines, index)
+    isMidCall(lines, index) ||
+    isVisitorsCall(lines, index) ||
+    advisesCompanion(lines, index)
   );
 }

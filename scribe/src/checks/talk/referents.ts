@@ -1,7 +1,7 @@
 import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { isQuestion } from '../context';
-import { OF_ANOTHER, OTHER_PERSON } from '../people';
+import { OF_ANOTHER, OTHER_PERSON, OUTSIDER } from '../people';
 import { CONDITIONS, findTerms, otherWords, termsIn } from '../terms';
 import { around, isClinician, linesIn, only, turnOf } from './passage';
 
@@ -18,7 +18,7 @@ export const NEXT_OF_KIN =
 export const CHILD = /^(?:son|daughter|child)/i;
 /** A line that does nothing but name a person: "My sister." */
 const BARE_PERSON = new RegExp(
-  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*my (?:\\w+ )?(${OTHER_PERSON})(?:\\W*$|, (?:sorry|not me|i mean))`,
+  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*my (?:\\w+ )?(${OTHER_PERSON})(?:\\W*$|, (?:sorry|not me|i mean|really|actually|mostly))`,
   'i',
 );
 const OPENS_ON_PERSON = new RegExp(
@@ -43,6 +43,13 @@ const TELLS_OF = new RegExp(
   'i',
 );
 const NAME_AS_SUBJECT = new RegExp(`^([A-Z][a-z]{2,})${HAS}`);
+/** "Ada Byrne, from my choir." */
+const NAME_AND_PLACE =
+  /^(?:(?:Oh|Well|So|Now|And),? )*([A-Z][a-z]{2,})(?: [A-Z][a-z]+)?,? (?:from (?:my|our|work|church|school)|next door|(?:down|across) the (?:street|road|hall))\b/;
+const TELLS_OF_OUTSIDER = new RegExp(
+  `\\b(?:my|our|his|her) ${OUTSIDER}\\b(?!.*\\b(?:sa[yi]|t[eo]l|th[io][nu]|notic|found|saw|g[ai]ve|call|sent|brought|him\\b|her\\b))`,
+  'i',
+);
 export const ACQUAINTANCE = 'acquaintance';
 const REACH = 8;
 /** A clinician who says "he" in more lines than this means the patient. */
@@ -97,7 +104,7 @@ function isName(word: string): boolean {
 function personIntroduced(text: string): string | undefined {
   const known = TELLS_OF.exec(text)?.[1];
   if (known) return known.toLowerCase();
-  const name = NAME_AS_SUBJECT.exec(text)?.[1];
+  const name = (NAME_AS_SUBJECT.exec(text) ?? NAME_AND_PLACE.exec(text))?.[1];
   return name && isName(name) ? ACQUAINTANCE : undefined;
 }
 
@@ -113,6 +120,7 @@ export function personOfTurn(
     const text = at === index ? lead : line.text;
     const isOfHealth =
       (BARE_PERSON.test(text) && !/\bwho\b/i.test(lines[at - 1]?.text ?? '')) ||
+      NAME_AND_PLACE.test(text) ||
       termsIn(line.text, ...CONDITIONS).length > 0;
     const person = isOfHealth ? personIntroduced(text) : undefined;
     const rest = person ? text.replace(/^.*\b(?:my|s?he)\b/i, '') : text;
@@ -138,6 +146,19 @@ export function isOfNamedPerson(
     (told.match(PROPER_NAME) ?? []).some(isName) &&
     !antecedent(lines, index, lead) &&
     !speaksForPatient(lines, index)
+  );
+}
+
+/** What a companion's "she" has or takes, in one breath with news of the sitter or the boss. */
+export function isOfOutsider(
+  lines: Line[],
+  index: number,
+  lead: string,
+): boolean {
+  if (lines[index]?.role !== 'other' || !HAS_OR_TAKES.test(lead)) return false;
+  const first = Math.max(turnOf(lines, index).first, index - 2);
+  return linesIn(lines, { first, last: index }).some(([at, { text }]) =>
+    TELLS_OF_OUTSIDER.test(at === index ? lead : text),
   );
 }
 

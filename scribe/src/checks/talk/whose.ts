@@ -8,6 +8,7 @@ import {
   antecedent,
   CHILD,
   isOfNamedPerson,
+  isOfOutsider,
   lastPerson,
   NEXT_OF_KIN,
   OF_SPEAKERS,
@@ -28,7 +29,7 @@ const INTRODUCED = new RegExp(
   'i',
 );
 const OWN_AFFAIR =
-  /\b(?:i(?:'m| am)(?: also| still)? (?:on|taking|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got|smoke|drink)|i've (?:got|had|been (?:on|taking))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
+  /\b(?:i was diagnosed with|i(?:'m| am)(?: also| still)? (?:on|taking|having|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got|smoke|drink)|i've (?:got|had|been (?:on|taking|having|getting))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
 const TO_A_PARENT = /^(?:[\w ]{1,9}, )?(?:Mom|Mum|Dad), /;
 const ACTS_ON_SPEAKER = new RegExp(
   `${OTHER_PERSON} (?:bit|hit|\\w+ed) (?:me|my)\\b`,
@@ -37,8 +38,13 @@ const ACTS_ON_SPEAKER = new RegExp(
 export const OF_FAMILY_ONLY =
   /^(?!.*\b(?:you or|or you|personal)\b).*\b(?:family history|in (?:the|your) family)\b.*\?$/i;
 
+/** The words lead up to a trouble or drug of the speaker's own: "I'm on…". */
+export function isOwnAffair(lead: string): boolean {
+  return OWN_AFFAIR.test(lead) && !lastPerson(lead.replace(INTRODUCED, ''));
+}
+
 /** Who came along, if they were introduced. */
-function companion(lines: Line[], index: number): string {
+export function companion(lines: Line[], index: number): string {
   const earlier = linesIn(lines, around(only(index), 40, 0));
   const names = earlier.map(([, { text }]) =>
     INTRODUCED.exec(text)?.slice(1).find(Boolean),
@@ -78,9 +84,7 @@ export function whose(
   const lead = line.text.slice(0, start);
   if (
     tellsOwnHistory(lines, index) ||
-    (line.role === 'other' &&
-      OWN_AFFAIR.test(lead) &&
-      !lastPerson(lead.replace(INTRODUCED, '')))
+    (line.role === 'other' && isOwnAffair(lead))
   )
     return companion(lines, index);
   const named = contextAt(line.text, start, end).other
@@ -106,7 +110,13 @@ export function whose(
       : named;
   }
   if (isClinician(lines, index)) return undefined;
-  if (isOfNamedPerson(lines, index, lead)) return ACQUAINTANCE;
+  const isSymptom =
+    termsIn(line.text.slice(start, end), ...SYMPTOMS, 'sign').length > 0;
+  if (
+    isOfNamedPerson(lines, index, lead) ||
+    (!isSymptom && isOfOutsider(lines, index, lead))
+  )
+    return ACQUAINTANCE;
   const subject = [...lead.matchAll(SUBJECT)].at(-1);
   const isBorrowed =
     /\b(?:tak\w+|took|us\w+|tried|borrow\w+) (?:some of |one of )?(?:his|her) $/i.test(
@@ -126,9 +136,7 @@ export function whose(
   if (askedAbout) return askedAbout.toLowerCase();
   if (OF_FAMILY_ONLY.test(asked)) return 'relative';
   // A bare symptom is too likely to be the patient's own.
-  const mayBeOwn =
-    OF_SPEAKERS.test(line.text) ||
-    termsIn(line.text.slice(start, end), ...SYMPTOMS, 'sign').length > 0;
+  const mayBeOwn = OF_SPEAKERS.test(line.text) || isSymptom;
   const inFocus = mayBeOwn
     ? undefined
     : (personInFocus(lines, index) ?? personOfTurn(lines, index, lead));

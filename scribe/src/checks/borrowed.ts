@@ -1,0 +1,80 @@
+import { findDrugs } from '../drugs/lexicon';
+import type { Line } from '../findings/finding';
+import type { Claim } from './claim';
+import { OTHER_PERSON } from './people';
+import { around, only, textIn, turnOf } from './talk/passage';
+import { lastPerson, speaksForPatient } from './talk/referents';
+import { CONDITIONS, termsIn } from './terms';
+
+const OF_SELF = new RegExp(
+  `\\b(?:i(?! (?:think|mean|guess|believe|know))|me|mine|myself|my(?! (?:\\w+ )?${OTHER_PERSON}\\b))\\b`,
+  'i',
+);
+const ASKS_FOR_DRUGS = /\b(?:medic(?:ation|ine)s?|meds|pills|tak(?:e|ing))\b/i;
+const OF_ANYONE = /\byou(?:'re| are| end up| go) on\b/i;
+const REACH = 8;
+
+function isIllnessOrCare({ kind, text }: Claim): boolean {
+  if (/^(?:No|Never|Does not|Takes no|Has never)\b/.test(text)) return false;
+  return kind === 'story'
+    ? findDrugs(text).length + termsIn(text, ...CONDITIONS).length > 0 &&
+        !new RegExp(`\\b${OTHER_PERSON}\\b`, 'i').test(text)
+    : kind === 'medication' || kind === 'history';
+}
+
+/**
+ * An illness or drug told with no "I", in one breath with a relative's, is that
+ * relative's too. So is a drug told that way by someone who takes nothing.
+ */
+export function withoutBorrowedHistory(
+  claims: Claim[],
+  lines: Line[],
+): Claim[] {
+  const takesNone = claims.some(
+    ({ text, doubt }) => !doubt && text === 'Takes no medications.',
+  );
+  const kinAt = new Map(
+    claims.flatMap((claim) =>
+      claim.kind === 'family' && !/\bno\b/i.test(claim.text)
+        ? [[claim.first, claim] as const, [claim.last, claim] as const]
+        : [],
+    ),
+  );
+  return claims.flatMap((claim) => {
+    const { last } = claim;
+    if (lines[last]?.role !== 'patient' || !isIllnessOrCare(claim))
+      return claim;
+    const turn = turnOf(lines, last);
+    const told = textIn(lines, {
+      first: Math.max(claim.first, turn.first),
+      last,
+    });
+    const question = lines[turn.first - 1]?.text ?? '';
+    if (
+      OF_SELF.test(told) ||
+      ASKS_FOR_DRUGS.test(question) ||
+      findDrugs(question).length > 0
+    )
+      return claim;
+    const isDisowned =
+      takesNone &&
+      (claim.kind === 'medication' || findDrugs(claim.text).length > 0);
+    const end = OF_ANYONE.test(told) ? turn.last : last;
+    let kin: Claim | undefined;
+    for (let at = end; at >= turn.first && !kin; at--) {
+      kin = kinAt.get(at);
+      if (at < last && OF_SELF.test(lines[at]?.text ?? '')) {
+        kin = undefined;
+        break;
+      }
+    }
+    const isNearAnother =
+      isDisowned && lastPerson(textIn(lines, around(only(last), REACH / 2, 0)));
+    if (!(kin ?? isNearAnother) || speaksForPatient(lines, last)) return claim;
+    // The relative was only named later, so the whole turn was about them.
+    const isAllTheirs = kin && !lastPerson(textIn(lines, turn));
+    return kin && (isDisowned || isAllTheirs)
+      ? []
+      : { ...claim, doubt: 'This may have been said of someone else.' };
+  });
+}

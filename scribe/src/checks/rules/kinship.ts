@@ -1,0 +1,82 @@
+import { capitalised } from '../../text/words';
+import { around, linesIn, textIn } from '../talk/passage';
+import { companion } from '../talk/whose';
+import type { Check } from './fault';
+
+const MOTHER = '(?:mother|m[ou]m|mama)';
+const FATHER = '(?:father|dad|daddy)';
+const CLOSE = `(?:${MOTHER}|${FATHER}|sister|brother|son|daughter)`;
+const CHAIN = new RegExp(`\\b(${CLOSE})'s (?:\\w+ )??(${CLOSE})\\b(?!-)`, 'gi');
+const SPEAKERS_OWN = new RegExp(
+  `\\bmy (?:own )?(${CLOSE})\\b(?!'s ${CLOSE})`,
+  'i',
+);
+const ANY_CLOSE = new RegExp(`\\b${CLOSE}\\b`, 'gi');
+const LABEL = /^((?:[MP]aternal )?\w+): /i;
+
+/** What a parent's or a sibling's own relative is to the patient. */
+const OF_A_PARENT: Record<string, string> = {
+  mother: 'grandmother',
+  father: 'grandfather',
+  sister: 'aunt',
+  brother: 'uncle',
+};
+const OF_A_SIBLING: Record<string, string> = {
+  daughter: 'niece',
+  son: 'nephew',
+};
+
+function plainly(person: string): string {
+  return person
+    .toLowerCase()
+    .replace(new RegExp(`^${MOTHER}$`), 'mother')
+    .replace(new RegExp(`^${FATHER}$`), 'father');
+}
+
+function kinOf(through: string, person: string): string | undefined {
+  const [link, end] = [plainly(through), plainly(person)];
+  if (link === 'sister' || link === 'brother') return OF_A_SIBLING[end];
+  if (link !== 'mother' && link !== 'father') return undefined;
+  const side = link === 'mother' ? 'maternal' : 'paternal';
+  return OF_A_PARENT[end] && `${side} ${OF_A_PARENT[end]}`;
+}
+
+/** Kinship is the patient's: "my mom's mom" is a grandmother, and so is a parent's "my mom". */
+export const checkKinship: Check = (finding, lines) => {
+  const written = LABEL.exec(finding.text)?.[1];
+  if (finding.kind !== 'family' || !written) return undefined;
+  const talk = textIn(lines, finding);
+  const speakers = linesIn(lines, finding).map(([, { role }]) => role);
+  const speaker =
+    speakers.includes('other') && !speakers.includes('patient')
+      ? companion(lines, finding.last)
+      : undefined;
+  const named = (text: string) => (text.match(ANY_CLOSE) ?? []).map(plainly);
+  const [chain] = talk.matchAll(CHAIN);
+  const own = SPEAKERS_OWN.exec(talk)?.[1];
+  const people = named(talk);
+  // With anyone else in these lines, it is not plain whom the finding is about.
+  if (/\b(?:grand|aunt|uncle|cousin|niece|nephew|twin)/i.test(talk))
+    return undefined;
+  let heard: string | undefined;
+  if (chain && people.length === 2) {
+    if (!speaker || !/\bmy\b/i.test(talk))
+      heard = kinOf(chain[1] ?? '', chain[2] ?? '');
+  } else if (speaker && own && people.length === 1) {
+    if (!/\bi\b/i.test(talk)) heard = kinOf(speaker, own);
+  } else if (
+    speaker &&
+    /\bi'm (?:his|her)\b/i.test(talk) &&
+    people.join() === plainly(speaker) &&
+    !named(textIn(lines, around(finding, 4, 4))).includes(plainly(written))
+  ) {
+    heard = plainly(speaker);
+  }
+  if (!heard || ` ${heard}`.endsWith(` ${written.toLowerCase()}`))
+    return undefined;
+  const text = capitalised(heard) + finding.text.slice(written.length);
+  return {
+    doubt: `The relative heard was the ${heard}.`,
+    mend: [{ ...finding, text }],
+  };
+};
