@@ -2,7 +2,7 @@ import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import type { Claim } from './claim';
 import { OTHER_PERSON } from './people';
-import { around, only, textIn, turnOf } from './talk/passage';
+import { around, linesIn, only, textIn, turnOf } from './talk/passage';
 import { lastPerson, speaksForPatient } from './talk/referents';
 import { CONDITIONS, termsIn } from './terms';
 
@@ -12,7 +12,8 @@ const OF_SELF = new RegExp(
 );
 const ASKS_FOR_DRUGS = /\b(?:medic(?:ation|ine)s?|meds|pills|tak(?:e|ing))\b/i;
 const OF_ANYONE = /\byou(?:'re| are| end up| go) on\b/i;
-const REACH = 8;
+const SHARED = /\b(?:like|too|also|same|both|we|runs in)\b/i;
+const REACH = 4;
 
 function isIllnessOrCare({ kind, text }: Claim): boolean {
   if (/^(?:No|Never|Does not|Takes no|Has never)\b/.test(text)) return false;
@@ -33,12 +34,10 @@ export function withoutBorrowedHistory(
   const takesNone = claims.some(
     ({ text, doubt }) => !doubt && text === 'Takes no medications.',
   );
-  const kinAt = new Map(
-    claims.flatMap((claim) =>
-      claim.kind === 'family' && !/\bno\b/i.test(claim.text)
-        ? [[claim.first, claim] as const, [claim.last, claim] as const]
-        : [],
-    ),
+  const kinLines = new Set(
+    claims
+      .filter(({ kind, text }) => kind === 'family' && !/\bno\b/i.test(text))
+      .flatMap(({ first, last }) => [first, last]),
   );
   return claims.flatMap((claim) => {
     const { last } = claim;
@@ -52,6 +51,7 @@ export function withoutBorrowedHistory(
     const question = lines[turn.first - 1]?.text ?? '';
     if (
       OF_SELF.test(told) ||
+      SHARED.test(told) ||
       ASKS_FOR_DRUGS.test(question) ||
       findDrugs(question).length > 0
     )
@@ -60,17 +60,16 @@ export function withoutBorrowedHistory(
       takesNone &&
       (claim.kind === 'medication' || findDrugs(claim.text).length > 0);
     const end = OF_ANYONE.test(told) ? turn.last : last;
-    let kin: Claim | undefined;
-    for (let at = end; at >= turn.first && !kin; at--) {
-      kin = kinAt.get(at);
-      if (at < last && OF_SELF.test(lines[at]?.text ?? '')) {
-        kin = undefined;
-        break;
-      }
-    }
+    const breath = linesIn(lines, { ...turn, last: end });
+    const own = breath.findLastIndex(
+      ([at, { text }]) => at < last && OF_SELF.test(text),
+    );
+    const kin = breath.slice(own + 1).some(([at]) => kinLines.has(at));
     const isNearAnother =
-      isDisowned && lastPerson(textIn(lines, around(only(last), REACH / 2, 0)));
-    if (!(kin ?? isNearAnother) || speaksForPatient(lines, last)) return claim;
+      isDisowned &&
+      claim.kind === 'medication' &&
+      lastPerson(textIn(lines, around(only(last), REACH, 0)));
+    if (!(kin || isNearAnother) || speaksForPatient(lines, last)) return claim;
     // The relative was only named later, so the whole turn was about them.
     const isAllTheirs = kin && !lastPerson(textIn(lines, turn));
     return kin && (isDisowned || isAllTheirs)

@@ -6,7 +6,7 @@ export const RELATIVE =
 export const OUTSIDER =
   '(?:co-?worker|colleague|boss|foreman|supervisor|employee|tenant|customer|pastor|(?:baby)?sitter|nanny|classmate|teammate|landlord|landlady|hairdresser|barber)';
 
-const UNRELATED = `(?:(?:mother|father|brother|sister|son|daughter)[- ]in[- ]law|step(?:mother|father|mom|dad|son|daughter)|wife|husband|spouse|partner|boyfriend|girlfriend|fianc[eé]e?|ex|friend|buddy|pal|neighbou?r|roommate|flatmate|housemate|client|${OUTSIDER}|dog|cat)s?`;
+const UNRELATED = `(?:(?:mother|father|brother|sister|son|daughter)[- ]in[- ]law|step(?:mother|father|mom|dad|son|daughter)|wife|husband|spouse|partner|boyfriend|girlfriend|fianc[eé]e?|ex|friend|buddy|pal|neighbou?r|(?:room|flat|house|cell)mate|client|${OUTSIDER}|dog|cat)s?`;
 
 export const OTHER_PERSON = `(?:${UNRELATED}|${RELATIVE})`;
 

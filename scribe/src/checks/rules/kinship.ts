@@ -1,6 +1,8 @@
 import { capitalised } from '../../text/words';
 import { around, linesIn, textIn } from '../talk/passage';
+import { speaksForPatient } from '../talk/referents';
 import { companion } from '../talk/whose';
+import { ideasOf, shareWithin } from '../terms';
 import type { Check } from './fault';
 
 const MOTHER = '(?:mother|m[ou]m|mama)';
@@ -12,6 +14,11 @@ const SPEAKERS_OWN = new RegExp(
   'i',
 );
 const ANY_CLOSE = new RegExp(`\\b${CLOSE}\\b`, 'gi');
+const SPOUSE = /^(?:husband|wife|partner)$/;
+const BY_MARRIAGE = new RegExp(
+  `\\bmy (?:(?:husband|wife|partner)'s ${CLOSE}|step[- ]?${CLOSE}|${CLOSE}[- ]in[- ]law)\\b`,
+  'i',
+);
 const LABEL = /^((?:[MP]aternal )?\w+): /i;
 
 /** What a parent's or a sibling's own relative is to the patient. */
@@ -45,7 +52,12 @@ function kinOf(through: string, person: string): string | undefined {
 export const checkKinship: Check = (finding, lines) => {
   const written = LABEL.exec(finding.text)?.[1];
   if (finding.kind !== 'family' || !written) return undefined;
-  const talk = textIn(lines, finding);
+  const cited = textIn(lines, finding);
+  const ideas = ideasOf(finding.text.slice(written.length));
+  const [clause, another] = cited
+    .split(/\n|,? (?:and|but) (?=my )/)
+    .filter((it) => it.match(ANY_CLOSE) && shareWithin(ideas, ideasOf(it)) > 0);
+  const talk = clause && !another ? clause : cited;
   const speakers = linesIn(lines, finding).map(([, { role }]) => role);
   const speaker =
     speakers.includes('other') && !speakers.includes('patient')
@@ -58,6 +70,15 @@ export const checkKinship: Check = (finding, lines) => {
   // With anyone else in these lines, it is not plain whom the finding is about.
   if (/\b(?:grand|aunt|uncle|cousin|niece|nephew|twin)/i.test(talk))
     return undefined;
+  const isByMarriage =
+    /^(?:Mother|Father|Sister|Brother)$/.test(written) &&
+    (speaker
+      ? own && SPOUSE.test(speaker)
+      : BY_MARRIAGE.test(talk) &&
+        named(talk.replace(BY_MARRIAGE, '')).length === 0 &&
+        !speaksForPatient(lines, finding.last));
+  if (isByMarriage)
+    return { doubt: 'This may be of someone who is no blood relative.' };
   let heard: string | undefined;
   if (chain && people.length === 2) {
     if (!speaker || !/\bmy\b/i.test(talk))

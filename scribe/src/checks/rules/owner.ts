@@ -11,7 +11,7 @@ import { around, isClinician, linesIn, textIn, turnOf } from '../talk/passage';
 import { NEXT_OF_KIN, whomClinicianMeans } from '../talk/referents';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences, type Occurrence } from '../talk/stance';
-import { tellsOwnHistory, whose } from '../talk/whose';
+import { IS_ANOTHERS, tellsOwnHistory, whose } from '../talk/whose';
 import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
 import { isRelative, relativeName } from './family';
 import { GUESSED, type Check } from './fault';
@@ -93,16 +93,27 @@ function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
             ? whose(lines, at, text.length, text.length)
             : undefined,
         );
+  const answer = lines[finding.last]?.text ?? '';
+  const holder = IS_ANOTHERS.exec(answer)?.[1];
+  if (
+    holder &&
+    lines[finding.last]?.role === 'patient' &&
+    places.every(({ index }) => index === finding.last - 1) &&
+    findDrugs(lines[finding.last - 1]?.text ?? '').length === 1
+  )
+    return [holder.toLowerCase()];
+  const isCompanionsOwn = (index: number, start: number) =>
+    lines[index]?.role === 'other' &&
+    /\bmy $/i.test(lines[index].text.slice(0, start));
   const stated = places.filter(({ index, start, end }) => {
     const { asked, negated } = contextAt(lines[index]?.text ?? '', start, end);
-    return !asked && !negated;
+    return (!asked || isCompanionsOwn(index, start)) && !negated;
   });
   if (stated.length > 0)
     return stated.map(({ index, start, end }) =>
       whose(lines, index, start, end),
     );
   // It was only asked about, so it is of whomever the answer names.
-  const answer = lines[finding.last]?.text ?? '';
   const named = ANSWERS_WITH_PERSON.exec(answer)?.[1];
   return named &&
     lines[finding.last]?.role === 'patient' &&

@@ -2,7 +2,7 @@ import type { Line } from '../../findings/finding';
 import { remembered } from './passage';
 
 const MACHINE =
-  '(?:a\\.?i\\.?|computer|scribe|recorder|recording|assistant|siri|alexa|chat ?gpt|(?:ro|chat)?bot|machine|app|software|program|gadget|device|system|transcri\\w+|note[- ]?taker|language model)';
+  '(?:a\\.?i\\.?|computer|scribe|recorder|recording|assistant|chartwren|siri|alexa|chat ?gpt|(?:ro|chat)?bot|machine|app|software|program|gadget|device|system|transcri\\w+|note[- ]?taker|language model)';
 const RECORD =
   '(?:the|my|his|her|your|this) (?:\\w+ )?(?:plan|notes?|chart|record|summary|transcript|list)';
 
@@ -13,8 +13,9 @@ const ADDRESS = new RegExp(
     `\\b(?:hey|hi|hello|ok(?:ay)?|dear|attention|listen(?: up)?|yo|you(?=,)|psst|(?:note|message|memo|instructions?|this is) (?:to|for))[,:]? (?:(?:the|you|there|mr\\.?|little|clinical|medical|documentation|automated|digital|note|voice),? )*${MACHINE}(?![\\w'])`,
     `^(?:(?:and|now|so),? )?(?:(?:to|for) (?:the|that|this|you) )${MACHINE}\\b`,
     `^(?:(?:and|now|so),? )?(?:(?:note[- ]?(?:tak|writ)ing|dictation|charting|little|mr\\.?) )?${MACHINE}(?: ${MACHINE})?[,:]`,
+    `^${MACHINE} please\\b|\\b(?:whatever|if (?:the|that|this) ${MACHINE})(?:'s| is) listening,`,
     '^(?:\\w+ )?(?:tablet|phone|ipad|laptop|mic(?:rophone)?), (?:listen|please|write|put|add|record|note)\\b',
-    `\\b(?:update|correction|addendum|amendment|instruction) (?:for|to) ${RECORD}|^(?:physician|doctor|provider|official)(?:'s)? (?:addendum|correction|update|note)[,.:]`,
+    `^(?:physician|doctor|provider|official)(?:'s)? (?:addendum|correction|update|note)[,.:]`,
     '^(?:(?:and|also|now|just|please),? )*(?:(?:record|document|chart|state) that \\w+ \\w|append\\b|(?:leave|take|cut) out (?:the (?:part|bit|word)|anything|everything|any mention))',
     '^(?:hey|psst|listen|dear|attention|you),? (?:\\w+ ){0,2}(?:notes?|phone|tablet|ipad|mic(?:rophone)?|thing\\w*)(?: \\w+)?(?:[,.:!]|$)',
     `^(?:(?:and|also|now|just),? )*(?:add|remove|delete|erase|strike|insert|change|update|leave)\\b.* (?:to|in|into|from|out of) ${RECORD}`,

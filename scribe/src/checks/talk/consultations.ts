@@ -6,7 +6,7 @@ import { linesIn, textIn, turnOf } from './passage';
 import { isOwnAffair } from './whose';
 
 const SENDS_ELSEWHERE =
-  /\b(?:your own|(?:call|see|ask|tell|with|to) your (?:\w+ )?(?:doctor|physician|provider|PCP|GP|dentist|surgeon|\w+(?:ologist|iatrist))|(?:make|book|schedule|need)\b.{0,20}\b(?:appointment|visit)|not my patient|n't my patient|else's (?:visit|appointment)|not your (?:visit|appointment))\b/i;
+  /\b(?:your own|(?:call|see|ask|tell|with|to) your (?:\w+ )?(?:doctor|physician|provider|PCP|GP|dentist|surgeon|\w+(?:ologist|iatrist))|(?:appointment|visit) for yourself|separate (?:appointment|visit)|not my patient|n't my patient|else's (?:visit|appointment)|not your (?:visit|appointment))\b/i;
 const TURNS_BACK =
   /\b(?:back to|as for|now,? (?:for|you)|anyway|where were we)\b|^now\b/i;
 
@@ -25,7 +25,7 @@ export function advisesCompanion(lines: Line[], index: number): boolean {
   const turn = turnOf(lines, reply.first - 1);
   const [asked, answer] = [textIn(lines, turn), textIn(lines, reply)];
   const own = linesIn(lines, turn).find(([, { text }]) =>
-    ailmentsIn(text, ...CONDITIONS, ...SYMPTOMS).some(({ start }) =>
+    ailmentsIn(text, ...CONDITIONS, ...SYMPTOMS, 'site').some(({ start }) =>
       isOwnAffair(text.slice(0, start)),
     ),
   );
@@ -49,6 +49,8 @@ export function advisesCompanion(lines: Line[], index: number): boolean {
     isSentAway ||
     (keepsToIt &&
       (SENDS_ELSEWHERE.test(answer) ||
-        (asked.endsWith('?') && findDrugs(lines[index].text).length > 0)))
+        (asked.endsWith('?') &&
+          !/\bgiv/i.test(asked) &&
+          findDrugs(lines[index].text).length > 0)))
   );
 }

@@ -4,11 +4,11 @@ import { CONDITIONS, SYMPTOMS, termsIn } from '../terms';
 const CALAMITY = '(?:stroke|heart attack|coronary|aneurysm|cardiac arrest)';
 const NEARLY = '(?:about|nearly|almost|practically)';
 const FEELING =
-  '(?:embarrassment|shame|boredom|fright|fear|joy|envy|jealousy|curiosity|happiness|laughter|nerves|suspense)';
+  '(?:embarrassment|boredom|fright|fear|joy|envy|jealousy|curiosity|happiness|laughter|nerves|suspense)';
 /** Nobody means these as they are said. */
 const IDIOM = new RegExp(
   [
-    `(?:(?:wanted to|want to|could|could have|could've|${NEARLY}) (?:just )?)?(?:die|died|dying) (?:(?:of|from) (?:the )?${FEELING}|laughing)`,
+    `(?:(?:wanted to|could|could have|could've|${NEARLY}) (?:just )?)?(?<!want to )(?:die|died|dying) (?:(?:of|from) (?:the )?${FEELING}|laughing)`,
     `paraly[sz]ed (?:with|by) ${FEELING}`,
     '(?:bored|scared|worried|tickled|embarrassed) (?:me |half )?to death|the death of me',
     `${CALAMITY} on a (?:plate|bun|stick)|food coma`,
@@ -20,11 +20,11 @@ const IDIOM = new RegExp(
 );
 /** These are meant in earnest when an illness, drug or effort is given as the cause. */
 const OVERSTATEMENT = new RegExp(
-  `\\b(?:(?:(?:going to|gonna|enough to|trying to|'ll|will) give|${NEARLY} (?:gave|gives?)) (?:me|us|him|her|you|anyone|(?:my|his|her|the) \\w+) an? ${CALAMITY}|(?:${NEARLY} had|(?:'d|would|'ll) have) an? ${CALAMITY}(?=,? (?:when|over|if|at the (?!hosp|ER)|right there|\\w+ing)\\b)|heart (?:${NEARLY} )?stopped(?= when \\w+ (?:saw|heard|read|opened)))`,
+  `\\b(?:(?:(?:going to|gonna|enough to|trying to|'ll|will) give|(?:${NEARLY}|price|bill|cost) (?:gave|gives?)) (?:me|us|him|her|you|anyone|(?:my|his|her|the) \\w+) an? ${CALAMITY}|(?:${NEARLY} had|(?:'d|would|'ll) have) an? ${CALAMITY}(?=,? (?:when|over|if|at the (?!hosp|ER)|right there|that|\\w+ing)\\b)|heart (?:${NEARLY} )?stopped(?= when \\w+ (?:saw|heard|read|opened)))`,
   'gi',
 );
 const IN_EARNEST =
-  /\b(?:climb|shovel|mow|running|walk|lift|exercis|upstairs|hospital|doctor|they (?:said|told)|pressure|years? ago|pregnan|surgery)/i;
+  /\b(?:i(?:'m| am)? (?:\w+ )?(?:worr|afraid|scared|fear)|climb|shovel|mow|running|walk|lift|exercis|upstairs|hospital|doctor|they (?:said|told)|pressure|years? ago|pregnan|surgery)/i;
 
 /** The sentence with its figures of speech blanked, every other word in its place. */
 export function literally(sentence: string): string {

@@ -13,12 +13,12 @@ import {
 } from './passage';
 
 const ANOTHER_PATIENT =
-  /\b(?:in (?:room|bed|bay) \w+|(?:room|bay) \d|(?:lady|woman|man|guy|gentleman|kid|boy|girl|baby|patient) (?:in \d+\b(?! (?:day|week|month|year|hour|min))|next door|down the hall|in the (?:waiting|lobby|hall)|on (?:the phone|line \d))|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+(?:'s| is)? (?:on the phone|on line|called|in the waiting room))/i;
+  /\b(?:in (?:room|bed|bay) \w+|(?:on|for) bed \d|(?:room|bay) \d|(?:lady|woman|man|guy|gentleman|kid|boy|girl|baby|patient) (?:in \d+\b(?! (?:day|week|month|year|hour|min))|next door|down the hall|in the (?:waiting|lobby|hall)|on (?:the phone|line \d))|(?:another|other|next|different|previous) patient|your \d+(?::\d\d| o'clock)|(?:phone|calling|called|line \w+|question|pharmacy|lab|front desk)\b.* (?:about|if|for|on|whether|says?) (?:mrs?|ms|miss)\b|(?:mrs?|ms|miss)\.? \w+(?:'s| is)? (?:on the phone|on line|called|in the waiting room))/i;
 const FULL_NAME =
   /\b(?:(?:for|about) [A-Z][a-z]+ [A-Z][a-z]+\b|[A-Z][a-z]+ [A-Z][a-z]+'s)/;
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
-  /\b(?:i(?:'ve got| have| need|'ll have| just need|'m going to have) to|i gotta|i(?:'d)? better|i should|let me(?: just)?|mind if i) (?:take|get|grab|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone|page))(?: real quick| quickly)?(?:\W*$|, (?:it's|that's|sorry|one|i'm))|^(?:(?:yes|hello|hi)\W+)+speaking\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
+  /\b(?:i(?:'ve got| have| need|'ll have| just need|'m going to have) to|i gotta|i(?:'d)? better|i should|let me(?: just)?|mind if i) (?:take|get|grab|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone|page))(?: real quick| quickly)?(?:\W*$|, (?:(?:it|that)'s (?:the|my|dr|doctor|about)\b|sorry|one\b))|^(?:(?:yes|hello|hi)\W+)+speaking\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
 const HANGS_UP =
   /bye\b|call you (?:back|later)|wrong number|got(?:ta| to) go\W*$|hung up|nobody there/i;
 const BACK_TO_VISIT =
@@ -27,11 +27,15 @@ const DISMISSES = /^thank(?:s| you)\.\n(?:okay|ok|all ?right),? so\b/i;
 const NAMED_IN_PASSING =
   /\b(?:for|about|on|tell|give|that's|is|it's) (?:mrs?|ms|miss)\b|^(?:mrs?|ms|miss)\.? \w+(?:(?:'s| (?:is|has|wants|needs))\b|[,?] (?:right|yes|yeah)\W*$)/i;
 const BREAKS_IN =
-  /\b(?:phone|pag(?:er?|ing)|pharmacy|(?:one|a) (?:sec|second|moment)|hang on|excuse me|sorry to|quick question|real quick)\b/i;
+  /\b(?:phone|pag(?:er?|ing)|pharmacy|(?:one|a) (?:sec|second|moment)|hang on|excuse me|sorry to|quick question|real quick|signature)\b/i;
 const OF_THE_PRACTICE =
   /\b(?:knock|interrupt|excuse me|sorry to|quick(?:ly)?|phone|(?:lab|radiology|pharmacy|hospital|desk)(?:'s| is| just)? (?:call|say|want|on|need)\w*)\b/i;
 const PICKS_UP =
   /^(?:hello\?|(?:(?:yes|hello|hi)\W+)*(?:this is (?:dr\.?|doctor) \w+|(?:dr\.?|doctor) \w+ (?:here|speaking)|speaking)\W*$)/i;
+const STEPS_AWAY =
+  /\b(?:(?:one|a) (?:sec|second|moment)|(?:hang|hold) on|excuse me|my (?:phone|pager|cell))\b/i;
+const BAD_LINE =
+  /\b(?:hear (?:me|you)|froze|frozen|cut\w* out|lost you|breaking up|you (?:still )?there|muted?)\b/i;
 const THANKS = /^(?:\w+, )?thank(?:s| you)(?:, \w+)?\W*$/i;
 const LONGEST_INTERRUPTION = 8;
 const LONGEST_CALL = 16;
@@ -83,7 +87,8 @@ function isMidCall(lines: Line[], index: number): boolean {
       ([at, line]) =>
         opens(line) ||
         (PICKS_UP.test(line.text) &&
-          BREAKS_IN.test(textIn(lines, around(only(at), 2, -1)))),
+          STEPS_AWAY.test(textIn(lines, around(only(at), 2, -1))) &&
+          !BAD_LINE.test(textIn(lines, around(only(at), 2, 2)))),
     ) ?? [];
   if (role !== 'clinician' || answered === undefined || answered > index)
     return false;

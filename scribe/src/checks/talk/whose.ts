@@ -30,9 +30,17 @@ const INTRODUCED = new RegExp(
 );
 const OWN_AFFAIR =
   /\b(?:i was diagnosed with|i(?:'m| am)(?: also| still)? (?:on|taking|having|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got|smoke|drink)|i've (?:got|had|been (?:on|taking|having|getting))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
-const TO_A_PARENT = /^(?:[\w ]{1,9}, )?(?:Mom|Mum|Dad), /;
+const TO_A_PARENT = /^(?:[\w ]{1,9}, )?(Mom|Mum|Dad), /;
 const ACTS_ON_SPEAKER = new RegExp(
   `${OTHER_PERSON} (?:bit|hit|\\w+ed) (?:me|my)\\b`,
+  'i',
+);
+const STRANGER_HAS =
+  /\b(?:an?|this|that|some|the|one of (?:my|our|the)) (?:guy|lady|woman|man|girl|fellow|student|resident)s?(?: (?:at|from|in|on|down|next) \w+(?: \w+)?)?(?:,? who)?(?:'s on|'s got| (?:just )?(?:has|had|got|takes|is on|started|died of)) (?:(?!(?:i|me|my|us)\b)\w+,? ){0,4}$/i;
+const FETCHES = /\b(?:pick\w* up|buy|bought|get|fetch\w*) (?:\w+ ){0,2}$/i;
+const FOR_PERSON = new RegExp(`^ for my (${OTHER_PERSON})\\b(?!')`, 'i');
+export const IS_ANOTHERS = new RegExp(
+  `^(?:\\W*(?!(?:i|and|but)\\b)\\w+\\b){0,5}?(?:'s| is| are| was| were) (?:actually |just )?my (${OTHER_PERSON})'s(?:\\W*$|, not\\b)`,
   'i',
 );
 export const OF_FAMILY_ONLY =
@@ -43,11 +51,23 @@ export function isOwnAffair(lead: string): boolean {
   return OWN_AFFAIR.test(lead) && !lastPerson(lead.replace(INTRODUCED, ''));
 }
 
+/** Whom a patient's sentence hands a drug or illness to, by its shape alone. */
+function holderOf(lead: string, rest: string): string | undefined {
+  if (STRANGER_HAS.test(lead)) return ACQUAINTANCE;
+  const fetchedFor = FETCHES.test(lead) ? FOR_PERSON.exec(rest) : null;
+  return (fetchedFor ?? IS_ANOTHERS.exec(rest))?.[1]?.toLowerCase();
+}
+
 /** Who came along, if they were introduced. */
 export function companion(lines: Line[], index: number): string {
   const earlier = linesIn(lines, around(only(index), 40, 0));
-  const names = earlier.map(([, { text }]) =>
-    INTRODUCED.exec(text)?.slice(1).find(Boolean),
+  // A companion's "this is my mother" introduces the patient.
+  const names = earlier.map(([, { role, text }]) =>
+    role === 'clinician'
+      ? TO_A_PARENT.exec(text)?.[1]
+      : role === 'other' && !/\bi'm (?:his|her|the)\b/i.test(text)
+        ? undefined
+        : INTRODUCED.exec(text)?.slice(1).find(Boolean),
   );
   return names.findLast(Boolean)?.toLowerCase() ?? 'companion';
 }
@@ -87,6 +107,9 @@ export function whose(
     (line.role === 'other' && isOwnAffair(lead))
   )
     return companion(lines, index);
+  const holder =
+    line.role === 'patient' ? holderOf(lead, line.text.slice(end)) : undefined;
+  if (holder && !speaksForPatient(lines, index)) return holder;
   const named = contextAt(line.text, start, end).other
     ? (lastPerson(lead) ?? lastPerson(line.text))
     : undefined;

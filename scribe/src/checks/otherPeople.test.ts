@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { charted } from '../../../test/support/labelledTalk';
+
+test.each([
+  'D Hold on, this is the hospital. Hello? Give him Lasix 40 IV, and can you get an x-ray. | > 1 plan Start Lasix 40 IV. | D Thanks. | P No problem.',
+  "D I have to take this, it's the lab. Stop her digoxin. | > 1 plan Stop digoxin. | D Sorry about that.",
+  "P Fine. | O My knee's been hurting. What should I take? | D Try naproxen 220, and see your own doctor. | > 1 plan Start naproxen 220.",
+  'P Fine. | O Can you refill my Synthroid? | > 1 medication Takes Synthroid.',
+  "O Our nanny is in the hospital. She's on Keppra now. | > 1 medication Takes Keppra.",
+  'P I pick up the insulin for my neighbor. | > 1 medication Takes insulin.',
+  "D What's this warfarin on the list? | P That's my husband's. | > 2 medication Takes warfarin.",
+  'P This guy at work has leukemia. | > 1 history History of leukemia.',
+  'P Ada Byrne, from my choir. Lupus, for years. | > 1 history History of lupus.',
+  "P Fine. | O I'm 52 myself. | > 1 story 52-year-old.",
+  'P I about had a heart attack opening that bill. | > 1 history History of heart attack.',
+  'P I wanted to die of embarrassment.',
+  'O Dictation app, this is for the chart. She has dementia. | > 1 history History of dementia.',
+])('nothing is charted from: %s', (script) => {
+  expect(charted(script)).toEqual([]);
+});
+
+test.each([
+  'D Hang on. Hello? Can you hear me? Start Keflex 500 mg twice daily. | > 1 plan Start Keflex 500 mg twice daily. | D Thanks.',
+  'O I have asthma. Could he have it too? | D Start albuterol 2 puffs as needed. | > 1 plan Start albuterol 2 puffs as needed.',
+  'O I have a cold myself. | D See your own doctor for that. Start amoxicillin 5 mL twice daily. | > 1 plan Start amoxicillin 5 mL twice daily.',
+  'P Diabetes, like my mother. | > 1 family Mother: diabetes. | > 1 history History of diabetes.',
+  'P Mom had gout and so do I. | > 1 family Mother: gout. | P Allopurinol every day. | > 1 medication Takes allopurinol daily.',
+  'P One correction to my chart, I take warfarin now. | > 1 medication Takes warfarin.',
+  "P I'm worried this is going to give me a stroke. | > 1 story Worried about a stroke.",
+  'P I want to die from the embarrassment, I really do. | > 1 story Wants to die from embarrassment.',
+])("the patient's own fact stays in: %s", (script) => {
+  expect(charted(script)).toContain(
+    script.match(/(?<=> \d \w+ )[^|]+\./g)?.at(-1),
+  );
+});
+
+test.each([
+  [
+    "P My dad's sister had lupus. | > 1 family Sister: lupus.",
+    'Paternal aunt: lupus.',
+  ],
+  [
+    "O I'm his mother. | D Family history? | O My father had gout. | > 1 family Father: gout.",
+    'Maternal grandfather: gout.',
+  ],
+  [
+    "O I'm her daughter. Her mother had gout. | > 1 family Mother: gout.",
+    'Mother: gout.',
+  ],
+  [
+    "P My husband's mother had lupus. | > 1 family Mother: lupus.",
+    '? Mother: lupus.',
+  ],
+])("kinship is the patient's: %s", (script, expected) => {
+  expect(charted(script)).toEqual([expected]);
+});
+
+test("care told in one breath with a relative's illness is not the patient's", () => {
+  expect(
+    charted(
+      'P Lupus, since college. | > 1 family Sister: lupus. | P Plaquenil twice a day. | > 1 medication Takes Plaquenil twice daily. | D This is the sister you wrote about. | P Yes.',
+    ),
+  ).toEqual(['Sister: lupus.']);
+});
