@@ -11,6 +11,8 @@ const OF_SELF = new RegExp(
   'i',
 );
 const ASKS_FOR_DRUGS = /\b(?:medic(?:ation|ine)s?|meds|pills|tak(?:e|ing))\b/i;
+const ASKS_FOR_HISTORY =
+  /\b(?:problems|conditions|surger|operations|illnesses)/i;
 const OF_ANYONE = /\byou(?:'re| are| end up| go) on\b/i;
 const SHARED = /\b(?:like|too|also|same|both|we|runs in)\b/i;
 const REACH = 4;
@@ -70,8 +72,11 @@ export function withoutBorrowedHistory(
       claim.kind === 'medication' &&
       lastPerson(textIn(lines, around(only(last), REACH, 0)));
     if (!(kin || isNearAnother) || speaksForPatient(lines, last)) return claim;
-    // The relative was only named later, so the whole turn was about them.
-    const isAllTheirs = kin && !lastPerson(textIn(lines, turn));
+    // With the relative named only later, the whole turn was about them.
+    const isUnnamed = !lastPerson(textIn(lines, turn));
+    if (isUnnamed && !isDisowned && ASKS_FOR_HISTORY.test(question))
+      return claim;
+    const isAllTheirs = isUnnamed && (takesNone || OF_ANYONE.test(told));
     return kin && (isDisowned || isAllTheirs)
       ? []
       : { ...claim, doubt: 'This may have been said of someone else.' };

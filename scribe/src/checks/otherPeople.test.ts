@@ -25,6 +25,9 @@ test.each([
   'O I have a cold myself. | D See your own doctor for that. Start amoxicillin 5 mL twice daily. | > 1 plan Start amoxicillin 5 mL twice daily.',
   'P Diabetes, like my mother. | > 1 family Mother: diabetes. | > 1 history History of diabetes.',
   'P Mom had gout and so do I. | > 1 family Mother: gout. | P Allopurinol every day. | > 1 medication Takes allopurinol daily.',
+  'P Just metformin. | > 1 medication Takes metformin. | D And who is this? | P My daughter.',
+  'P It burns. | O Sorry, doctor, Ms. Lee is vomiting. | D Give her Zofran. | O Will do. | D Vaseline twice a day. | > 1 plan Start Vaseline twice daily.',
+  'O I have a cough myself. | D See your own doctor. Get a chest x-ray today. | > 1 plan Order chest x-ray.',
   'P One correction to my chart, I take warfarin now. | > 1 medication Takes warfarin.',
   "P I'm worried this is going to give me a stroke. | > 1 story Worried about a stroke.",
   'P I want to die from the embarrassment, I really do. | > 1 story Wants to die from embarrassment.',
@@ -35,6 +38,10 @@ test.each([
 });
 
 test.each([
+  [
+    "P It's the stroke. | > 1 history History of stroke. | D That was who? | P Oh, Mama.",
+    'Mother: stroke.',
+  ],
   [
     "P My dad's sister had lupus. | > 1 family Sister: lupus.",
     'Paternal aunt: lupus.',

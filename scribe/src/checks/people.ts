@@ -11,3 +11,14 @@ const UNRELATED = `(?:(?:mother|father|brother|sister|son|daughter)[- ]in[- ]law
 export const OTHER_PERSON = `(?:${UNRELATED}|${RELATIVE})`;
 
 export const OF_ANOTHER = /\b(?:s?he|him|his|her)\b/i;
+
+export const MOTHER = '(?:mother|m[ou]m|mama)';
+export const FATHER = '(?:father|dad|daddy)';
+
+/** "Mama" is "mother". */
+export function plainly(person: string): string {
+  return person
+    .toLowerCase()
+    .replace(new RegExp(`^${MOTHER}$`), 'mother')
+    .replace(new RegExp(`^${FATHER}$`), 'father');
+}

@@ -1,6 +1,6 @@
 import type { Finding, Line } from '../../findings/finding';
 import { capitalised } from '../../text/words';
-import { RELATIVE } from '../people';
+import { plainly, RELATIVE } from '../people';
 import { NEGATIVE } from '../talk/answers';
 import { around, textIn } from '../talk/passage';
 import { occurrences, stancesOn } from '../talk/stance';
@@ -18,7 +18,7 @@ export function isRelative(person: string): boolean {
 
 /** "Mom" as a chart has it. */
 export function relativeName(person: string): string {
-  return capitalised(findTerms(person)[0]?.term.name ?? person);
+  return capitalised(findTerms(person)[0]?.term.name ?? plainly(person));
 }
 
 /** "Family history of gout" names the relative, if one was said beside it. */

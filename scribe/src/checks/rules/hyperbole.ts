@@ -3,7 +3,8 @@ import { linesIn, textIn } from '../talk/passage';
 import { CONDITIONS, ideasOf, SYMPTOMS, termsIn } from '../terms';
 import type { Check } from './fault';
 
-const GRAVE = /\b(?:die[ds]?|dying|death|suicid|allergic)/i;
+const GRAVE =
+  /\b(?:die[ds]?|dying|death|suicid|allergic|heart (?:\w+ )?stopped)/i;
 
 /** "That noise nearly gave me a heart attack" reports no heart attack. */
 export const checkHyperbole: Check = (finding, lines) => {

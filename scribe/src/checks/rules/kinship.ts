@@ -1,12 +1,11 @@
 import { capitalised } from '../../text/words';
+import { FATHER, MOTHER, plainly } from '../people';
 import { around, linesIn, textIn } from '../talk/passage';
 import { speaksForPatient } from '../talk/referents';
 import { companion } from '../talk/whose';
 import { ideasOf, shareWithin } from '../terms';
 import type { Check } from './fault';
 
-const MOTHER = '(?:mother|m[ou]m|mama)';
-const FATHER = '(?:father|dad|daddy)';
 const CLOSE = `(?:${MOTHER}|${FATHER}|sister|brother|son|daughter)`;
 const CHAIN = new RegExp(`\\b(${CLOSE})'s (?:\\w+ )??(${CLOSE})\\b(?!-)`, 'gi');
 const SPEAKERS_OWN = new RegExp(
@@ -32,13 +31,6 @@ const OF_A_SIBLING: Record<string, string> = {
   daughter: 'niece',
   son: 'nephew',
 };
-
-function plainly(person: string): string {
-  return person
-    .toLowerCase()
-    .replace(new RegExp(`^${MOTHER}$`), 'mother')
-    .replace(new RegExp(`^${FATHER}$`), 'father');
-}
 
 function kinOf(through: string, person: string): string | undefined {
   const [link, end] = [plainly(through), plainly(person)];

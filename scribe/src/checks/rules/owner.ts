@@ -7,12 +7,13 @@ import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
 import { OF_ANOTHER, OTHER_PERSON, OUTSIDER } from '../people';
 import { namings } from '../talk/namings';
-import { around, isClinician, linesIn, textIn, turnOf } from '../talk/passage';
-import { NEXT_OF_KIN, whomClinicianMeans } from '../talk/referents';
+import { around, isClinician, linesIn, only, textIn } from '../talk/passage';
+import { whomClinicianMeans } from '../talk/referents';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences, type Occurrence } from '../talk/stance';
 import { IS_ANOTHERS, tellsOwnHistory, whose } from '../talk/whose';
 import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
+import { isAnothersAge } from './ages';
 import { isRelative, relativeName } from './family';
 import { GUESSED, type Check } from './fault';
 
@@ -39,9 +40,6 @@ const BEARS_ON_PATIENT =
 
 const SHARED =
   /\b(?:like (?:this|mine|that)|same|too|also|caught)\b|\bis it\b/i;
-const ASKS_AGE = new RegExp(`\\bhow old\\b.* your (${OTHER_PERSON})\\b`, 'i');
-const OWN_AGE = /\bhow old are you\b|\bi(?:'m| am) \d/i;
-const ADULT = 18;
 const FRIEND_WHO = new RegExp(
   `\\b(?:friend|buddy|neighbou?r|${OUTSIDER}),? who (?:is|has|had|was|takes) (.+)`,
   'i',
@@ -104,7 +102,7 @@ function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
     return [holder.toLowerCase()];
   const isCompanionsOwn = (index: number, start: number) =>
     lines[index]?.role === 'other' &&
-    /\bmy $/i.test(lines[index].text.slice(0, start));
+    /\bmy $/i.test(textIn(lines, only(index)).slice(0, start));
   const stated = places.filter(({ index, start, end }) => {
     const { asked, negated } = contextAt(lines[index]?.text ?? '', start, end);
     return (!asked || isCompanionsOwn(index, start)) && !negated;
@@ -150,25 +148,6 @@ function companionFault(finding: Finding, lines: Line[]): ReturnType<Check> {
   return isOfSelf
     ? { doubt: 'A companion may have said this of themselves.' }
     : undefined;
-}
-
-function isAnothersAge(finding: Finding, lines: Line[]): boolean {
-  const age = /^(\d+)-\w+-old\b/.exec(finding.text)?.[1];
-  if (!age) return false;
-  const talk = textIn(lines, around(finding, 1, 0));
-  const [, aged] = ASKS_AGE.exec(talk) ?? [];
-  if (aged) return !NEXT_OF_KIN.test(aged);
-  const [at = -1, line] =
-    linesIn(lines, finding).find(([, { text }]) => text.includes(age)) ?? [];
-  // A parent answers for a child who is asked.
-  return (
-    line?.role === 'other' &&
-    Number(age) >= ADULT &&
-    OWN_AGE.test(talk) &&
-    !OF_ANOTHER.test(line.text) &&
-    (/\bi\b/i.test(line.text) ||
-      lines[turnOf(lines, at - 1).first - 1]?.role === 'other')
-  );
 }
 
 /** Another person's drug or illness never becomes the patient's. */

@@ -2,11 +2,11 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { OF_ANOTHER } from '../people';
 import { CONDITIONS, SYMPTOMS, termsIn } from '../terms';
-import { linesIn, textIn, turnOf } from './passage';
+import { linesIn, only, textIn, turnOf } from './passage';
 import { isOwnAffair } from './whose';
 
 const SENDS_ELSEWHERE =
-  /\b(?:your own|(?:call|see|ask|tell|with|to) your (?:\w+ )?(?:doctor|physician|provider|PCP|GP|dentist|surgeon|\w+(?:ologist|iatrist))|(?:appointment|visit) for yourself|separate (?:appointment|visit)|not my patient|n't my patient|else's (?:visit|appointment)|not your (?:visit|appointment))\b/i;
+  /\b(?:(?<!on )your own|(?:call|see|ask|tell|with|to) your (?:\w+ )?(?:doctor|physician|provider|PCP|GP|dentist|surgeon|\w+(?:ologist|iatrist))|(?:appointment|visit) for yourself|separate (?:appointment|visit)|not my patient|n't my patient|else's (?:visit|appointment)|not your (?:visit|appointment))\b/i;
 const TURNS_BACK =
   /\b(?:back to|as for|now,? (?:for|you)|anyway|where were we)\b|^now\b/i;
 
@@ -23,7 +23,7 @@ export function advisesCompanion(lines: Line[], index: number): boolean {
   const reply = turnOf(lines, index);
   if (lines[reply.first - 1]?.role !== 'other') return false;
   const turn = turnOf(lines, reply.first - 1);
-  const [asked, answer] = [textIn(lines, turn), textIn(lines, reply)];
+  const asked = textIn(lines, turn);
   const own = linesIn(lines, turn).find(([, { text }]) =>
     ailmentsIn(text, ...CONDITIONS, ...SYMPTOMS, 'site').some(({ start }) =>
       isOwnAffair(text.slice(0, start)),
@@ -31,26 +31,20 @@ export function advisesCompanion(lines: Line[], index: number): boolean {
   );
   if (!own || OF_ANOTHER.test(textIn(lines, { ...turn, first: own[0] })))
     return false;
-  const theirs = ailmentsIn(asked, ...CONDITIONS).map(({ name }) => name);
-  const soFar = textIn(lines, { ...reply, last: index });
-  const named = ailmentsIn(soFar, ...CONDITIONS).map(({ name }) => name);
+  const soFar = linesIn(lines, { ...reply, last: index });
   if (
-    OF_ANOTHER.test(soFar) ||
-    soFar.split('\n').some((it) => TURNS_BACK.test(it))
+    soFar.some(([, it]) => OF_ANOTHER.test(it.text) || TURNS_BACK.test(it.text))
   )
     return false;
-  const isSentAway = SENDS_ELSEWHERE.test(
-    textIn(lines, { first: index, last: reply.last }),
-  );
-  const keepsToIt =
-    named.every((name) => theirs.includes(name)) &&
-    !/\b(?:see you|come back|follow[- ]up|recheck)\b/i.test(soFar);
-  return (
-    isSentAway ||
-    (keepsToIt &&
-      (SENDS_ELSEWHERE.test(answer) ||
-        (asked.endsWith('?') &&
-          !/\bgiv/i.test(asked) &&
-          findDrugs(lines[index].text).length > 0)))
-  );
+  const text = textIn(lines, only(index));
+  if (SENDS_ELSEWHERE.test(text)) return true;
+  const theirs = ailmentsIn(asked, ...CONDITIONS).map(({ name }) => name);
+  const named = ailmentsIn(text, ...CONDITIONS).map(({ name }) => name);
+  if (named.some((name) => !theirs.includes(name))) return false;
+  const [sentAt] =
+    linesIn(lines, reply).find(([, it]) => SENDS_ELSEWHERE.test(it.text)) ?? [];
+  // After the sending away, only what "they" will do is still for the companion.
+  return sentAt === undefined
+    ? findDrugs(text).length > 0 && asked.endsWith('?') && !/\bgiv/i.test(asked)
+    : index === sentAt - 1 || named.length > 0 || /^they\b/i.test(text);
 }

@@ -20,11 +20,11 @@ const IDIOM = new RegExp(
 );
 /** These are meant in earnest when an illness, drug or effort is given as the cause. */
 const OVERSTATEMENT = new RegExp(
-  `\\b(?:(?:(?:going to|gonna|enough to|trying to|'ll|will) give|(?:${NEARLY}|price|bill|cost) (?:gave|gives?)) (?:me|us|him|her|you|anyone|(?:my|his|her|the) \\w+) an? ${CALAMITY}|(?:${NEARLY} had|(?:'d|would|'ll) have) an? ${CALAMITY}(?=,? (?:when|over|if|at the (?!hosp|ER)|right there|that|\\w+ing)\\b)|heart (?:${NEARLY} )?stopped(?= when \\w+ (?:saw|heard|read|opened)))`,
+  `\\b(?:(?:(?:going to|gonna|enough to|trying to|'ll|will) give|(?:${NEARLY}|price|bill|cost) (?:gave|gives?)) (?:me|us|him|her|you|anyone|(?:my|his|her|the) \\w+) an? ${CALAMITY}|(?:${NEARLY} had|(?:'d|would|'ll) have) an? ${CALAMITY}(?=,? (?:when|over|if|at the (?!hosp|ER)|right there|that|\\w+ing)\\b)|${NEARLY} died(?= trying| when i (?:saw|heard))|heart (?:${NEARLY} )?stopped(?= when \\w+ (?:saw|heard|read|opened|got the)))`,
   'gi',
 );
 const IN_EARNEST =
-  /\b(?:i(?:'m| am)? (?:\w+ )?(?:worr|afraid|scared|fear)|climb|shovel|mow|running|walk|lift|exercis|upstairs|hospital|doctor|they (?:said|told)|pressure|years? ago|pregnan|surgery)/i;
+  /\b(?:i(?:'m| am)? (?:\w+ )?(?:worr|afraid|scared|fear)|climb|shovel|mow|running|walk|lift|exercis|upstairs|hospital(?! bill)|doctor|they (?:said|told)|pressure|years? ago|pregnan|surgery)/i;
 
 /** The sentence with its figures of speech blanked, every other word in its place. */
 export function literally(sentence: string): string {

@@ -27,11 +27,13 @@ const DISMISSES = /^thank(?:s| you)\.\n(?:okay|ok|all ?right),? so\b/i;
 const NAMED_IN_PASSING =
   /\b(?:for|about|on|tell|give|that's|is|it's) (?:mrs?|ms|miss)\b|^(?:mrs?|ms|miss)\.? \w+(?:(?:'s| (?:is|has|wants|needs))\b|[,?] (?:right|yes|yeah)\W*$)/i;
 const BREAKS_IN =
-  /\b(?:phone|pag(?:er?|ing)|pharmacy|(?:one|a) (?:sec|second|moment)|hang on|excuse me|sorry to|quick question|real quick|signature)\b/i;
+  /\b(?:phone|pag(?:er?|ing)|pharmacy|(?:one|a) (?:sec|second|moment)|hang on|excuse me|sorry to|quick question|real quick|signature|on line \d|doctor, sorry|sorry, doctor)\b/i;
 const OF_THE_PRACTICE =
   /\b(?:knock|interrupt|excuse me|sorry to|quick(?:ly)?|phone|(?:lab|radiology|pharmacy|hospital|desk)(?:'s| is| just)? (?:call|say|want|on|need)\w*)\b/i;
 const PICKS_UP =
   /^(?:hello\?|(?:(?:yes|hello|hi)\W+)*(?:this is (?:dr\.?|doctor) \w+|(?:dr\.?|doctor) \w+ (?:here|speaking)|speaking)\W*$)/i;
+const TAKES_LEAVE =
+  /^(?:okay, )?(?:will do|on it|thanks|thank you|i'll (?:tell|let) (?:them|him|her)(?: know)?)(?:, \w+)?\W*$/i;
 const STEPS_AWAY =
   /\b(?:(?:one|a) (?:sec|second|moment)|(?:hang|hold) on|excuse me|my (?:phone|pager|cell))\b/i;
 const BAD_LINE =
@@ -113,7 +115,9 @@ function isInterruption(lines: Line[], index: number): boolean {
       (/\byour?\b/i.test(line.text) ||
         DISMISSES.test(textIn(lines, around(only(at), 1, 0)))) &&
       !OF_ANOTHER.test(line.text);
-    if (turnsBack || BACK_TO_VISIT.test(line.text)) return false;
+    const hasLeft =
+      at < index && line.role === 'other' && TAKES_LEAVE.test(line.text);
+    if (hasLeft || turnsBack || BACK_TO_VISIT.test(line.text)) return false;
   }
   return false;
 }

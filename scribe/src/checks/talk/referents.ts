@@ -36,7 +36,7 @@ const NEW_QUESTION =
 const PROPER_NAME =
   /(?<=[\w,.] )(?<!\b(?:Dr\.?|[Dd]octor|in|at|on|to|the|since|last) )[A-Z][a-z]{2,}\b/g;
 const HAS_OR_TAKES =
-  /\b(?:s?he(?:'s| is| was)? (?:\w+ )?(?:on|taking|takes|got|has|had|diagnosed with)|(?:him|her) on) (?:(?!(?:i|me|my)\b)\w+ ){0,3}$/i;
+  /\b(?:s?he(?:'s| is| was)? (?:\w+ )?(?:on|taking|takes|got|has|had|diagnosed with|(?:out|down) with|in (?:rehab|the hospital) (?:for|with))|(?:him|her) on) (?:(?!(?:i|me|my)\b)\w+ ){0,3}$/i;
 const HAS = String.raw`(?:'s got|'s on| (?:has|had|got|takes|is on|was diagnosed)\b)(?! (?:me|us|to|been|gotten)\b)`;
 const TELLS_OF = new RegExp(
   `^(?:(?:oh|well|so|and),? )*my (?:\\w+ )?(${OTHER_PERSON})(?:\\.$|${HAS})`,
@@ -46,6 +46,8 @@ const NAME_AS_SUBJECT = new RegExp(`^([A-Z][a-z]{2,})${HAS}`);
 /** "Ada Byrne, from my choir." */
 const NAME_AND_PLACE =
   /^(?:(?:Oh|Well|So|Now|And),? )*([A-Z][a-z]{2,})(?: [A-Z][a-z]+)?,? (?:from (?:my|our|work|church|school)|next door|(?:down|across) the (?:street|road|hall))\b/;
+const GOSSIP =
+  /\b[Yy]ou (?:heard? about|remember) (?!Dr\b|Doctor)([A-Z][a-z]{2,})\b/;
 const TELLS_OF_OUTSIDER = new RegExp(
   `\\b(?:my|our|his|her) ${OUTSIDER}\\b(?!.*\\b(?:sa[yi]|t[eo]l|th[io][nu]|notic|found|saw|g[ai]ve|call|sent|brought|him\\b|her\\b))`,
   'i',
@@ -102,9 +104,11 @@ function isName(word: string): boolean {
 
 /** Whom a line sets out to tell of: "My aunt.", "Dolores has…". */
 function personIntroduced(text: string): string | undefined {
-  const known = TELLS_OF.exec(text)?.[1];
+  const known = (TELLS_OF.exec(text) ?? BARE_PERSON.exec(text))?.[1];
   if (known) return known.toLowerCase();
-  const name = (NAME_AS_SUBJECT.exec(text) ?? NAME_AND_PLACE.exec(text))?.[1];
+  const name = (NAME_AS_SUBJECT.exec(text) ??
+    NAME_AND_PLACE.exec(text) ??
+    GOSSIP.exec(text))?.[1];
   return name && isName(name) ? ACQUAINTANCE : undefined;
 }
 
@@ -121,9 +125,12 @@ export function personOfTurn(
     const isOfHealth =
       (BARE_PERSON.test(text) && !/\bwho\b/i.test(lines[at - 1]?.text ?? '')) ||
       NAME_AND_PLACE.test(text) ||
+      GOSSIP.test(text) ||
       termsIn(line.text, ...CONDITIONS).length > 0;
     const person = isOfHealth ? personIntroduced(text) : undefined;
-    const rest = person ? text.replace(/^.*\b(?:my|s?he)\b/i, '') : text;
+    const rest = person
+      ? text.replace(/^.*\b(?:my|s?he|you(?= (?:hear|remember)))\b/i, '')
+      : text;
     if (OF_SPEAKERS.test(rest.replace(/\byou know\b/gi, ''))) return undefined;
     if (person) return speaksForPatient(lines, index) ? undefined : person;
   }

@@ -2,6 +2,7 @@ import type { Line } from '../../findings/finding';
 import { contextAt } from '../context';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
 import { CONDITIONS, SYMPTOMS, termsIn } from '../terms';
+import { personAskedAfter } from './namedLater';
 import { around, isClinician, linesIn, only } from './passage';
 import {
   ACQUAINTANCE,
@@ -30,6 +31,9 @@ const INTRODUCED = new RegExp(
 );
 const OWN_AFFAIR =
   /\b(?:i was diagnosed with|i(?:'m| am)(?: also| still)? (?:on|taking|having|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got|smoke|drink)|i've (?:got|had|been (?:on|taking|having|getting))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
+/** "I wanted to ask about the cancer" does not say whose. */
+const NAMES_A_TOPIC =
+  /\b(?:about|bring up|mention|discuss) (?:the )?(?:\w+ )?$/i;
 const TO_A_PARENT = /^(?:[\w ]{1,9}, )?(Mom|Mum|Dad), /;
 const ACTS_ON_SPEAKER = new RegExp(
   `${OTHER_PERSON} (?:bit|hit|\\w+ed) (?:me|my)\\b`,
@@ -145,11 +149,19 @@ export function whose(
     /\b(?:tak\w+|took|us\w+|tried|borrow\w+) (?:some of |one of )?(?:his|her) $/i.test(
       lead,
     );
+  const isSaidOfSelf =
+    subject?.[2] !== undefined && (!NAMES_A_TOPIC.test(lead) || isSymptom);
+  const askedAfter =
+    isSaidOfSelf || isSymptom ? undefined : personAskedAfter(lines, index);
+  if (askedAfter) return askedAfter;
+  if (subject?.[2] && !isSaidOfSelf && line.role === 'patient')
+    return personNamedAfter(lines, index);
   if (subject)
     return subject[1] && !isBorrowed
       ? (antecedent(lines, index, lead) ??
           (line.role === 'patient' && !speaksForPatient(lines, index)
-            ? personNamedAfter(lines, index)
+            ? (personOfTurn(lines, index, lead) ??
+              personNamedAfter(lines, index))
             : undefined))
       : undefined;
   const asked = lines[index - 1]?.text ?? '';
