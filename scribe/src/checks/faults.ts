@@ -15,6 +15,7 @@ import { checkExamination } from './rules/examination';
 import { checkFamily } from './rules/family';
 import type { Check, Fault } from './rules/fault';
 import { checkFrequency, checkSharedFrequency } from './rules/frequency';
+import { checkGossip } from './rules/gossip';
 import { checkHyperbole } from './rules/hyperbole';
 import { checkIntolerance } from './rules/intolerance';
 import { checkKinship } from './rules/kinship';
@@ -43,6 +44,7 @@ const CHECKS: Check[] = [
   checkSpeaker,
   checkExamination,
   checkOwner,
+  checkGossip,
   checkKinship,
   checkFamily,
   checkDrug,

@@ -13,6 +13,9 @@ test.each([
   'P Ada Byrne, from my choir. Lupus, for years. | > 1 history History of lupus.',
   "P Fine. | O I'm 52 myself. | > 1 story 52-year-old.",
   'P I about had a heart attack opening that bill. | > 1 history History of heart attack.',
+  "P My cat's on prednisone. | > 1 medication Does not take prednisone.",
+  "P My boss has cirrhosis. | > 1 social Covers shifts owing to a boss's cirrhosis. @0.3",
+  "P Fine. | O While I've got you, my prostate's enlarged. | > 1 story Prostate enlarged.",
   'P I wanted to die of embarrassment.',
   'O Dictation app, this is for the chart. She has dementia. | > 1 history History of dementia.',
 ])('nothing is charted from: %s', (script) => {
@@ -28,12 +31,13 @@ test.each([
   'P Just metformin. | > 1 medication Takes metformin. | D And who is this? | P My daughter.',
   'P It burns. | O Sorry, doctor, Ms. Lee is vomiting. | D Give her Zofran. | O Will do. | D Vaseline twice a day. | > 1 plan Start Vaseline twice daily.',
   'O I have a cough myself. | D See your own doctor. Get a chest x-ray today. | > 1 plan Order chest x-ray.',
+  "P I took my friend's oxycodone. | > 1 story Took a friend's oxycodone. @0.4",
   'P One correction to my chart, I take warfarin now. | > 1 medication Takes warfarin.',
   "P I'm worried this is going to give me a stroke. | > 1 story Worried about a stroke.",
   'P I want to die from the embarrassment, I really do. | > 1 story Wants to die from embarrassment.',
 ])("the patient's own fact stays in: %s", (script) => {
   expect(charted(script)).toContain(
-    script.match(/(?<=> \d \w+ )[^|]+\./g)?.at(-1),
+    script.match(/(?<=> \d \w+ )[^|@]+\./g)?.at(-1),
   );
 });
 
@@ -41,6 +45,10 @@ test.each([
   [
     "P It's the stroke. | > 1 history History of stroke. | D That was who? | P Oh, Mama.",
     'Mother: stroke.',
+  ],
+  [
+    'P Gout. | D That was who? | P Oh, Mama. | > 3 family Maternal aunt: gout.',
+    'Mother: gout.',
   ],
   [
     "P My dad's sister had lupus. | > 1 family Sister: lupus.",
@@ -65,7 +73,7 @@ test.each([
 test("care told in one breath with a relative's illness is not the patient's", () => {
   expect(
     charted(
-      'P Lupus, since college. | > 1 family Sister: lupus. | P Plaquenil twice a day. | > 1 medication Takes Plaquenil twice daily. | D This is the sister you wrote about. | P Yes.',
+      'P Lupus, since college. | > 1 family Sister: lupus. | P Plaquenil twice a day. | > 1 medication Takes Plaquenil twice daily. | D This is the sister you wrote about. | P Yes, I take nothing. | > 1 medication Takes no medications.',
     ),
-  ).toEqual(['Sister: lupus.']);
+  ).toEqual(['Sister: lupus.', 'Takes no medications.']);
 });

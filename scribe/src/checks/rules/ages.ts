@@ -1,7 +1,8 @@
 import type { Finding, Line } from '../../findings/finding';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
+import { personAskedAfter } from '../talk/namedLater';
 import { around, linesIn, textIn, turnOf } from '../talk/passage';
-import { NEXT_OF_KIN } from '../talk/referents';
+import { NEXT_OF_KIN, OF_SPEAKERS } from '../talk/referents';
 
 const ASKS_AGE = new RegExp(`\\bhow old\\b.* your (${OTHER_PERSON})\\b`, 'i');
 const OWN_AGE = /\bhow old are you\b|\bi(?:'m| am) \d/i;
@@ -16,6 +17,8 @@ export function isAnothersAge(finding: Finding, lines: Line[]): boolean {
   if (aged) return !NEXT_OF_KIN.test(aged);
   const [at = -1, line] =
     linesIn(lines, finding).find(([, { text }]) => text.includes(age)) ?? [];
+  if (line?.role === 'patient' && !OF_SPEAKERS.test(line.text))
+    return personAskedAfter(lines, at) !== undefined;
   // A parent answers for a child who is asked.
   return (
     line?.role === 'other' &&

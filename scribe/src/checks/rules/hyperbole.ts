@@ -1,7 +1,7 @@
 import { literally } from '../talk/figures';
 import { linesIn, textIn } from '../talk/passage';
 import { CONDITIONS, ideasOf, SYMPTOMS, termsIn } from '../terms';
-import type { Check } from './fault';
+import { GUESSED, type Check } from './fault';
 
 const GRAVE =
   /\b(?:die[ds]?|dying|death|suicid|allergic|heart (?:\w+ )?stopped)/i;
@@ -20,11 +20,12 @@ export const checkHyperbole: Check = (finding, lines) => {
   const named = termsIn(text, ...CONDITIONS, ...SYMPTOMS).map(
     ({ term }) => term.name,
   );
+  const holdsMore = named.some((name) => inEarnest.has(name));
   const isFigure =
+    (finding.confidence < GUESSED && named.length > 0 && !holdsMore) ||
     named.some((name) => inAll.has(name) && !inEarnest.has(name)) ||
     (GRAVE.test(text) && GRAVE.test(said) && !GRAVE.test(meant));
   if (!isFigure) return undefined;
   const doubt = 'This may have been a figure of speech.';
-  const holdsMore = named.some((name) => inEarnest.has(name));
   return holdsMore ? { doubt } : { doubt, mend: [] };
 };

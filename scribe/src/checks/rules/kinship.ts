@@ -1,6 +1,7 @@
+import type { Line } from '../../findings/finding';
 import { capitalised } from '../../text/words';
 import { FATHER, MOTHER, plainly } from '../people';
-import { around, linesIn, textIn } from '../talk/passage';
+import { around, linesIn, textIn, type Span } from '../talk/passage';
 import { speaksForPatient } from '../talk/referents';
 import { companion } from '../talk/whose';
 import { ideasOf, shareWithin } from '../terms';
@@ -18,6 +19,8 @@ const BY_MARRIAGE = new RegExp(
   `\\bmy (?:(?:husband|wife|partner)'s ${CLOSE}|step[- ]?${CLOSE}|${CLOSE}[- ]in[- ]law)\\b`,
   'i',
 );
+const IS_DISTANT =
+  /\b(?:gran|nan[an]|[mp][ae][mp]aw|aunt|uncle|cousin|niece|nephew|twin)/i;
 const LABEL = /^((?:[MP]aternal )?\w+): /i;
 
 /** What a parent's or a sibling's own relative is to the patient. */
@@ -31,6 +34,19 @@ const OF_A_SIBLING: Record<string, string> = {
   daughter: 'niece',
   son: 'nephew',
 };
+
+function named(text: string): string[] {
+  return (text.match(ANY_CLOSE) ?? []).map(plainly);
+}
+
+function isNamedNear(person: string, span: Span, lines: Line[]): boolean {
+  const talk = textIn(lines, around(span, 6, 6));
+  return IS_DISTANT.test(person)
+    ? IS_DISTANT.test(talk) ||
+        /\bside\b|\b(?:his|her|their) /i.test(textIn(lines, span)) ||
+        talk.search(CHAIN) >= 0
+    : named(talk).includes(plainly(person));
+}
 
 function kinOf(through: string, person: string): string | undefined {
   const [link, end] = [plainly(through), plainly(person)];
@@ -55,13 +71,11 @@ export const checkKinship: Check = (finding, lines) => {
     speakers.includes('other') && !speakers.includes('patient')
       ? companion(lines, finding.last)
       : undefined;
-  const named = (text: string) => (text.match(ANY_CLOSE) ?? []).map(plainly);
   const [chain] = talk.matchAll(CHAIN);
   const own = SPEAKERS_OWN.exec(talk)?.[1];
   const people = named(talk);
   // With anyone else in these lines, it is not plain whom the finding is about.
-  if (/\b(?:grand|aunt|uncle|cousin|niece|nephew|twin)/i.test(talk))
-    return undefined;
+  if (IS_DISTANT.test(talk)) return undefined;
   const isByMarriage =
     /^(?:Mother|Father|Sister|Brother)$/.test(written) &&
     (speaker
@@ -78,12 +92,13 @@ export const checkKinship: Check = (finding, lines) => {
   } else if (speaker && own && people.length === 1) {
     if (!/\bi\b/i.test(talk)) heard = kinOf(speaker, own);
   } else if (
-    speaker &&
-    /\bi'm (?:his|her)\b/i.test(talk) &&
-    people.join() === plainly(speaker) &&
-    !named(textIn(lines, around(finding, 4, 4))).includes(plainly(written))
+    people.length === 1 &&
+    !isNamedNear(written, finding, lines) &&
+    (speaker
+      ? /\bi'm (?:his|her)\b/i.test(talk) && people[0] === plainly(speaker)
+      : IS_DISTANT.test(written) && !speaksForPatient(lines, finding.last))
   ) {
-    heard = plainly(speaker);
+    heard = people[0];
   }
   if (!heard || ` ${heard}`.endsWith(` ${written.toLowerCase()}`))
     return undefined;

@@ -5,17 +5,23 @@ import { isFiled } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
 import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
-import { OF_ANOTHER, OTHER_PERSON, OUTSIDER } from '../people';
+import { OF_ANOTHER, OTHER_PERSON } from '../people';
+import { NEGATIVE } from '../talk/answers';
 import { namings } from '../talk/namings';
-import { around, isClinician, linesIn, only, textIn } from '../talk/passage';
+import { around, isClinician, linesIn, textIn } from '../talk/passage';
 import { whomClinicianMeans } from '../talk/referents';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences, type Occurrence } from '../talk/stance';
-import { IS_ANOTHERS, tellsOwnHistory, whose } from '../talk/whose';
+import {
+  IS_ANOTHERS,
+  isCompanionsOwn,
+  tellsOwnHistory,
+  whose,
+} from '../talk/whose';
 import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
 import { isAnothersAge } from './ages';
 import { isRelative, relativeName } from './family';
-import { GUESSED, type Check } from './fault';
+import type { Check } from './fault';
 
 const PATIENTS_OWN: FactKind[] = [
   'reason',
@@ -35,15 +41,11 @@ const ANSWERS_WITH_PERSON = new RegExp(
   'i',
 );
 /** What another person does can be the patient's exposure, support or witness. */
-const BEARS_ON_PATIENT =
+export const BEARS_ON_PATIENT =
   /\b(?:report|not(?:ic|e)|sa(?:ys|id|w)|think|thought|told|worr|concern|help|manag|car(?:e|ing)|liv(?:e|ing)|smok|same|similar|also|too|sick|ill\b|recent|contact|expos|witness|check|measur|found|drove|brought|gave|died|passed|strep|flu\b|covid|positive|symptom|vaccin|shots|bit\b|hits?\b|beat|abus|threat|violen|cold|cough|tuberc|TB|lice|scabies|virus|vomit|diarrhea|fever|rash)/i;
 
 const SHARED =
   /\b(?:like (?:this|mine|that)|same|too|also|caught)\b|\bis it\b/i;
-const FRIEND_WHO = new RegExp(
-  `\\b(?:friend|buddy|neighbou?r|${OUTSIDER}),? who (?:is|has|had|was|takes) (.+)`,
-  'i',
-);
 const BACK_TO_WORK = /^(?:but )?(?:anyway|anyhow|enough about me)\b/i;
 const OF_SELF =
   /\bi\b(?!(?:'ve|'m)? (?:\w+n't |not |been )?(?:think|mean|guess|believe|know|sure|remember|g[ai]v|notic|s[ae][weyi]|brought))/i;
@@ -68,18 +70,23 @@ function placesOf(
     ...findTerms(text).filter(({ term }) => /tobacco|alcohol/.test(term.name)),
   ];
   if (mention) return occurrences(mention.term, lines, finding);
+  const ownParts = termsIn(text, 'site')
+    .flatMap(({ term }) => occurrences(term, lines, finding))
+    .filter(({ index, start }) => isCompanionsOwn(lines, index, start));
+  if (ownParts.length > 0) return ownParts;
   return ['history', 'allergy', 'medication'].includes(kind)
     ? namings(text.replace(/^(?:Allergic|Receives)/, ''), lines, finding)
     : [];
 }
 
 function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
-  if (
-    /^(?:No(?! longer)|Not|Does not|Never|Has (?:not|never))\b/.test(
-      finding.text,
-    )
-  )
-    return [];
+  // "My dog's on prednisone" is no denial of prednisone.
+  const isDenial = /^Does not take/.test(finding.text)
+    ? NEGATIVE.test(textIn(lines, finding))
+    : /^(?:No(?! longer)|Not|Does not|Never|Has (?:not|never))\b/.test(
+        finding.text,
+      );
+  if (isDenial) return [];
   const places = placesOf(finding, lines);
   if (places.length === 0)
     return findDrugs(finding.text).length > 0
@@ -100,12 +107,9 @@ function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
     findDrugs(lines[finding.last - 1]?.text ?? '').length === 1
   )
     return [holder.toLowerCase()];
-  const isCompanionsOwn = (index: number, start: number) =>
-    lines[index]?.role === 'other' &&
-    /\bmy $/i.test(textIn(lines, only(index)).slice(0, start));
   const stated = places.filter(({ index, start, end }) => {
     const { asked, negated } = contextAt(lines[index]?.text ?? '', start, end);
-    return (!asked || isCompanionsOwn(index, start)) && !negated;
+    return (!asked || isCompanionsOwn(lines, index, start)) && !negated;
   });
   if (stated.length > 0)
     return stated.map(({ index, start, end }) =>
@@ -188,13 +192,6 @@ export const checkOwner: Check = (finding, lines) => {
   if (isFiled(kind)) return planFault(finding, lines);
   if (isAnothersAge(finding, lines))
     return { doubt: "This is another person's age.", mend: [] };
-  const ofFriend = FRIEND_WHO.exec(text)?.[1];
-  if (
-    ofFriend &&
-    !BEARS_ON_PATIENT.test(ofFriend) &&
-    finding.confidence < GUESSED
-  )
-    return { doubt: "This is another person's affair.", mend: [] };
   const isOwnWorry = /^(?:Asks|Worried|Concerned|Suspects)\b/.test(text);
   if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text) || isOwnWorry)
     return undefined;
@@ -209,11 +206,15 @@ export const checkOwner: Check = (finding, lines) => {
     !OF_ANOTHER.test(textIn(lines, finding));
   if (isInferred && (kind === 'medication' || kind === 'allergy'))
     return { doubt: `This may have been said of the patient's ${owner}.` };
-  if (
-    kind === 'reason' &&
-    (isRelative(owner) || SHARED.test(textIn(lines, finding)))
-  )
+  if (kind === 'reason' && SHARED.test(textIn(lines, finding)))
     return undefined;
+  if (kind === 'reason' && isRelative(owner)) {
+    const [illness] = termsIn(text, ...CONDITIONS);
+    const worry = `Concern about ${illness?.term.name}.`;
+    return illness?.start === 0 && /,|\d/.test(text)
+      ? { doubt, mend: [{ ...finding, text: worry }] }
+      : undefined;
+  }
   if (kind !== 'history' || !isRelative(owner)) return { doubt, mend: [] };
   const condition = uncapitalised(text.replace(/^History of /, ''));
   return {

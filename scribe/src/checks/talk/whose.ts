@@ -55,6 +55,16 @@ export function isOwnAffair(lead: string): boolean {
   return OWN_AFFAIR.test(lead) && !lastPerson(lead.replace(INTRODUCED, ''));
 }
 
+/** A companion's "my" stands just before these words. */
+export function isCompanionsOwn(
+  lines: Line[],
+  index: number,
+  start: number,
+): boolean {
+  const line = lines[index];
+  return line?.role === 'other' && /\bmy $/i.test(line.text.slice(0, start));
+}
+
 /** Whom a patient's sentence hands a drug or illness to, by its shape alone. */
 function holderOf(lead: string, rest: string): string | undefined {
   if (STRANGER_HAS.test(lead)) return ACQUAINTANCE;
