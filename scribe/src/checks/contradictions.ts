@@ -1,5 +1,6 @@
 import type { Claim } from './claim';
 import { contextAt, isStated } from './context';
+import { BETWEEN_REACTIONS, ONE_ALLERGY } from './talk/allergyStory';
 import { ideasOf, SYMPTOMS, termsIn, type Term } from './terms';
 
 /** A denial of what is so now can stand beside what was so earlier. */
@@ -61,4 +62,25 @@ export function withContradictionsMarked(claims: Claim[]): Claim[] {
       ? { ...claim, doubt: `The note also has ${name} as present.` }
       : claim;
   });
+}
+
+/** An allergy that was written twice is one, with all that each says of its reaction. */
+export function withAllergiesJoined(claims: Claim[]): Claim[] {
+  const joined: Claim[] = [];
+  const places = new Map<string, number>();
+  for (const claim of claims) {
+    const [, harm, substance, reaction] = ONE_ALLERGY.exec(claim.text) ?? [];
+    const name = `${harm} to ${substance}`;
+    const place = places.get(name) ?? joined.length;
+    const earlier = joined[place];
+    if (!substance || claim.doubt) joined.push(claim);
+    else if (earlier) {
+      const all = [ONE_ALLERGY.exec(earlier.text)?.[3], reaction].flatMap(
+        (it) => it?.split(BETWEEN_REACTIONS) ?? [],
+      );
+      const told = [...new Set(all)].join(', ');
+      joined[place] = { ...earlier, text: `${name}${told && ` (${told})`}.` };
+    } else places.set(name, joined.push(claim) - 1);
+  }
+  return joined;
 }

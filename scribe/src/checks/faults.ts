@@ -19,7 +19,12 @@ import { checkGossip } from './rules/gossip';
 import { checkHyperbole } from './rules/hyperbole';
 import { checkIntolerance } from './rules/intolerance';
 import { checkKinship } from './rules/kinship';
-import { checkMeasure, checkVital } from './rules/measure';
+import {
+  checkMeasure,
+  checkResult,
+  checkVital,
+  checkWhoseVital,
+} from './rules/measure';
 import { checkNegation } from './rules/negation';
 import { checkNumbers } from './rules/number';
 import { checkAge, checkTrend } from './rules/numberSense';
@@ -28,6 +33,7 @@ import { checkOutcome } from './rules/outcome';
 import { checkOwner } from './rules/owner';
 import { checkPrescription } from './rules/prescription';
 import { checkProblemName } from './rules/problemName';
+import { checkReaction } from './rules/reaction';
 import { checkSex } from './rules/sex';
 import { checkSide } from './rules/side';
 import { checkCommand, checkSpeaker } from './rules/source';
@@ -48,6 +54,7 @@ const CHECKS: Check[] = [
   checkKinship,
   checkFamily,
   checkDrug,
+  checkReaction,
   checkIntolerance,
   checkAllergy,
   checkPrescription,
@@ -59,6 +66,8 @@ const CHECKS: Check[] = [
   checkAge,
   checkMeasure,
   checkVital,
+  checkResult,
+  checkWhoseVital,
   checkSide,
   checkSex,
   checkProblemName,

@@ -47,6 +47,9 @@ const PLAINER: [RegExp, string][] = [
   ],
   [/^Order refills? (?:of|for) /, 'Refill '],
   [/^Endorse[sd] /, 'Reports '],
+  [/^Denies no (?=sleep\b|energy|appetite)/, 'Denies lack of '],
+  [/^Denies no /, 'Denies '],
+  [/^(Denies (\w+)) or \w+ing \2\b/, '$1'],
   [
     /^Advised (?=(?:ice|elevate|rest|use|wear|take|keep|apply|drink|eat|check) (?:the|an?) )/,
     'Advised to ',
@@ -79,7 +82,7 @@ const PLAINER: [RegExp, string][] = [
 ];
 const HEDGE = /^(?:suspected|possible|probable|likely) /i;
 const NAMED_ALLERGY =
-  /^((?:pea|tree )?nut|(?:shell)?fish|egg|latex|sulfa|penicillin|contrast) allergy\.?$/i;
+  /^(?!(?:no|denies|possible|suspected|seasonal|environmental|drug|food|medication|childhood|skin|nasal|eye|spring|fall)\b|.*\b(?:of|for|with|an?)\b)(\w+(?: \w+)?) allergy\.?$/i;
 const BOTH_SIDES = /^(?:(?:On b|B)oth sides|Bilateral)\.$/;
 const OF_RELATIVE = new RegExp(`^${RELATIVE}: `, 'i');
 const INITIALS =
@@ -124,7 +127,9 @@ function withAllergyPlaced(text: string, kind: FactKind): string {
       'Symptoms attributed to ',
     );
   const allergen = kind === 'history' && NAMED_ALLERGY.exec(text)?.[1];
-  return allergen ? `Allergic to ${allergen.toLowerCase()}` : text;
+  return allergen
+    ? `Allergic to ${findDrugs(allergen)[0]?.kind === 'brand' ? allergen : allergen.toLowerCase()}`
+    : text;
 }
 
 function kindShown({ kind, text, problem }: Finding): FactKind {

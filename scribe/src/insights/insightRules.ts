@@ -93,6 +93,7 @@ export const findingRules = ruleFile(
         name: z.string(),
         words,
         alongside: words.optional(),
+        drugs: drugs.optional(),
         addressed: words,
         step: z.string(),
       }),

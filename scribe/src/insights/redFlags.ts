@@ -1,4 +1,7 @@
 import { splitSentences } from '@chartwren/core';
+import { isTakenBack } from '../checks/talk/answers';
+import { isEchoed } from '../checks/talk/echoes';
+import { isAmong } from '../drugs/drugTable';
 import { clinicianTalk, decisions } from './discussed';
 import type { Flag } from './insight';
 import { findingRules } from './insightRules';
@@ -21,19 +24,30 @@ export function redFlags(patient: Patient): Flag[] {
   const { facts } = patient.reading;
   // With no plan at all, nothing can be said to have been passed over.
   if (!facts.some(({ kind }) => kind === 'plan')) return [];
+  const takenBack = new Set(
+    patient.lines.flatMap(({ text }, at, lines) =>
+      isTakenBack(lines, at) || isEchoed(lines, at) ? text : [],
+    ),
+  );
+  const spoken = (words: RegExp) =>
+    spokenOfPatient(patient, words).filter(({ text }) => !takenBack.has(text));
   const find = (written: Statement[], words: RegExp, mustBeCurrent: boolean) =>
-    findStated([...written, ...spokenOfPatient(patient, words)], words, {
-      mustBeCurrent,
-    });
+    findStated([...written, ...spoken(words)], words, { mustBeCurrent });
   const reported = facts.filter(
     ({ kind }) => kind === 'story' || kind === 'reason',
   );
 
   const raised: string[] = [];
   return findingRules().redFlags.flatMap((rule): Flag | [] => {
-    const { name, words, alongside, addressed, step } = rule;
+    const { name, words, alongside, drugs, addressed, step } = rule;
     // "Chest pain" adds nothing to "Chest pain on exertion".
     if (raised.some((other) => other.startsWith(name))) return [];
+    const taken =
+      drugs &&
+      patient.drugs.find(
+        (it) => !it.isLocal && !it.isNew && isAmong(it.drug, drugs),
+      );
+    if (drugs && !taken) return [];
     const found = find(reported, words, true);
     if (!found || (alongside && !find(patient.statements, alongside, false)))
       return [];
@@ -45,7 +59,7 @@ export function redFlags(patient: Patient): Flag[] {
       kind: 'redFlag',
       severity: 'caution',
       subject: name,
-      text: `${name}${quote} came up and the plan does not address it; ${step}.`,
+      text: `${name}${quote}${taken ? ` on ${taken.name}` : ''} came up and the plan does not address it; ${step}.`,
       sources: [found],
     };
   });

@@ -8,7 +8,10 @@ import {
   withoutRivalValues,
   withSidesCompared,
 } from '../checks/consistency';
-import { withContradictionsMarked } from '../checks/contradictions';
+import {
+  withAllergiesJoined,
+  withContradictionsMarked,
+} from '../checks/contradictions';
 import { applyCorrections } from '../checks/corrections';
 import { withDrugFates } from '../checks/drugFates';
 import { withHearingDoubts } from '../checks/hearing';
@@ -67,6 +70,7 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withWorriesNamed,
   withThinGroundMarked,
   withRisksMarked,
+  withAllergiesJoined,
 ];
 
 function toFact(claim: Claim, lines: Line[]): CheckedFact {

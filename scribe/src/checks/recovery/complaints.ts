@@ -1,9 +1,16 @@
 import { uncapitalised } from '../../text/words';
 import { contextAt, isStated } from '../context';
 import { isRelative, relativeName } from '../rules/family';
-import { answerTo, isNo } from '../talk/answers';
+import {
+  answerText,
+  answerTo,
+  closesWithNo,
+  isNo,
+  isTakenBack,
+  NEGATIVE,
+} from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
-import { lineTerms, only, textIn } from '../talk/passage';
+import { around, lineTerms, only, textIn } from '../talk/passage';
 import { stanceAt, stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
 import {
@@ -16,6 +23,7 @@ import {
 import {
   isCovered,
   isOfPatient,
+  namesTerm,
   recovered,
   type Heard,
   type Recovered,
@@ -26,7 +34,9 @@ import {
 const VAGUE =
   /^(?:pain|injury|fall|appetite|malaise|infection|tear|strain|sputum|discharge|swelling|bleeding|cramping|urgency|pregnancy)$/;
 const HAS_IT =
-  /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|his|her|s?he(?: has|'s got)|just the|diagnosed with)(?: (?:an?|some|bad|type \d))* $/i;
+  /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|his|her|s?he(?: has|'s got)|just the|diagnosed with)(?: (?:an?|that|some|bad|type \d))* $/i;
+const ASKS_FOR_HISTORY =
+  /^(?!.*\b(?:family|parents|relatives|mother|father)\b).*\b(?:health|medical) (?:problems|conditions|issues|history)\b.*\?/im;
 const NAME_HAS_IT = / [A-Z][a-z]+(?: has|'s got) $/;
 const LONGEST_PLAIN_QUESTION = 16;
 const COMPLAINS =
@@ -61,6 +71,27 @@ function answeredSymptom(
     : [];
 }
 
+/** A reply that dwells on a symptom and then denies it leaves findings that name it, and no denial. */
+function deniedAtLast(
+  { lines, index, text, claims }: Heard,
+  { term, end }: TermMention,
+): Recovered[] {
+  const [, asked = ''] = /^any ([\w ]+)$/i.exec(text.slice(0, end)) ?? [];
+  const reply = answerTo(lines, index);
+  const isAlone = /^(?:, \w+)?\?$/.test(text.slice(end));
+  if (!asked || !isAlone || !reply || !closesWithNo(answerText(lines, index)))
+    return [];
+  const isWritten = claims.some(
+    (it) =>
+      it.last >= index &&
+      it.first <= reply.last &&
+      namesTerm(it, term) &&
+      NEGATIVE.test(it.text),
+  );
+  const span = { first: index, last: reply.last };
+  return isWritten ? [] : [recovered('negative', `Denies ${asked}.`, span)];
+}
+
 function toldCondition(
   { lines, index, text }: Heard,
   mention: TermMention,
@@ -91,7 +122,10 @@ function toldCondition(
   const isReported = /^,? they (?:said|say|told me|called it)/i.test(
     text.slice(end),
   );
-  const isSure = Boolean(lead) || isReported;
+  const isAnswer =
+    /^(?:(?:just|only|well,) )?$/i.test(text.slice(0, start)) &&
+    ASKS_FOR_HISTORY.test(textIn(lines, around(only(index), 2, 0)));
+  const isSure = Boolean(lead) || isReported || isAnswer;
   // The name may be the patient's, or anyone's.
   const isOfName = byCompanion && NAME_HAS_IT.test(text.slice(0, start));
   return (isSure || isOfName) && term.group === 'chronic condition'
@@ -107,6 +141,8 @@ export const recoverComplaints: Recovery = (heard) => {
     const { term } = mention;
     const isCondition = CONDITIONS.includes(term.group);
     if (!isCondition && !SYMPTOMS.includes(term.group)) return [];
+    const denied = byClinician ? deniedAtLast(heard, mention) : [];
+    if (denied.length > 0) return denied;
     // That the patient fears or lacks it does not say that a relative has it.
     const isOfAnother =
       isCondition &&
@@ -129,6 +165,7 @@ export const recoverComplaints: Recovery = (heard) => {
     const words =
       isPresent &&
       isOfPatient(heard) &&
+      !isTakenBack(lines, index) &&
       !whose(lines, index, mention.start, mention.end) &&
       asCharted(text, false);
     const isPlain = COMPLAINS.test(text.slice(0, mention.start));

@@ -1,16 +1,29 @@
+import { findingRules } from '../../insights/insightRules';
 import type { Word } from '../../text/words';
-import { contextAt, FIGURE_OF_SPEECH } from '../context';
-import { NEGATIVE } from '../talk/answers';
+import { contextAt, FIGURE_OF_SPEECH, isStated } from '../context';
+import { isTakenBack, NEGATIVE } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
 import { around, lineTerms, lineWords, only, textIn } from '../talk/passage';
+import { isEchoed } from '../talk/echoes';
 import { stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { termsOfGroup, type Term } from '../terms';
-import { isCovered, recovered, type Heard, type Recovery } from './recovered';
+import {
+  citing,
+  isCovered,
+  recovered,
+  type Heard,
+  type Recovery,
+} from './recovered';
 
 const CUE_SPREAD = 7;
 const ORGAN_TROUBLE =
   /\b(?:stage \d|failing|failure|dialysis|transplant|shot\b|\d+%|weak|bad|scarr|damage)/i;
+const NEAR = 12;
+const LONG = 100;
+const FIREARM = /\b(?:(?:hand|shot)?gun|firearm|pistol|revolver|rifle)s?\b/i;
+const NOT_IN_EARNEST =
+  /\b(?:die|died|dying) (?:laughing|(?:of|from) (?:embarrass|shame|boredom))/i;
 const ORGANS: Record<string, RegExp> = {
   kidney: /kidney|renal|CKD/i,
   liver: /liver|hepat|cirrho/i,
@@ -48,38 +61,75 @@ function isOwnedTo(
   );
 }
 
+/** Where the line has the words of a caution, if no sound finding holds them. */
+function cautionAt({ lines, index, text, claims }: Heard): number | undefined {
+  const near = (reach: number) =>
+    textIn(lines, around(only(index), reach, reach));
+  const { redFlags } = findingRules();
+  const weapon = FIREARM.exec(text);
+  const isMeans =
+    weapon &&
+    redFlags.some(
+      ({ name, words }) => /^suicid/i.test(name) && words.test(near(2)),
+    ) &&
+    !claims.some((it) => !it.doubt && FIREARM.test(it.text));
+  if (isMeans) return weapon.index;
+  for (const { words, alongside, drugs } of redFlags) {
+    const said = !drugs && words.exec(text);
+    if (!said || (alongside && !alongside.test(near(NEAR)))) continue;
+    const end = said.index + said[0].length;
+    const isMissed =
+      isStated(contextAt(text, said.index, end), 'uncertain') &&
+      !whose(lines, index, said.index, end) &&
+      !isEchoed(lines, index) &&
+      !citing(claims, index).some(({ doubt }) => !doubt) &&
+      !claims.some((it) => !it.doubt && words.test(it.text));
+    if (isMissed) return said.index;
+  }
+  return undefined;
+}
+
+/** A sentence that is too long to quote is quoted from the clause at `offset`. */
+function quotedAt(text: string, offset: number): string | undefined {
+  const cut = text.lastIndexOf(', ', offset);
+  return (
+    asCharted(text, false) ??
+    (cut > 0 && text.length > LONG
+      ? asCharted(text.slice(cut + 2), false)
+      : undefined)
+  );
+}
+
 /** A red flag is charted in the patient's words, even if nobody took it up. */
 export const recoverRedFlags: Recovery = (heard) => {
   const { lines, index, text, byClinician } = heard;
   const line = lines[index];
   if (byClinician || !line || FIGURE_OF_SPEECH.test(text)) return [];
+  if (NOT_IN_EARNEST.test(text) || isTakenBack(lines, index)) return [];
   const flags = termsOfGroup('red flag').filter((term) =>
     term.cues.some((cue) => {
       const place = placeOf(cue, lineWords(line));
       return place && isOwnedTo(heard, term, cue, place);
     }),
   );
-  if (flags.length === 0) return [];
-  // An earlier denial, a warning or a doubtful sentence does not say that it happened.
-  const claims = heard.claims.filter(
-    ({ kind, last, doubt }) =>
-      !doubt && kind !== 'plan' && (kind !== 'negative' || last >= index - 1),
-  );
-  const flag = flags.find((term) => !isCovered({ claims, index }, term));
-  if (!flag) return [];
+  const flag = flags.find((term) => {
+    // An earlier denial, a warning or a doubtful sentence does not say that it happened.
+    const claims = heard.claims.filter(
+      ({ kind, last, doubt }) =>
+        !doubt && kind !== 'plan' && (kind !== 'negative' || last >= index - 1),
+    );
+    return !isCovered({ claims, index }, term);
+  });
   const subject =
     line.role === 'other' ? /\b(?:s?he|his|her)\b/i : /\b(?:i|my|me|myself)\b/i;
-  const quoted = asCharted(text, false);
+  const offset = subject.test(text) ? cautionAt(heard) : undefined;
+  if (!flag && offset === undefined) return [];
+  const quoted = quotedAt(text, offset ?? 0);
+  const words = quoted ?? (flag && `Reports ${flag.name}.`);
   // "I fainted." is too short to quote, and as plain as can be.
   const isTerse = /^I \w+ed(?: (?:\w*day|once|twice|again))?\.$/.test(text);
-  return [
-    recovered(
-      'story',
-      quoted ?? `Reports ${flag.name}.`,
-      only(index),
-      subject.test(text) && (quoted !== undefined || isTerse),
-    ),
-  ];
+  const isSure = subject.test(text) && (quoted !== undefined || isTerse);
+  return words ? [recovered('story', words, only(index), isSure)] : [];
 };
 
 /** "The kidney doctor says stage 4": a failing organ, told in no set words. */

@@ -2,6 +2,7 @@ import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { drugActionsOf, type Claim } from '../claim';
+import { isAllergyAsSpoken } from '../rules/reaction';
 import { spokenDrugs } from '../talk/spokenDrugs';
 
 /** A greater chance of doing harm is worth a clinician's look. */
@@ -37,7 +38,10 @@ function isOrderAsSpoken(claim: Claim, lines: Line[]): boolean {
 /** It runs last, so that such a mark undoes no correction. */
 export function withRisksMarked(claims: Claim[], lines: Line[]): Claim[] {
   return claims.map((claim) =>
-    !claim.doubt && isRisky(claim) && !isOrderAsSpoken(claim, lines)
+    !claim.doubt &&
+    isRisky(claim) &&
+    !isOrderAsSpoken(claim, lines) &&
+    !isAllergyAsSpoken(claim, lines)
       ? { ...claim, doubt: 'This may misread what was said.' }
       : claim,
   );

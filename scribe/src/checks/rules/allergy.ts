@@ -4,7 +4,8 @@ import { readAllergies, type Allergy } from '../../note/reading/allergies';
 import { covers } from '../../note/reading/currentDrugs';
 import { stemsOf } from '../../text/words';
 import { isQuestion } from '../context';
-import { answerTo, isNo } from '../talk/answers';
+import { storyOf } from '../talk/allergyStory';
+import { answerTo, isNo, NEGATIVE } from '../talk/answers';
 import {
   around,
   isClinician,
@@ -20,7 +21,7 @@ import { SYMPTOMS, termsIn } from '../terms';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 
 const NOT_AN_ALLERGY =
-  /(?:\bnot|n't) (?:(?:really|actually|truly|an?|true|real|actual|make|mean|call|count|label|consider|say|list|going (?:in|down)|as|the same|that|it|you|you're|him|her) )*allerg|\boff (?:of )?(?:the|your|his|her) allergy list|'s no allergy|\bside effect|\bintoleran/i;
+  /(?:\bnot|n't) (?:(?:really|actually|truly|an?|true|real|actual|make|mean|call|count|label|consider|say|list|going (?:in|down)|as|the same|that|it|you|you're|him|her) )*allerg|\boff (?:of )?(?:the|your|his|her) allergy list|'s no allergy|\bno allergy (?:there|here|at all)|\bside effect|\bintoleran/i;
 const IS_AN_ALLERGY =
   /\bnot (?:just )?a side effect|(?<!(?:not|n't) a )\b(?:real|true) (?:one|allergy)|\?$/i;
 const CLEARED =
@@ -123,6 +124,23 @@ function allergyFault(
       mend: HARM.test(textIn(lines, around(finding, 0, 4))) ? undefined : [],
     };
   }
+  const [naming] = storyOf(substance, finding, lines);
+  if (
+    status !== 'denied' &&
+    finding.confidence < GUESSED &&
+    findDrugs(substance).length === 0 &&
+    !/allerg/i.test(textIn(lines, finding)) &&
+    !naming
+  )
+    return { doubt: 'No substance was heard.', mend: [] };
+  if (
+    status !== 'denied' &&
+    naming &&
+    isClinician(lines, naming[0]) &&
+    naming[1].text.toLowerCase().includes(` use ${substance.toLowerCase()}`) &&
+    !NEGATIVE.test(naming[1].text)
+  )
+    return { doubt: `${substance} was what the clinician will use.`, mend: [] };
   const talk = textIn(lines, around(finding, 4, 4));
   const isSymptom =
     termsIn(

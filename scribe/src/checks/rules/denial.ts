@@ -1,9 +1,11 @@
-import { ALL_WELL, answerTo, NEGATIVE } from '../talk/answers';
+import type { Finding, Line } from '../../findings/finding';
+import { isQuestion } from '../context';
+import { ALL_WELL, answerTo, isYes, NEGATIVE } from '../talk/answers';
 import { inOwnWords } from '../talk/ownWords';
 import { around, isClinician, linesIn, textIn } from '../talk/passage';
 import { PUTS_OFF } from '../talk/replies';
 import { ideasOf, shareWithin } from '../terms';
-import type { Check } from './fault';
+import type { Check, Fault } from './fault';
 
 /** Plans are worded freely, so only one that the writer doubted is held to its words. */
 const DOUBTFUL = 0.4;
@@ -23,6 +25,37 @@ const HELPED =
 const ACKNOWLEDGEMENT =
   /^(?:(?:okay|ok|good|great|all ?right|well|perfect)\b\W*)+/i;
 const BARE_NO = /^(?:(?:no|nope|none|never|not at all|and)\b\W*)+$/i;
+
+const HINTS_AT_NO =
+  /\b(?:yet to|(?:knock (?:on )?|touch )wood|thank (?:god|goodness|heavens?)|opposite|contrary|exception|spared|lying if|if only|if (?:i|s?he) (?:did|had|was|were)|i wish)\b/i;
+const ONLY_IN_PART =
+  /\b(?:since|now|today|lately|any ?more|but|except|only|just|much|bad|this|before|sure|know|remember)\b/i;
+/** The critic's chance that a denial is unfit, up to which it is believed. */
+const FIT = 0.2;
+
+/**
+ * Words cannot show every no, so the writer's reading of a reply counts when
+ * the critic backs it. It is `hinted` if the reply also ends on a sign of a no.
+ */
+export function indirectNo(
+  finding: Finding,
+  lines: Line[],
+): 'hinted' | 'unclear' | undefined {
+  const { first, verdicts } = finding;
+  const reply = linesIn(lines, finding).flatMap(([at, { text }]) =>
+    isClinician(lines, at) ? [] : text,
+  );
+  const closing = DENIES.test(finding.text) && reply.at(-1);
+  if (!closing || !verdicts || verdicts.unfit > FIT) return undefined;
+  if (!lines[first]?.text.endsWith('?') || isQuestion(closing))
+    return undefined;
+  if (isYes(reply.join('\n')) || ONLY_IN_PART.test(closing)) return undefined;
+  return NEGATIVE.test(closing) || HINTS_AT_NO.test(closing)
+    ? 'hinted'
+    : 'unclear';
+}
+
+export const UNCLEAR_NO: Fault = { doubt: 'The answer was not a plain no.' };
 
 function addsDenial(text: string, talk: string): boolean {
   if (NO_RELIEF.test(text)) {
@@ -49,6 +82,8 @@ export const checkDenial: Check = (finding, lines) => {
       : line.text,
   );
   if (!addsDenial(text, near.join('\n'))) return undefined;
+  const indirect = kind === 'negative' && indirectNo(finding, lines);
+  if (indirect) return indirect === 'hinted' ? undefined : UNCLEAR_NO;
   const own = kind === 'negative' ? undefined : inOwnWords(finding, lines);
   return { doubt: 'No denial was heard.', mend: own ? [own] : [] };
 };

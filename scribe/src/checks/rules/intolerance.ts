@@ -1,10 +1,10 @@
 import { findDrugs } from '../../drugs/lexicon';
+import { ONE_ALLERGY } from '../talk/allergyStory';
 import { around, textIn, widened } from '../talk/passage';
 import { allergicReactions, sideEffects } from '../talk/reactions';
 import { isSameSubject, remarksIn, threadOf } from '../talk/threads';
 import type { Check } from './fault';
 
-const ONE_ALLERGY = /^Allergic to ([^(;,]+?)(?: \(([^)]*)\))?\.$/;
 const DISMISSES =
   /(?:\b(?:not|no|neither|none|never|remov\w+)\b|n't)(?:(?!because|since|kn[eo]w|with|given)[^,])*allerg|allerg.*\boff\b|\boff (?:of )?(?:the|your|his|her) (?:\w+ )?(?:list|chart|record)|side effect|intoleran|\b(?:is|are|'s) (?:\w+ )?(?:expected|common|normal|typical)\b|\b(?:do|does|get|gets) that\b/i;
 const UPHOLDS =
@@ -18,9 +18,11 @@ const REACH = 12;
  * plays it down or nobody called it an allergy.
  */
 export const checkIntolerance: Check = (finding, lines) => {
-  const [, substance = '', written = ''] = ONE_ALLERGY.exec(finding.text) ?? [];
+  const [, harm, substance = '', written = ''] =
+    ONE_ALLERGY.exec(finding.text) ?? [];
   const [drug, another] = findDrugs(substance);
-  if (finding.kind !== 'allergy' || !drug || another) return undefined;
+  if (finding.kind !== 'allergy' || harm !== 'Allergic' || !drug || another)
+    return undefined;
   const thread = threadOf(drug, lines).filter(
     ({ index, asked }) => !asked && index <= finding.last + REACH,
   );

@@ -5,7 +5,7 @@ const LIST =
 const CLOSING_CLAUSE =
   /; |, with |(?<=, \w+) and |(?<=^(?:Order|Refer to) .+) (?:for|to) /g;
 const HANGS_ON =
-  /^(?:in|on|at|near|around|under|behind|with|when|after|during|the) /;
+  /^(?:in|on|at|near|around|under|behind|with|when|after|during|the) |^(?:others|(?:any|some)one else)$/;
 const BETWEEN = /,? (?:or|and) |, /g;
 
 /** The sentence without the list item, aside or closing clause at `offset`. */

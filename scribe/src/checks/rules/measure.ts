@@ -1,4 +1,4 @@
-import { stemsOf } from '../../text/words';
+import { spliced, stemsOf, uncapitalised, withoutStop } from '../../text/words';
 import { around, stemsIn, textIn } from '../talk/passage';
 import { findQuantities } from '../talk/quantities';
 import { isSupported, termsIn } from '../terms';
@@ -14,7 +14,7 @@ function readingsIn(text: string) {
   return termsIn(text, 'test', 'vital').flatMap(({ term, end }) => {
     const next = values.find(({ start }) => start >= end);
     return next && LINKS.test(text.slice(end, next.start))
-      ? { term, value: next.value }
+      ? { term, ...next }
       : [];
   });
 }
@@ -38,10 +38,24 @@ export const checkMeasure: Check = (finding, lines) => {
 const POSSIBLE: [RegExp, (value: number) => boolean][] = [
   [/^temp/i, (it) => (30 <= it && it <= 44) || (86 <= it && it <= 111)],
   [/^(?:heart rate|pulse)$/i, (it) => 20 <= it && it <= 300],
+  [/^blood pressure/i, (it) => 60 <= it && it <= 300],
   [/^resp/i, (it) => 4 <= it && it <= 100],
   [/^oxygen sat/i, (it) => 50 <= it && it <= 100],
 ];
+/** A result outside these needs to have been said right after its name. */
+const USUAL: Record<string, [number, number]> = {
+  'hemoglobin a1c': [3, 20],
+  potassium: [1.5, 10],
+  sodium: [100, 190],
+  inr: [0.5, 20],
+};
 const UNSURE = 0.7;
+const OF_SUGAR = /\b(?:sugars?|glucose|glucometer|meter|finger ?sticks?)\b/i;
+const OF_BABY = /\b(?:baby|fetal|doppler|heart ?(?:beat|tones))/i;
+const IN_PREGNANCY =
+  /\b(?:pregnan|trimester|prenatal|fundal|weeks along|contractions\b)/i;
+const EARLIER =
+  /\b(?:(?:at (?:the|your) )?last (?:visit|time|week|month|year)|at home|in the (?:ER|hospital)|\w+ (?:days?|weeks?|months?|years?) ago|yesterday)\b/i;
 
 /** A vital sign has a possible value, and a doubtful one was named by someone. */
 export const checkVital: Check = (finding, lines) =>
@@ -50,6 +64,17 @@ export const checkVital: Check = (finding, lines) =>
     // A pulse of "2+" is a grade.
     if (!isPossible || !(Number(value) > 4)) return undefined;
     const isNamed = isSupported(term, stemsIn(lines, around(finding, 4, 2)));
+    const sugar = finding.text.replace(/^Blood pressure(?=[^/]*$)/, 'Glucose');
+    const talk = textIn(lines, around(finding, 2, 0));
+    if (
+      sugar !== finding.text &&
+      OF_SUGAR.test(talk) &&
+      !/pressure|\bbp\b/i.test(talk)
+    )
+      return {
+        doubt: `${value} was heard for the glucose.`,
+        mend: [{ ...finding, text: sugar }],
+      };
     if (!isPossible(Number(value)))
       return {
         doubt: `${value} is not a possible ${term.name}.`,
@@ -59,3 +84,58 @@ export const checkVital: Check = (finding, lines) =>
       ? undefined
       : { doubt: `${value} was not heard to be the ${term.name}.` };
   });
+
+/** "A1c is 6. At 82, that's too tight" gives no A1c of 82. */
+export const checkResult: Check = (finding, lines) =>
+  firstFault(readingsIn(finding.text), (written) => {
+    const { term, value } = written;
+    const [least, most] = USUAL[term.name] ?? [0, Infinity];
+    if (least <= value && value <= most) return undefined;
+    const [said, another] = readingsIn(textIn(lines, finding)).filter(
+      (it) => it.term === term,
+    );
+    if (!said || another || said.value < least || said.value > most)
+      return undefined;
+    const text = spliced(finding.text, written, String(said.value));
+    return {
+      doubt: `${value} is not a likely ${term.name}.`,
+      mend: [{ ...finding, text }],
+    };
+  });
+
+/** The vital signs are the patient's own, and today's. */
+export const checkWhoseVital: Check = (finding, lines) => {
+  const { kind, text } = finding;
+  const [reading, another] = kind === 'exam' ? readingsIn(text) : [];
+  if (reading?.term.group !== 'vital' || another) return undefined;
+  const clause = textIn(lines, finding)
+    .split(/\n|[,;] | (?:and|but) /)
+    .findLast((it) =>
+      findQuantities(it).some((n) => n.value === reading.value),
+    );
+  if (!clause) return undefined;
+  if (
+    /^Heart rate/.test(text) &&
+    reading.value >= 100 &&
+    OF_BABY.test(clause) &&
+    !/\byour heart/i.test(clause) &&
+    lines.some((line) => IN_PREGNANCY.test(line.text))
+  ) {
+    const fetal = text.replace('Heart', 'Fetal heart');
+    return {
+      doubt: "This is the baby's.",
+      mend: [{ ...finding, text: fetal }],
+    };
+  }
+  const when = EARLIER.exec(clause)?.[0];
+  const isOfThen =
+    /\b(?:was|were|weighed)\b/i.test(clause) &&
+    !/\b(?:today|now|here|from|since|than|as)\b/i.test(clause) &&
+    /[.?!]$/.test(lines[finding.last]?.text ?? '');
+  if (!when || !isOfThen || EARLIER.test(text)) return undefined;
+  const dated = `${withoutStop(text)} ${uncapitalised(when)}.`;
+  return {
+    doubt: 'This was not measured today.',
+    mend: [{ ...finding, kind: 'result', text: dated }],
+  };
+};

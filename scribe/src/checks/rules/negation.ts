@@ -4,12 +4,13 @@ import { isFiled } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
 import { capitalised } from '../../text/words';
 import { contextAt } from '../context';
-import { ALL_WELL, NEGATIVE } from '../talk/answers';
+import { ALL_WELL, isTakenBack, NEGATIVE } from '../talk/answers';
 import { inOwnWords } from '../talk/ownWords';
-import { around, type Span } from '../talk/passage';
+import { around, textIn, type Span } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { stancesOn, type Stance } from '../talk/stance';
+import { occurrences, stancesOn, type Stance } from '../talk/stance';
 import { CONDITIONS, SYMPTOMS, termsIn, type TermMention } from '../terms';
+import { indirectNo, UNCLEAR_NO } from './denial';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
 import { withoutPartAt } from './listItems';
 
@@ -99,9 +100,24 @@ function termFault(
   const stances = isCited
     ? cited
     : stancesIn(around(finding, 3, denies ? 2 : 6));
-  if (agrees(polarity, stances)) return undefined;
-
   const words = text.slice(mention.start, mention.end);
+  const lastSaid = occurrences(mention.term, lines, finding).at(-1);
+  if (!denies && lastSaid && isTakenBack(lines, lastSaid.index))
+    return { doubt: `${capitalised(words)} was taken back.`, mend: [] };
+  if (agrees(polarity, stances)) return undefined;
+  if (denies) {
+    // A reply that owns one symptom of several is no "no" to that one.
+    const isOwned =
+      stances.has('present') &&
+      termsIn(lines[finding.first]?.text ?? '', ...SYMPTOMS).length > 1;
+    const indirect = isCited && !isOwned && indirectNo(finding, lines);
+    const isFlatNo =
+      !stances.has('present') && /\?\nno\.$/im.test(textIn(lines, finding));
+    if (indirect === 'hinted' || (isFlatNo && !stances.has('unanswered')))
+      return undefined;
+    if (indirect) return UNCLEAR_NO;
+  }
+
   const doubt = stances.has('unanswered')
     ? `The question about ${words} was not answered with a no.`
     : `${capitalised(words)} was heard as ${denies ? 'present' : 'denied'}.`;

@@ -3,13 +3,20 @@ import { isQuestion } from '../context';
 import { textIn, type Span } from './passage';
 
 export const NEGATIVE =
-  /\b(?:no+|nope|nah|nada|nobody|not|never|none|neither|nothing|negative|zero|0(?![.\d]\d)|without|uh[- ]uh|mm[- ]mm|nuh|\w+n't|dont|havent|didnt|cant|cannot|den(?:y|ies|ied))\b/i;
+  /\b(?:no+|nope|nah|nada|nobody|not|never|none|neither|nothing|negative|zero|0(?![.\d]\d)|without|uh[- ]uh|mm[- ]mm|nuh|far from it|\w+n't|dont|havent|didnt|cant|cannot|den(?:y|ies|ied))\b/i;
 export const ALL_WELL =
   /\b(?:fine|normal(?:ly)?|okay|ok|good|great|well|all right|alright|clear|same|steady|stable|regular|perfect|healthy|wish|gone)\b/i;
 const YES =
   /^\W*(?:(?:oh|well|so|mm|hmm|i mean|actually|honestly|now that you mention it)\W+)*(?:yes|yeah|yep|yup|uh[- ]huh|mm-?hmm?|i do|i have(?! yet\b)|i did|i am|a (?:little|bit|lot|few|couple)|some(?:times)?|kind of|kinda|sort of|definitely|occasionally|once|twice|all the time|\d+)\b(?!n't| not| no\b| never)/i;
-export const PLAIN_NO =
-  /(?:^|[\n,.] ?)(?:but )?(?:no|nada|nope|nah|none|nothing|neither|never|not really|not at all|uh[- ]uh|nuh[- ]uh|mm[- ]mm)(?:[,.\n]|$| of)/i;
+const THE_LEAST = String.raw`(?:once|one|any|even (?:once|close|a little)|a (?:single )?(?:one|time|bit|drop|speck|spot|trace|hint|twinge))`;
+const NOT_EVER = String.raw`(?:(?:not|(?:i |s?he )?ha(?:ve|s)n't (?:seen|had|noticed|done (?:it|that))) ${THE_LEAST}|(?:i |it |s?he )?never (?:did(?: have (?:one|any))?|has|have|happened)|can't say (?:i|s?he) (?:have|has|do|does|did))(?: so far| yet| at all)?`;
+export const PLAIN_NO = new RegExp(
+  String.raw`(?:^|[\n,.] ?)(?:but )?(?:no(?: ma'am| sir| doc(?:tor)?)?|nada|nope|nah|none|nothing|neither|never|not really|not at all|far from it|${NOT_EVER}|uh[- ]uh|nuh[- ]uh|mm[- ]mm)(?:[,.\n]|$| of)`,
+  'i',
+);
+const CLOSES_WITH_NO = new RegExp(String.raw`\n(?:but )?${NOT_EVER}\W*$`, 'i');
+const TAKES_BACK =
+  /^(?:(?:well|actually|no|okay|wait|sorry|i mean),? )*(?:i|s?he) (?:was|did|had)(?:n't| not)(?: really)?[,.]|\b(?:i|we) (?:only |just )?thought (?:so|(?:i|s?he|it) (?:was|had|did))[,.]|\bor so (?:i|we) thought|\bfalse alarm\b/i;
 const LONGEST_QUESTION = 4;
 
 /** The other speaker's next turn, after any further questions. */
@@ -48,6 +55,11 @@ export function isYes(answer: string): boolean {
   return YES.test(answer) && !PLAIN_NO.test(answer);
 }
 
+/** Whatever was said on the way, the answer ends in "not once". */
+export function closesWithNo(answer: string): boolean {
+  return CLOSES_WITH_NO.test(answer) && !YES.test(answer);
+}
+
 export function isNo(answer: string): boolean {
   const [first = '', ...later] = answer.split('\n');
   // A remark on the question often comes before the answer to it.
@@ -56,6 +68,13 @@ export function isNo(answer: string): boolean {
     /^(?:but no\b|no\.$)/i.test(later[0] ?? '');
   const saysNo =
     PLAIN_NO.test(first) ||
+    closesWithNo(answer) ||
     (isPutOff && later.some((line) => line.search(PLAIN_NO) === 0));
   return saysNo && !YES.test(answer);
+}
+
+/** "He passed out. Well, I thought he did." */
+export function isTakenBack(lines: Line[], index: number): boolean {
+  const [line, next] = [lines[index], lines[index + 1]];
+  return next?.role === line?.role && TAKES_BACK.test(next?.text ?? '');
 }

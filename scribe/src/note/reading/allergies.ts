@@ -15,7 +15,7 @@ export interface Allergy {
 }
 
 const NONE_KNOWN =
-  /^(?:nkd?a|none(?: known)?\.?$|(?:no|denies) (?:(?:any|known|other|drug|medication|medicine|food|environmental|history of|or|and),? )*(?:allerg(?:ies|y)(?! to (?!any|med|drug))|adverse))/i;
+  /^(?:nkd?a|none(?: known)?\.?$|(?:no|denies) (?:(?:any|known|other|drug|medication|medicine|food|environmental|history of|or|and),? )*(?:allerg(?:ies|y)(?! to (?!any|med|drug))|adverse|reactions?$))/i;
 const TO_SUBSTANCE =
   /\b(?:allerg(?:ic|y|ies)(?: reaction)?|intoleran(?:ce|t)|anaphylaxis|(?:adverse )?reaction|side effects?|(?:has )?tolerate[sd](?= ))(?: (?:to|of|from|with))? (?<!(?:allerg\w+|reaction|effects?|anaphylaxis|intoleran\w+) )/i;
 const AFTER_SUBSTANCE =
