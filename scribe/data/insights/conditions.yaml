@@ -54,7 +54,7 @@ conditions:
         reason: can harm the infant
         step: choose another drug
   - name: angioedema
-    words: angioedema|(?:lip|tongue) swelling|swelling of the (?:lips?|tongue)
+    words: angioedema|(?:lip|tongue) swelling|swelling of the (?:lips?|tongue)|(?:lip|tongue) (?:\w+ )?(?:swell|puff)\w+ up(?=[^.]{0,30}(?:twice|times|no reason|on its own))
     said: angioedema|swelling
     against:
       - drugs: [ace-inhibitor, sacubitril]

@@ -28,7 +28,7 @@ redFlags:
     addressed: x-?ray|CT|imaging|pulmon\w+|bronchoscopy|sputum|TB
     step: consider chest imaging
   - name: Blood in the urine
-    words: (?:gross|painless|visible) hematuria|blood in (?:my |the )?(?:urine|pee)|(?:urine|pee) (?:\w+ ){0,3}(?:red|pink|bloody)|pee\w* blood|my water(?:.s)? (?:\w+ ){0,4}(?:red|pink|bloody)|blood in my water|(?:red|pink|bloody) urine|(?:urine|pee\w*)(?:.s)? (?:\w+ ){0,4}(?:cola|tea|wine|cranberry|punch|kool-aid|rust\w*|clots)
+    words: (?:gross|painless|visible) hematuria|blood in (?:my |the )?(?:urine|pee)|(?:urine|pee) (?:\w+ ){0,3}(?:red|pink|bloody)|pee\w* blood|my water(?:.s)? (?:\w+ ){0,4}(?:red|pink|bloody)|blood in my water|(?:red|pink|bloody) urine|(?:urine|pee\w*)(?:.s)? (?:\w+ ){0,4}(?:cola|tea|wine|cranberry|punch|kool-aid|rust\w*|clots)|redness (?:in|of) (?:the )?urine
     addressed: urin(?:e|alysis)|UA|cystoscopy|urolog\w+|CT|ultrasound|stones?|UTI|cystitis|infection|hematuria
     step: get a urinalysis and consider urology referral
   - name: Passing weakness, speech or vision loss
@@ -119,8 +119,8 @@ redFlags:
     addressed: heart|echo\w*|BNP|x-?ray|diuretic|furosemide|lasix|water pill|cardi\w+|apnea|sleep study|asthma|COPD|CHF|bumex|torsemide
     step: evaluate for heart failure
   - name: Sudden breathlessness
-    words: sudden(?:ly)? (?:\w+ ){0,2}(?:short(?:ness)? of breath|dyspnea|winded)|(?:short of breath|winded) (?:all of a sudden|out of nowhere)|(?:hurts?|stab\w*|sharp pain) (?:\w+ ){0,3}(?:breathe in|deep breath)
-    alongside: flight|flew|long (?:drive|trip)|(?:since|after) (?:\w+ ){0,2}surgery|calf|(?:blood )?clots?
+    words: sudden(?:ly)? (?:\w+ ){0,2}(?:short(?:ness)? of breath|dyspnea|winded)|(?:short of breath|winded) (?:all of a sudden|out of nowhere)|(?:hurts?|stab\w*|sharp pain) (?:\w+ ){0,3}(?:breathe in|deep breath)|(?:can.t|cannot|unable to) catch (?:my|his|her|the) breath|pleuritic|chest (?:\w+ ){0,3}(?:when I breathe|with breathing)|short(?:ness)? of breath (?:since|for) (?:yesterday|last night|this morning|\d days?)
+    alongside: flight|flew|long (?:drive|trip)|(?:since|after|out from) (?:\w+ ){0,3}(?:surgery|replacement)|post-?op\w*|post-?partum|calf|(?:blood )?clots?
     addressed: CT\w?|d-?dimer|embol\w+|PE|clots?|emergency|ER|911|ribs?
     step: rule out pulmonary embolism today
   - name: A foot sore with diabetes

@@ -31,6 +31,15 @@ describe('an answer that is put indirectly', () => {
     ).toEqual(['Denies vomiting.']);
   });
 
+  it.each([
+    ['Vomiting. Goodness. No, never.', 'Denies vomiting.'],
+    ["Vomiting. Twice. No, that's all.", 'Reports vomiting.'],
+  ])('reads the echo in "%s"', (reply, fact) => {
+    const [echo, ...rest] = reply.split('. ');
+    const talk = `D Any rash or vomiting? | P ${echo}. | > 1 story Reports vomiting. | P ${rest.join('. ')}`;
+    expect(charted(talk)).toContain(fact);
+  });
+
   it('drops a symptom that is taken back', () => {
     expect(
       charted(

@@ -8,7 +8,12 @@ import {
   checkRuledOut,
 } from './rules/certainty';
 import { checkCondition } from './rules/condition';
-import { checkAnswer, checkDenial, checkRefusal } from './rules/denial';
+import {
+  checkAnswer,
+  checkDenial,
+  checkEcho,
+  checkRefusal,
+} from './rules/denial';
 import { checkDosage } from './rules/dosage';
 import { checkDrug } from './rules/drug';
 import { checkExamination } from './rules/examination';
@@ -84,6 +89,7 @@ const CHECKS: Check[] = [
   checkDenial,
   checkRefusal,
   checkAnswer,
+  checkEcho,
   checkNegation,
   checkOutcome,
   checkWording,

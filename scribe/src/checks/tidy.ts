@@ -49,6 +49,8 @@ const PLAINER: [RegExp, string][] = [
   [/^Endorse[sd] /, 'Reports '],
   [/^Denies no (?=sleep\b|energy|appetite)/, 'Denies lack of '],
   [/^Denies no /, 'Denies '],
+  [/^Possible allergic to /, 'Possible allergy to '],
+  [/^(Not allergic to [^(]+) \((?:rash|hives|swelling)[^)]*\)/, '$1'],
   [/^(Denies (\w+)) or \w+ing \2\b/, '$1'],
   [
     /^Advised (?=(?:ice|elevate|rest|use|wear|take|keep|apply|drink|eat|check) (?:the|an?) )/,
@@ -123,7 +125,7 @@ function withAllergyPlaced(text: string, kind: FactKind): string {
   // Whether a complaint is an allergy is what the visit will decide.
   if (kind === 'reason')
     return text.replace(
-      /^Allergic (?:reaction )?to /,
+      /^(?:(?:Possible|Suspected) a|A)llergic (?:reaction )?to /,
       'Symptoms attributed to ',
     );
   const allergen = kind === 'history' && NAMED_ALLERGY.exec(text)?.[1];

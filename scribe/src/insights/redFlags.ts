@@ -22,8 +22,9 @@ function wasTakenUp(patient: Patient, { evidence }: Statement, words: RegExp) {
 
 export function redFlags(patient: Patient): Flag[] {
   const { facts } = patient.reading;
-  // With no plan at all, nothing can be said to have been passed over.
-  if (!facts.some(({ kind }) => kind === 'plan')) return [];
+  // While only a history has been taken, nothing can be said to have been passed over.
+  if (!facts.some(({ kind }) => ['plan', 'exam', 'diagnosis'].includes(kind)))
+    return [];
   const takenBack = new Set(
     patient.lines.flatMap(({ text }, at, lines) =>
       isTakenBack(lines, at) || isEchoed(lines, at) ? text : [],

@@ -81,7 +81,6 @@ function cautionAt({ lines, index, text, claims }: Heard): number | undefined {
     const isMissed =
       isStated(contextAt(text, said.index, end), 'uncertain') &&
       !whose(lines, index, said.index, end) &&
-      !isEchoed(lines, index) &&
       !citing(claims, index).some(({ doubt }) => !doubt) &&
       !claims.some((it) => !it.doubt && words.test(it.text));
     if (isMissed) return said.index;
@@ -105,7 +104,12 @@ export const recoverRedFlags: Recovery = (heard) => {
   const { lines, index, text, byClinician } = heard;
   const line = lines[index];
   if (byClinician || !line || FIGURE_OF_SPEECH.test(text)) return [];
-  if (NOT_IN_EARNEST.test(text) || isTakenBack(lines, index)) return [];
+  if (
+    NOT_IN_EARNEST.test(text) ||
+    isTakenBack(lines, index) ||
+    isEchoed(lines, index)
+  )
+    return [];
   const flags = termsOfGroup('red flag').filter((term) =>
     term.cues.some((cue) => {
       const place = placeOf(cue, lineWords(line));

@@ -190,7 +190,7 @@ function allergyFault(
     return { doubt: `No reaction to ${substance} was heard.`, mend: [] };
   if (verdict !== undefined && !/(?:\bnot|n't) allergic to/i.test(words)) {
     const text = finding.text.replace(
-      /^Allergic to (?=[^,]*(?:\(|$))(?![^(]* and )/,
+      /^(?:Allergic|Possible allergy) to (?=[^,]*(?:\(|$))(?![^(]* and )/,
       'Intolerance to ',
     );
     return {

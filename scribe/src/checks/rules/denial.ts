@@ -1,10 +1,18 @@
 import type { Finding, Line } from '../../findings/finding';
 import { isQuestion } from '../context';
 import { ALL_WELL, answerTo, isYes, NEGATIVE } from '../talk/answers';
+import { isBareEcho } from '../talk/echoes';
 import { inOwnWords } from '../talk/ownWords';
-import { around, isClinician, linesIn, textIn } from '../talk/passage';
+import {
+  around,
+  isClinician,
+  linesIn,
+  only,
+  stemsIn,
+  textIn,
+} from '../talk/passage';
 import { PUTS_OFF } from '../talk/replies';
-import { ideasOf, shareWithin } from '../terms';
+import { ideasOf, isSupported, shareWithin, termsOfGroup } from '../terms';
 import type { Check, Fault } from './fault';
 
 /** Plans are worded freely, so only one that the writer doubted is held to its words. */
@@ -136,4 +144,29 @@ export const checkAnswer: Check = (finding, lines) => {
   if (!reply || !restsOnIt || !BARE_NO.test(textIn(lines, reply)))
     return undefined;
   return { doubt: 'The answer was no.', mend: [] };
+};
+
+/** "Fainting. Goodness. No, never." reports no fainting. */
+export const checkEcho: Check = (finding, lines) => {
+  const { kind, text, last } = finding;
+  if (kind !== 'story' || NEGATIVE.test(text) || !isBareEcho(lines, last))
+    return undefined;
+  const said = stemsIn(lines, only(last));
+  const [term, another] = termsOfGroup('symptom').filter((it) =>
+    isSupported(it, said),
+  );
+  const reply = answerTo(lines, last - 1);
+  const denial: Finding | undefined = term &&
+    reply && {
+      ...finding,
+      kind: 'negative',
+      text: `Denies ${term.name}.`,
+      first: last - 1,
+      last: reply.last,
+      confidence: 1,
+    };
+  return {
+    doubt: 'The answer was no.',
+    mend: denial && !another ? [denial] : [],
+  };
 };

@@ -63,7 +63,10 @@ export const checkVital: Check = (finding, lines) =>
     const isPossible = POSSIBLE.find(([name]) => name.test(term.name))?.[1];
     // A pulse of "2+" is a grade.
     if (!isPossible || !(Number(value) > 4)) return undefined;
-    const isNamed = isSupported(term, stemsIn(lines, around(finding, 4, 2)));
+    // A pressure is known by its shape.
+    const isNamed =
+      finding.text.includes(`${value}/`) ||
+      isSupported(term, stemsIn(lines, around(finding, 4, 2)));
     const sugar = finding.text.replace(/^Blood pressure(?=[^/]*$)/, 'Glucose');
     const talk = textIn(lines, around(finding, 2, 0));
     if (

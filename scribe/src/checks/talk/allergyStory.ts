@@ -24,7 +24,7 @@ const NOT_DRUGS = [
 ].map((names) => new RegExp(`\\b(?:${names})s?\\b`, 'i'));
 /** Any other words of the clinician's turn the talk to something else. */
 const STAYS_ON_IT =
-  /happen|react|allerg|side effect|intoleran|\bwhat (?:does|did)\b|^that\b|^(?:any |no )?(?:hives|rash|welts|swelling|itching)\b|^\S+(?: \S+)?[.,]$/i;
+  /happen|react|allerg|side effect|intoleran|\bwhat (?:does|did)\b|^that\b|^(?:any |no )?(?:hives|rash|welts|swelling|itching)\b|^\S+(?: \S+)?[.,?]$/i;
 const FORM = new Set(stemsOf('the a an pill tablet shot drug medication'));
 const CONFIRMS = /^(?:that's )?(?:correct|right)\b/i;
 const TOLD_ALIKE = /\b(?:same|so (?:does|did)|too|both|either)\b/i;
