@@ -1,12 +1,13 @@
 import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import { covers } from '../note/reading/currentDrugs';
+import { spliced } from '../text/words';
 import { drugActionsOf, type Claim } from './claim';
 import { isQuestion } from './context';
 import { scheduleIn } from './rules/frequency';
 import { spokenDirections } from './talk/directions';
 import { isClinician, linesIn, textIn, turnOf } from './talk/passage';
-import { findQuantities, type Quantity } from './talk/quantities';
+import { findQuantities, firstValue, type Quantity } from './talk/quantities';
 import { OWNS_A_SLIP } from './talk/retractions';
 import { spokenDrugs } from './talk/spokenDrugs';
 import { termsIn } from './terms';
@@ -40,7 +41,8 @@ function rethought(claim: Claim, lines: Line[]): Claim {
     if (!isOfIt(text)) break;
     const rival = !isQuestion(text) && rivalIn(text, dose);
     if (!rival || role !== lines[claim.last]?.role) continue;
-    const turn = textIn(lines, turnOf(lines, at));
+    const { first, last } = turnOf(lines, at);
+    const turn = textIn(lines, { first, last: at });
     const values = findQuantities(turn).map(({ value }) => value);
     const isCorrection =
       OWNS_A_SLIP.test(turn) &&
@@ -50,8 +52,15 @@ function rethought(claim: Claim, lines: Line[]): Claim {
       values.every((value) => String(rival.value).includes(String(value))) &&
       rival.value !== dose.value;
     if (!isCorrection) continue;
-    const doubt = `The dose may have been corrected to ${rival.value}.`;
-    return { ...claim, last: Math.max(claim.last, at), doubt };
+    const heard = { ...claim, last: Math.max(claim.last, at) };
+    const reply = textIn(lines, { first: last + 1, last: last + 2 });
+    const slip = findQuantities(claim.text).find(
+      ({ value }) => value === dose.value,
+    );
+    // Said back by the listener, it is certain.
+    return slip && firstValue(reply) === rival.value && !reply.includes('?')
+      ? { ...heard, text: spliced(claim.text, slip, String(rival.value)) }
+      : { ...heard, doubt: `The dose may have been corrected to ${rival.value}.` };
   }
   return claim;
 }
@@ -89,7 +98,20 @@ function withScheduleDoubted(claim: Claim, lines: Line[]): Claim {
  * whether that corrects the dose or schedule that the speaker last gave.
  */
 export function withAfterthoughts(claims: Claim[], lines: Line[]): Claim[] {
-  return claims.map((claim) =>
-    withScheduleDoubted(rethought(claim, lines), lines),
-  );
+  const weighed = claims.map((claim) => rethought(claim, lines));
+  const mended = weighed.filter((it, at) => it.text !== claims[at]?.text);
+  return weighed.map((claim) => {
+    // The writer may have given the corrected dose to another drug.
+    const owner = mended.find(
+      (it) =>
+        Math.abs(it.last - claim.first) <= 2 &&
+        drugActionsOf(claim).some(
+          ({ name, dose }) =>
+            !it.text.includes(name) && firstValue(dose) === firstValue(it.text),
+        ),
+    );
+    return owner
+      ? { ...claim, doubt: 'This dose was heard for another drug.' }
+      : withScheduleDoubted(claim, lines);
+  });
 }

@@ -124,8 +124,8 @@ function rescheduled(
   const isSameOrder = old.action === next.action && old.name === next.name;
   if (!isSameOrder || !old.frequency || !before || !after || before === after)
     return undefined;
-  if (isCorrection && after !== 'daily')
-    return [{ ...claim, text: claim.text.replace(old.frequency, after) }];
+  if (isCorrection && (after !== 'daily' || !before.endsWith('daily')))
+    return [{ ...claim, text: claim.text.replace(old.frequency, after), last: Math.max(claim.last, ...next.fact.evidence) }];
   // "Every day" is also said of what is taken twice a day.
   if (after === 'daily' && before.endsWith('daily')) return undefined;
   return [{ ...claim, doubt: `"${after}" was also heard for ${old.name}.` }];
@@ -205,11 +205,12 @@ const laterRefusal: Override = ({ claim, ideas }, later) => {
   )
     return undefined;
   if (shareWithin(ideasOf(refused), ideas) < 1) return undefined;
-  const at = claim.text.toLowerCase().indexOf(refused.toLowerCase());
-  const rest =
-    at > 0 && / and /.test(claim.text)
-      ? withoutPartAt(claim.text, at)
-      : undefined;
+  const text = claim.text.replace(
+    /(?<!vaccine|shot) and (\w+) (vaccine|shot)s?\b/,
+    ' $2 and $1 $2',
+  );
+  const at = text.toLowerCase().indexOf(refused.toLowerCase());
+  const rest = at > 0 && / and /.test(text) ? withoutPartAt(text, at) : undefined;
   return rest ? [{ ...claim, text: rest }] : [];
 };
 

@@ -45,6 +45,7 @@ function followed(
     first: index - distance,
     last: index,
     doubt: null,
+    verdicts: undefined,
   };
   if (!byClinician) {
     return [
@@ -55,7 +56,12 @@ function followed(
   }
   const stop: Claim = { ...ending, kind: 'plan', text: `Stop ${name}.` };
   if (claim.kind === 'plan') return [stop];
-  return isPlanned ? [claim] : [claim, stop];
+  const isReplaced = same.some(
+    ({ fact, action }) =>
+      fact.kind === 'plan' &&
+      (IN_USE.includes(action) || fact.text.startsWith('Do not start')),
+  );
+  return isReplaced ? [claim] : [claim, stop];
 }
 
 /** "Do not start" cannot be said of a drug that is being taken. */

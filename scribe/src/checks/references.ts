@@ -4,17 +4,26 @@ import { covers } from '../note/reading/currentDrugs';
 import { readDosing } from '../note/reading/dosing';
 import { OUT_OF_USE } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
-import { spokenDrugs } from './talk/spokenDrugs';
+import { spokenDirections } from './talk/directions';
+import { around, textIn } from './talk/passage';
+import { spokenDrugs, type SpokenDrug } from './talk/spokenDrugs';
+import { whose } from './talk/whose';
 
 const UNNAMED =
   /\b(?:the|that|this) (?:[\w-]+ ){0,2}(?:medication|medicine|pill|one)s?\b/;
 const UNNAMED_DOSE =
   /(?<=^(?:Increase|Decrease|Change) )the (?:dos(?:ag)?e|medication)(?= to \d)/;
+const UNCHANGED_DOSE =
+  /(?<=^(?:Continue|Refill) )(?:the )?(?:(?:current|same) (?:dose|medication)|medication)(?=\.| for | with )/;
+/** A drug that goes unnamed may be the one that is meant. */
+const DESCRIBED =
+  /\b(?:pressure|sugar|thyroid|cholesterol|heart|water|other) (?:pill|tablet|med)/i;
+const FAR = 400;
 const WHICH_DRUG = 'It is not clear which drug this changes.';
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 
 /** "Start the medication for 7 days" changes one part of an order given before. */
-function named(claim: Claim, claims: Claim[], at: number): Claim {
+function named(claim: Claim, claims: Claim[], at: number, lines: Line[]): Claim {
   const { kind, corrects } = claim;
   const text = claim.text
     .replace(
@@ -28,8 +37,12 @@ function named(claim: Claim, claims: Claim[], at: number): Claim {
   const goesOn =
     text.startsWith('Start the medication') &&
     claims[at - 1]?.text.startsWith('Start');
+  const isRedosed =
+    /^Start the medication \d/.test(text) &&
+    !/\b(?:then|after|also|too|another|other)\b/i.test(textIn(lines, claim)) &&
+    soleDrug(claim, claims, lines).some(({ intent }) => intent !== 'takes');
   const isAboutEarlier =
-    corrects || goesOn || /^(?:Declined|Do not start)/.test(text);
+    corrects || goesOn || isRedosed || /^(?:Declined|Do not start)/.test(text);
   if (!isAboutEarlier || !UNNAMED.test(text) || findDrugs(text).length > 0)
     return claim;
   const candidates = claims
@@ -60,7 +73,7 @@ function named(claim: Claim, claims: Claim[], at: number): Claim {
     },
     meant.text,
   );
-  return { ...claim, text: merged, first: meant.first, corrects: true };
+  return { ...claim, text: merged, first: meant.first, corrects: true, verdicts: undefined };
 }
 
 /** The claim holds the drug as an allergen, or as one that is not in use. */
@@ -74,20 +87,54 @@ function rulesOut(claim: Claim, drug: DrugMention): boolean {
   );
 }
 
-/** "Increase the dose" is of the only drug that has been spoken of, unless that is out of use. */
+/** Each mention of the patient's drug, if only one has come up and it is not out of use. */
+function soleDrug(claim: Claim, claims: Claim[], lines: Line[]): SpokenDrug[] {
+  const said = spokenDrugs(lines, around(claim, FAR, 0)).filter(
+    ({ index, drug }) => !whose(lines, index, drug.start, drug.end),
+  );
+  const [meant] = said;
+  return meant &&
+    said.every(({ drug }) => covers(meant.drug, drug)) &&
+    !claims.some((other) => rulesOut(other, meant.drug))
+    ? said
+    : [];
+}
+
+/** "Same dose" takes the only drug's name, and its dose where no finding has that. */
+function withKeptNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
+  if (!UNCHANGED_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
+    return claim;
+  const said = soleDrug(claim, claims, lines);
+  const meant = said.findLast(({ dose }) => dose) ?? said[0];
+  const talk = textIn(lines, around(claim, FAR, 0));
+  if (!meant || meant.drug.kind === 'class' || DESCRIBED.test(talk))
+    return claim;
+  const isCharted = claims.some(
+    (it) =>
+      it.kind !== 'story' &&
+      !it.doubt &&
+      drugActionsOf(it).some(({ dose }) => dose),
+  );
+  const next = spokenDirections(lines[meant.index + 1]?.text ?? '');
+  const { dose, frequency } = readDosing(next);
+  const told = meant.directions || (dose && frequency ? next : '');
+  const name = `${meant.drug.spoken} ${isCharted ? '' : told}`.trim();
+  const text = claim.text.replace(UNCHANGED_DOSE, name);
+  return { ...claim, text, first: meant.index, verdicts: undefined };
+}
+
+/** "Increase the dose" is of the only drug that has been spoken of. */
 function withDoseNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
   if (!UNNAMED_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
     return claim;
-  const [meant, ...others] = spokenDrugs(lines, { first: 0, last: claim.last });
-  return meant &&
-    others.every(({ drug }) => covers(meant.drug, drug)) &&
-    !claims.some((other) => rulesOut(other, meant.drug))
+  const [meant] = soleDrug(claim, claims, lines);
+  return meant
     ? { ...claim, text: claim.text.replace(UNNAMED_DOSE, meant.drug.spoken) }
     : { ...claim, doubt: claim.doubt ?? WHICH_DRUG };
 }
 
 export function withDrugsNamed(claims: Claim[], lines: Line[]): Claim[] {
   return claims.map((claim, at) =>
-    named(withDoseNamed(claim, claims, lines), claims, at),
+    named(withKeptNamed(withDoseNamed(claim, claims, lines), claims, lines), claims, at, lines),
   );
 }

@@ -2,8 +2,8 @@ import type { Line } from '../findings/finding';
 import { capitalised } from '../text/words';
 import type { Claim } from './claim';
 import { NEGATIVE } from './talk/answers';
-import { around, isClinician, linesIn, textIn } from './talk/passage';
-import { accepts, agrees, refusalsIn } from './talk/replies';
+import { around, isClinician, linesIn, only, textIn } from './talk/passage';
+import { accepts, refusalsIn, relents } from './talk/replies';
 import {
   isSameSubject,
   remarksIn,
@@ -20,7 +20,7 @@ interface Offer {
   index: number;
 }
 
-const OFFERS = /^(?:Start|Order|Refer|Schedule)\b/;
+const OFFERS = /^(?:Start|Order|Refer|Schedule|Advised(?= \S+ \d))\b/;
 const ALL_OF_THEM =
   /\b(?:either|neither|both|(?:any|none|all) of (?:it|that|those|them))\b/i;
 const SUGGESTS =
@@ -56,9 +56,10 @@ function offersIn(claims: Claim[], remarks: Remark[]): Offer[] {
 /** What a "no" that names nothing may be about: the last offers, less those taken up. */
 function openOffers(
   offers: Offer[],
-  { index }: Remark,
+  refusal: Remark,
   replies: Remark[],
 ): Offer[] {
+  const { index, distance } = refusal;
   const open = offers.filter(
     (offer) =>
       offer.index < index &&
@@ -72,6 +73,10 @@ function openOffers(
       ),
   );
   const latest = Math.max(...open.map((it) => it.index));
+  // One offer was taken up again, apart from the rest.
+  const singledOut = open.filter((it) => isOf(refusal, it));
+  if (index - distance > latest && !refusal.strayed && singledOut.length > 0)
+    return singledOut;
   const turnStart = replies.findLast((it) => it.index < latest)?.index ?? -1;
   return open.filter((offer) => offer.index > turnStart);
 }
@@ -84,12 +89,17 @@ function isExplained(
 ): boolean {
   const asked = lines[index - 1]?.text ?? '';
   const offered = ideasOf(asked.endsWith('?') ? asked : '');
+  const before = subjectsIn(textIn(lines, around(only(index), REACH, 0)));
+  // What is only offered after this "no" cannot be what it refused.
+  const comesLater = ({ drug }: Subject) =>
+    drug && !before.some((it) => isSameSubject(it, { ...drug, drug }));
   return claims.some(
     ({ text, first, last, doubt, confidence }) =>
       !doubt &&
       /^(?:Declined|Do not start)/.test(text) &&
       first <= index + 2 &&
       index <= last + SAME_BREATH &&
+      !subjectsIn(text).some(comesLater) &&
       (confidence >= 0.5 ||
         subjectsIn(text).length > 0 ||
         shareWithin(ideasOf(text), offered) === 1),
@@ -111,7 +121,7 @@ function declined(
         .trim();
   const last = Math.max(claim.last, refusal.index);
   return isSure
-    ? { ...claim, last, text: `Declined ${name}.`, doubt: null }
+    ? { ...claim, last, text: `Declined ${name}.`, doubt: null, verdicts: undefined }
     : {
         ...claim,
         last,
@@ -122,7 +132,10 @@ function declined(
 /** A drug that was only suggested met an objection, and nobody then agreed to it. */
 function objectionTo(offer: Offer, remarks: Remark[]): Remark | undefined {
   const [made, ...after] = remarks.filter(
-    ({ index }) => offer.index <= index && index <= offer.index + REACH,
+    (it) =>
+      it.index === offer.index
+        ? isOf(it, offer)
+        : offer.index < it.index && it.index <= offer.index + REACH,
   );
   if (!offer.subject.drug || !made || !SUGGESTS.test(made.text))
     return undefined;
@@ -151,7 +164,14 @@ function asPatientsChoice(claim: Claim, lines: Line[]): Claim {
     claim.text.startsWith('Do not start ') || isRefused
       ? subjectsIn(claim.text)
       : [];
-  if (!subject || isClinician(lines, claim.last)) return claim;
+  if (!subject) return claim;
+  const isTurnedDown = refusalsIn(lines).some(
+    ({ index, about }) =>
+      index <= claim.last &&
+      index >= claim.first - SAME_BREATH &&
+      about.some((it) => isSameSubject(it, subject)),
+  );
+  if (isClinician(lines, claim.last) && !isTurnedDown) return claim;
   const isWithdrawn = linesIn(lines, around(claim, 0, 2)).some(
     ([at, { text }]) =>
       /allerg|pregnan/i.test(text) ||
@@ -198,7 +218,7 @@ export function withRefusals(claims: Claim[], lines: Line[]): Claim[] {
       .slice(0, SAME_BREATH)
       .some(({ text }) => ALL_OF_THEM.test(text));
     for (const offer of refused) {
-      if (later.some((it) => isOf(it, offer) && agrees(it.text))) continue;
+      if (later.some((it) => isOf(it, offer) && relents(it))) continue;
       const isOnly =
         !offer.claim.text.includes(' and ') &&
         refused.every((it) => isSameSubject(it.subject, offer.subject));

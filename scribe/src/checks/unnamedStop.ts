@@ -1,55 +1,127 @@
+import type { DrugMention } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
-import { covers, isSameDrug } from '../note/reading/currentDrugs';
-import { settled } from './checkFindings';
+import { covers } from '../note/reading/currentDrugs';
 import { drugActionsOf, type Claim } from './claim';
-import { around, widened } from './talk/passage';
+import { recovered } from './recovery/recovered';
+import { lastWordOn, takesAway } from './talk/lastWord';
+import { around, isClinician } from './talk/passage';
 import { spokenDrugs } from './talk/spokenDrugs';
+import { remarksIn } from './talk/threads';
 
 const UNNAMED_STOP =
-  /^Stop (?:taking )?(?:it|the (?:medication|medicine|pills?|tablets?))\.$/;
+  /^(?:Stop(?: taking| using)?|Do not refill) (?:it|(?:the|that|this) (?:medication|medicine|pills?|tablets?))(?: today| tonight| now)?[.;]/;
 const REACH = 10;
 
+function doesWith(claim: Claim, drug: DrugMention, verbs?: string[]): boolean {
+  return drugActionsOf(claim).some(
+    (it) =>
+      it.drug &&
+      covers(it.drug, drug) &&
+      (verbs ? verbs.includes(it.action) : it.action !== 'mentioned'),
+  );
+}
+
+function isKeptAfter(index: number, drug: DrugMention, lines: Line[]): boolean {
+  const word = lastWordOn(drug, lines);
+  return (
+    word?.fate === 'goesOn' &&
+    word.remark.byClinician &&
+    word.remark.index > index
+  );
+}
+
+/** The writer put a name to "that bottle", and the clinician went on to keep that drug. */
+function isMisnamed(claim: Claim, lines: Line[]): boolean {
+  const drug = drugActionsOf(claim)[0]?.drug;
+  if (!drug || claim.text !== `Stop ${drug.spoken}.`) return false;
+  const word = lastWordOn(drug, lines)?.remark;
+  return (
+    isKeptAfter(claim.last, drug, lines) &&
+    word !== undefined &&
+    /^(?:keep|continue|stay)\b/i.test(word.text) &&
+    !spokenDrugs(lines, claim).some(({ index }) => isClinician(lines, index))
+  );
+}
+
+/** The drugs in use that a stop may mean: one, if it is plain which. */
+function meantBy(stop: Claim, claims: Claim[], lines: Line[]) {
+  const plans = claims.filter(
+    (it) => it !== stop && it.kind === 'plan' && !it.doubt,
+  );
+  const near = remarksIn(lines)
+    .filter(({ index }) => index <= stop.last)
+    .filter(({ index, distance }) => !distance && index >= stop.first - REACH);
+  const recent = near.flatMap(({ about }) =>
+    about.flatMap(({ drug }) => drug ?? []),
+  );
+  const said =
+    recent.length > 0
+      ? recent
+      : spokenDrugs(lines, around(stop, 3 * REACH, 0)).map(({ drug }) => drug);
+  if (said.some((drug) => plans.some((it) => doesWith(it, drug, ['stop']))))
+    return { open: [] };
+  const unkept = said.filter((drug) => !isKeptAfter(stop.last, drug, lines));
+  const open = unkept.filter(
+    (drug) =>
+      claims.some((it) => doesWith(it, drug, ['takes'])) &&
+      !plans.some((it) => doesWith(it, drug)),
+  );
+  const last = unkept.at(-1);
+  const singledOut = near.findLast(({ about }) => about.some((it) => it.drug));
+  const isSingledOut =
+    singledOut?.byClinician && !singledOut.asked && singledOut.about.length < 2;
+  const isPlain =
+    last &&
+    open.includes(last) &&
+    (open.every((drug) => covers(drug, last)) ||
+      (isSingledOut && last === said.at(-1)));
+  return { open, meant: isPlain ? last : undefined };
+}
+
+function withOneNamed(claims: Claim[], stop: Claim, lines: Line[]): Claim[] {
+  const { open, meant } = meantBy(stop, claims, lines);
+  const isWritten = claims.includes(stop);
+  if (!meant) {
+    const doubt = 'This may be the drug that was stopped.';
+    return claims.map((claim) =>
+      open.some((drug) => doesWith(claim, drug, ['takes'])) ||
+      (claim === stop && !UNNAMED_STOP.test(stop.text))
+        ? { ...claim, doubt }
+        : claim,
+    );
+  }
+  const named: Claim = {
+    ...stop,
+    text: `Stop ${meant.spoken}.`,
+    doubt: null,
+    verdicts: undefined,
+  };
+  const rest = claims.filter(
+    (it) => it === stop || it.kind !== 'plan' || !doesWith(it, meant),
+  );
+  if (isWritten) return rest.map((it) => (it === stop ? named : it));
+  const place = rest.findLastIndex(({ last }) => last <= stop.last) + 1;
+  const problem = rest.slice(0, place).findLast((it) => it.problem)?.problem;
+  return rest.toSpliced(place, 0, { ...named, problem: problem ?? null });
+}
+
 /**
- * "Stop the medication" is of a drug in use that the plan leaves open. It takes
- * the name of the only such drug, if that was the last one spoken of. Otherwise
- * each that it may mean is marked.
+ * "Stop the medication", or "that bottle goes in the trash", is of a drug in
+ * use that the plan leaves open. It takes the name of the only such drug, or of
+ * the one that the clinician singled out. Otherwise each that it may mean is marked.
  */
 export function withStopNamed(claims: Claim[], lines: Line[]): Claim[] {
-  const stop = claims.find(({ text }) => UNNAMED_STOP.test(text));
-  if (!stop) return claims;
-  const said = spokenDrugs(lines, around(stop, REACH, 0));
-  const plans = claims.filter(({ kind }) => kind === 'plan');
-  const planned = plans.flatMap(drugActionsOf);
-  const isNamedToo = planned.some(
-    ({ action, drug }) =>
-      action === 'stop' && said.some((it) => drug && covers(drug, it.drug)),
+  const written = claims.filter(
+    (claim) => UNNAMED_STOP.test(claim.text) || isMisnamed(claim, lines),
   );
-  if (isNamedToo) return claims;
-  const open = claims.filter((claim) =>
-    drugActionsOf(claim).some(
-      (taken) =>
-        taken.action === 'takes' &&
-        said.some(({ drug }) => taken.drug && covers(taken.drug, drug)) &&
-        !planned.some((order) => isSameDrug(order, taken)),
-    ),
-  );
-  const last = said.at(-1);
-  const isCertain =
-    last &&
-    open.length > 0 &&
-    open
-      .flatMap(drugActionsOf)
-      .every(({ drug }) => drug && covers(drug, last.drug));
-  const [named] = isCertain
-    ? settled(
-        widened({ ...stop, text: `Stop ${last.drug.spoken}.` }, last.index),
-        lines,
-      )
-    : [];
-  if (named && !named.doubt)
-    return claims.map((claim) => (claim === stop ? named : claim));
-  const doubt = 'This may be the drug that was stopped.';
-  return claims.map((claim) =>
-    open.includes(claim) ? { ...claim, doubt } : claim,
+  const missed = remarksIn(lines)
+    .filter(takesAway)
+    .map(({ index }) => ({
+      ...recovered('plan', '', { first: index, last: index }),
+      doubt: null,
+    }));
+  return [...written, ...missed].reduce(
+    (all, stop) => withOneNamed(all, stop, lines),
+    claims,
   );
 }

@@ -179,6 +179,15 @@ function isDoingWellOn(
   );
 }
 
+/** A history or story that names a drug puts it in no list. */
+function onlyMentions(claim: Claim): boolean {
+  return (
+    ['history', 'story', 'reason'].includes(claim.kind) &&
+    !NEGATIVE.test(claim.text) &&
+    drugActionsOf(claim).every(({ action }) => action === 'mentioned')
+  );
+}
+
 /** A drug that was spoken of, as an allergy, an order or something taken. */
 export const recoverDrugs: Recovery = (heard) => {
   const { lines, index, text, claims, byClinician } = heard;
@@ -201,6 +210,8 @@ export const recoverDrugs: Recovery = (heard) => {
         `${`Takes ${spoken.drug.spoken} ${spoken.directions}`.trim()}.`,
         only(index),
       );
+    if (!ordered && known.length > 0 && known.every(onlyMentions))
+      return (spoken.intent === 'takes' && taken(heard, spoken)) || [];
     if (ordered || known.length > 0) return ordered ?? [];
     // With no verb, dose or person beside the drug, a clinician is only explaining.
     const isAside =

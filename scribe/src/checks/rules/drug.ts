@@ -18,6 +18,7 @@ import { spokenDrugs } from '../talk/spokenDrugs';
 import { whose } from '../talk/whose';
 import { findTerms, isSupported, otherWords } from '../terms';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
+import { isNewlyOffered } from './heldDrug';
 
 const NEAR = 8;
 const FAR = 400;
@@ -83,7 +84,8 @@ function drugFault(
   const written = findDrugs(finding.text);
   const unused = cited.filter(
     (said) =>
-      !written.some((it) => covers(it, said.drug) || covers(said.drug, it)),
+      !written.some((it) => covers(it, said.drug) || covers(said.drug, it)) &&
+      !(finding.text.startsWith('Stop ') && isNewlyOffered(said, lines)),
   );
   const [instead] = unused;
   if (instead) {

@@ -4,7 +4,7 @@ import { covers } from '../../note/reading/currentDrugs';
 import type { DrugAction } from '../../note/reading/drugActions';
 import { capitalised } from '../../text/words';
 import { drugActionsOf } from '../claim';
-import { textIn } from '../talk/passage';
+import { around, isClinician, only, textIn } from '../talk/passage';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
 import { firstFault, type Check, type Fault } from './fault';
 
@@ -30,6 +30,19 @@ export function followedBy(
   return rest.slice(
     0,
     findDrugs(rest).find((next) => !covers(next, drug))?.start,
+  );
+}
+
+const FAR = 400;
+
+/** A drug that is first named to be prescribed is not the one that is being stopped. */
+export function isNewlyOffered(said: SpokenDrug, lines: Line[]): boolean {
+  return (
+    isClinician(lines, said.index) &&
+    (said.intent ? said.intent === 'start' : said.dose !== null) &&
+    !spokenDrugs(lines, around(only(said.index), FAR, -1)).some(({ drug }) =>
+      covers(drug, said.drug),
+    )
   );
 }
 

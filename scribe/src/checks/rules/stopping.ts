@@ -5,7 +5,7 @@ import { blameOn } from '../talk/lastWord';
 import { around, isClinician, only, runningOn, textIn } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import type { Fault } from './fault';
-import { followedBy, type Held } from './heldDrug';
+import { followedBy, isNewlyOffered, type Held } from './heldDrug';
 
 const ENDING =
   /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|garbage|break|trade|bin\b|instead|switch|swap|replac|chang|place\b|finish|ends?\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
@@ -47,7 +47,7 @@ function isGuessedDrug({ finding, lines, said, written }: Held): boolean {
     confidence < UNSURE &&
     said.every(({ index }) => index < last - 1 && !isClinician(lines, index)) &&
     spokenDrugs(lines, before).some(
-      ({ drug }) => written.drug && !covers(written.drug, drug),
+      (it) => written.drug && !covers(written.drug, it.drug) && !isNewlyOffered(it, lines),
     )
   );
 }

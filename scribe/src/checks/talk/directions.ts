@@ -19,6 +19,11 @@ const CHART_WORDING: [RegExp, string][] = [
   [/\b(twice|\d+ times) (?:a|per|each|every) day\b/gi, '$1 daily'],
   [/(?<!\b(?:for|in|after) )\b(?:once )?(?:a|per|each|every) day\b/gi, 'daily'],
   [/\bonce a week\b/gi, 'weekly'],
+  [
+    /(?<=\b\d\d?) (?:(?:of (?:the|those) )?(?:little|small|tiny|big|white|yellow|pink|blue) (?:ones|pills|tablets)|of (?:them|those))\b/gi,
+    ' tablets',
+  ],
+  [/\b\d+ (?:dollars|bucks|copay|out of pocket).*/gi, ''],
   [/\bmils\b/gi, 'mL'],
 ];
 

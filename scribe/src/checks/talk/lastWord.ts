@@ -8,35 +8,44 @@ export interface LastWord {
   remark: Remark;
 }
 
+const IN_THE_BIN = String.raw`(?:in|into|to|down) the (?:[\w-]+ )?(?:trash|garbage|bin|box|toilet)`;
 /** In these patterns "@" stands for the drug, by its name or by a pronoun. */
 const ENDS = new RegExp(
   [
     String.raw`\b(?:stop\w*|discontinu\w+|quit\w*|ditch\w*|toss\w*|scrap\w*|cancel\w*|retir\w+|rid of|(?:done|finished|through) with|no more(?: of)?|(?:cross|strike|scratch|c[ao]me|coming|been|went|got|get|you|me|him|her|myself|i'm|s?he's) off(?: of)?|(?:thr[eo]w\w*|cut) (?:out|away)|ga?i?ve up(?: on)?|(?:good)?bye to|the (?:end|last) of|your last)(?: taking| using)? @`,
-    String.raw`\b(?:thr[eo]w\w*|put|cross|cut) @ (?:out|away|off|in the (?:trash|garbage|bin))`,
+    String.raw`\b(?:thr[eo]w\w*|put|cross|cut|dump|want) @ (?:out|away|off|gone|${IN_THE_BIN})\b`,
+    String.raw`\b(?:won't|not|never)(?: going to| be)? (?:go(?:ing)? back (?:to|on)|(?:refill|renew)(?:ing)?) @(?! early| yet)`,
+    String.raw`\b(?:don't|do not|never) (?:ever )?(?:take|give (?:him|her)|use) (?:@ (?:ever )?again|another (?:\w+ of )?@)`,
+    String.raw`\bha(?:ve|s)(?:n't| not) (?:taken|given(?: him| her)?|swallowed|touched) (?:@|one|any) (?:in (?:months|years|ages)|since(?! yesterday| this| last night| \w+day| \d))`,
+    String.raw`\bused to (?:take|be on) @(?=\W*$|,)|\b(?:the one|what) (?:i|s?he) (?:was on|used to take)`,
     String.raw`@(?:'s| is| are| was) (?:history|done|finished|over with|an? no\b|out\b(?! of))`,
     String.raw`@(?:'s| is)? off the table`,
     String.raw`(?:don't|do not) want (?:you|him|her) (?:on|taking|to take) @(?= any ?more| again|\W*$)`,
     String.raw`@ (?:(?:has|have|needs?|got) to|can|must|should) (?:stop|retire|go(?=\W*$|,))`,
-    String.raw`@ (?:stops|ends|goes in the (?:trash|garbage|bin))`,
+    String.raw`@ (?:stops|ends|(?:goes|go|can go|belongs) ${IN_THE_BIN})`,
     String.raw`(?:n't|\bnot) (?:take|taking|use|using|on|need) @ any ?more`,
   ].join('|'),
   'i',
 );
 const GOES_ON =
-  /\b(?:continu|stay|keep|stick|same|still|unchanged|(?:as|like) (?:it is|is|usual|before|always|ever)|resum|restart|carry on|back on|again|refill|leave)|(?:n't|\bnot|\bno) (?:\w+ )?(?:touch|chang|mess)/i;
+  /\b(?:continu|stay|keep|stick|same|(?<!\bthe \w+ )still|unchanged|(?:as|like) (?:it is|is|usual|before|always|ever)|resum|restart|carry on|back on|again|refill|leave)|(?:n't|\bnot|\bno) (?:\w+ )?(?:touch|chang|mess)/i;
 const NOT_MEANT =
   /(?:\b(?:not|never|no need|before|when|whenever|once|until|after|want\w*|wish|like|love|tr(?:y|ied)|almost|nearly|about|thought)\b|n't)(?! you)[^,]*$/i;
 const FOR_A_TIME =
   /^[^,]*\b(?:if|when|once|until|after|before|for (?:a|\d)|in \d|sometimes|in (?:the|my) (?!trash|garbage|bin|spring|summer|fall|winter|hospital)\w+)\b/i;
 const BLAMES =
   /\b(?:from|since|because of|due to|caused by|effects? of|blame) (?:starting )?@|@(?:'s| is| was| can| could| may)?(?: \w+){0,2} (?:culprit|caus\w+|to blame|behind|doing (?:this|that|it)|does (?:this|that))/i;
-const PRONOUN =
-  /\b(?:(?:that|this|those) (?:one|pill|medicine|medication|stuff|bottle)s?|it|that|those|them)\b/gi;
+const SOME_DRUG =
+  /\b(?:(?:that|this|those|these) (?:pill|tablet|capsule|medicine|medication|drug)|(?:that|this|those|the) bottle)s?\b(?! of)/gi;
+const PRONOUN = new RegExp(
+  String.raw`${SOME_DRUG.source}|\b(?:(?:that|this|those) (?:ones?|stuff)|it|that|those|them)\b`,
+  'gi',
+);
 const NEARBY = 3;
 
 function withDrugAsSign({ text, distance, about }: Remark): string {
-  const names = about.flatMap(({ drug }) =>
-    distance ? [] : (drug?.spoken ?? []),
+  const names = about.flatMap(({ drug, described }) =>
+    distance ? [] : (described ?? drug?.spoken ?? []),
   );
   return names
     .reduce((words, name) => words.replace(name, '@'), text)
@@ -45,10 +54,10 @@ function withDrugAsSign({ text, distance, about }: Remark): string {
     );
 }
 
-function fateIn(remark: Remark): LastWord['fate'] | undefined {
+function fateIn(remark: Remark, pronouns = PRONOUN): LastWord['fate'] | undefined {
   const named = withDrugAsSign(remark);
   // A pronoun that comes before the name is of something else.
-  const words = named.replace(PRONOUN, (pronoun, at: number) =>
+  const words = named.replace(pronouns, (pronoun, at: number) =>
     at > named.indexOf('@') ? '@' : pronoun,
   );
   const ending = ENDS.exec(words);
@@ -59,6 +68,18 @@ function fateIn(remark: Remark): LastWord['fate'] | undefined {
     !isOnlyPossible(words, ending.index) &&
     !FOR_A_TIME.test(rest);
   return isMeant && !GOES_ON.test(rest) ? 'ended' : 'goesOn';
+}
+
+/** The clinician ends "that pill", which is a drug however long ago it was named. */
+export function takesAway(remark: Remark): boolean {
+  const { byClinician, asked, distance, text } = remark;
+  return (
+    byClinician &&
+    !asked &&
+    distance > 0 &&
+    text.search(SOME_DRUG) >= 0 &&
+    fateIn(remark, SOME_DRUG) === 'ended'
+  );
 }
 
 function statementsOn(drug: DrugMention, lines: Line[]): Remark[] {

@@ -15,7 +15,7 @@ export const SECOND_THOUGHT =
 
 /** Surer than a second thought: "actually" and "sorry" are mostly just talk. */
 export const OWNS_A_SLIP =
-  /\b(?:i (?:lied|misspoke|misread|meant(?! to)|was wrong|(?:said|had|got) (?:that|it) wrong|told you wrong)|good catch|my (?:mistake|bad)|(?:scratch|strike) that|correction)\b/i;
+  /\b(?:i (?:lied|misspoke|misread|meant(?! to)|was wrong|(?:said|had|got) (?:that|it) wrong|told you wrong|(?:swapped|flipped|reversed) (?:them|those)|mixed (?:them|those|that) up|(?:said|had|got|have) (?:that|it|them|those) backwards?)|good catch|my (?:mistake|bad)|(?:scratch|strike) that|correction)\b/i;
 
 /** All that may stand between "sorry" and the value that was meant. */
 const LEADS_TO_VALUE =

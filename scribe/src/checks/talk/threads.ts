@@ -1,10 +1,12 @@
 import { findDrugs, type DrugMention } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
+import { stemsOf } from '../../text/words';
 import { isQuestion } from '../context';
 import { termsIn, type Term } from '../terms';
 import { isOutsideVisit } from './interruptions';
 import { isClinician, lineTerms, remembered } from './passage';
+import { vaccinesIn } from './vaccines';
 
 /** A drug, test, referral or treatment, where it is named. */
 export interface Subject {
@@ -12,6 +14,10 @@ export interface Subject {
   end: number;
   drug?: DrugMention;
   term?: Term;
+  /** For a vaccine, the disease that it prevents. */
+  against?: string;
+  /** For a drug that was only described, the words for it: "the bedtime one". */
+  described?: string;
 }
 
 /** A line, or the part of one, with what it is about. */
@@ -31,17 +37,53 @@ const LONGEST_THREAD = 12;
 const IN_ONE_LIST =
   /^(?: [\d.]+(?: \w+)?)?,? (?:(?:and|or|plus) )?(?:the |your |my |an? )?$/;
 const CLAUSE_BREAK = /[,;] (?:(?:and|but|so) )?| (?:and|but|so) /g;
+const DESCRIBED =
+  /\b(?:the|that|your|my|his|her) (?:(?!new|old|same|first|last|next|only|right|wrong|best|whole)(?:[a-z]+ )??([a-z]{3,}) (?:one|pill|tablet|capsule|medicine|medication)s?|(chewable|vitamin|patch|inhaler|cream|spray|drops))\b(?!-)/i;
 
 export function subjectsIn(text: string): Subject[] {
-  const drugs = findDrugs(text).map((drug) => ({ ...drug, drug }));
-  const terms = termsIn(text, 'test', 'service', 'treatment').filter(
-    ({ start, end }) => !drugs.some((it) => it.start < end && start < it.end),
-  );
-  return [...drugs, ...terms].sort((a, b) => a.start - b.start);
+  const found: Subject[] = [
+    ...vaccinesIn(text),
+    ...findDrugs(text).map((drug) => ({ ...drug, drug })),
+    ...termsIn(text, 'test', 'service', 'treatment'),
+  ];
+  return found
+    .filter(
+      ({ start, end }, at) =>
+        found.findIndex((it) => it.start < end && start < it.end) === at,
+    )
+    .sort((a, b) => a.start - b.start);
+}
+
+/** Each word that was said beside just one drug, with that drug; null if beside several. */
+type Marks = Map<string, DrugMention | null>;
+
+function noteMarks(marks: Marks, text: string): void {
+  const drugs = findDrugs(text);
+  for (const [at, drug] of drugs.entries()) {
+    const own = text.slice(at ? drug.start : 0, drugs[at + 1]?.start);
+    for (const stem of stemsOf(own)) {
+      const known = marks.get(stem);
+      const isOwn = known === undefined || (known && covers(known, drug));
+      marks.set(stem, isOwn ? drug : null);
+    }
+  }
+}
+
+/** "The bedtime one" is the drug that was said to be taken at bedtime. */
+function describedIn(text: string, marks: Marks): Subject[] | undefined {
+  const match = DESCRIBED.exec(text);
+  if (!match) return undefined;
+  const { 0: described, index: start } = match;
+  const drug = marks.get(stemsOf(match[1] ?? match[2] ?? '')[0] ?? '');
+  if (drug) return [{ start, end: start + described.length, drug, described }];
+  // "The white one" sets some drug apart from the one that was just named.
+  return / ones?$/.test(described) ? [] : undefined;
 }
 
 /** A class stands for its drug: "a statin" goes on as "the Lipitor". */
 export function isSameSubject(a: Subject, b: Subject): boolean {
+  if (a.against && b.against) return a.against === b.against;
+  if (a.against ?? b.against) return (a.term ?? b.term)?.name === 'vaccine';
   if (a.drug && b.drug) return covers(a.drug, b.drug) || covers(b.drug, a.drug);
   return a.term !== undefined && a.term === b.term;
 }
@@ -71,12 +113,18 @@ function clausesOf(text: string): Pick<Remark, 'text' | 'about'>[] {
 /** Talk stays on what was last named, until something else is. */
 export const remarksIn = remembered((lines: Line[]): Remark[] => {
   let topic = { about: [] as Subject[], since: 0, strayed: false };
+  const marks: Marks = new Map();
   return lines.flatMap((line, index) => {
     if (isOutsideVisit(lines, index)) return [];
     const { text } = line;
     const byClinician = isClinician(lines, index);
     const said = { index, byClinician, asked: isQuestion(text) };
     const clauses = clausesOf(text);
+    const described = clauses.length > 0 ? undefined : describedIn(text, marks);
+    if (described?.length) clauses.push({ text, about: described });
+    else if (described && topic.about.some(({ drug }) => drug))
+      topic = { ...topic, about: [] };
+    noteMarks(marks, text);
     if (clauses.length > 0) {
       const about = clauses.flatMap((clause) => clause.about);
       topic = { about, since: index, strayed: false };

@@ -1,4 +1,5 @@
 import type { Fact } from '@chartwren/core';
+import { vaccinesIn } from '../../checks/talk/vaccines';
 import type { DrugName } from '../../drugs/drugTable';
 import { readDrugActions, type DrugAction } from './drugActions';
 
@@ -96,8 +97,18 @@ export function currentDrugs(facts: Fact[]): DrugAction[] {
     current.some(
       ({ drug }) => drug?.kind !== 'class' && drug && covers(wide, drug),
     );
+  // "Continue the inhaler" adds nothing to "Flovent inhaler".
+  const describesAnother = (words: string) =>
+    current.some(
+      ({ drug, name, directions }) =>
+        drug && ` ${name} ${directions} `.toLowerCase().includes(` ${words} `),
+    );
   return current.filter(
-    ({ drug }) => drug?.kind !== 'class' || !isNamedElsewhere(drug),
+    ({ drug, name, dose }) =>
+      vaccinesIn(name).length === 0 &&
+      (drug
+        ? drug.kind !== 'class' || !isNamedElsewhere(drug)
+        : dose !== null || !describesAnother(name)),
   );
 }
 

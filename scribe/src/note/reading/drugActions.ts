@@ -56,7 +56,7 @@ const VERBS: [DrugVerb, string][] = [
   ],
   [
     'avoid',
-    '(?:do not|not to|never|cannot|unable to) (?:take|use)|avoid\\w*(?: taking| using)?|stay off',
+    '(?:do not|not to|never|cannot|unable to) (?:take|use)|avoid\\w*(?: taking| using)?|stay off|(?:do not|not to|will not|never) (?:restart|resume|go back (?:to|on))',
   ],
   ['stop', 'no more|stop(?:ping)?|discontinu\\w+|d/c|come off'],
   ['declined', '(?:do|will) not (?:start|give)|declin\\w+|refus\\w+|no'],
@@ -169,6 +169,8 @@ function verbFor(
       )) ||
     (last.verb === 'past' && /\b(?:never|not)\b/i.test(lead));
   if (isLimited && isOfTiming) return 'mentioned';
+  const isForGood = /^ (?:\w+ )?(?:again|any ?more)\b/.test(clause.slice(drug.end));
+  if (last.verb === 'declined' && isForGood) return 'avoid';
   const isNewDose =
     last.isSwitch && /^[^,;]* to \d/.test(clause.slice(drug.end));
   return isNewDose ? 'continue' : last.verb;
