@@ -60,7 +60,10 @@ function rethought(claim: Claim, lines: Line[]): Claim {
     // Said back by the listener, it is certain.
     return slip && firstValue(reply) === rival.value && !reply.includes('?')
       ? { ...heard, text: spliced(claim.text, slip, String(rival.value)) }
-      : { ...heard, doubt: `The dose may have been corrected to ${rival.value}.` };
+      : {
+          ...heard,
+          doubt: `The dose may have been corrected to ${rival.value}.`,
+        };
   }
   return claim;
 }

@@ -125,7 +125,13 @@ function rescheduled(
   if (!isSameOrder || !old.frequency || !before || !after || before === after)
     return undefined;
   if (isCorrection && (after !== 'daily' || !before.endsWith('daily')))
-    return [{ ...claim, text: claim.text.replace(old.frequency, after), last: Math.max(claim.last, ...next.fact.evidence) }];
+    return [
+      {
+        ...claim,
+        text: claim.text.replace(old.frequency, after),
+        last: Math.max(claim.last, ...next.fact.evidence),
+      },
+    ];
   // "Every day" is also said of what is taken twice a day.
   if (after === 'daily' && before.endsWith('daily')) return undefined;
   return [{ ...claim, doubt: `"${after}" was also heard for ${old.name}.` }];
@@ -210,7 +216,8 @@ const laterRefusal: Override = ({ claim, ideas }, later) => {
     ' $2 and $1 $2',
   );
   const at = text.toLowerCase().indexOf(refused.toLowerCase());
-  const rest = at > 0 && / and /.test(text) ? withoutPartAt(text, at) : undefined;
+  const rest =
+    at > 0 && / and /.test(text) ? withoutPartAt(text, at) : undefined;
   return rest ? [{ ...claim, text: rest }] : [];
 };
 

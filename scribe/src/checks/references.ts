@@ -23,7 +23,12 @@ const WHICH_DRUG = 'It is not clear which drug this changes.';
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 
 /** "Start the medication for 7 days" changes one part of an order given before. */
-function named(claim: Claim, claims: Claim[], at: number, lines: Line[]): Claim {
+function named(
+  claim: Claim,
+  claims: Claim[],
+  at: number,
+  lines: Line[],
+): Claim {
   const { kind, corrects } = claim;
   const text = claim.text
     .replace(
@@ -73,7 +78,13 @@ function named(claim: Claim, claims: Claim[], at: number, lines: Line[]): Claim 
     },
     meant.text,
   );
-  return { ...claim, text: merged, first: meant.first, corrects: true, verdicts: undefined };
+  return {
+    ...claim,
+    text: merged,
+    first: meant.first,
+    corrects: true,
+    verdicts: undefined,
+  };
 }
 
 /** The claim holds the drug as an allergen, or as one that is not in use. */
@@ -135,6 +146,11 @@ function withDoseNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
 
 export function withDrugsNamed(claims: Claim[], lines: Line[]): Claim[] {
   return claims.map((claim, at) =>
-    named(withKeptNamed(withDoseNamed(claim, claims, lines), claims, lines), claims, at, lines),
+    named(
+      withKeptNamed(withDoseNamed(claim, claims, lines), claims, lines),
+      claims,
+      at,
+      lines,
+    ),
   );
 }

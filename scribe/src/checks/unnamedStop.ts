@@ -4,12 +4,13 @@ import { covers } from '../note/reading/currentDrugs';
 import { drugActionsOf, type Claim } from './claim';
 import { recovered } from './recovery/recovered';
 import { lastWordOn, takesAway } from './talk/lastWord';
-import { around, isClinician } from './talk/passage';
+import { around, isClinician, only, textIn } from './talk/passage';
 import { spokenDrugs } from './talk/spokenDrugs';
-import { remarksIn } from './talk/threads';
+import { ANOTHER_DRUG, remarksIn } from './talk/threads';
 
 const UNNAMED_STOP =
   /^(?:Stop(?: taking| using)?|Do not refill) (?:it|(?:the|that|this) (?:medication|medicine|pills?|tablets?))(?: today| tonight| now)?[.;]/;
+const SWITCHES = /\b(?:switch|chang|swap)\w* (?:you|him|her) (?:over )?to $/i;
 const REACH = 10;
 
 function doesWith(claim: Claim, drug: DrugMention, verbs?: string[]): boolean {
@@ -105,6 +106,40 @@ function withOneNamed(claims: Claim[], stop: Claim, lines: Line[]): Claim[] {
   return rest.toSpliced(place, 0, { ...named, problem: problem ?? null });
 }
 
+/** "We'll switch you to losartan" ends the one drug of its class that is taken. */
+function replacedBy(start: Claim, claims: Claim[], lines: Line[]): Claim[] {
+  const [order] = drugActionsOf(start);
+  const { drug: next } = order ?? {};
+  if (!next || order?.action !== 'start' || start.doubt) return [];
+  const isSwitch = spokenDrugs(lines, start).some(
+    ({ drug, index }) =>
+      covers(next, drug) &&
+      isClinician(lines, index) &&
+      SWITCHES.test(lines[index]?.text.slice(0, drug.start) ?? ''),
+  );
+  if (!isSwitch) return [];
+  const [old, ...others] = claims
+    .flatMap(drugActionsOf)
+    .filter(
+      ({ drug }) =>
+        drug &&
+        !covers(next, drug) &&
+        drug.classes.some((id) => next.classes.includes(id)),
+    );
+  return old?.action === 'takes' &&
+    old.fact.kind === 'medication' &&
+    others.length === 0
+    ? [
+        {
+          ...start,
+          text: `Stop ${old.name}.`,
+          corrects: false,
+          verdicts: undefined,
+        },
+      ]
+    : [];
+}
+
 /**
  * "Stop the medication", or "that bottle goes in the trash", is of a drug in
  * use that the plan leaves open. It takes the name of the only such drug, or of
@@ -116,12 +151,16 @@ export function withStopNamed(claims: Claim[], lines: Line[]): Claim[] {
   );
   const missed = remarksIn(lines)
     .filter(takesAway)
+    .filter(({ index, distance }) => {
+      const since = around(only(index), Math.min(distance, REACH), -1);
+      return !ANOTHER_DRUG.test(textIn(lines, since));
+    })
     .map(({ index }) => ({
       ...recovered('plan', '', { first: index, last: index }),
       doubt: null,
     }));
   return [...written, ...missed].reduce(
     (all, stop) => withOneNamed(all, stop, lines),
-    claims,
+    claims.flatMap((claim) => [...replacedBy(claim, claims, lines), claim]),
   );
 }

@@ -47,7 +47,11 @@ function isGuessedDrug({ finding, lines, said, written }: Held): boolean {
     confidence < UNSURE &&
     said.every(({ index }) => index < last - 1 && !isClinician(lines, index)) &&
     spokenDrugs(lines, before).some(
-      (it) => written.drug && !covers(written.drug, it.drug) && !isNewlyOffered(it, lines),
+      (it) =>
+        written.drug &&
+        !covers(written.drug, it.drug) &&
+        !covers(it.drug, written.drug) &&
+        !isNewlyOffered(it, lines),
     )
   );
 }

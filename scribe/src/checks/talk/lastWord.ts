@@ -17,9 +17,10 @@ const ENDS = new RegExp(
     String.raw`\b(?:won't|not|never)(?: going to| be)? (?:go(?:ing)? back (?:to|on)|(?:refill|renew)(?:ing)?) @(?! early| yet)`,
     String.raw`\b(?:don't|do not|never) (?:ever )?(?:take|give (?:him|her)|use) (?:@ (?:ever )?again|another (?:\w+ of )?@)`,
     String.raw`\bha(?:ve|s)(?:n't| not) (?:taken|given(?: him| her)?|swallowed|touched) (?:@|one|any) (?:in (?:months|years|ages)|since(?! yesterday| this| last night| \w+day| \d))`,
-    String.raw`\bused to (?:take|be on) @(?=\W*$|,)|\b(?:the one|what) (?:i|s?he) (?:was on|used to take)`,
+    String.raw`\bused to (?:take|be on) @(?=\W*$|,)|\bnever (?:went back (?:on|to)|restarted)\b|\b(?:the one|what) (?:i|s?he) (?:was on|used to take)`,
     String.raw`@(?:'s| is| are| was) (?:history|done|finished|over with|an? no\b|out\b(?! of))`,
-    String.raw`@(?:'s| is)? off the table`,
+    String.raw`@(?:'s| is)?(?: com(?:es|ing))? off (?:the table|(?:the|your) list)|@ (?:was|is) (?:your|his|her) last\b`,
+    String.raw`\b(?:drop(?:ping)?|lose|(?:takes? the|in) place of) @(?=[,.]|$| altogether| completely| today| entirely)`,
     String.raw`(?:don't|do not) want (?:you|him|her) (?:on|taking|to take) @(?= any ?more| again|\W*$)`,
     String.raw`@ (?:(?:has|have|needs?|got) to|can|must|should) (?:stop|retire|go(?=\W*$|,))`,
     String.raw`@ (?:stops|ends|(?:goes|go|can go|belongs) ${IN_THE_BIN})`,
@@ -41,6 +42,8 @@ const PRONOUN = new RegExp(
   String.raw`${SOME_DRUG.source}|\b(?:(?:that|this|those) (?:ones?|stuff)|it|that|those|them)\b`,
   'gi',
 );
+const TAKING_IT =
+  /\b(?:taking|don't take|(?:you|him|her) off(?: of)?) (?:it|that|them|those)\b/i;
 const NEARBY = 3;
 
 function withDrugAsSign({ text, distance, about }: Remark): string {
@@ -54,7 +57,10 @@ function withDrugAsSign({ text, distance, about }: Remark): string {
     );
 }
 
-function fateIn(remark: Remark, pronouns = PRONOUN): LastWord['fate'] | undefined {
+function fateIn(
+  remark: Remark,
+  pronouns = PRONOUN,
+): LastWord['fate'] | undefined {
   const named = withDrugAsSign(remark);
   // A pronoun that comes before the name is of something else.
   const words = named.replace(pronouns, (pronoun, at: number) =>
@@ -77,8 +83,8 @@ export function takesAway(remark: Remark): boolean {
     byClinician &&
     !asked &&
     distance > 0 &&
-    text.search(SOME_DRUG) >= 0 &&
-    fateIn(remark, SOME_DRUG) === 'ended'
+    (text.search(SOME_DRUG) >= 0 || TAKING_IT.test(text)) &&
+    fateIn(remark, TAKING_IT.test(text) ? PRONOUN : SOME_DRUG) === 'ended'
   );
 }
 

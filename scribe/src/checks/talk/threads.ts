@@ -29,10 +29,12 @@ export interface Remark {
   about: Subject[];
   /** How many lines ago its subjects were named. */
   distance: number;
-  /** Since then, the clinician has turned to a symptom, sign or disease. */
+  /** Since then, talk has turned to a symptom, sign or disease, or to some unnamed drug. */
   strayed: boolean;
 }
 
+export const ANOTHER_DRUG =
+  /\b(?:a(?= bottle)|some|old|leftover) (?:\w+ ){0,2}(?:pill|tablet|bottle|medic)/i;
 const LONGEST_THREAD = 12;
 const IN_ONE_LIST =
   /^(?: [\d.]+(?: \w+)?)?,? (?:(?:and|or|plus) )?(?:the |your |my |an? )?$/;
@@ -135,8 +137,9 @@ export const remarksIn = remembered((lines: Line[]): Remark[] => {
         strayed: false,
       }));
     }
-    topic.strayed ||=
-      byClinician && lineTerms(line).some(({ term }) => term.group !== 'word');
+    topic.strayed ||= byClinician
+      ? lineTerms(line).some(({ term }) => term.group !== 'word')
+      : ANOTHER_DRUG.test(text);
     const distance = index - topic.since;
     const about = distance <= LONGEST_THREAD ? topic.about : [];
     return { ...said, text, about, distance, strayed: topic.strayed };

@@ -169,7 +169,9 @@ function verbFor(
       )) ||
     (last.verb === 'past' && /\b(?:never|not)\b/i.test(lead));
   if (isLimited && isOfTiming) return 'mentioned';
-  const isForGood = /^ (?:\w+ )?(?:again|any ?more)\b/.test(clause.slice(drug.end));
+  const isForGood = /^ (?:\w+ )?(?:again|any ?more)\b/.test(
+    clause.slice(drug.end),
+  );
   if (last.verb === 'declined' && isForGood) return 'avoid';
   const isNewDose =
     last.isSwitch && /^[^,;]* to \d/.test(clause.slice(drug.end));
