@@ -8,14 +8,20 @@ import { scheduleIn } from './rules/frequency';
 import { spokenDirections } from './talk/directions';
 import { isClinician, linesIn, textIn, turnOf } from './talk/passage';
 import { findQuantities, firstValue, type Quantity } from './talk/quantities';
-import { OWNS_A_SLIP } from './talk/retractions';
+import { isPrice, OWNS_A_SLIP } from './talk/retractions';
 import { spokenDrugs } from './talk/spokenDrugs';
 import { termsIn } from './terms';
 
 const REACH = 12;
-const SAID_ALONE = /^(?:[,.]|$| (?:a day|daily|once|twice|every|not)\b)/;
+const SAID_ALONE =
+  /^(?:[,.]|$| (?:a day|daily|once|twice|every|not|now|instead)\b)/;
 const LEADS_TO_IT =
-  /(?:^|\b(?:it's|it is|says|i meant|make (?:it|that)) |, )$/i;
+  /(?:^|\b(?:it's|it is|says|reads|has|i meant|make (?:it|that)|write|(?:we'll|let's) (?:do|say|go with)) |, )$/i;
+const READS_OUT =
+  /\b(?:bottle|label|box|pharmacy|chart|list|this|it)(?: \w+)? (?:says|reads|has) $/i;
+const REJECTS_A_DOSE =
+  /\b(?:too (?:much|high|strong|low)|cross (?:\w+ )?out|old dose)\b/i;
+const ANOTHER_OCCASION = /\b(?:if|then|half|split|cut|double|but i)\b/i;
 
 const IS_TAKEN =
   /^(?:'s| is| should be| has to be)(?: (?:the|just|only))* (.+)/;
@@ -29,6 +35,9 @@ function rivalIn(text: string, dose: Quantity): Quantity | undefined {
   );
 }
 
+const valuesIn = (text: string) =>
+  findQuantities(text).map(({ value }) => value);
+
 function rethought(claim: Claim, lines: Line[]): Claim {
   const [order, another] = drugActionsOf(claim);
   const [dose] = findQuantities(order?.dose ?? '');
@@ -40,26 +49,41 @@ function rethought(claim: Claim, lines: Line[]): Claim {
   for (const [at, { role, text }] of linesIn(lines, after)) {
     if (!isOfIt(text)) break;
     const rival = !isQuestion(text) && rivalIn(text, dose);
-    if (!rival || role !== lines[claim.last]?.role) continue;
-    const { first, last } = turnOf(lines, at);
-    const turn = textIn(lines, { first, last: at });
-    const values = findQuantities(turn).map(({ value }) => value);
+    if (!rival || isPrice(rival, lines, at)) continue;
+    const turn = turnOf(lines, at);
+    const told = textIn(lines, {
+      first: Math.max(turn.first, claim.last),
+      last: at,
+    });
+    const isReadOut =
+      claim.kind === 'medication' && READS_OUT.test(text.slice(0, rival.start));
+    const isRetracted =
+      role === lines[claim.last]?.role &&
+      (OWNS_A_SLIP.test(told) || REJECTS_A_DOSE.test(told));
+    const values = valuesIn(told).filter((value) => value !== dose.value);
     const isCorrection =
-      OWNS_A_SLIP.test(turn) &&
-      isOfIt(turn) &&
-      termsIn(turn, 'test', 'vital').length === 0 &&
+      (isReadOut || isRetracted) &&
+      isOfIt(told) &&
+      termsIn(told, 'test', 'vital').length === 0 &&
+      !ANOTHER_OCCASION.test(textIn(lines, { first: at, last: turn.last })) &&
       // Any other number in the same breath is the one that slipped.
       values.every((value) => String(rival.value).includes(String(value))) &&
       rival.value !== dose.value;
     if (!isCorrection) continue;
     const heard = { ...claim, last: Math.max(claim.last, at) };
-    const reply = textIn(lines, { first: last + 1, last: last + 2 });
+    const reply = textIn(lines, { first: turn.last + 1, last: turn.last + 2 });
+    const isAgreed =
+      (firstValue(reply) === rival.value || /^\S+ right\b/i.test(reply)) &&
+      !valuesIn(reply).includes(dose.value);
     const slip = findQuantities(claim.text).find(
       ({ value }) => value === dose.value,
     );
-    // Said back by the listener, it is certain.
-    return slip && firstValue(reply) === rival.value && !reply.includes('?')
-      ? { ...heard, text: spliced(claim.text, slip, String(rival.value)) }
+    return slip && isAgreed
+      ? {
+          ...heard,
+          text: spliced(claim.text, slip, String(rival.value)),
+          verdicts: undefined,
+        }
       : {
           ...heard,
           doubt: `The dose may have been corrected to ${rival.value}.`,
@@ -97,8 +121,8 @@ function withScheduleDoubted(claim: Claim, lines: Line[]): Claim {
 }
 
 /**
- * "My mistake, it says 25." Some way on in the talk, only a person can tell
- * whether that corrects the dose or schedule that the speaker last gave.
+ * "My mistake, it says 25." Some way on in the talk, that may correct the dose
+ * or schedule last given. It is certain once the listener says it back.
  */
 export function withAfterthoughts(claims: Claim[], lines: Line[]): Claim[] {
   const weighed = claims.map((claim) => rethought(claim, lines));

@@ -97,3 +97,24 @@ describe('a drug in use', () => {
     ).toEqual(['Atenolol 25']);
   });
 });
+
+describe('a dose', () => {
+  const TOLD = 'P Lipitor, 80. | > 1 medication Takes Lipitor 80.';
+
+  test.each([
+    ["O No, the bottle says 40. | P She's right.", 'Takes Lipitor 40.'],
+    ['D The label says 40.', '? Takes Lipitor 80.'],
+    ['P The bottle says 40, but I take 2.', 'Takes Lipitor 80.'],
+    ["D What does it cost? | P Sorry, it's 35 a month.", 'Takes Lipitor 80.'],
+  ])('after "%s"', (talk, expected) => {
+    expect(charted(`${TOLD} | ${talk}`)).toEqual([expected]);
+  });
+
+  test('is no price', () => {
+    expect(
+      charted(
+        'P I take Eliquis, 90 dollars a month. | > 1 medication Takes Eliquis 90 monthly.',
+      ),
+    ).toEqual(['Takes Eliquis.']);
+  });
+});

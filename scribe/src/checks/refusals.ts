@@ -1,10 +1,10 @@
 import type { Line } from '../findings/finding';
 import { capitalised } from '../text/words';
 import type { Claim } from './claim';
-import { recovered } from './recovery/recovered';
+import { unwrittenRefusal } from './recovery/declined';
 import { NEGATIVE } from './talk/answers';
 import { around, isClinician, linesIn, only, textIn } from './talk/passage';
-import { accepts, refusalsIn, relents } from './talk/replies';
+import { accepts, isUndone, refusalsIn } from './talk/replies';
 import {
   isSameSubject,
   remarksIn,
@@ -26,8 +26,6 @@ const ALL_OF_THEM =
   /\b(?:either|neither|both|(?:any|none|all) of (?:it|that|those|them))\b/i;
 const SUGGESTS =
   /\b(?:i'd|i would|recommend|suggest|could|offer|how about|want to try|time for)\b/i;
-const RECOMMENDS =
-  /^(?!.*(?:\b(?:if|not|no)\b|n't)).*\b(?:recommend|suggest|due for|time for|i'd (?:like|start))\b/i;
 const OBJECTS =
   /^but\b|\b(?:i|we)(?:'m|'re|'ve)? (?:\w+ )?(?:not|don't|can't|won't|never|hate|scared|afraid|rather)\b/i;
 const GOES_AHEAD =
@@ -107,50 +105,6 @@ function isExplained(
         subjectsIn(text).length > 0 ||
         shareWithin(ideasOf(text), offered) === 1),
   );
-}
-
-function isUndone({ index }: Remark, subject: Subject, remarks: Remark[]) {
-  return remarks.some(
-    (it) =>
-      it.index >= index &&
-      it.index <= index + REACH &&
-      it.about.some((said) => isSameSubject(said, subject)) &&
-      relents(it),
-  );
-}
-
-/** A refusal of something that was recommended, where the writer has neither. */
-function unwritten(
-  refusal: Remark,
-  remarks: Remark[],
-  claims: Claim[],
-  lines: Line[],
-): Claim[] {
-  const made = remarks.findLast(
-    (it) => it.index < refusal.index && it.distance === 0,
-  );
-  const [subject, another] = made?.about ?? [];
-  if (!made?.byClinician || !subject || another || subject.described) return [];
-  const isIt = (it: Subject) => isSameSubject(it, subject);
-  const isSettled = claims.some(
-    ({ text }) =>
-      !/^(?:Advised|Discussed)/.test(text) && subjectsIn(text).some(isIt),
-  );
-  if (
-    isSettled ||
-    !RECOMMENDS.test(made.text) ||
-    refusal.index - made.index > 2 ||
-    !refusal.about.some(isIt) ||
-    isUndone(refusal, subject, remarks)
-  )
-    return [];
-  const name = lines[made.index]?.text.slice(subject.start, subject.end) ?? '';
-  const span = { first: made.index, last: refusal.index };
-  const text = `Declined ${name.replace(/ one$/, ' vaccine')}.`;
-  const problem =
-    claims.findLast((it) => it.problem && it.last <= made.index)?.problem ??
-    null;
-  return [{ ...recovered('plan', text, span), problem, doubt: null }];
 }
 
 function declined(
@@ -264,7 +218,7 @@ export function withRefusals(claims: Claim[], lines: Line[]): Claim[] {
     const refused = isNamed
       ? offers.filter((it) => it.index < refusal.index && isOf(refusal, it))
       : openOffers(offers, refusal, replies);
-    added.push(...unwritten(refusal, remarks, [...claims, ...added], lines));
+    added.push(...unwrittenRefusal(refusal, [...claims, ...added], lines));
     const later = replies.filter(
       ({ index }) => index >= refusal.index && index <= refusal.index + REACH,
     );
@@ -272,7 +226,7 @@ export function withRefusals(claims: Claim[], lines: Line[]): Claim[] {
       .slice(0, SAME_BREATH)
       .some(({ text }) => ALL_OF_THEM.test(text));
     for (const offer of refused) {
-      if (isUndone(refusal, offer.subject, remarks)) continue;
+      if (isUndone(refusal, offer.subject, lines)) continue;
       const isOnly =
         !offer.claim.text.includes(' and ') &&
         refused.every((it) => isSameSubject(it.subject, offer.subject));

@@ -2,7 +2,7 @@ import { covers } from '../../note/reading/currentDrugs';
 import { spliced } from '../../text/words';
 import { around, linesIn, textIn, widened } from '../talk/passage';
 import { findQuantities, firstValue } from '../talk/quantities';
-import { SECOND_THOUGHT } from '../talk/retractions';
+import { isPrice, SECOND_THOUGHT } from '../talk/retractions';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
 import { termsIn } from '../terms';
 import type { Fault } from './fault';
@@ -136,10 +136,30 @@ function supersededFault(held: Held): Fault | undefined {
   return { doubt, mend: [widened({ ...finding, text }, source)] };
 }
 
+/** The number was only said as what the drug costs. */
+function priceFault(
+  { finding, lines, written }: Held,
+  value: number,
+): Fault | undefined {
+  const prices = linesIn(lines, finding).flatMap(([at, { text }]) =>
+    findQuantities(text)
+      .filter((it) => it.value === value)
+      .map((it) => isPrice(it, lines, at)),
+  );
+  if (prices.length === 0 || prices.includes(false)) return undefined;
+  const text = `${finding.text.slice(0, written.drug?.end)}.`;
+  return {
+    doubt: `${value} was heard as a price.`,
+    mend: [{ ...finding, text }],
+  };
+}
+
 /** Each drug has the dose that was spoken for it, not its neighbour's. */
 export const checkDosage = forEachDrug((held) => {
   const value = firstValue(held.written.dose);
   if (!held.written.drug || value === undefined) return undefined;
+  const priced = priceFault(held, value);
+  if (priced) return priced;
   const dosed = held.said.filter(({ dose }) => dose);
   const last = dosed.at(-1);
   if (dosed.some(({ dose }) => firstValue(dose) === value))

@@ -1,7 +1,7 @@
 import type { Line } from '../../findings/finding';
 import { NEGATIVE } from './answers';
 import { remembered } from './passage';
-import { remarksIn, type Remark } from './threads';
+import { isSameSubject, remarksIn, type Remark, type Subject } from './threads';
 
 const THAT = String.raw`(?:it|that|this|those|them|any|an?|another|the|one)\b`;
 /** "I won't take it with wine" and "I don't want another winter like that" refuse no treatment. */
@@ -37,17 +37,14 @@ const ASKS_A_FACT =
 const OFFERS_ANOTHER =
   /\b(?:want|need|like) (?:an?|some) (?!prescription|script|try|go\b|trial|referral).*\?$/i;
 
+const REACH = 16;
+
 function agrees(text: string): boolean {
   return AGREES.test(text) && !REFUSES.test(text);
 }
 
 /** The treatment goes ahead after all. "I'll take the one for my heart" picks another. */
-export function relents({
-  text,
-  distance,
-  byClinician,
-  strayed,
-}: Remark): boolean {
+function relents({ text, distance, byClinician, strayed }: Remark): boolean {
   if (byClinician) {
     return (
       !strayed &&
@@ -59,6 +56,20 @@ export function relents({
   const picksAnother =
     /\b(?:take|do|try|with) (?:the (?:one|other|rest)|my|some|more)\b|\b(?:instead|first)\b/i;
   return agrees(text) && (distance === 0 || !picksAnother.test(text));
+}
+
+export function isUndone(
+  { index }: Remark,
+  subject: Subject,
+  lines: Line[],
+): boolean {
+  return remarksIn(lines).some(
+    (it) =>
+      it.index >= index &&
+      it.index <= index + REACH &&
+      it.about.some((said) => isSameSubject(said, subject)) &&
+      relents(it),
+  );
 }
 
 /** An answer that takes the thing it names: "The x-ray, fine." */

@@ -2,7 +2,7 @@ import { findDrugs, type DrugMention } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { covers } from '../../note/reading/currentDrugs';
 import { termsIn } from '../terms';
-import { linesIn, textIn, type Span } from './passage';
+import { around, linesIn, only, textIn, type Span } from './passage';
 import {
   areComparable,
   COUNTED,
@@ -28,6 +28,26 @@ export interface Retraction {
   /** As it was said, with any unit. */
   text: string;
   index: number;
+}
+
+const MONEY = /^ (?:dollars|bucks)\b/i;
+const OF_COST = /\b(?:cost|pay|price|afford|expensive|copay|coupon|steep)/i;
+
+/** "It's 35 a month", of a number in this line. */
+export function isPrice(
+  { unit, start, end }: Quantity,
+  lines: Line[],
+  index: number,
+): boolean {
+  const text = lines[index]?.text ?? '';
+  const rest = text.slice(end);
+  return (
+    text[start - 1] === '$' ||
+    MONEY.test(rest) ||
+    (!unit &&
+      rest.startsWith(' a month') &&
+      OF_COST.test(textIn(lines, around(only(index), 1, 1))))
+  );
 }
 
 /** "I told you 150", "not 150": however much later, it is that value again. */
@@ -94,7 +114,8 @@ export function retractionOf(
   if (origin === undefined) return undefined;
   const drugs = findDrugs(textIn(lines, span));
   const isOwnDrug = (said: DrugMention) =>
-    drugs.length === 0 || drugs.some((drug) => covers(drug, said));
+    drugs.length === 0 ||
+    drugs.some((drug) => covers(drug, said) || covers(said, drug));
   const own = linesIn(lines, {
     first: origin,
     last: origin + QUOTED_REACH,
@@ -102,6 +123,8 @@ export function retractionOf(
     ([at, { role, text }]) =>
       role === line?.role &&
       findDrugs(text).every(isOwnDrug) &&
+      (at === origin ||
+        !findQuantities(text).some((it) => isPrice(it, lines, at))) &&
       (at <= origin + REACH ||
         quotesSlip(text, slip) ||
         quotesSlip(lines[at - 1]?.text ?? '', slip)),
