@@ -47,7 +47,10 @@ function followed(
     doubt: null,
     verdicts: undefined,
   };
-  if (!byClinician) {
+  if (
+    !byClinician ||
+    (!isPlanned && same.some(({ action }) => action === 'past'))
+  ) {
     return [
       claim.kind === 'medication'
         ? { ...ending, text: `No longer takes ${name}.` }
@@ -108,7 +111,11 @@ export function withDrugFates(claims: Claim[], lines: Line[]): Claim[] {
     if (!own || another) return claim;
     const same = all.filter((other) => isSameDrug(other, own));
     const has = (actions: string[]) =>
-      same.some(({ action }) => actions.includes(action));
+      same.some(
+        ({ action, fact }) =>
+          actions.includes(action) &&
+          !(action === 'past' && fact.kind === 'story'),
+      );
     if (own.action === 'start' && same.length === 1)
       return withdrawn(claim, own, lines);
     if (has(SETTLED)) return claim;

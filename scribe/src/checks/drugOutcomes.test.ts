@@ -51,6 +51,8 @@ describe('a drug in use', () => {
   test.each([
     "D I'm taking you off it.",
     'D That bottle goes in the trash.',
+    "D We're trading it for losartan 50 mg. | > 1 plan Start losartan 50 mg.",
+    'D Get rid of the old ones. | > 1 plan Stop the old medication.',
     "D We're dropping the amlodipine.",
     "D We'll switch you to losartan 50 mg. | > 1 plan Start losartan 50 mg.",
   ])('is stopped by "%s"', (talk) => {

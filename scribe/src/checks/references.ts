@@ -14,7 +14,7 @@ const UNNAMED =
 const UNNAMED_DOSE =
   /(?<=^(?:Increase|Decrease|Change) )the (?:dos(?:ag)?e|medication)(?= to \d)/;
 const UNCHANGED_DOSE =
-  /(?<=^(?:Continue|Refill) )(?:the )?(?:(?:current|same) (?:dose|medication)|medication)(?=\.| for | with )/;
+  /(?<=^(?:Continue|Refill|Takes|Uses) )(?:the )?(?:(?:current|same) (?:dose|medication)|medication)(?=\.| (?:for|with \d|\d|daily|nightly|every|once|twice|as|at))|(?<=^Start )(?:the )?(?=extended.release \d)/;
 /** A drug that goes unnamed may be the one that is meant. */
 const DESCRIBED =
   /\b(?:pressure|sugar|thyroid|cholesterol|heart|water|other) (?:pill|tablet|med)/i;
@@ -90,7 +90,10 @@ function named(
 /** The claim holds the drug as an allergen, or as one that is not in use. */
 function rulesOut(claim: Claim, drug: DrugMention): boolean {
   if (claim.kind === 'allergy')
-    return findDrugs(claim.text).some((it) => covers(it, drug));
+    return (
+      /^(?!No\b|Not\b|Intolerance)/.test(claim.text) &&
+      findDrugs(claim.text).some((it) => covers(it, drug))
+    );
   // "Took it this morning" is past only in its tense.
   if (claim.text.startsWith('Took')) return false;
   return drugActionsOf(claim).some(
@@ -129,8 +132,12 @@ function withKeptNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
   const next = spokenDirections(lines[meant.index + 1]?.text ?? '');
   const { dose, frequency } = readDosing(next);
   const told = meant.directions || (dose && frequency ? next : '');
-  const name = `${meant.drug.spoken} ${isCharted ? '' : told}`.trim();
-  const text = claim.text.replace(UNCHANGED_DOSE, name);
+  const lacking = /(?:dose|medication)\.$/.test(claim.text) ? told : meant.dose;
+  const isDosed = isCharted || /\d/.test(claim.text);
+  const name = `${meant.drug.spoken} ${isDosed ? '' : (lacking ?? '')} `;
+  const text = claim.text
+    .replace(UNCHANGED_DOSE, name)
+    .replace(/ +(?=[ .])/g, '');
   return { ...claim, text, first: meant.index, verdicts: undefined };
 }
 
@@ -139,7 +146,9 @@ function withDoseNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
   if (!UNNAMED_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
     return claim;
   const [meant] = soleDrug(claim, claims, lines);
-  return meant
+  const reactions = claims.filter(({ text }) => text.startsWith('Intolerance'));
+  return meant &&
+    !reactions.some(({ text }) => text.includes(meant.drug.spoken))
     ? { ...claim, text: claim.text.replace(UNNAMED_DOSE, meant.drug.spoken) }
     : { ...claim, doubt: claim.doubt ?? WHICH_DRUG };
 }

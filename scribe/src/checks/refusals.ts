@@ -189,6 +189,22 @@ function asPatientsChoice(claim: Claim, lines: Line[]): Claim {
   return isWithdrawn ? claim : { ...claim, text: `Declined ${name}.` };
 }
 
+/** A refusal that the talk bears out needs no second look, however unsure the writer was. */
+function asHeard(claim: Claim, lines: Line[]): Claim {
+  const [subject] = claim.text.startsWith('Declined ')
+    ? subjectsIn(claim.text.split(';')[0] ?? '')
+    : [];
+  const isHeard =
+    subject &&
+    refusalsIn(lines).some(
+      ({ index, about }) =>
+        claim.first <= index &&
+        index <= claim.last &&
+        about.some((it) => isSameSubject(it, subject)),
+    );
+  return isHeard ? { ...claim, confidence: 1 } : claim;
+}
+
 /** A later order of what was declined, in lines that do not name it. */
 function revivesRefused(claim: Claim, claims: Claim[], lines: Line[]): boolean {
   if (!/^(?:Start|Order|Schedule|Administered)\b/.test(claim.text))
@@ -246,6 +262,7 @@ export function withRefusals(claims: Claim[], lines: Line[]): Claim[] {
   }
   return claims
     .map((claim) => outcomes.get(claim) ?? asPatientsChoice(claim, lines))
+    .map((claim) => asHeard(claim, lines))
     .concat(added)
     .filter((claim, _, all) => !revivesRefused(claim, all, lines));
 }

@@ -9,8 +9,9 @@ import { spokenDrugs } from './talk/spokenDrugs';
 import { ANOTHER_DRUG, remarksIn } from './talk/threads';
 
 const UNNAMED_STOP =
-  /^(?:Stop(?: taking| using)?|Do not refill) (?:it|(?:the|that|this) (?:medication|medicine|pills?|tablets?))(?: today| tonight| now)?[.;]/;
-const SWITCHES = /\b(?:switch|chang|swap)\w* (?:you|him|her) (?:over )?to $/i;
+  /^(?:Stop(?: taking| using)?|Do not refill) (?:it|them|(?:the|that|this|both|all) (?:(?:other|old|current|previous|remaining) )?(?:medication|medicine|(?:pill|tablet|capsule|bottle)s?))(?: today| tonight| now)?[.;]/;
+const SWITCHES =
+  /\b(?:switch|chang|swap|trad|replac)\w* (?:(?:you|him|her|it|that|them) )?(?:over |out )?(?:to|for|with) $/i;
 const REACH = 10;
 
 function doesWith(claim: Claim, drug: DrugMention, verbs?: string[]): boolean {
@@ -55,17 +56,21 @@ function meantBy(stop: Claim, claims: Claim[], lines: Line[]) {
   const recent = near.flatMap(({ about }) =>
     about.flatMap(({ drug }) => drug ?? []),
   );
-  const said =
-    recent.length > 0
-      ? recent
-      : spokenDrugs(lines, around(stop, 3 * REACH, 0)).map(({ drug }) => drug);
+  const isTaken = (drug: DrugMention) =>
+    claims.some((it) => doesWith(it, drug, ['takes']));
+  const said = recent.some(isTaken)
+    ? recent
+    : spokenDrugs(lines, around(stop, 3 * REACH, 0)).map(({ drug }) => drug);
   if (said.some((drug) => plans.some((it) => doesWith(it, drug, ['stop']))))
     return { open: [] };
-  const unkept = said.filter((drug) => !isKeptAfter(stop.last, drug, lines));
-  const open = unkept.filter(
+  const isOfOld = /\b(?:other|old|current|previous)\b/.test(stop.text);
+  const unkept = said.filter(
     (drug) =>
-      claims.some((it) => doesWith(it, drug, ['takes'])) &&
-      !plans.some((it) => doesWith(it, drug)),
+      !isKeptAfter(stop.last, drug, lines) &&
+      !(isOfOld && plans.some((it) => doesWith(it, drug, ['start']))),
+  );
+  const open = unkept.filter(
+    (drug) => isTaken(drug) && !plans.some((it) => doesWith(it, drug)),
   );
   const last = unkept.at(-1);
   const singledOut = near.findLast(({ about }) => about.some((it) => it.drug));
@@ -121,7 +126,8 @@ function replacedBy(start: Claim, claims: Claim[], lines: Line[]): Claim[] {
   const [old, ...others] = claims
     .flatMap(drugActionsOf)
     .filter(
-      ({ drug }) =>
+      ({ drug, action }) =>
+        action !== 'mentioned' &&
         drug &&
         !covers(next, drug) &&
         drug.classes.some((id) => next.classes.includes(id)),

@@ -31,7 +31,7 @@ import {
 const ASKS_FOR_DRUGS =
   /\b(?:medic(?:ation|ine)s|meds|pills|what (?:do you|does s?he|are you) (?:take|taking|on)|what else do you take)\b/i;
 const DOING_WELL =
-  /\b(?:good|great|fine|well|better|stable|steady|quiet|controlled|managed|at goal|,) on (?:the |your |my )?$/i;
+  /\b(?:good|great|fine|well|better|stable|steady|quiet|controlled|managed|at goal|,) on (?:the |your |my )?$|\bis [\d./]+ on (?:the|your) $/i;
 const ORDERS = [
   'start',
   'continue',

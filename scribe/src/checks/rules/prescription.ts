@@ -9,6 +9,7 @@ import type { Fault } from './fault';
 import {
   followedBy,
   forEachDrug,
+  isNewlyOffered,
   movesDose,
   spokenOrder,
   type Held,
@@ -271,10 +272,29 @@ function offerFault({ finding, lines, said }: Held): Fault | undefined {
     : undefined;
 }
 
+/** "Keep that and add Zetia" continues something else. */
+function addedFault(held: Held): Fault | undefined {
+  const { finding, lines, said } = held;
+  const [first] = said;
+  if (!first || !finding.text.startsWith('Continue ')) return undefined;
+  const lead = lines[first.index]?.text.slice(0, first.drug.start) ?? '';
+  return /\b(?:add|adding|start)(?: on| you on)? $/i.test(lead) &&
+    !first.conditional &&
+    first.index === finding.last &&
+    findDrugs(finding.text).length === 1 &&
+    isNewlyOffered(first, lines)
+    ? {
+        doubt: 'This drug was heard as new.',
+        mend: [{ ...finding, text: finding.text.replace('Continue', 'Start') }],
+      }
+    : undefined;
+}
+
 /** What is done with each drug is what was said. */
 export const checkPrescription = forEachDrug(
   (held) =>
     contraryFault(held) ??
+    addedFault(held) ??
     endedFault(held) ??
     stopFault(held) ??
     currentFault(held) ??

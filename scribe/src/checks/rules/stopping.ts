@@ -8,7 +8,7 @@ import type { Fault } from './fault';
 import { followedBy, isNewlyOffered, type Held } from './heldDrug';
 
 const ENDING =
-  /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|garbage|break|trade|bin\b|instead|switch|swap|replac|chang|place\b|finish|ends?\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
+  /\b(?:stop|discontinu|quit|off\b|hold|paus|skip|avoid|rid\b|done\b|gone\b|out\b|away|last\b|drop|ditch|toss|trash|garbage|break\b|trade|bin\b|instead|switch|swap|replac|chang|place\b|finish|ends?\b|enough|cancel|forget|scratch|lose\b|cut\b|bye|goodbye|over\b|retire|to go\b)/i;
 const PLAIN_ENDING =
   /\b(?:stop|discontinu|quit|off\b|rid of|done\b|no more|not one more|ditch|toss|swap|switch|replac|throw)/i;
 const GOING_ON =
@@ -17,6 +17,8 @@ const PLAIN_GOING_ON =
   /\b(?:continu|stay|keep|same|still|unchanged|fine|resum|restart|(?:as|like) (?:is|usual|before|always))/i;
 const APPROVES =
   /\b(?:yes|yeah|yep|sure|fine|good|great|safe|work\w*|help\w*|refill\w*|chang\w+|leave|alone|tak(?:e|ing) (?:the|your|it)|us(?:e|ing)|as needed|too|also|plus|job)\b/i;
+const HOW_TO_TAKE =
+  /^(?:with|before|after) (?:food|meals|breakfast|lunch|dinner|supper)$/;
 const CLAUSE_WORDS = 12;
 const UNSURE = 0.5;
 const RIVAL_LINES = 4;
@@ -82,6 +84,11 @@ export function stopFault(held: Held): Fault | undefined {
       return { doubt: `Nothing was heard about going on with ${name}.` };
   }
   if (action !== 'stop' && action !== 'hold') return undefined;
+  if (
+    HOW_TO_TAKE.test(held.written.directions) &&
+    !ENDING.test(textIn(held.lines, only(held.finding.last)))
+  )
+    return { doubt: `Only how to take ${name} was heard.`, mend: [] };
   if (isGuessedDrug(held))
     return { doubt: 'It is not clear which drug was stopped.' };
   // The writer seldom stops a drug unprompted, so a figure of speech is believed.

@@ -19,7 +19,7 @@ const ENDS = new RegExp(
     String.raw`\bha(?:ve|s)(?:n't| not) (?:taken|given(?: him| her)?|swallowed|touched) (?:@|one|any) (?:in (?:months|years|ages)|since(?! yesterday| this| last night| \w+day| \d))`,
     String.raw`\bused to (?:take|be on) @(?=\W*$|,)|\bnever (?:went back (?:on|to)|restarted)\b|\b(?:the one|what) (?:i|s?he) (?:was on|used to take)`,
     String.raw`@(?:'s| is| are| was) (?:history|done|finished|over with|an? no\b|out\b(?! of))`,
-    String.raw`@(?:'s| is)?(?: com(?:es|ing))? off (?:the table|(?:the|your) list)|@ (?:was|is) (?:your|his|her) last\b`,
+    String.raw`@(?:'s| is)?(?: com(?:es|ing))? off (?:the table|(?:the|your) list)|tak(?:e|ing) @ off (?:the|your|his|her) (?:\w+ )?(?<!allergy )list|@ (?:was|is) (?:your|his|her) last\b`,
     String.raw`\b(?:drop(?:ping)?|lose|(?:takes? the|in) place of) @(?=[,.]|$| altogether| completely| today| entirely)`,
     String.raw`(?:don't|do not) want (?:you|him|her) (?:on|taking|to take) @(?= any ?more| again|\W*$)`,
     String.raw`@ (?:(?:has|have|needs?|got) to|can|must|should) (?:stop|retire|go(?=\W*$|,))`,

@@ -14,7 +14,7 @@ const REFUSES = new RegExp(
     String.raw`\b(?:i|we) (?:\w+ )?(?:don't|do not) (?:think (?:i|we) )?want (?:${THAT}|to (?:take|start|be on|go on|try|do)|(?:him|her) on|pills|surgery|more)`,
     String.raw`\b(?:i|we)(?:'ll| will|'m (?:\w+ )?(?:going to|gonna)| think i'll) (?:have to )?(?:pass|skip|decline|say no|hold off|go without|live with|take (?:my|our) chances)\b`,
     String.raw`\b(?:i|we)(?:'d| would) (?:\w+ )?(?:rather|prefer) (?:not|to (?:wait|avoid|skip)|wait|tough|live|skip)`,
-    String.raw`\b(?:don't (?:send|bother)|no,? thank(?:s| you)(?! so| very| for)|thanks,? but|not for me|no way|not a chance|not happening|let's not|count me out|absolutely not|hard pass|decided against|(?<=^|then |, )forget it|over my dead body|not (?:that|those)(?: one)? either|(?:a|a \w+|answer(?:'s| is)|still) no(?=[,.]|$| from| for))`,
+    String.raw`\b(?:don't (?:send|bother)|no,? thank(?:s| you)(?! so| very| for)|thanks,? but|not for me|no way|not a chance|not happening|let's not|count me out|absolutely not|hard pass|not to bother|(?:i|we) don't do (?:needles|pills|shots)|changed (?:my|our) minds?, no \w+|decided against|(?<=^|then |, )forget it|over my dead body|not (?:that|those)(?: one)? either|(?:a|a \w+|answer(?:'s| is)|still) no(?=[,.]|$| from| for))`,
   ].join('|'),
   'i',
 );
