@@ -15,7 +15,7 @@ import { prepareModel } from '@chartwren/scribe/models/prepareModels';
 import { MODELS } from '@chartwren/scribe/models/specs';
 import { defaultThreads } from '@chartwren/scribe/scribe';
 import { withDigits } from './examples';
-import { publicVisits, writtenVisits } from './labelledVisits';
+import { visitsLabelledApart, writtenVisits } from './labelledVisits';
 import { sheetOf } from './reviews';
 
 const [dataFolder, sheetsFolder, ...ids] = process.argv.slice(2);
@@ -48,7 +48,7 @@ async function findingsIn(lines: Line[]): Promise<Finding[]> {
   return findings;
 }
 
-const visits = [...writtenVisits(), ...publicVisits(dataFolder)];
+const visits = [...writtenVisits(), ...visitsLabelledApart(dataFolder)];
 await mkdir(sheetsFolder, { recursive: true });
 for (const id of ids) {
   const visit = visits.find((it) => it.id === id);

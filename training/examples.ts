@@ -44,12 +44,23 @@ function correctionOf(mistake: Label, findings: Label[]): Label | undefined {
     .sort((a, b) => likeness(b) - likeness(a))[0];
 }
 
+interface Corrected {
+  mistake: Label;
+  correction: Label;
+}
+
+function correctedIn({ mistakes, findings }: LabelledVisit): Corrected[] {
+  return mistakes.flatMap((mistake) => {
+    const correction =
+      mistake.judged !== 'extra' && correctionOf(mistake, findings);
+    return correction ? { mistake, correction } : [];
+  });
+}
+
 /** For each mistake, the labels up to its correction, with the mistake in that place. */
-function miswritten(own: Label[], visit: LabelledVisit): Finding[][] {
-  return visit.mistakes.flatMap((mistake) => {
-    if (mistake.judged === 'extra') return [];
-    const correction = correctionOf(mistake, visit.findings);
-    if (!correction || !own.includes(correction)) return [];
+function miswritten(own: Label[], corrected: Corrected[]): Finding[][] {
+  return corrected.flatMap(({ mistake, correction }) => {
+    if (!own.includes(correction)) return [];
     const { first, last } = correction;
     const before = own.slice(0, own.indexOf(correction));
     // Only a diagnosis is mistaken for its heading.
@@ -65,6 +76,7 @@ export function examplesOf(
 ): Example[] {
   const { findings } = visit;
   const lines = withDigits(visit.lines);
+  const corrected = correctedIn(visit);
   const examples: Example[] = [];
   let problem: string | null = null;
   for (let start = 0; start < lines.length;) {
@@ -87,7 +99,7 @@ export function examplesOf(
     examples.push({
       source,
       target: answer(own),
-      mistakes: miswritten(own, visit).map(answer),
+      mistakes: miswritten(own, corrected).map(answer),
     });
     problem = problemAfter(own, problem);
     start = end;

@@ -154,7 +154,7 @@ export function writtenVisits(): LabelledVisit[] {
 }
 
 /** Labels that lie apart from their talk: public talk in the data folder, or a written visit's. */
-export function publicVisits(dataFolder: string): LabelledVisit[] {
+export function visitsLabelledApart(dataFolder: string): LabelledVisit[] {
   const talk = new Map(
     [join(dataFolder, 'corpus/talk'), WRITTEN]
       .flatMap(blocksIn)

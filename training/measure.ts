@@ -8,7 +8,7 @@ import { findingsOf } from '@chartwren/scribe/findings/step';
 import { wordCount } from '@chartwren/scribe/findings/stretches';
 import { openWriter } from '@chartwren/scribe/scribe';
 import { withDigits } from './examples';
-import { publicVisits } from './labelledVisits';
+import { visitsLabelledApart } from './labelledVisits';
 
 /** A finding is matched by another that holds this share of its ideas. */
 const MATCH = 0.6;
@@ -27,7 +27,7 @@ const [dataFolder, limit = 'Infinity'] = process.argv.slice(2);
 if (!dataFolder) throw new Error('Name the data folder.');
 
 const writer = await openWriter({ threads: 1 });
-const visits = publicVisits(dataFolder)
+const visits = visitsLabelledApart(dataFolder)
   .filter(({ isHeldOut }) => isHeldOut)
   .slice(0, Number(limit));
 const total = { labels: 0, found: 0, written: 0, right: 0, words: 0 };

@@ -5,7 +5,7 @@ import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { examplesOf, trainingPass } from './examples';
-import { publicVisits, writtenVisits } from './labelledVisits';
+import { visitsLabelledApart, writtenVisits } from './labelledVisits';
 
 const [dataFolder, runFolder, passes = '3', ...groups] = process.argv.slice(2);
 if (!dataFolder || !runFolder)
@@ -16,7 +16,7 @@ const random = () =>
   createHash('sha256').update(String(draws++)).digest().readUInt32LE() /
   2 ** 32;
 
-const visits = [...writtenVisits(), ...publicVisits(dataFolder)];
+const visits = [...writtenVisits(), ...visitsLabelledApart(dataFolder)];
 const learned = visits.filter(
   ({ isHeldOut, group }) =>
     !isHeldOut && (groups.length === 0 || groups.includes(group)),

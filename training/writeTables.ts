@@ -15,7 +15,7 @@ import { prepareModel } from '@chartwren/scribe/models/prepareModels';
 import { MODELS } from '@chartwren/scribe/models/specs';
 import { stemmer } from 'stemmer';
 import {
-  publicVisits,
+  visitsLabelledApart,
   writtenVisits,
   type LabelledVisit,
 } from './labelledVisits';
@@ -87,7 +87,9 @@ if (!dataFolder) throw new Error('Name the data folder.');
 
 const { split } = await loadVocabulary(await prepareModel(MODELS.writer));
 const written = writtenVisits();
-const labelled = publicVisits(dataFolder).filter(({ isHeldOut }) => !isHeldOut);
+const labelled = visitsLabelledApart(dataFolder).filter(
+  ({ isHeldOut }) => !isHeldOut,
+);
 await writeTable(
   'writer/phrases.tsv',
   'Made by training/writeTables.ts: tokens of a finding, what follows them, how often.',
