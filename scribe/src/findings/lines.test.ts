@@ -26,7 +26,7 @@ test.each([
     'Um, I went to the ER, uh, twice. Uh-huh.',
     ['I went to the ER, twice.', 'Uh-huh.'],
   ],
-  ["i do n't know , i'm gon na rest .", ["i don't know, i'm gonna rest."]],
+  ["i don't know , i'm gon na rest .", ["i don't know, i'm gonna rest."]],
   ['<UNSURE>Sugars</UNSURE> <70 or >200 <UNIN/>', ['Sugars <70 or >200']],
 ])('%s', (text, lines) => {
   expect(textsOf(text)).toEqual(lines);

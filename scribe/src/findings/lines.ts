@@ -29,7 +29,7 @@ function tidy(text: string): string {
     .replace(/\bgot ta\b/g, 'gotta')
     .replace(FILLER, ' ')
     .replace(/ +/g, ' ')
-    .replace(/ (n't|[,.?!](?!\d))/g, '$1')
+    .replace(/ (?=[,.?!](?!\d))/g, '')
     .replace(/^[ ,]+|,? ?$/g, '');
 }
 

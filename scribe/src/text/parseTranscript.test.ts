@@ -92,3 +92,9 @@ test.each([
     expect(parseTranscript(`doctor: ${said}`)[0].text).toBe(text);
   },
 );
+
+test('joins a negation that was typed in two words', () => {
+  expect(parseTranscript("doctor: i do n't see it")).toMatchObject([
+    { text: "i don't see it" },
+  ]);
+});

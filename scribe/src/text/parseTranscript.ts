@@ -90,6 +90,7 @@ export function parseTranscript(text: string): Utterance[] {
   const lines = text
     .replace(/[‘’]/g, "'")
     .replaceAll('\u00A0', ' ')
+    .replaceAll(" n't", "n't")
     .replace(CUE, '')
     .replace(RUN_ON, '\n')
     .split(/[\n\r\u2028\u2029]/)
