@@ -63,12 +63,11 @@ function wordingSigns(finding: Finding, lines: Line[]): number[] {
   ].map(Number);
 }
 
-function mean([first = new Float32Array(), ...rest]: Float32Array[]) {
-  const total = rest.reduce(
-    (soFar, row) => soFar.map((value, at) => value + (row[at] ?? 0)),
-    first,
-  );
-  return total.map((value) => value / (rest.length + 1));
+function mean(rows: Float32Array[]): Float32Array {
+  const total = new Float32Array(rows[0]?.length ?? 0);
+  for (const row of rows)
+    row.forEach((value, at) => (total[at] = (total[at] ?? 0) + value));
+  return total.map((value) => value / rows.length);
 }
 
 /** A constant, the plain signs, and then the decoder's state. */

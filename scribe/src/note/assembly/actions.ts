@@ -9,8 +9,8 @@ import type { Pronoun } from './voice';
 /** An action, with those that make sense only after it. */
 type Run = [Action, ...Action[]];
 
-/** The steps of a plan in order. Those with the same `line` are written on one. */
-const STEPS: { opening: RegExp; line?: string }[] = [
+/** The steps of a plan in order. Those that close it are written on one line. */
+const STEPS: { opening: RegExp; closes?: true }[] = [
   { opening: /^(?:Administered|Performed)\b/ },
   {
     opening:
@@ -27,12 +27,12 @@ const STEPS: { opening: RegExp; line?: string }[] = [
   {
     opening:
       /^(?:Follow up|Return (?:in|next)|Schedule (?:a )?follow-up (?:in|visit|app))/,
-    line: 'closing',
+    closes: true,
   },
   {
     opening:
       /^(?:If .*, )?(?:call|return(?! in| next| to (?!clinic|the))|seek|go to)\b/i,
-    line: 'closing',
+    closes: true,
   },
 ];
 /** An action with no usual opening goes with the options. */
@@ -57,7 +57,7 @@ function stepOf({ text }: Pick<Action, 'text'>): number {
 
 /** The next visit, or when to seek care. */
 export function isClosing(action: Pick<Action, 'text'>): boolean {
-  return STEPS[stepOf(action)]?.line === 'closing';
+  return STEPS[stepOf(action)]?.closes ?? false;
 }
 
 function leansOn([leader]: Run, { text }: Action): boolean {
@@ -89,7 +89,7 @@ function withDrugsTogether(runs: Run[]): Run[] {
 function lineOf(run: Run): unknown {
   const [action, follower] = run;
   if (follower || action.facts.some(({ doubt }) => doubt)) return run;
-  return STEPS[stepOf(action)]?.line ?? frameOf(action);
+  return isClosing(action) || frameOf(action);
 }
 
 /** A line for each drug, then tests, referrals, counseling and when to come back. */
