@@ -31,7 +31,7 @@ const TURN = new RegExp(
 const NOT_A_DENIAL =
   /\b(?:no(?:pe)?,|no (?:better|worse|doubt|question|wonder|idea|matter|(?:\w+ )?(?:relief|improvement))|no change in|without (?:\w+ )?(?:relief|improvement|warning)|not (?:only|just|sure|certain|at goal|been ruled out|ruled out)|(?:not|\w+n'?t) (?:well[- ]|really |much |been |getting )?(?:controlled|improv\w+|better|help\w*|relieved|stop\w*|quit|shake|go away|get rid|tolerate|stand|sleep|take|know|remember|believe how|worry)|can(?:not|'t) (?:rule out|exclude)|if not)(?!\w)/gi;
 const DENIAL =
-  /\b(?:no|not|never|without|neither|nor|none of|den(?:y|ies|ied|ying)|negative for|free of|absence of|absent|rule[sd] out|cannot|nothing|doubt|(?:do|does|did|is|was|are|were|has|have|had|ca|wo|would|could|ai) ?n'?t)\b/i;
+  /\b(?:no|not|never|without|neither|nor|none of|den(?:y|ies|ied|ying)|negative for|free of|absence of|absent|rule[sd] out|cannot|nothing|doubt|(?:do|does|did|is|was|are|were|has|have|had|ca|wo|would|could|ai)n'?t)\b/i;
 const DENIAL_AFTER =
   /^(?:[ -]free\b|\s*[:,-]?\s*(?:(?:is|are|was|were|has been|have been|seems?|came back) )?(?:(?:very|highly|also) )?(?:ruled out|excluded|off the (?:table|list)|out of the picture|unlikely|absent|denied|doubted|negative\b(?! for)|not (?:present|seen|found|suspected|likely))|\s*[:,] ?(?:no|none|nope|never)\s*$)/i;
 
