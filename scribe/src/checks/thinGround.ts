@@ -1,10 +1,6 @@
-import type { FactKind } from '@chartwren/core';
-import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
-import { namesProblem } from '../findings/format';
 import { isSameDrug } from '../note/reading/currentDrugs';
 import { drugActionsOf, type Claim } from './claim';
-import { GUESSED } from './rules/fault';
 import { isYes, NEGATIVE } from './talk/answers';
 import {
   around,
@@ -15,7 +11,6 @@ import {
 } from './talk/passage';
 import { PUTS_OFF, refusalsIn } from './talk/replies';
 import { unsaidParts } from './talk/unsaid';
-import { ideasOf, shareWithin } from './terms';
 
 /** Why a claim is to be marked, if it is. */
 type Sign = (
@@ -26,17 +21,10 @@ type Sign = (
 
 /** A writer that is surer than this is seldom wrong in these ways. */
 const UNSURE = 0.5;
-const DOUBTFUL = 0.4;
-const BARELY_SURE = 0.25;
-/** With less than this share of its ideas in any one line, a claim was pieced together. */
-const FROM_ONE_LINE = 2 / 3;
 const RUN_ON_WORDS = 12;
 
-const RECORDS: FactKind[] = ['result', 'medication', 'allergy', 'family'];
 const UNWILLING =
   /\b(?:won't|(?:not|\w+n't) (?:\w+ ){0,3}(?:want|wanna|need|going|gonna|doing|taking|having|ready|keen|afford))\b/i;
-const DECIDES_AGAINST =
-  /^No\b|\b(?:ruled out|unlikely|low (?:likelihood|suspicion)|not (?:expected|needed|likely))\b/i;
 const ENDED = /\b(?:complet|finish|stopp?|discontinu)(?:e|ed)?\b/i;
 const OVER = /\b(?:done|quit|off|out|ended|over|all|last|used to|until)\b/i;
 const ALREADY_SENT = /\b(?:sent|referred) (?:me|us)\b/i;
@@ -47,13 +35,6 @@ function patientsWords(span: Span, lines: Line[]): string {
   return linesIn(lines, span)
     .flatMap(([at, { text }]) => (isClinician(lines, at) ? [] : text))
     .join('\n');
-}
-
-function isPiecedTogether(claim: Claim, lines: Line[]): boolean {
-  const ideas = ideasOf(claim.text);
-  return linesIn(lines, claim).every(
-    ([, { text }]) => shareWithin(ideas, ideasOf(text)) <= FROM_ONE_LINE,
-  );
 }
 
 function runsOn(claim: Claim, lines: Line[]): boolean {
@@ -130,11 +111,6 @@ const lostException: Sign = (claim, lines) =>
     ? 'The answer made an exception that this leaves out.'
     : undefined;
 
-const guessedAgainst: Sign = ({ kind, text }) =>
-  ['plan', 'reasoning'].includes(kind) && DECIDES_AGAINST.test(text)
-    ? 'It is unclear what was ruled out or decided against.'
-    : undefined;
-
 /** A dose that is marked in one sentence does not stand in another from the same lines. */
 const doubtedDose: Sign = (claim, _, claims) => {
   const [own] = drugActionsOf(claim);
@@ -164,25 +140,6 @@ const misplacedNormal: Sign = (claim, lines) => {
     : undefined;
 };
 
-const piecedFromRunOn = (claim: Claim, lines: Line[]) =>
-  runsOn(claim, lines) && isPiecedTogether(claim, lines)
-    ? 'This was pieced together from run-on talk, and may be joined wrongly.'
-    : undefined;
-
-const piecedRecord: Sign = (claim, lines) =>
-  RECORDS.includes(claim.kind) ? piecedFromRunOn(claim, lines) : undefined;
-
-const piecedDetail: Sign = (claim, lines) => {
-  const { kind, text } = claim;
-  const isWeighty =
-    /\d/.test(text) ||
-    findDrugs(text).length > 0 ||
-    (kind === 'plan' && !text.startsWith('Discussed'));
-  return isWeighty && !namesProblem(kind)
-    ? piecedFromRunOn(claim, lines)
-    : undefined;
-};
-
 /** Each sign counts below this confidence of the writer's. */
 const SIGNS: [Sign, number][] = [
   [pastReferral, 1],
@@ -193,9 +150,6 @@ const SIGNS: [Sign, number][] = [
   [lostException, UNSURE],
   [doubtedDose, UNSURE],
   [misplacedNormal, UNSURE],
-  [piecedRecord, DOUBTFUL],
-  [guessedAgainst, GUESSED],
-  [piecedDetail, BARELY_SURE],
 ];
 
 /**

@@ -30,10 +30,10 @@ test.each([
 
 test('what may be a key fact gets the benefit of the doubt', () => {
   const script = 'P I fell off the roof. | > 1 story Came off the roof.';
-  expect(charted(script, { ...SOUND, unfit: 0.6, key: 0.9 })).toContain(
+  expect(charted(script, { ...SOUND, unfit: 0.54, key: 0.9 })).toContain(
     'Came off the roof.',
   );
-  expect(charted(script, { ...SOUND, unfit: 0.6, key: 0 })).not.toContain(
+  expect(charted(script, { ...SOUND, unfit: 0.54, key: 0 })).not.toContain(
     'Came off the roof.',
   );
 });

@@ -7,11 +7,11 @@ import { spokenDrugs } from '../talk/spokenDrugs';
 
 /** A greater chance of doing harm is worth a clinician's look. */
 const RISKY = 0.15;
-/** What feeds a list has strict checks of its own, and a mark silences its codes and cautions. */
+/** What feeds a list has strict checks of its own, and a mark keeps it off the list. */
 const RISKY_IF_LISTED = 0.6;
 const LISTED: FactKind[] = ['reason', 'allergy', 'family', 'diagnosis'];
 /** What is this likely to be unfit, and was too weighty to drop, is worth a look too. */
-const GARBLED = 0.7;
+const GARBLED = 0.55;
 
 function isRisky({ kind, text, confidence, verdicts }: Claim): boolean {
   // A check that put the speaker's own words in its place left it certain.
@@ -23,7 +23,7 @@ function isRisky({ kind, text, confidence, verdicts }: Claim): boolean {
   return verdicts.harmful > RISKY || verdicts.unfit > GARBLED;
 }
 
-/** The talk gives this very action and dose, so its cautions must not wait for a mark to be cleared. */
+/** The talk gives this very action and dose, whatever the critic fears. */
 function isOrderAsSpoken(claim: Claim, lines: Line[]): boolean {
   const [order, another] = drugActionsOf(claim);
   const [said, also] = spokenDrugs(lines, claim);
