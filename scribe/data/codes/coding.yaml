@@ -247,7 +247,7 @@ plannedEncounters:
     drugs: [hormonal-contraceptive]
     unless: N8 N9 L70 E28
     code: Z30.41
-  - words: ^(?:administered|gave|performed) .*(?:vaccines?|boosters?|(?:flu|tetanus|covid|shingles|pneumonia) shot|[td]+ap|mmr|hpv|shingrix|prevnar|pneumovax|gardasil)
+  - words: ^(?:administered|gave|performed) .*(?:vaccines?|boosters?|(?:flu|tetanus|covid|shingles|pneumonia|hpv) shot|tdap|dtap|mmr(?! titer)|shingrix|prevnar|pneumovax|gardasil)
     code: Z23
 
 # The first row that fits. Any other drug allergy is Z88.8.

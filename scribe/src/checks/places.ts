@@ -2,6 +2,7 @@ import type { Line } from '../findings/finding';
 import { sitesOf, withSideIn } from '../note/assembly/problemNames';
 import { capitalised, spliced } from '../text/words';
 import type { Claim } from './claim';
+import { citing } from './recovery/recovered';
 import {
   affectedSides,
   findSides,
@@ -9,16 +10,17 @@ import {
   PAIRED_PART,
   type Side,
 } from './sides';
-import { around, lineTerms, linesIn } from './talk/passage';
+import { around, lineTerms, linesIn, textIn } from './talk/passage';
 import { settledSides } from './talk/settledSides';
 import { termsIn } from './terms';
 
 /** Diseases of one place, whose names do not say which. */
 const LOCAL =
-  /^(?:(?:mild|acute|minor|simple|(?:stage|grade) \d|\w+-degree|pressure|venous|stress|infected) )*(?:cellulitis|abscess|(?:osteo)?arthritis|bursitis|tend[io]n(?:itis|opathy)|sprain|strain|fracture|contusion|bruise|laceration|abrasion|wound|burn|ulcer|lump|mass|cyst)$/i;
+  /^(?:(?:mild|acute|minor|simple|(?:stage|grade) \d|\w+-degree|stress|infected) )*(?:(?:pressure|venous) (?:ulcer|sore)|cellulitis|abscess|(?:osteo)?arthritis|bursitis|tend[io]n(?:itis|opathy)|sprain|strain|fracture|contusion|bruise|laceration|abrasion|wound|burn|lump)$/i;
 const REACH = 12;
 /** A sentence of these kinds may be of an older trouble on the other side. */
 const TELLING = ['story', 'exam', 'result'];
+const OF_THE_PAST = ['history', 'family'];
 
 function textsOf(claims: Claim[], ...kinds: string[]): string[] {
   return claims.flatMap(({ kind, doubt, text }) =>
@@ -28,11 +30,18 @@ function textsOf(claims: Claim[], ...kinds: string[]): string[] {
 
 /** A side that was put right later in the visit is put right in all that came before. */
 export function withSidesCorrected(claims: Claim[], lines: Line[]): Claim[] {
+  // A side of the past or of a relative corrects nothing of today.
+  const past = claims.filter(({ kind }) => OF_THE_PAST.includes(kind));
+  const corrections = new Map(
+    [...settledSides(lines)].filter(
+      ([, { correctedAt = -1 }]) => citing(past, correctedAt).length === 0,
+    ),
+  );
   const corrected = (text: string, from: number) => {
     const [written, another] = affectedSides(text);
     if (!written || another || written.side === 'bilateral') return text;
     const later = (written.site ? [written.site] : sitesOf(text))
-      .map((part) => settledSides(lines).get(part))
+      .map((part) => corrections.get(part))
       .find((it) => (it?.correctedAt ?? -1) >= from);
     return later && later.side !== written.side
       ? capitalised(spliced(text, written, later.side))
@@ -44,7 +53,7 @@ export function withSidesCorrected(claims: Claim[], lines: Line[]): Claim[] {
     if (name && !names.has(name)) names.set(name, corrected(name, first));
     const problem = name && (names.get(name) ?? name);
     const text = corrected(claim.text, first);
-    if (text === claim.text || kind === 'history' || kind === 'family')
+    if (text === claim.text || OF_THE_PAST.includes(kind))
       return problem === name ? claim : { ...claim, problem };
     return TELLING.includes(kind)
       ? { ...claim, doubt: claim.doubt ?? 'The side was corrected later.' }
@@ -98,7 +107,9 @@ export function withPlacesNamed(claims: Claim[], lines: Line[]): Claim[] {
     textsOf(claims, 'reason').flatMap(sitesOf).includes(place.site);
   const isChronic = termsIn(named.problem, 'chronic condition').length > 0;
   const isNear = near.includes(place.site) || (isComplaint && !isChronic);
-  if (!isOnlyProblem || !isNear) return claims;
+  const own = sitesOf(textIn(lines, named));
+  const isElsewhere = own.length > 0 && !own.includes(place.site);
+  if (!isOnlyProblem || !isNear || isElsewhere) return claims;
   const problem = capitalised(
     `${place.side ?? ''} ${place.site} ${named.problem.toLowerCase()}`.trim(),
   );

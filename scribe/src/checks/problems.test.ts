@@ -28,6 +28,9 @@ describe('the side of a problem', () => {
     'P Sorry, the right hip is fine.',
     "D Wait, that's my right. | P Yes.",
     "P Actually, it's the right too.",
+    "D Which hip did you have replaced? | P Actually, it's the right.",
+    "D We will inject it today, and you can rest it after that. | P My mom had a hip replaced. | P Actually, it's her right hip.",
+    "D We will inject it today, and you can rest it after that. | P I broke a hip as a kid. | P No, wait. It's the right hip I broke. | > 2 history Right hip fracture as a child.",
   ])('stands through other talk of sides: %s', (talk) => {
     expect(problemsOf(`${diagnosed} | ${talk}`)).toEqual(['Left hip bursitis']);
   });
@@ -60,6 +63,9 @@ describe('a problem that the writer did not name', () => {
     ['Your son tested positive for strep.', []],
     ['You were positive for COVID last year.', []],
     ['The scan shows no stone.', []],
+    ['Your hepatitis B antibody is positive.', []],
+    ['The MRI shows a good prognosis.', []],
+    ['The x-ray shows your fracture has healed.', []],
     ['The x-ray shows an old fracture.', []],
     ['The x-ray shows a possible fracture.', []],
   ])('%s', (said, problems) => {
@@ -71,12 +77,19 @@ describe("another's diagnosis", () => {
   const reported =
     'D Urgent care called it cellulitis. | > 1 diagnosis [Cellulitis] | P Yes.';
 
-  it.each(['I see no cellulitis here.', 'I disagree.', "It's not that."])(
+  it.each(['I see no cellulitis here.', 'I disagree.'])(
     'goes when it is overruled: %s',
     (said) => {
       expect(problemsOf(`${reported} | D ${said}`)).toEqual([]);
     },
   );
+
+  it.each([
+    'P Could it be a clot? | D The scan rules that out.',
+    "P Is it bad? | D It's not that bad.",
+  ])('stays when something else is denied: %s', (talk) => {
+    expect(problemsOf(`${reported} | ${talk}`)).toEqual(['Cellulitis']);
+  });
 
   it('stays when it is taken up', () => {
     expect(
@@ -88,6 +101,7 @@ describe("another's diagnosis", () => {
 describe('how a problem stands', () => {
   it.each([
     ['Your diabetes is out of control.', 'Not controlled.'],
+    ['Your diabetes was uncontrolled, and is great now.', 'Under control.'],
     ["Your diabetes isn't under control.", 'Not controlled.'],
     [
       'Your diabetes was out of control, and is under control now.',
@@ -114,11 +128,27 @@ describe('a visit whose problem no finding names', () => {
       [],
     ],
     [
+      'P I take metformin. | > 1 medication Metformin. | D That is the diabetes drug.',
+      [],
+    ],
+    [
+      'P I sliced my left thumb. | > 1 story Sliced the left thumb. | D I put in 3 stitches. | > 1 plan Placed 3 stitches.',
+      ['Left thumb laceration'],
+    ],
+    [
+      'P I cut my chin and bruised my left knee. | > 1 story Cut the chin and bruised the left knee. | D I put in 3 stitches. | > 1 plan Placed 3 stitches.',
+      [],
+    ],
+    [
       'D This is contact dermatitis. | > 1 plan [Contact dermatitis] Discussed contact dermatitis.',
       ['Contact dermatitis'],
     ],
     [
       'D Maybe this is contact dermatitis. | > 1 plan [Contact dermatitis] Discussed contact dermatitis.',
+      [],
+    ],
+    [
+      'D This is diabetes prevention. | > 1 plan [Diabetes] Discussed diabetes prevention.',
       [],
     ],
   ])('%s', (talk, problems) => {

@@ -7,6 +7,7 @@ import { settled } from './checkFindings';
 import type { Claim } from './claim';
 import { contextAt, isStated } from './context';
 import { recovered } from './recovery/recovered';
+import { affectedSides } from './sides';
 import { isOutsideVisit } from './talk/interruptions';
 import { qualifiersIn } from './talk/namings';
 import {
@@ -18,30 +19,30 @@ import {
   textIn,
 } from './talk/passage';
 import { whose } from './talk/whose';
-import { CONDITIONS, ideasOf, shareWithin, termsIn, type Term } from './terms';
+import { CONDITIONS, termsIn, type Term } from './terms';
 import { isBroughtUp } from './treated';
 
 const DECLARES =
   /\b(?:this is|that's|you have|you've got) (?:[^,.]+, )?(?:an? )?$/i;
+const REACH = 6;
+const ENDS_NAME = /^(?:[,.?]| (?:on|in|of|is|has|does|needs|been|doing)\b)/;
 const KIND_OF = /\b\w{3,}(?:ic|al) $/i;
 /** These are no problem without a word that says which, or no disease. */
 const TOO_VAGUE =
   /^(?:infection|cancer|tear|strain|sprain|fracture|pregnancy|anaphylaxis|angioedema)$/;
-const WELL = /^Healthy(?: [\w-]+){0,2}$(?<!diet|weight|eating|lifestyle)/;
+const WOUND = /\b(?:lacerat|slic|gash|wound|cut\b)/i;
+const CLOSED =
+  /^(?:Performed|Closed|Placed|Applied)\b.*\b(?:stitch|sutur|staple|glue|dermabond|strips)/;
+const SURGICAL = /\b(?:remov|excis|biops|incis|surg|operat|ulcer)/i;
+const WELL =
+  /^Healthy(?:$| (?:[\w-]+ )?(?:baby|infant|newborn|toddler|child|kid|boy|girl|teen\w*|adult|wom[ae]n|m[ae]n|[\w-]+-old)$)/;
 const CHILD =
   /\b(?:baby|infant|newborn|toddler|child|kid|boy|girl|teen\w*|(?:\d+[- ](?:week|month)|(?:1[0-7]|\d)[- ]year)[- ]old)\b/i;
-const REACH = 6;
 
 function diagnosis(problem: string, at: number, lines: Line[]): Claim[] {
   const found = recovered('diagnosis', '', only(at));
   return settled({ ...found, problem: capitalised(problem) }, lines).filter(
     ({ kind, doubt }) => kind === 'diagnosis' && !doubt,
-  );
-}
-
-function renamed(claims: Claim[], from: string | null, to: string | null) {
-  return claims.map((it) =>
-    it.problem === from ? { ...it, problem: to } : it,
   );
 }
 
@@ -75,6 +76,7 @@ export function withHeadingsDeclared(claims: Claim[], lines: Line[]): Claim[] {
         return (
           start > 0 &&
           DECLARES.test(text.slice(0, start)) &&
+          ENDS_NAME.test(text.slice(start + problem.length)) &&
           isStated(contextAt(text, start, start + problem.length)) &&
           isClinician(lines, index)
         );
@@ -87,12 +89,12 @@ export function withHeadingsDeclared(claims: Claim[], lines: Line[]): Claim[] {
 
 /**
  * A visit with a plan and no problem is about the condition that the clinician
- * speaks of as the patient's, if it was found, complained of or has its drug.
+ * speaks of as the patient's, if it was found or has its drug.
  */
 export function withVisitProblem(claims: Claim[], lines: Line[]): Claim[] {
   const hasPlan = claims.some(({ kind }) => kind === 'plan');
   if (!hasPlan || claims.some(({ problem }) => problem)) return claims;
-  const found = conditionsIn(claims, 'reason', 'exam', 'result');
+  const found = conditionsIn(claims, 'exam', 'result');
   const inherited = conditionsIn(claims, 'family');
   const hasReason = claims.some(({ kind }) => kind === 'reason');
   const care = spelledOut(
@@ -109,9 +111,15 @@ export function withVisitProblem(claims: Claim[], lines: Line[]): Claim[] {
       const { term, start, end } = mention;
       if (!CONDITIONS.includes(term.group) || TOO_VAGUE.test(term.name))
         return [];
-      const isOwn = found.has(term)
-        ? isStated(contextAt(line.text, start, end))
-        : isBroughtUp(line.text, mention) && usualCareOf(term.name)?.test(care);
+      // "The diabetes drug" and "hepatitis B antibody" name something else.
+      const endsName = ENDS_NAME.test(line.text.slice(end));
+      const isOwn =
+        endsName &&
+        (found.has(term)
+          ? isStated(contextAt(line.text, start, end))
+          : term.group === 'chronic condition' &&
+            isBroughtUp(line.text, mention) &&
+            usualCareOf(term.name)?.test(care));
       if (!isOwn || inherited.has(term) || whose(lines, at, start, end))
         return [];
       if (!isClinician(lines, at) || isOutsideVisit(lines, at)) return [];
@@ -127,28 +135,34 @@ export function withVisitProblem(claims: Claim[], lines: Line[]): Claim[] {
   return last ? [...claims, ...diagnosis(last.name, last.at, lines)] : claims;
 }
 
-/** A relative's disease that the clinician never gave the patient heads nothing. */
-export function withoutInheritedHeading(claims: Claim[]): Claim[] {
-  const family = ideasOf(
-    claims
-      .flatMap(({ kind, text }) => (kind === 'family' ? text : []))
-      .join(' '),
+function placeOfCut(text: string): string[] {
+  const clauses = text.split(/ and |[,;]/).filter((it) => WOUND.test(it));
+  return clauses.flatMap((clause) =>
+    affectedSides(clause).flatMap(({ side, site, end }) => {
+      const [digit = ''] =
+        /^ (?:index|middle|ring|little)\b/.exec(clause.slice(end)) ?? [];
+      return site ? `${side}${digit} ${site}` : [];
+    }),
   );
-  const naming = claims.filter(({ kind }) => namesProblem(kind));
-  const sound = new Set(naming.flatMap((it) => (it.doubt ? [] : it.problem)));
-  const stray = naming.find(
-    ({ problem, text }) =>
-      !text &&
-      !sound.has(problem) &&
-      shareWithin(ideasOf(problem ?? ''), family) === 1,
+}
+
+/** A visit that closes a cut and names no problem is about that cut. */
+export function withClosedWound(claims: Claim[]): Claim[] {
+  const told = claims.filter(
+    ({ kind, text }) =>
+      ['reason', 'story', 'exam'].includes(kind) && WOUND.test(text),
   );
-  return stray
-    ? renamed(
-        claims.filter((it) => it !== stray),
-        stray.problem,
-        null,
-      )
-    : claims;
+  const closing = claims.find(
+    ({ kind, text, doubt }) => kind === 'plan' && !doubt && CLOSED.test(text),
+  );
+  const [place, another] = new Set(
+    told.flatMap(({ text }) => placeOfCut(text)),
+  );
+  if (!closing || !place || another) return claims;
+  if (claims.some(({ problem }) => problem)) return claims;
+  if ([closing, ...told].some(({ text }) => SURGICAL.test(text))) return claims;
+  const problem = capitalised(`${place} laceration`);
+  return [...claims, { ...closing, kind: 'diagnosis', text: '', problem }];
 }
 
 /** "A healthy baby" is the finding of a well-child visit, and no disease. */
@@ -157,5 +171,7 @@ export function withWellVisitNamed(claims: Claim[], lines: Line[]): Claim[] {
   if (!named) return claims;
   const isOfChild = CHILD.test(textIn(lines, around(named, 1, 0)));
   const name = isOfChild ? 'Well child' : 'Health maintenance';
-  return renamed(claims, named.problem, name);
+  return claims.map((it) =>
+    it.problem === named.problem ? { ...it, problem: name } : it,
+  );
 }

@@ -31,8 +31,8 @@ import { withSpeakerNamed } from '../checks/talk/ownWords';
 import { withThinGroundMarked } from '../checks/thinGround';
 import { withTreatedProblems } from '../checks/treated';
 import {
+  withClosedWound,
   withHeadingsDeclared,
-  withoutInheritedHeading,
   withVisitProblem,
   withWellVisitNamed,
 } from '../checks/unnamedProblems';
@@ -53,8 +53,8 @@ const WHOLE_VISIT: ((claims: Claim[], lines: Line[]) => Claim[])[] = [
   withDrugFates,
   withStopNamed,
   reconcileDrugs,
-  withoutInheritedHeading,
   withHeadingsDeclared,
+  withClosedWound,
   withVisitProblem,
   withSidesCorrected,
   withSidesCompared,

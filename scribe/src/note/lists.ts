@@ -12,7 +12,7 @@ import { standingFacts } from './standingFacts';
 const REMARK =
   /,? (?:but|because|which|though|without|with (?:\w+ )?relief|to (?:see|help|reduce|prevent))\b.*/;
 const FOLLOWED =
-  /^(?:follow-up|recheck)(?: \d+ \w+)? (?:of|for|after) (?:an? )?([\w' -]{1,40})\.$/i;
+  /^(?:follow-up|recheck)(?: \d+ \w+)? (?:of|for|after(?=.* fracture\.$)) (?:an? )?([\w' -]{1,40})\.$/i;
 const COMPLAINT_END = /[,;(]| (?:for|since|after|when|that|with|and follow)\b/;
 
 /** The complaint stands in for a diagnosis that is not yet certain. */

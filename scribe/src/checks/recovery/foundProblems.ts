@@ -1,7 +1,6 @@
 import { namesProblem } from '../../findings/format';
 import { contextAt, isStated } from '../context';
-import { affectedSides } from '../sides';
-import { around, only, textIn } from '../talk/passage';
+import { only } from '../talk/passage';
 import { termsIn } from '../terms';
 import {
   clinicianStates,
@@ -14,10 +13,11 @@ import {
 const POSITIVE =
   /(?:positive for (?:the )?@|@(?: \w+){0,2}(?:'s| is| was| came back) positive|positive @ (?:test|swab))/i;
 const STUDY_SHOWS =
-  /\b(?:biopsy|pathology|ultrasound|monitor|e[ck]g|echo|scan|x-rays?|mri|ct|films?) (?:show(?:s|ed)?|found|confirm(?:s|ed)|came back as) (?:an? )?((?:[\w-]+ ){0,3}?(?:cyst|stone|nodule|polyp|hernia|fracture|pneumonia|contractions|\w+(?:plasia|oma|itis|osis)))\b(?: (?:on|in|of) (?:the|your|his|her) ((?:left |right )?\w+)(?=[,.]))?/i;
-const CUT = /\b(?:lacerat|slic|gash|cut\b(?! (?:back|down|out|off)))/i;
-const CLOSES = /\b(?:stitch|sutur|staples|glue|dermabond|strips)/i;
-const REACH = 24;
+  /\b(?:biopsy|pathology|ultrasound|echo|scan|x-rays?|mri|ct|films?) (?:show(?:s|ed)?|found|confirm(?:s|ed)|came back as) (?:an? )?((?:[\w-]+ ){0,3}?(?:cyst|stone|nodule|polyp|hernia|fracture|pneumonia|\w+(?:plasia|oma|itis|osis)))\b(?: (?:on|in|of) (?:the|your|his|her) ((?:left |right )?\w+)(?=[,.]))?/i;
+/** A positive one of these shows immunity or exposure, and no disease. */
+const OF_IMMUNITY = /\b(?:antibod|titer|immun|igg)/i;
+const NO_PROBLEM =
+  /\b(?:the|your|old|healed|resolved|normal|incidental|and|or|\w+gnosis)\b/;
 
 /** "Your swab is positive for influenza A", whatever else the visit has named. */
 function testedPositive({ text, claims }: Heard): string | undefined {
@@ -26,7 +26,8 @@ function testedPositive({ text, claims }: Heard): string | undefined {
     return (
       POSITIVE.test(frame) &&
       isStated(contextAt(text, start, end)) &&
-      term.name !== 'pregnancy' &&
+      !['pregnancy', 'infection'].includes(term.name) &&
+      !OF_IMMUNITY.test(text) &&
       !claims.some((it) => namesProblem(it.kind) && namesTerm(it, term))
     );
   });
@@ -38,27 +39,9 @@ function testedPositive({ text, claims }: Heard): string | undefined {
 function seenInStudy({ text }: Heard): string | undefined {
   const [said = '', name = '', place] = STUDY_SHOWS.exec(text) ?? [];
   const end = text.indexOf(said) + said.indexOf(name) + name.length;
-  if (!name || /\b(?:old|healed|incidental|and|or)\b/.test(name))
-    return undefined;
+  if (!name || NO_PROBLEM.test(name)) return undefined;
   if (!isStated(contextAt(text, end - 1, end))) return undefined;
   return place ? `${name} of the ${place}` : name;
-}
-
-/** A cut that is closed at this visit, by the one place that was given for it. */
-function closedWound({ text, lines, index }: Heard): string | undefined {
-  if (!CLOSES.test(text) || /\b(?:no|not|if)\b|n't\b/i.test(text))
-    return undefined;
-  const talk = textIn(lines, around(only(index), REACH, 0));
-  const [place, another] = new Set(
-    affectedSides(talk).flatMap(({ side, site, end }) => {
-      const [digit = ''] =
-        /^ (?:index|middle|ring|little)\b/.exec(talk.slice(end)) ?? [];
-      return site ? `${side}${digit} ${site}` : [];
-    }),
-  );
-  return place && !another && CUT.test(talk)
-    ? `${place} laceration`
-    : undefined;
 }
 
 /** A visit that names no problem is about what was found and then dealt with. */
@@ -69,8 +52,7 @@ export const recoverFoundProblem: Recovery = (heard) => {
     !claims.some(({ kind, doubt }) => namesProblem(kind) && !doubt) &&
     claims.some(({ kind, last }) => kind === 'plan' && last >= index);
   const problem =
-    testedPositive(heard) ??
-    (isOpen ? (seenInStudy(heard) ?? closedWound(heard)) : undefined);
+    testedPositive(heard) ?? (isOpen ? seenInStudy(heard) : undefined);
   return problem
     ? [{ ...recovered('diagnosis', '', only(index)), problem }]
     : [];

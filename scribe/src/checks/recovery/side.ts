@@ -1,6 +1,6 @@
 import { findSides, PAIRED_PART } from '../sides';
 import { around, only, textIn } from '../talk/passage';
-import { OF_HABIT, standingSides } from '../talk/spokenSides';
+import { answersAnother, OF_HABIT, standingSides } from '../talk/spokenSides';
 import { recovered, type Recovery } from './recovered';
 
 const REACH = 5;
@@ -20,8 +20,9 @@ export const recoverSide: Recovery = ({ lines, index, claims }) => {
   const [part, another] = new Set(
     textIn(lines, span).toLowerCase().match(PAIRED_PART),
   );
-  const isOfHabit = OF_HABIT.test(textIn(lines, span));
-  return stands && !isCharted && part && !another && !isOfHabit
+  const isAside =
+    OF_HABIT.test(textIn(lines, span)) || answersAnother(lines, index);
+  return stands && !isCharted && part && !another && !isAside
     ? [recovered('story', `Symptoms are in the ${said.side} ${part}.`, span)]
     : [];
 };

@@ -6,9 +6,9 @@ import { isOfPrevention, namings } from '../talk/namings';
 import {
   around,
   isClinician,
+  linesIn,
   runningOn,
   textIn,
-  linesIn,
 } from '../talk/passage';
 import type { Occurrence } from '../talk/stance';
 import { unsaidParts } from '../talk/unsaid';
@@ -24,7 +24,7 @@ const SOON = 12;
 /** Talk runs on without stops, so only this many words before a name count. */
 const LEAD_WORDS = 11;
 const TAKEN_AS_KNOWN =
-  /\b(?:your|for the|plan for this|brings (?:me|us) to the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $|\b(?:for|touch|treat|cover|help|clear|control|fix) (?:this|these) (?:(?!is|are|was|to|not)\w+ )?$/i;
+  /\b(?:your|for the|plan for this|brings (?:me|us) to the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is))(?: \w+){0,2} $|\b(?:for|touch|treat|cover|help|clear) (?:this|these) (?:(?!(?:is|are|was|to|not|possible|probable|likely|suspected|presumed) )\w+ )?$/i;
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$/i;
 const IS_NOT =
@@ -32,8 +32,8 @@ const IS_NOT =
 /** The name after these is what someone else made of it. */
 const REPORTED =
   /\b(?:they|their|(?:the|that|your) (?:\w+ )?(?:note|referral|paperwork|sheet|slip|nurse|doctor|clinic|hospital|ER|line|service|dentist|school)|urgent care|triage)\b[^.?]{0,30}\b(?:sa(?:ys?|id)|call(?:ed|ing)|th(?:ought|inks?)|wrote|told you|diagnosed|treated you for|sent you \w+ (?:for|with)|put down|label+ed)\b[^.?]{0,25}$/i;
-const OVERRULES =
-  /\b(?:(?:that|this|it|diagnosis)(?:'s| is| was) (?:off the table|ruled out|wrong|not (?:it|that|what (?:this|it) is))|(?:it|this) isn't (?:that|it)|rules? (?:it|that) out|i (?:disagree|don't agree))\b/i;
+const DISAGREES =
+  /\bI (?:disagree|don't agree)[,.]|\bthat diagnosis (?:is|was) (?:wrong|ruled out|off the table)\b/i;
 /** A diagnosis may be ruled out this many lines after it was named. */
 const SECOND_LOOK = 40;
 const AS_AN_EXAMPLE = /^,? for (?:instance|example)\b/i;
@@ -49,7 +49,7 @@ const ONLY_POSSIBLE =
 const CONTROLLED =
   /\b(?:(?:well[- ])?controlled|under (?:good )?control|at (?:goal|target))\b/gi;
 const UNCONTROLLED =
-  /\b(?:out of control|uncontrolled|(?:above|over) (?:goal|target))\b/i;
+  /(?<!(?:\b(?:was|were|been|not|longer)|n't) (?:\w+ )?)\b(?:out of control|uncontrolled)\b/i;
 const ONLY_RAISED =
   /\b(?:you mentioned(?! (?:that )?you)|worried|afraid|scared|concern\w*|wonder\w*|internet|google\w*|read|could be|might (?:be|have)|is it|think it(?:'s| is))\b[^,]*$/i;
 
@@ -157,17 +157,16 @@ export const checkRuledOut: Check = (finding, lines) => {
     cited.every(({ index, start }) =>
       REPORTED.test(textAt(index).slice(0, start)),
     );
-  if (isReported) {
-    const isOverruled =
-      later.every((at) => holding(at, lines) !== 'certain') &&
-      (later.some(
-        ({ index, start, end }) => contextAt(textAt(index), start, end).negated,
-      ) ||
-        linesIn(lines, after).some(
-          ([at, { text }]) => OVERRULES.test(text) && isClinician(lines, at),
-        ));
-    if (isOverruled) return { doubt, mend: [] };
-  }
+  const isOverruled =
+    isReported &&
+    later.every((at) => holding(at, lines) !== 'certain') &&
+    (later.some(
+      ({ index, start, end }) => contextAt(textAt(index), start, end).negated,
+    ) ||
+      linesIn(lines, after).some(
+        ([at, { text }]) => DISAGREES.test(text) && isClinician(lines, at),
+      ));
+  if (isOverruled) return { doubt, mend: [] };
   const isRuledOut = later.some(
     ({ index, start, end }) =>
       IS_NOT.test(textAt(index).slice(0, start)) &&
@@ -182,12 +181,10 @@ export const checkControl: Check = (finding, lines) => {
   if (finding.kind !== 'diagnosis' || written?.index !== 0) return undefined;
   const talk = textIn(lines, finding);
   const said = [...talk.matchAll(CONTROLLED)];
-  const isLacking = said.every(
-    ({ 0: words, index }) =>
-      contextAt(talk, index, index + words.length).negated ||
-      /\b(?:not|\w+n't|poorly)(?: \w+)? $/.test(
-        talk.slice(0, index).slice(-20),
-      ),
+  const isLacking = said.every(({ index }) =>
+    /(?:\bnot|n't|\bpoorly)(?: \w+)? $/.test(
+      talk.slice(Math.max(0, index - 20), index),
+    ),
   );
   if (!isLacking || (said.length === 0 && !UNCONTROLLED.test(talk)))
     return undefined;

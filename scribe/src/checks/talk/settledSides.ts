@@ -4,11 +4,12 @@ import { isPaired, isUnaffected, type Side } from '../sides';
 import { around, lineTerms, only, remembered, textIn } from './passage';
 import { SECOND_THOUGHT } from './retractions';
 import {
+  answersAnother,
   isQuoted,
-  OF_HABIT,
   standingSides,
   type SpokenSide,
 } from './spokenSides';
+import { whose } from './whose';
 
 /** The side of a part that the talk ended on. */
 export interface SettledSide {
@@ -58,8 +59,8 @@ export const settledSides = remembered((lines: Line[]) => {
   const cleared = new Set<string>();
   let subject = { part: '', at: 0 };
   for (const [at, line] of lines.entries()) {
-    const named = partsIn(line);
-    if (named[0]) subject = { part: named[0], at };
+    const [named] = partsIn(line);
+    if (named) subject = { part: named, at };
     for (const said of standingSides(lines, only(at))) {
       const { side, site, start } = said;
       const lead = line.text.slice(Math.max(0, start - LEAD), start);
@@ -72,14 +73,11 @@ export const settledSides = remembered((lines: Line[]) => {
       }
       const near = textIn(lines, around(only(at), 2, 1));
       const exchange = textIn(lines, around(only(at), 1, 0));
-      const before = lines[at - 1]?.text ?? '';
-      const asked = before.endsWith('?')
-        ? (before.split(',').at(-1) ?? '')
-        : '';
       const isPointedOut =
         (said.settles || POINTS_OUT.test(lead)) &&
         !OF_BOTH.test(exchange) &&
-        !OF_HABIT.test(asked);
+        !answersAnother(lines, at) &&
+        !whose(lines, at, start, said.end);
       const known = settled.get(part);
       if (isPointedOut) {
         const corrects =
@@ -89,13 +87,7 @@ export const settledSides = remembered((lines: Line[]) => {
           (line.role !== 'clinician' && IDENTIFIES.test(lead));
         if (corrects || known?.side !== side)
           settled.set(part, { side, correctedAt: corrects ? at : undefined });
-      } else if (site && known) {
-        if (known.side !== side) settled.delete(part);
-      } else if (site && start === 0) {
-        // "Right hand, the ring finger."
-        const digit = named.find((it) => /^(?:finger|thumb|toe)$/.test(it));
-        if (digit) settled.set(digit, { side });
-      }
+      } else if (site && known?.side !== side) settled.delete(part);
     }
   }
   return settled;

@@ -29,14 +29,31 @@ const QUOTED =
   /\b(?:wrote|written|says?|said|put|listed|booked|down) (?:(?:down|as|for|it's|the|my|your|his|her) )*$/i;
 const THE_OTHER =
   /^(?:\w+,? ){0,2}(?:it's|it is|no,) (?:actually )?(?:the|my|his|her) other (?:\w+)(?: now| this time| today)?[.!]?$/i;
-/** The side that answers these is not that of the complaint. */
 export const OF_HABIT = /\b(?:dominant|write|handed|(?:sleep|lie|lay) on)\b/i;
+const ASKS_WHICH = /\b(?:which|what side)\b/i;
+const ASKS_COMPLAINT =
+  /\b(?:which|what)(?: \w+)?(?: (?:is|was) (?:it|this|that))?[?,]|\b(?:hurt|pain|sore|bother|troubl|injur)/i;
 const ADDS_A_SIDE = /^(?: \w+)?,? (?:too|also|as well)\b/i;
 const LONGEST_SECOND_THOUGHT = 60;
 
 /** The side after these words is someone else's account of it. */
 export function isQuoted(lead: string): boolean {
   return QUOTED.test(lead);
+}
+
+/** "Which arm for the cuff?" asks for a side that is not the complaint's. */
+function asksOfAnother(talk: string): boolean {
+  return (
+    OF_HABIT.test(talk) ||
+    (talk.includes('?') && ASKS_WHICH.test(talk) && !ASKS_COMPLAINT.test(talk))
+  );
+}
+
+export function answersAnother(lines: Line[], at: number): boolean {
+  const asked = lines
+    .slice(Math.max(0, at - 3), at)
+    .findLast(({ text }) => text.endsWith('?'));
+  return asksOfAnother(asked?.text.split(/, (?=which|what)/).at(-1) ?? '');
 }
 
 function notThePatients({ text, role }: Pick<Line, 'text' | 'role'>): RegExp {
@@ -78,7 +95,7 @@ function otherSide(lines: Line[], index: number): SpokenSide[] {
 /** Between two sides, the talk turned to another part or to a habit. */
 function changesSubject(said: SpokenSide, gap: string): boolean {
   const part = gap.toLowerCase().match(PAIRED_PART)?.at(-1);
-  return OF_HABIT.test(gap) || Boolean(said.site && part && part !== said.site);
+  return asksOfAnother(gap) || Boolean(said.site && part && part !== said.site);
 }
 
 function isTakenBack(

@@ -13,6 +13,10 @@ import { isQualifier, isTelling, wordsOf } from './vocabulary';
 const LONGEST_SENTENCE = 160;
 const ANSWERS =
   /(?:\b(?:is|are|was|from|have|has|got|due|caused|because|means|call|called|shows?)|['’]s|, an?) [^,;]*$/i;
+const AFTER_INFARCT =
+  /\b(?:after|since) (?:\w+ )?(?:heart attack|myocardial infarction|MI)\b/i;
+const OLD_INFARCT =
+  /\b(?:heart attack|myocardial infarction|MI) [^.;,]{0,20}(?:months|years?) ago\b/i;
 
 function partialWarning(name: string, matches: Match[]): string | undefined {
   const told = matches.flatMap(({ tokens }) => tokens.map(({ word }) => word));
@@ -82,6 +86,15 @@ function complaintOf({
   return facts.find(({ kind }) => kind === 'reason')?.text;
 }
 
+/** A heart attack is acute for four weeks. One that the plan looks back on may be older. */
+function isOldInfarct({ name, facts: own }: Problem, facts: Fact[]): boolean {
+  return (
+    /^(?:heart attack|myocardial infarction)$/i.test(name) &&
+    own.some(({ text }) => AFTER_INFARCT.test(text)) &&
+    facts.some(({ kind, text }) => kind === 'history' && OLD_INFARCT.test(text))
+  );
+}
+
 /** A heading is often shorter than what was said, so its sources are read too. */
 export function establishedCodes(problem: Problem, visit: Visit): Coded[] {
   const { name: basis, evidence } = problem;
@@ -94,7 +107,9 @@ export function establishedCodes(problem: Problem, visit: Visit): Coded[] {
   const assessed = assessment
     .filter((fact) => fact.text && (fact.kind === 'diagnosis' || isTyped(fact)))
     .map(({ text }) => text);
-  const name = asSpoken(basis, cited);
+  const name = isOldInfarct(problem, facts)
+    ? `History of ${basis}`
+    : asSpoken(basis, cited);
   const complaint = complaintOf(visit);
   const named = codeName(
     { name, assessed, spoken: cited, facts, complaint },

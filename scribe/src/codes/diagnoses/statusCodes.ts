@@ -9,9 +9,6 @@ import { codeName } from './codeName';
 import { codingRules, isUnder } from './codingRules';
 
 const OTHER_DRUG_ALLERGY = 'Z88.8';
-const WELL_CHILD = 'Z00.129';
-const OF_GROWING =
-  /\b(?:percentile|growth (?:curve|chart)|growing well|milestones)\b/i;
 const SHORT_COURSE = /\bfor \d+ (?:more )?(?:day|week)s?\b|taper|burst|pack/i;
 const OF_FAMILY = new RegExp(`\\b(?:famil(?:y|ial)|${RELATIVE})\\b`, 'i');
 
@@ -81,21 +78,9 @@ function encounterCodes({ reading, table }: Visit, codes: Coded[]): Coded[] {
   );
 }
 
-/** A child who came with no complaint and was measured against the growth chart. */
-function wellChildCodes({ reading, table }: Visit, codes: Coded[]): Coded[] {
-  const { facts } = reading;
-  const fact = facts.find(({ text }) => OF_GROWING.test(text));
-  const row = table.row(WELL_CHILD);
-  if (!fact || !row || codes.length > 0) return [];
-  if (facts.some(({ kind }) => kind === 'reason' || kind === 'suspected'))
-    return [];
-  return [{ ...row, basis: withoutStop(fact.text), evidence: fact.evidence }];
-}
-
 /** Encounters, long-term drugs, drug allergies and family history. */
 export function statusCodes(visit: Visit, codes: Coded[]): Coded[] {
   return [
-    ...wellChildCodes(visit, codes),
     ...encounterCodes(visit, codes),
     ...longTermDrugCodes(visit, codes),
     ...allergyCodes(visit),

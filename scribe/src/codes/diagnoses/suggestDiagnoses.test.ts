@@ -21,6 +21,20 @@ test.each([
   ['Pulmonary hypertension', 'I27.20'],
 ])('%s is %s', (name, code) => expect(named(name)).toEqual([code]));
 
+test('a heart attack that the plan looks back on is old, and a new one is not', () => {
+  const told = [
+    'history Heart attack 6 months ago.',
+    'diagnosis [Heart attack]',
+  ];
+  expect(
+    coded(
+      ...told,
+      'plan [Heart attack] Refer to cardiac rehab after the heart attack.',
+    ),
+  ).toContain('I25.2');
+  expect(coded(...told)).toContain('I21.9');
+});
+
 test('both sides take two codes where no one code says so', () => {
   expect(named('Bilateral Achilles tendinitis')).toEqual(['M76.61', 'M76.62']);
 });

@@ -13,11 +13,12 @@ import { hasVerb, lowered, shapeOf } from './grammar';
 import { withVerb } from './linkingVerb';
 import { partition, sentence, type CheckedFact } from './pieces';
 import { isSymptomName } from './problemNames';
-import { coveredBy } from './problemTable';
 import { HEDGED, onlyNames, statusOf } from './status';
 
 const LONGEST_HEADING = 75;
 const LONGEST_STATUS = 4;
+/** Nobody suspects one. */
+const OPERATION = /^(?:cataract surgery|\w+(?:ectomy|otomy|plasty))$/i;
 
 /** "Likely strain from lifting" can head its problem, and need not follow it. */
 function isFullerName(fact: CheckedFact): boolean {
@@ -89,15 +90,14 @@ function titled(
   if (sided && isFullerName(sided))
     return { text: withoutStop(sided.text), taken: [fuller] };
   if (isCertain) return withStatus(name, sound);
-  // Nobody suspects an operation.
-  const isOperation =
-    !HEDGED.test(fuller?.text ?? '') && coveredBy('surgery')?.test(name);
-  if (naming.every(doubtsOnlyCause) || isOperation)
+  if (naming.every(doubtsOnlyCause) || OPERATION.test(name))
     return { text: name, taken: [] };
   const hedge = naming
     .map(({ text }) => HEDGED.exec(text)?.[0])
     .findLast(Boolean);
-  if (!hedge && name.endsWith(' pain')) return { text: name, taken: [] };
+  // A pain is felt, though its kind ("neuropathic") may only be suspected.
+  if (!hedge && /(?<!ic|al|ar|ed) pain$/.test(name))
+    return { text: name, taken: [] };
   return { text: `${hedge ?? 'Suspected'} ${lowered(name)}`, taken: [] };
 }
 

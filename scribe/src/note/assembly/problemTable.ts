@@ -31,6 +31,3 @@ export const gaugeOf = patternsIn('note/care.tsv', 'third');
 
 /** The complaints that a diagnosis accounts for. */
 export const complaintsOf = patternsIn('note/complaints.tsv');
-
-/** A pattern for all that a wider name such as "surgery" covers. */
-export const coveredBy = patternsIn('note/wider.tsv');
