@@ -53,7 +53,7 @@ export function answersAnother(lines: Line[], at: number): boolean {
   const asked = lines
     .slice(Math.max(0, at - 3), at)
     .findLast(({ text }) => text.endsWith('?'));
-  return asksOfAnother(asked?.text.split(/, (?=which|what)/).at(-1) ?? '');
+  return asksOfAnother(asked?.text.split(/, (?=which|what|so )/).at(-1) ?? '');
 }
 
 function notThePatients({ text, role }: Pick<Line, 'text' | 'role'>): RegExp {
