@@ -2,7 +2,7 @@ import { findDrugs } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import type { Claim } from './claim';
 import { OTHER_PERSON } from './people';
-import { around, linesIn, only, textIn, turnOf } from './talk/passage';
+import { linesIn, textIn, turnOf } from './talk/passage';
 import { lastPerson, speaksForPatient } from './talk/referents';
 import { CONDITIONS, termsIn } from './terms';
 
@@ -13,9 +13,8 @@ const OF_SELF = new RegExp(
 const ASKS_FOR_DRUGS = /\b(?:medic(?:ation|ine)s?|meds|pills|tak(?:e|ing))\b/i;
 const ASKS_FOR_HISTORY =
   /\b(?:problems|conditions|surger|operations|illnesses)/i;
-const OF_ANYONE = /\byou(?:'re| are| end up| go) on\b/i;
+const OF_A_RELATIVE = /^(?!Family)[\w ]+: (?!.*\bno\b)/i;
 const SHARED = /\b(?:like|too|also|same|both|we|runs in)\b/i;
-const REACH = 4;
 
 function isIllnessOrCare({ kind, text }: Claim): boolean {
   if (/^(?:No|Never|Does not|Takes no|Has never)\b/.test(text)) return false;
@@ -26,8 +25,8 @@ function isIllnessOrCare({ kind, text }: Claim): boolean {
 }
 
 /**
- * An illness or drug told with no "I", in one breath with a relative's, is that
- * relative's too. So is a drug told that way by someone who takes nothing.
+ * An illness or drug told with no "I" is a relative's too, if the turn proves to
+ * be about one whom it never names, or the patient takes nothing.
  */
 export function withoutBorrowedHistory(
   claims: Claim[],
@@ -38,7 +37,7 @@ export function withoutBorrowedHistory(
   );
   const kinLines = new Set(
     claims
-      .filter(({ kind, text }) => kind === 'family' && !/\bno\b/i.test(text))
+      .filter(({ kind, text }) => kind === 'family' && OF_A_RELATIVE.test(text))
       .flatMap(({ first, last }) => [first, last]),
   );
   return claims.flatMap((claim) => {
@@ -61,23 +60,14 @@ export function withoutBorrowedHistory(
     const isDisowned =
       takesNone &&
       (claim.kind === 'medication' || findDrugs(claim.text).length > 0);
-    const end = OF_ANYONE.test(told) ? turn.last : last;
-    const breath = linesIn(lines, { ...turn, last: end });
-    const own = breath.findLastIndex(
-      ([at, { text }]) => at < last && OF_SELF.test(text),
-    );
-    const kin = breath.slice(own + 1).some(([at]) => kinLines.has(at));
-    const isNearAnother =
-      isDisowned &&
-      claim.kind === 'medication' &&
-      lastPerson(textIn(lines, around(only(last), REACH, 0)));
-    if (!(kin || isNearAnother) || speaksForPatient(lines, last)) return claim;
-    // With the relative named only later, the whole turn was about them.
     const isUnnamed = !lastPerson(textIn(lines, turn));
-    if (isUnnamed && !isDisowned && ASKS_FOR_HISTORY.test(question))
+    if (!isDisowned && (!isUnnamed || ASKS_FOR_HISTORY.test(question)))
       return claim;
-    const isAllTheirs = isUnnamed && (takesNone || OF_ANYONE.test(told));
-    return kin && (isDisowned || isAllTheirs)
+    const breath = linesIn(lines, { ...turn, last });
+    const own = breath.findLastIndex(([, { text }]) => OF_SELF.test(text));
+    const isWithKin = breath.slice(own + 1).some(([at]) => kinLines.has(at));
+    if (!isWithKin || speaksForPatient(lines, last)) return claim;
+    return isUnnamed && takesNone
       ? []
       : { ...claim, doubt: 'This may have been said of someone else.' };
   });

@@ -35,6 +35,22 @@ test.each([
   'P One correction to my chart, I take warfarin now. | > 1 medication Takes warfarin.',
   "P I'm worried this is going to give me a stroke. | > 1 story Worried about a stroke.",
   'P I want to die from the embarrassment, I really do. | > 1 story Wants to die from embarrassment.',
+  'P Asthma, and my dad has diabetes. | > 1 family Father: diabetes. | > 1 history History of asthma.',
+  'O I have Motrin at home, can we use that? | D Yes, Motrin 5 mL every six hours. | > 1 plan Take Motrin 5 mL every six hours.',
+  'O I get worried about the chest pain. | D Please call your cardiologist today. | > 1 plan Call cardiologist today.',
+  'D Let me just grab this. Start Keflex 500 mg twice daily. | > 1 plan Start Keflex 500 mg twice daily.',
+  "D One moment. Hello, this is Dr. Patel. I'm calling with your results. Start metformin 500 mg daily. | > 1 plan Start metformin 500 mg daily. | D Bye.",
+  'P Cut out anything with gluten, they said. I have celiac disease. | > 1 history History of celiac disease.',
+  'P I was scared to death, I took all the pills to end it. | > 1 story Suicide attempt with pills.',
+  "P I'm scared to death, penicillin closes my throat. | > 1 allergy Allergic to penicillin.",
+  'P My friend has HIV and we had sex. | > 1 social Had sex with a friend who has HIV. @0.4',
+  "P I'm a woman who has lupus. | > 1 history History of lupus.",
+  "P I've been taking amoxicillin that was my son's. | > 1 medication Takes amoxicillin.",
+  "P They started Eliquis last month. | > 1 medication Takes Eliquis. | D Whose idea was that? | P My daughter's.",
+  'P Stress, from work. Migraines every week. | > 1 history History of migraines.',
+  "O Our nanny is off this week. She's on amoxicillin still. | > 1 medication Takes amoxicillin.",
+  "P My brother's kid has epilepsy. | > 1 family Nephew: epilepsy.",
+  "P my mom's fine dad has gout | > 1 family Father: gout.",
 ])("the patient's own fact stays in: %s", (script) => {
   expect(charted(script)).toContain(
     script.match(/(?<=> \d \w+ )[^|@]+\./g)?.at(-1),
@@ -45,10 +61,6 @@ test.each([
   [
     "P It's the stroke. | > 1 history History of stroke. | D That was who? | P Oh, Mama.",
     'Mother: stroke.',
-  ],
-  [
-    'P Gout. | D That was who? | P Oh, Mama. | > 3 family Maternal aunt: gout.',
-    'Mother: gout.',
   ],
   [
     "P My dad's sister had lupus. | > 1 family Sister: lupus.",

@@ -25,7 +25,7 @@ export function isAnothersAge(finding: Finding, lines: Line[]): boolean {
     Number(age) >= ADULT &&
     OWN_AGE.test(talk) &&
     !OF_ANOTHER.test(line.text) &&
-    (/\bi\b/i.test(line.text) ||
+    (/\bi(?:'m| am)\b/i.test(line.text) ||
       lines[turnOf(lines, at - 1).first - 1]?.role === 'other')
   );
 }

@@ -1,10 +1,9 @@
 import { literally } from '../talk/figures';
 import { linesIn, textIn } from '../talk/passage';
 import { CONDITIONS, ideasOf, SYMPTOMS, termsIn } from '../terms';
-import { GUESSED, type Check } from './fault';
+import type { Check } from './fault';
 
-const GRAVE =
-  /\b(?:die[ds]?|dying|death|suicid|allergic|heart (?:\w+ )?stopped)/i;
+const DIES = /\b(?:die[ds]?|dying)\b/i;
 
 /** "That noise nearly gave me a heart attack" reports no heart attack. */
 export const checkHyperbole: Check = (finding, lines) => {
@@ -20,12 +19,11 @@ export const checkHyperbole: Check = (finding, lines) => {
   const named = termsIn(text, ...CONDITIONS, ...SYMPTOMS).map(
     ({ term }) => term.name,
   );
-  const holdsMore = named.some((name) => inEarnest.has(name));
   const isFigure =
-    (finding.confidence < GUESSED && named.length > 0 && !holdsMore) ||
     named.some((name) => inAll.has(name) && !inEarnest.has(name)) ||
-    (GRAVE.test(text) && GRAVE.test(said) && !GRAVE.test(meant));
+    (DIES.test(text) && DIES.test(said) && !DIES.test(meant));
   if (!isFigure) return undefined;
   const doubt = 'This may have been a figure of speech.';
+  const holdsMore = named.some((name) => inEarnest.has(name));
   return holdsMore ? { doubt } : { doubt, mend: [] };
 };

@@ -1,14 +1,16 @@
-import type { Line } from '../../findings/finding';
 import { capitalised } from '../../text/words';
 import { FATHER, MOTHER, plainly } from '../people';
-import { around, linesIn, textIn, type Span } from '../talk/passage';
+import { linesIn, textIn } from '../talk/passage';
 import { speaksForPatient } from '../talk/referents';
 import { companion } from '../talk/whose';
 import { ideasOf, shareWithin } from '../terms';
 import type { Check } from './fault';
 
 const CLOSE = `(?:${MOTHER}|${FATHER}|sister|brother|son|daughter)`;
-const CHAIN = new RegExp(`\\b(${CLOSE})'s (?:\\w+ )??(${CLOSE})\\b(?!-)`, 'gi');
+const CHAIN = new RegExp(
+  `\\b(${CLOSE})'s (?:(?:own|older|younger|oldest|youngest|little|big) )?(${CLOSE})\\b(?!-)`,
+  'gi',
+);
 const SPEAKERS_OWN = new RegExp(
   `\\bmy (?:own )?(${CLOSE})\\b(?!'s ${CLOSE})`,
   'i',
@@ -19,8 +21,7 @@ const BY_MARRIAGE = new RegExp(
   `\\bmy (?:(?:husband|wife|partner)'s ${CLOSE}|step[- ]?${CLOSE}|${CLOSE}[- ]in[- ]law)\\b`,
   'i',
 );
-const IS_DISTANT =
-  /\b(?:gran|nan[an]|[mp][ae][mp]aw|aunt|uncle|cousin|niece|nephew|twin)/i;
+const IS_DISTANT = /\b(?:gran|aunt|uncle|cousin|niece|nephew|twin)/i;
 const LABEL = /^((?:[MP]aternal )?\w+): /i;
 
 /** What a parent's or a sibling's own relative is to the patient. */
@@ -37,15 +38,6 @@ const OF_A_SIBLING: Record<string, string> = {
 
 function named(text: string): string[] {
   return (text.match(ANY_CLOSE) ?? []).map(plainly);
-}
-
-function isNamedNear(person: string, span: Span, lines: Line[]): boolean {
-  const talk = textIn(lines, around(span, 6, 6));
-  return IS_DISTANT.test(person)
-    ? IS_DISTANT.test(talk) ||
-        /\bside\b|\b(?:his|her|their) /i.test(textIn(lines, span)) ||
-        talk.search(CHAIN) >= 0
-    : named(talk).includes(plainly(person));
 }
 
 function kinOf(through: string, person: string): string | undefined {
@@ -87,18 +79,15 @@ export const checkKinship: Check = (finding, lines) => {
     return { doubt: 'This may be of someone who is no blood relative.' };
   let heard: string | undefined;
   if (chain && people.length === 2) {
-    if (!speaker || !/\bmy\b/i.test(talk))
+    // "Yes, and my mom's sister" tells of the mother too.
+    if (
+      !/\b(?:and|too|also|both)\b.*'s |\bso (?:did|does)\b/i.test(talk) &&
+      (!speaker || !/\bmy\b/i.test(talk))
+    )
       heard = kinOf(chain[1] ?? '', chain[2] ?? '');
   } else if (speaker && own && people.length === 1) {
-    if (!/\bi\b/i.test(talk)) heard = kinOf(speaker, own);
-  } else if (
-    people.length === 1 &&
-    !isNamedNear(written, finding, lines) &&
-    (speaker
-      ? /\bi'm (?:his|her)\b/i.test(talk) && people[0] === plainly(speaker)
-      : IS_DISTANT.test(written) && !speaksForPatient(lines, finding.last))
-  ) {
-    heard = people[0];
+    if (!/\bi\b/i.test(talk) && !IS_DISTANT.test(written))
+      heard = kinOf(speaker, own);
   }
   if (!heard || ` ${heard}`.endsWith(` ${written.toLowerCase()}`))
     return undefined;

@@ -15,6 +15,7 @@ import { occurrences, type Occurrence } from '../talk/stance';
 import {
   IS_ANOTHERS,
   isCompanionsOwn,
+  TAKEN,
   tellsOwnHistory,
   whose,
 } from '../talk/whose';
@@ -102,6 +103,7 @@ function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
   const holder = IS_ANOTHERS.exec(answer)?.[1];
   if (
     holder &&
+    !TAKEN.test(textIn(lines, finding)) &&
     lines[finding.last]?.role === 'patient' &&
     places.every(({ index }) => index === finding.last - 1) &&
     findDrugs(lines[finding.last - 1]?.text ?? '').length === 1
@@ -208,13 +210,11 @@ export const checkOwner: Check = (finding, lines) => {
     return { doubt: `This may have been said of the patient's ${owner}.` };
   if (kind === 'reason' && SHARED.test(textIn(lines, finding)))
     return undefined;
-  if (kind === 'reason' && isRelative(owner)) {
-    const [illness] = termsIn(text, ...CONDITIONS);
-    const worry = `Concern about ${illness?.term.name}.`;
-    return illness?.start === 0 && /,|\d/.test(text)
-      ? { doubt, mend: [{ ...finding, text: worry }] }
+  // A relative's illness can be the reason for a visit, but not its details.
+  if (kind === 'reason' && isRelative(owner))
+    return termsIn(text, ...CONDITIONS)[0]?.start === 0 && /,|\d/.test(text)
+      ? { doubt: `This may have been said of the patient's ${owner}.` }
       : undefined;
-  }
   if (kind !== 'history' || !isRelative(owner)) return { doubt, mend: [] };
   const condition = uncapitalised(text.replace(/^History of /, ''));
   return {

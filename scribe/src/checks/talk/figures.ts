@@ -3,16 +3,13 @@ import { CONDITIONS, SYMPTOMS, termsIn } from '../terms';
 
 const CALAMITY = '(?:stroke|heart attack|coronary|aneurysm|cardiac arrest)';
 const NEARLY = '(?:about|nearly|almost|practically)';
-const FEELING =
-  '(?:embarrassment|boredom|fright|fear|joy|envy|jealousy|curiosity|happiness|laughter|nerves|suspense)';
+const FEELING = '(?:embarrassment|boredom|fright|envy|curiosity|laughter)';
 /** Nobody means these as they are said. */
 const IDIOM = new RegExp(
   [
     `(?:(?:wanted to|could|could have|could've|${NEARLY}) (?:just )?)?(?<!want to )(?:die|died|dying) (?:(?:of|from) (?:the )?${FEELING}|laughing)`,
-    `paraly[sz]ed (?:with|by) ${FEELING}`,
-    '(?:bored|scared|worried|tickled|embarrassed) (?:me |half )?to death|the death of me',
+    `paraly[sz]ed (?:with|by) (?:fear|${FEELING})`,
     `${CALAMITY} on a (?:plate|bun|stick)|food coma`,
-    'allergic to (?:work|mornings|mondays|housework|homework|chores|paperwork|doctors|the gym)',
   ]
     .map((words) => `\\b(?:${words})\\b`)
     .join('|'),
@@ -20,7 +17,7 @@ const IDIOM = new RegExp(
 );
 /** These are meant in earnest when an illness, drug or effort is given as the cause. */
 const OVERSTATEMENT = new RegExp(
-  `\\b(?:(?:(?:going to|gonna|enough to|trying to|'ll|will) give|(?:${NEARLY}|price|bill|cost) (?:gave|gives?)) (?:me|us|him|her|you|anyone|(?:my|his|her|the) \\w+) an? ${CALAMITY}|(?:${NEARLY} had|(?:'d|would|'ll) have) an? ${CALAMITY}(?=,? (?:when|over|if|at the (?!hosp|ER)|right there|that|\\w+ing)\\b)|${NEARLY} died(?= trying| when i (?:saw|heard))|heart (?:${NEARLY} )?stopped(?= when \\w+ (?:saw|heard|read|opened|got the)))`,
+  `\\b(?:(?:(?:going to|gonna|enough to|trying to|'ll|will) give|(?:${NEARLY}|price|bill|cost) (?:gave|gives?)) (?:me|us|him|her|you|anyone|(?:my|his|her|the) \\w+) an? ${CALAMITY}|(?:${NEARLY} had|(?:'d|would|'ll) have) an? ${CALAMITY}(?=,? (?:when|over|if|at the (?!hosp|ER)|right there|(?!during)\\w+ing)\\b))`,
   'gi',
 );
 const IN_EARNEST =

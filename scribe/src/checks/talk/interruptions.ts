@@ -18,7 +18,7 @@ const FULL_NAME =
   /\b(?:(?:for|about) [A-Z][a-z]+ [A-Z][a-z]+\b|[A-Z][a-z]+ [A-Z][a-z]+'s)/;
 const TO_THIS_PATIENT = /\b(?:put|get|have) you\b|\byou(?:'re|'ll| are)\b/i;
 const TAKES_A_CALL =
-  /\b(?:i(?:'ve got| have| need|'ll have| just need|'m going to have) to|i gotta|i(?:'d)? better|i should|let me(?: just)?|mind if i) (?:take|get|grab|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone|page))(?: real quick| quickly)?(?:\W*$|, (?:(?:it|that)'s (?:the|my|dr|doctor|about)\b|sorry|one\b))|^(?:(?:yes|hello|hi)\W+)+speaking\W*$|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
+  /\b(?:i(?:'ve got| have| need|'ll have) to|i gotta|let me|mind if i) (?:take|get|answer) (?:this(?: call| one)?|(?:the|that) (?:call|phone|page))(?:\W*$|, (?:sorry|(?:it|that)'s (?:dr|doctor|the (?:hospital|lab|ER|pharmacy))\b))|\b(?:i'm being paged|that's my (?:pager|phone)|(?:that|it)'s the (?:hospital|lab|ER|pharmacy|nursing home)(?: calling| on the (?:phone|line)|,.* (?:take|get|answer) (?:it|that)\W*$))/i;
 const HANGS_UP =
   /bye\b|call you (?:back|later)|wrong number|got(?:ta| to) go\W*$|hung up|nobody there/i;
 const BACK_TO_VISIT =
@@ -27,17 +27,18 @@ const DISMISSES = /^thank(?:s| you)\.\n(?:okay|ok|all ?right),? so\b/i;
 const NAMED_IN_PASSING =
   /\b(?:for|about|on|tell|give|that's|is|it's) (?:mrs?|ms|miss)\b|^(?:mrs?|ms|miss)\.? \w+(?:(?:'s| (?:is|has|wants|needs))\b|[,?] (?:right|yes|yeah)\W*$)/i;
 const BREAKS_IN =
-  /\b(?:phone|pag(?:er?|ing)|pharmacy|(?:one|a) (?:sec|second|moment)|hang on|excuse me|sorry to|quick question|real quick|signature|on line \d|doctor, sorry|sorry, doctor)\b/i;
+  /\b(?:phone|pag(?:er?|ing)|pharmacy|(?:one|a) (?:sec|second|moment)|hang on|excuse me|sorry to|quick question|real quick|on line (?:\d|one|two))\b/i;
 const OF_THE_PRACTICE =
   /\b(?:knock|interrupt|excuse me|sorry to|quick(?:ly)?|phone|(?:lab|radiology|pharmacy|hospital|desk)(?:'s| is| just)? (?:call|say|want|on|need)\w*)\b/i;
 const PICKS_UP =
-  /^(?:hello\?|(?:(?:yes|hello|hi)\W+)*(?:this is (?:dr\.?|doctor) \w+|(?:dr\.?|doctor) \w+ (?:here|speaking)|speaking)\W*$)/i;
+  /^hello\?|^(?:(?:yes|hello|hi)\W+)*(?:this is (?:dr\.?|doctor) \w+|(?:(?:dr\.?|doctor) \w+ )?speaking)\W*$/i;
 const TAKES_LEAVE =
   /^(?:okay, )?(?:will do|on it|thanks|thank you|i'll (?:tell|let) (?:them|him|her)(?: know)?)(?:, \w+)?\W*$/i;
 const STEPS_AWAY =
   /\b(?:(?:one|a) (?:sec|second|moment)|(?:hang|hold) on|excuse me|my (?:phone|pager|cell))\b/i;
-const BAD_LINE =
-  /\b(?:hear (?:me|you)|froze|frozen|cut\w* out|lost you|breaking up|you (?:still )?there|muted?)\b/i;
+/** The line is bad, or the patient is the one who was rung. */
+const TO_THE_PATIENT =
+  /\b(?:hear (?:me|you)|froze|cut\w* out|lost you|breaking up|you (?:still )?there|muted?|your|i'm back|come in)\b/i;
 const THANKS = /^(?:\w+, )?thank(?:s| you)(?:, \w+)?\W*$/i;
 const LONGEST_INTERRUPTION = 8;
 const LONGEST_CALL = 16;
@@ -81,19 +82,19 @@ const entranceIn = remembered((lines: Line[]): number => {
 /** The clinician answers a call, and has yet to end it within this turn. */
 function isMidCall(lines: Line[], index: number): boolean {
   const role = lines[index]?.role;
+  if (role !== 'clinician') return false;
   let from = index;
   while (index - from < LONGEST_CALL && lines[from - 1]?.role === role) from--;
   const turn = linesIn(lines, around(only(from), 0, LONGEST_CALL));
   const [answered] =
     turn.find(
       ([at, line]) =>
-        opens(line) ||
-        (PICKS_UP.test(line.text) &&
-          STEPS_AWAY.test(textIn(lines, around(only(at), 2, -1))) &&
-          !BAD_LINE.test(textIn(lines, around(only(at), 2, 2)))),
+        (opens(line) ||
+          (PICKS_UP.test(line.text) &&
+            STEPS_AWAY.test(textIn(lines, around(only(at), 2, -1))))) &&
+        !TO_THE_PATIENT.test(textIn(lines, around(only(at), 1, 2))),
     ) ?? [];
-  if (role !== 'clinician' || answered === undefined || answered > index)
-    return false;
+  if (answered === undefined || answered > index) return false;
   const end = turn.find(
     ([at, line]) =>
       at > answered + 1 &&

@@ -1,12 +1,13 @@
 import type { Line } from '../../findings/finding';
-import { OF_ANOTHER, OTHER_PERSON } from '../people';
+import { OTHER_PERSON } from '../people';
 import { textIn, turnOf } from './passage';
 
 const ASKS_WHOSE =
-  /^(?:\w+(?: on)?, )?(?:and )?(?:whose (?:\w+ ?){1,3}|who(?:'s| is) we|who was (?:that|this)|(?:that|this) was who|who (?:had|has) (?:that|this|it|the \w+)|who are (?:we|you) talking about|who do you mean|we)\?$/i;
-/** Without a "he" or "she" before it, this greets a companion. */
-const ASKS_WHO =
-  /^(?:and )?(?:who(?:'s| is) (?:that|s?he)|s?he is(?: who)?)\?$/i;
+  /^(?:\w+(?: on)?, )?(?:and )?(?:whose(?! idea)(?: \w+){0,3}|who (?:had|has) (?:that|this|it|the \w+)|who are (?:we|you) talking about|who do you mean)\?$/i;
+const ASKS_WHO = /^(?:who(?:'s| is) we|who was that|that was who)\?$/i;
+/** After these, "who?" asks for whoever did something, and not for whoever is ill. */
+const HAS_DOER =
+  /\b(?:some(?:one|body)|they|doctor|found|noticed|we(?! have|'ve got))\b/i;
 const NAMES_THEM = new RegExp(
   `^(?:(?:oh|no|sorry|well|just|the family|that's|that was|it's)\\W+)*(my |our |his |her |\\w+'s )?(?:\\w+ )??(${OTHER_PERSON})(?:'s)?(?: \\w+)?(?:\\W*$|,)`,
   'i',
@@ -22,7 +23,7 @@ export function personAskedAfter(
   const isAsked =
     question?.role === 'clinician' &&
     (ASKS_WHOSE.test(question.text) ||
-      (ASKS_WHO.test(question.text) && OF_ANOTHER.test(textIn(lines, turn))));
+      (ASKS_WHO.test(question.text) && !HAS_DOER.test(textIn(lines, turn))));
   if (!isAsked) return undefined;
   const [, whose = '', person] = NAMES_THEM.exec(answer?.text ?? '') ?? [];
   // A companion's "my son" is the patient.

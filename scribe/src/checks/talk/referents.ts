@@ -3,7 +3,7 @@ import type { Line } from '../../findings/finding';
 import { isQuestion } from '../context';
 import { OF_ANOTHER, OTHER_PERSON, OUTSIDER } from '../people';
 import { CONDITIONS, findTerms, otherWords, termsIn } from '../terms';
-import { around, isClinician, linesIn, only, turnOf } from './passage';
+import { around, isClinician, linesIn, only, textIn, turnOf } from './passage';
 
 const PERSON = new RegExp(
   `(?:^|\\b(?=mom|dad|grand[mp]a)|\\b(?:my|our|your|his|her|a|the),? (?:\\w+ ){0,2}?)(${OTHER_PERSON})\\b`,
@@ -18,7 +18,7 @@ export const NEXT_OF_KIN =
 export const CHILD = /^(?:son|daughter|child)/i;
 /** A line that does nothing but name a person: "My sister." */
 const BARE_PERSON = new RegExp(
-  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*my (?:\\w+ )?(${OTHER_PERSON})(?:\\W*$|, (?:sorry|not me|i mean|really|actually|mostly))`,
+  `^(?:(?:oh|no|sorry|well|i mean)\\W+)*my (?:\\w+ )?(${OTHER_PERSON})(?:\\W*$|, (?:sorry|not me|i mean))`,
   'i',
 );
 const OPENS_ON_PERSON = new RegExp(
@@ -36,7 +36,7 @@ const NEW_QUESTION =
 const PROPER_NAME =
   /(?<=[\w,.] )(?<!\b(?:Dr\.?|[Dd]octor|in|at|on|to|the|since|last) )[A-Z][a-z]{2,}\b/g;
 const HAS_OR_TAKES =
-  /\b(?:s?he(?:'s| is| was)? (?:\w+ )?(?:on|taking|takes|got|has|had|diagnosed with|(?:out|down) with|in (?:rehab|the hospital) (?:for|with))|(?:him|her) on) (?:(?!(?:i|me|my)\b)\w+ ){0,3}$/i;
+  /\b(?:s?he(?:'s| is| was)? (?:\w+ )?(?:on|taking|takes|got|has|had|diagnosed with|in (?:rehab|the hospital) (?:for|with))|(?:him|her) on) (?:(?!(?:i|me|my)\b)\w+ ){0,3}$/i;
 const HAS = String.raw`(?:'s got|'s on| (?:has|had|got|takes|is on|was diagnosed)\b)(?! (?:me|us|to|been|gotten)\b)`;
 const TELLS_OF = new RegExp(
   `^(?:(?:oh|well|so|and),? )*my (?:\\w+ )?(${OTHER_PERSON})(?:\\.$|${HAS})`,
@@ -45,11 +45,9 @@ const TELLS_OF = new RegExp(
 const NAME_AS_SUBJECT = new RegExp(`^([A-Z][a-z]{2,})${HAS}`);
 /** "Ada Byrne, from my choir." */
 const NAME_AND_PLACE =
-  /^(?:(?:Oh|Well|So|Now|And),? )*([A-Z][a-z]{2,})(?: [A-Z][a-z]+)?,? (?:from (?:my|our|work|church|school)|next door|(?:down|across) the (?:street|road|hall))\b/;
-const GOSSIP =
-  /\b[Yy]ou (?:heard? about|remember) (?!Dr\b|Doctor)([A-Z][a-z]{2,})\b/;
-const TELLS_OF_OUTSIDER = new RegExp(
-  `\\b(?:my|our|his|her) ${OUTSIDER}\\b(?!.*\\b(?:sa[yi]|t[eo]l|th[io][nu]|notic|found|saw|g[ai]ve|call|sent|brought|him\\b|her\\b))`,
+  /^([A-Z][a-z]{2,}) [A-Z][a-z]+,? (?:from (?:my|our|work|church|school)|next door)\b/;
+const OUTSIDER_IS_ILL = new RegExp(
+  `\\b(?:my|our|his|her) ${OUTSIDER}(?:'s)?(?:,? \\w+){0,4} (?:in(?:to)? (?:the hospital|rehab)|diagnosed)`,
   'i',
 );
 export const ACQUAINTANCE = 'acquaintance';
@@ -106,9 +104,7 @@ function isName(word: string): boolean {
 function personIntroduced(text: string): string | undefined {
   const known = (TELLS_OF.exec(text) ?? BARE_PERSON.exec(text))?.[1];
   if (known) return known.toLowerCase();
-  const name = (NAME_AS_SUBJECT.exec(text) ??
-    NAME_AND_PLACE.exec(text) ??
-    GOSSIP.exec(text))?.[1];
+  const name = (NAME_AS_SUBJECT.exec(text) ?? NAME_AND_PLACE.exec(text))?.[1];
   return name && isName(name) ? ACQUAINTANCE : undefined;
 }
 
@@ -125,26 +121,25 @@ export function personOfTurn(
     const isOfHealth =
       (BARE_PERSON.test(text) && !/\bwho\b/i.test(lines[at - 1]?.text ?? '')) ||
       NAME_AND_PLACE.test(text) ||
-      GOSSIP.test(text) ||
       termsIn(line.text, ...CONDITIONS).length > 0;
     const person = isOfHealth ? personIntroduced(text) : undefined;
-    const rest = person
-      ? text.replace(/^.*\b(?:my|s?he|you(?= (?:hear|remember)))\b/i, '')
-      : text;
+    const rest = person ? text.replace(/^.*\b(?:my|s?he)\b/i, '') : text;
     if (OF_SPEAKERS.test(rest.replace(/\byou know\b/gi, ''))) return undefined;
     if (person) return speaksForPatient(lines, index) ? undefined : person;
   }
   return undefined;
 }
 
-/** What a "he" or "she" has or takes, just after the patient gave someone's name. */
+/** What a "he" or "she" has or takes, just after a name, or news that the sitter is ill. */
 export function isOfNamedPerson(
   lines: Line[],
   index: number,
   lead: string,
 ): boolean {
-  if (lines[index]?.role !== 'patient' || !HAS_OR_TAKES.test(lead))
-    return false;
+  if (!HAS_OR_TAKES.test(lead)) return false;
+  if (lines[index]?.role === 'other')
+    return OUTSIDER_IS_ILL.test(textIn(lines, around(only(index), 2, 0)));
+  if (lines[index]?.role !== 'patient') return false;
   const told = linesIn(lines, around(only(index), REACH / 2, -1))
     .flatMap(([, { role, text }]) => (role === 'patient' ? text : []))
     .concat(lead)
@@ -153,19 +148,6 @@ export function isOfNamedPerson(
     (told.match(PROPER_NAME) ?? []).some(isName) &&
     !antecedent(lines, index, lead) &&
     !speaksForPatient(lines, index)
-  );
-}
-
-/** What a companion's "she" has or takes, in one breath with news of the sitter or the boss. */
-export function isOfOutsider(
-  lines: Line[],
-  index: number,
-  lead: string,
-): boolean {
-  if (lines[index]?.role !== 'other' || !HAS_OR_TAKES.test(lead)) return false;
-  const first = Math.max(turnOf(lines, index).first, index - 2);
-  return linesIn(lines, { first, last: index }).some(([at, { text }]) =>
-    TELLS_OF_OUTSIDER.test(at === index ? lead : text),
   );
 }
 

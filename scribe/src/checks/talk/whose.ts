@@ -9,7 +9,6 @@ import {
   antecedent,
   CHILD,
   isOfNamedPerson,
-  isOfOutsider,
   lastPerson,
   NEXT_OF_KIN,
   OF_SPEAKERS,
@@ -26,23 +25,25 @@ const ABOUT_PERSON = new RegExp(
   'i',
 );
 const INTRODUCED = new RegExp(
-  `\\b(?:brought my|this is my|i'm (?:his|her|the)) (${OTHER_PERSON})\\b|\\bmy (${OTHER_PERSON})(?:'s| is)? (?:here|came|with me|(?:drove|brought) me)`,
+  `\\b(?:brought my|this is my|i'm (?:his|her|the)) (${OTHER_PERSON})\\b|\\bmy (${OTHER_PERSON})(?:'s| is)? (?:here|came(?! down)|with me|(?:drove|brought) me)`,
   'i',
 );
 const OWN_AFFAIR =
   /\b(?:i was diagnosed with|i(?:'m| am)(?: also| still)? (?:on|taking|having|allergic(?: to)?|getting over)|i (?:also |still )?(?:take|use|have|had|get|got|smoke|drink)|i've (?:got|had|been (?:on|taking|having|getting))|(?<!him |her )my(?: own)?(?=(?: \w+){0,2} $)) (?!to\b|a (?:question|list|feeling|photo|picture))(?:(?!(?:s?he|him|his|her|them)\b)[\w.']+,? ){0,12}$/i;
-/** "I wanted to ask about the cancer" does not say whose. */
-const NAMES_A_TOPIC =
-  /\b(?:about|bring up|mention|discuss) (?:the )?(?:\w+ )?$/i;
 const TO_A_PARENT = /^(?:[\w ]{1,9}, )?(Mom|Mum|Dad), /;
 const ACTS_ON_SPEAKER = new RegExp(
   `${OTHER_PERSON} (?:bit|hit|\\w+ed) (?:me|my)\\b`,
   'i',
 );
 const STRANGER_HAS =
-  /\b(?:an?|this|that|some|the|one of (?:my|our|the)) (?:guy|lady|woman|man|girl|fellow|student|resident)s?(?: (?:at|from|in|on|down|next) \w+(?: \w+)?)?(?:,? who)?(?:'s on|'s got| (?:just )?(?:has|had|got|takes|is on|started|died of)) (?:(?!(?:i|me|my|us)\b)\w+,? ){0,4}$/i;
+  /(?<!\b(?:i'm|i am|as|being) )\b(?:an?|this|some) (?:guy|lady|woman|man|girl)(?: (?:at|from|in|on|down|next) \w+(?: \w+)?)?(?:,? who)?(?:'s on|'s got| (?:just )?(?:has|had|got|takes|is on|died of)) (?:(?!(?:i|me|my|us|the)\b)\w+,? ){0,4}$/i;
 const FETCHES = /\b(?:pick\w* up|buy|bought|get|fetch\w*) (?:\w+ ){0,2}$/i;
-const FOR_PERSON = new RegExp(`^ for my (${OTHER_PERSON})\\b(?!')`, 'i');
+const FOR_PERSON = new RegExp(
+  `^ for my (${OTHER_PERSON})\\b(?!'|.*\\b(?:i|me|myself)\\b.* too)`,
+  'i',
+);
+/** A drug that the patient takes is theirs, whoever it was prescribed for. */
+export const TAKEN = /\b(?:tak(?:e|en|ing)|took|us(?:e|ed|ing)|tried)\b/i;
 export const IS_ANOTHERS = new RegExp(
   `^(?:\\W*(?!(?:i|and|but)\\b)\\w+\\b){0,5}?(?:'s| is| are| was| were) (?:actually |just )?my (${OTHER_PERSON})'s(?:\\W*$|, not\\b)`,
   'i',
@@ -68,6 +69,7 @@ export function isCompanionsOwn(
 /** Whom a patient's sentence hands a drug or illness to, by its shape alone. */
 function holderOf(lead: string, rest: string): string | undefined {
   if (STRANGER_HAS.test(lead)) return ACQUAINTANCE;
+  if (TAKEN.test(lead)) return undefined;
   const fetchedFor = FETCHES.test(lead) ? FOR_PERSON.exec(rest) : null;
   return (fetchedFor ?? IS_ANOTHERS.exec(rest))?.[1]?.toLowerCase();
 }
@@ -147,25 +149,17 @@ export function whose(
       : named;
   }
   if (isClinician(lines, index)) return undefined;
-  const isSymptom =
-    termsIn(line.text.slice(start, end), ...SYMPTOMS, 'sign').length > 0;
-  if (
-    isOfNamedPerson(lines, index, lead) ||
-    (!isSymptom && isOfOutsider(lines, index, lead))
-  )
-    return ACQUAINTANCE;
+  if (isOfNamedPerson(lines, index, lead)) return ACQUAINTANCE;
   const subject = [...lead.matchAll(SUBJECT)].at(-1);
   const isBorrowed =
     /\b(?:tak\w+|took|us\w+|tried|borrow\w+) (?:some of |one of )?(?:his|her) $/i.test(
       lead,
     );
-  const isSaidOfSelf =
-    subject?.[2] !== undefined && (!NAMES_A_TOPIC.test(lead) || isSymptom);
+  const isSymptom =
+    termsIn(line.text.slice(start, end), ...SYMPTOMS, 'sign').length > 0;
   const askedAfter =
-    isSaidOfSelf || isSymptom ? undefined : personAskedAfter(lines, index);
+    subject?.[2] || isSymptom ? undefined : personAskedAfter(lines, index);
   if (askedAfter) return askedAfter;
-  if (subject?.[2] && !isSaidOfSelf && line.role === 'patient')
-    return personNamedAfter(lines, index);
   if (subject)
     return subject[1] && !isBorrowed
       ? (antecedent(lines, index, lead) ??
