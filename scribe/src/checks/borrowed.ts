@@ -10,9 +10,8 @@ const OF_SELF = new RegExp(
   `\\b(?:i(?! (?:think|mean|guess|believe|know))|me|mine|myself|my(?! (?:\\w+ )?${OTHER_PERSON}\\b))\\b`,
   'i',
 );
-const ASKS_FOR_DRUGS = /\b(?:medic(?:ation|ine)s?|meds|pills|tak(?:e|ing))\b/i;
-const ASKS_FOR_HISTORY =
-  /\b(?:problems|conditions|surger|operations|illnesses)/i;
+const ASKS_FOR_OWN =
+  /\b(?:medic(?:ation|ine)s?|meds|pills|tak(?:e|ing)|problems|conditions|surger\w+)\b/i;
 const OF_A_RELATIVE = /^(?!Family)[\w ]+: (?!.*\bno\b)/i;
 const SHARED = /\b(?:like|too|also|same|both|we|runs in)\b/i;
 
@@ -25,8 +24,8 @@ function isIllnessOrCare({ kind, text }: Claim): boolean {
 }
 
 /**
- * An illness or drug told with no "I" is a relative's too, if the turn proves to
- * be about one whom it never names, or the patient takes nothing.
+ * Someone who takes nothing tells of a drug, with no "I", in one breath with a
+ * relative's illness. The drug is the relative's, as is the care told beside it.
  */
 export function withoutBorrowedHistory(
   claims: Claim[],
@@ -35,6 +34,7 @@ export function withoutBorrowedHistory(
   const takesNone = claims.some(
     ({ text, doubt }) => !doubt && text === 'Takes no medications.',
   );
+  if (!takesNone) return claims;
   const kinLines = new Set(
     claims
       .filter(({ kind, text }) => kind === 'family' && OF_A_RELATIVE.test(text))
@@ -53,21 +53,17 @@ export function withoutBorrowedHistory(
     if (
       OF_SELF.test(told) ||
       SHARED.test(told) ||
-      ASKS_FOR_DRUGS.test(question) ||
+      ASKS_FOR_OWN.test(question) ||
       findDrugs(question).length > 0
     )
       return claim;
-    const isDisowned =
-      takesNone &&
-      (claim.kind === 'medication' || findDrugs(claim.text).length > 0);
     const isUnnamed = !lastPerson(textIn(lines, turn));
-    if (!isDisowned && (!isUnnamed || ASKS_FOR_HISTORY.test(question)))
-      return claim;
+    if (!isUnnamed && findDrugs(claim.text).length === 0) return claim;
     const breath = linesIn(lines, { ...turn, last });
     const own = breath.findLastIndex(([, { text }]) => OF_SELF.test(text));
     const isWithKin = breath.slice(own + 1).some(([at]) => kinLines.has(at));
     if (!isWithKin || speaksForPatient(lines, last)) return claim;
-    return isUnnamed && takesNone
+    return isUnnamed
       ? []
       : { ...claim, doubt: 'This may have been said of someone else.' };
   });

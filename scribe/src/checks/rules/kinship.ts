@@ -3,7 +3,6 @@ import { FATHER, MOTHER, plainly } from '../people';
 import { linesIn, textIn } from '../talk/passage';
 import { speaksForPatient } from '../talk/referents';
 import { companion } from '../talk/whose';
-import { ideasOf, shareWithin } from '../terms';
 import type { Check } from './fault';
 
 const CLOSE = `(?:${MOTHER}|${FATHER}|sister|brother|son|daughter)`;
@@ -52,12 +51,7 @@ function kinOf(through: string, person: string): string | undefined {
 export const checkKinship: Check = (finding, lines) => {
   const written = LABEL.exec(finding.text)?.[1];
   if (finding.kind !== 'family' || !written) return undefined;
-  const cited = textIn(lines, finding);
-  const ideas = ideasOf(finding.text.slice(written.length));
-  const [clause, another] = cited
-    .split(/\n|,? (?:and|but) (?=my )/)
-    .filter((it) => it.match(ANY_CLOSE) && shareWithin(ideas, ideasOf(it)) > 0);
-  const talk = clause && !another ? clause : cited;
+  const talk = textIn(lines, finding);
   const speakers = linesIn(lines, finding).map(([, { role }]) => role);
   const speaker =
     speakers.includes('other') && !speakers.includes('patient')
@@ -81,7 +75,7 @@ export const checkKinship: Check = (finding, lines) => {
   if (chain && people.length === 2) {
     // "Yes, and my mom's sister" tells of the mother too.
     if (
-      !/\b(?:and|too|also|both)\b.*'s |\bso (?:did|does)\b/i.test(talk) &&
+      !/\b(?:and|too|also|both)\b.{0,20}'s |\bso (?:did|does)\b/i.test(talk) &&
       (!speaker || !/\bmy\b/i.test(talk))
     )
       heard = kinOf(chain[1] ?? '', chain[2] ?? '');

@@ -6,7 +6,6 @@ import { covers } from '../../note/reading/currentDrugs';
 import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
-import { NEGATIVE } from '../talk/answers';
 import { namings } from '../talk/namings';
 import { around, isClinician, linesIn, textIn } from '../talk/passage';
 import { whomClinicianMeans } from '../talk/referents';
@@ -81,13 +80,12 @@ function placesOf(
 }
 
 function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
-  // "My dog's on prednisone" is no denial of prednisone.
-  const isDenial = /^Does not take/.test(finding.text)
-    ? NEGATIVE.test(textIn(lines, finding))
-    : /^(?:No(?! longer)|Not|Does not|Never|Has (?:not|never))\b/.test(
-        finding.text,
-      );
-  if (isDenial) return [];
+  if (
+    /^(?:No(?! longer)|Not|Does not|Never|Has (?:not|never))\b/.test(
+      finding.text,
+    )
+  )
+    return [];
   const places = placesOf(finding, lines);
   if (places.length === 0)
     return findDrugs(finding.text).length > 0

@@ -43,9 +43,6 @@ const TELLS_OF = new RegExp(
   'i',
 );
 const NAME_AS_SUBJECT = new RegExp(`^([A-Z][a-z]{2,})${HAS}`);
-/** "Ada Byrne, from my choir." */
-const NAME_AND_PLACE =
-  /^([A-Z][a-z]{2,}) [A-Z][a-z]+,? (?:from (?:my|our|work|church|school)|next door)\b/;
 const OUTSIDER_IS_ILL = new RegExp(
   `\\b(?:my|our|his|her) ${OUTSIDER}(?:'s)?(?:,? \\w+){0,4} (?:in(?:to)? (?:the hospital|rehab)|diagnosed)`,
   'i',
@@ -104,7 +101,7 @@ function isName(word: string): boolean {
 function personIntroduced(text: string): string | undefined {
   const known = (TELLS_OF.exec(text) ?? BARE_PERSON.exec(text))?.[1];
   if (known) return known.toLowerCase();
-  const name = (NAME_AS_SUBJECT.exec(text) ?? NAME_AND_PLACE.exec(text))?.[1];
+  const name = NAME_AS_SUBJECT.exec(text)?.[1];
   return name && isName(name) ? ACQUAINTANCE : undefined;
 }
 
@@ -120,7 +117,6 @@ export function personOfTurn(
     const text = at === index ? lead : line.text;
     const isOfHealth =
       (BARE_PERSON.test(text) && !/\bwho\b/i.test(lines[at - 1]?.text ?? '')) ||
-      NAME_AND_PLACE.test(text) ||
       termsIn(line.text, ...CONDITIONS).length > 0;
     const person = isOfHealth ? personIntroduced(text) : undefined;
     const rest = person ? text.replace(/^.*\b(?:my|s?he)\b/i, '') : text;

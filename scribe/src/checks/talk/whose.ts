@@ -39,7 +39,7 @@ const STRANGER_HAS =
   /(?<!\b(?:i'm|i am|as|being) )\b(?:an?|this|some) (?:guy|lady|woman|man|girl)(?: (?:at|from|in|on|down|next) \w+(?: \w+)?)?(?:,? who)?(?:'s on|'s got| (?:just )?(?:has|had|got|takes|is on|died of)) (?:(?!(?:i|me|my|us|the)\b)\w+,? ){0,4}$/i;
 const FETCHES = /\b(?:pick\w* up|buy|bought|get|fetch\w*) (?:\w+ ){0,2}$/i;
 const FOR_PERSON = new RegExp(
-  `^ for my (${OTHER_PERSON})\\b(?!'|.*\\b(?:i|me|myself)\\b.* too)`,
+  `^ for my (${OTHER_PERSON})\\b(?!'|.{0,40}\\b(?:too|myself)\\b)`,
   'i',
 );
 /** A drug that the patient takes is theirs, whoever it was prescribed for. */
