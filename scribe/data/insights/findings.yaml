@@ -4,11 +4,11 @@
 # found too, and one of `drugs` be in use. It counts as dealt with if the clinician then says, or the plan has, `addressed`.
 redFlags:
   - name: Suicidal thoughts
-    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself(?! (?:at|with|trying|working|to)\b)|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up(?! (?:at (?!all)|with|to|as|so|until|during|every|tired|\w+ing\b))|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living|(?:easier|better) if I (?:\w+ )?w\w+n.t (?:here|around)|no (?:point|reason) (?:in|to) (?:liv\w+(?! (?:in|at|there|here)\b)|go\w* on(?! (?:a|the)\b))|(?:tak|swallow)\w+ (?:the whole bottle|all (?:of )?(?:my|the) pills at once(?! (?:with (?:break|food|dinner|lunch)|in the morning|every)))|go to sleep and (?:not|never) wake up|thought\w* (?:of|about) (?:dying|death|overdos\w+)|better off (?:if I|with me)|(?:n.t|not) (?:be|being) (?:here|around) (?:any ?more|much longer)|(?:sav|stockpil)\w+ (?:up )?(?:my |the )?pills|(?:sav\w+ up|stockpil\w+|hoard\w+) (?:[\w']+ ){1,3}(?:pills|tablets)|(?:n.t|not) (?:plan|intend)\w* (?:on|to) (?:be|being) (?:here|around|alive)(?! (?:for|on|in|then|that|next|this|tomorrow)\b)|(?:driv|jump)\w+ (?:\w+ ){0,2}off (?:a|the) (?:bridge|road|overpass|roof)|(?:nobody|no one) would (?:even )?(?:miss me|care if I)|want\w* to die(?! (?:laughing|of|from))|(?:giv\w+|gave) (?:all )?(?:my (?:things|stuff|belongings)|everything) away(?=[^.?]*\b(?:note|letters?|goodbye))|(?:think|thought)\w* (?:of|about) (?:just )?not (?:being (?:here|around|alive)|waking up)
+    words: suicid\w+|better off (?:dead|without me)|kill(?:ing)? myself(?! (?:at|with|trying|working|to)\b)|(?:of|about) (?:hurting|harming) myself|end(?:ing)? (?:it all|my life)|(?:wish|rather|easier|better|mind|care|hope)\w* (?:[\w']+ ){0,8}(?:not|never|didn.t|don.t|wouldn.t) (?:\w+ )?w[ao]k(?:e|ing) up(?! (?:at (?!all)|with|to|as|so|until|during|every|tired|\w+ing\b))|wish I (?:was dead|were dead|w\w+n.t (?:here|alive|around))|(?:don.t|do not) want to (?:live|be alive|be here any ?more)|(?:not|isn.t) worth living|(?:easier|better) if I (?:\w+ )?w\w+n.t (?:here|around)|no (?:point|reason) (?:in|to) (?:liv\w+(?! (?:in|at|there|here)\b)|go\w* on(?! (?:a|the)\b))|(?:tak|swallow)\w+ (?:the whole bottle|all (?:of )?(?:my|the) pills at once(?! (?:with (?:break|food|dinner|lunch)|in the morning|every)))|go to sleep and (?:not|never) wake up|thought\w* (?:of|about) (?:dying|death|overdos\w+)|better off (?:if I|with me)|(?:n.t|not) (?:be|being) (?:here|around) (?:any ?more|much longer)|(?:sav|stockpil)\w+ (?:up )?(?:my |the )?pills|(?:sav\w+ up|stockpil\w+|hoard\w+) (?:[\w']+ ){1,3}(?:pills|tablets)|(?:n.t|not) (?:plan|intend)\w* (?:on|to) (?:be|being) (?:here|around|alive)(?! (?:for|on|in|then|that|next|this|tomorrow)\b)|(?:driv|jump)\w+ (?:\w+ ){0,2}off (?:a|the) (?:bridge|road|overpass|roof)|(?:nobody|no one) would (?:even )?(?:miss me|care if I)|want\w* to die(?! (?:laughing|of|from))|(?:think|thought)\w* (?:of|about) (?:just )?not (?:being (?:here|around|alive)|waking up)(?=[.,]|$| any ?more| at all)
     addressed: suicid\w+|988|crisis|safety plan|(?:hurt|harm|kill)\w* yourself|end\w* your life|those thoughts|psychiatr\w+|a plan to|intent
     step: assess suicide risk today
   - name: Chest pain on exertion
-    words: (?:chest (?:pain|pressure|tightness|discomfort|heaviness|squeezing|ach\w+)|(?:pressure|tight\w*|squeez\w+|heav\w+|pain|band) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|felt|got|goes) (?:\w+ ){0,3}(?:tight|heavy|squeez\w+))(?=[^.?]*(?:stairs|walk|exert|exercis|climb|hill|mow|shovel|carry|rest|jaw|left arm))|(?:stairs|walk\w*|exertional|climb\w*|(?:up)?hills?|mow\w*|shovel\w*)[^.?]{0,60}(?:chest (?:pain|pressure|tightness|discomfort|heaviness|(?:\w+ )?(?:squeez|ach|hurt)\w+)|(?:pressure|tight\w*|squeez\w+|heav\w+) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|goes) (?:\w+ ){0,3}(?:tight|heavy))|(?:stairs|steps|walk\w*|climb\w*|hills?|mow\w*|shovel\w*|carry\w*|treadmill|exercis\w+)[^.?]{0,60}(?:pressure|tight\w*|squeez\w+|heav\w+|ach\w+|pain|vise|weight|sitting|burn\w*) (?:\w+ ){0,3}(?:chest|breastbone|sternum)|(?:pressure|tight\w*|squeez\w+|heav\w+|ach\w+|pain|vise|weight|sitting|burn\w*) (?:\w+ ){0,3}(?:chest|breastbone|sternum)(?=[^.?]*\b(?:stairs|steps|walk\w*|climb\w*|hills?|mow\w*|shovel\w*|carry\w*|treadmill|exercis\w+))|(?:pressure|tight\w*|squeez\w+|ach\w+) in (?:my|the) jaw(?=[^.?]*\b(?:stairs|walk\w*|climb\w*|(?:up)?hills?))
+    words: (?:chest (?:pain|pressure|tightness|discomfort|heaviness|squeezing|ach\w+)|(?:pressure|tight\w*|squeez\w+|heav\w+|pain|band) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|felt|got|goes) (?:\w+ ){0,3}(?:tight|heavy|squeez\w+))(?=[^.?]{0,200}(?:stairs|walk|exert|exercis|climb|hill|mow|shovel|carry|rest|jaw|left arm))|(?:stairs|walk\w*|exertional|climb\w*|(?:up)?hills?|mow\w*|shovel\w*)[^.?]{0,60}(?:chest (?:pain|pressure|tightness|discomfort|heaviness|(?:\w+ )?(?:squeez|ach|hurt)\w+)|(?:pressure|tight\w*|squeez\w+|heav\w+) (?:\w+ ){0,2}(?:in|on|across|around) (?:my|the) chest|chest (?:gets?|feels?|goes) (?:\w+ ){0,3}(?:tight|heavy))|(?:stairs|steps|walk\w*|climb\w*|hills?|mow\w*|shovel\w*|carry\w*|treadmill|exercis\w+)[^.?]{0,60}(?:pressure|tight\w*|squeez\w+|heav\w+|ach\w+|pain|vise|weight|sitting|burn\w*) (?:\w+ ){0,3}(?:chest|breastbone|sternum)|(?:pressure|tight\w*|squeez\w+|heav\w+|ach\w+|pain|vise|weight|sitting|burn\w*) (?:\w+ ){0,3}(?:chest|breastbone|sternum)(?=[^.?]{0,200}\b(?:stairs|steps|walk\w*|climb\w*|hills?|mow\w*|shovel\w*|carry\w*|treadmill|exercis\w+))|(?:pressure|tight\w*|squeez\w+|ach\w+) in (?:my|the) jaw(?=[^.?]{0,200}\b(?:stairs|walk\w*|climb\w*|(?:up)?hills?))
     addressed: &heart E[CK]G|electrocardiogram|stress test|troponin|cardi\w+|angina|nitro\w*|emergency|ER|911|echo\w*|your heart|coronary|asthma|costochondritis|heart failure|pneumonia|COPD
     step: consider an ECG and cardiac work-up
   - name: Black stools
@@ -28,35 +28,35 @@ redFlags:
     addressed: x-?ray|CT|imaging|pulmon\w+|bronchoscopy|sputum|TB
     step: consider chest imaging
   - name: Blood in the urine
-    words: (?:gross|painless|visible) hematuria|blood in (?:my |the )?(?:urine|pee)|(?:urine|pee) (?:\w+ ){0,3}(?:red|pink|bloody)|pee\w* blood|my water(?:.s)? (?:\w+ ){0,4}(?:red|pink|bloody)|blood in my water|(?:red|pink|bloody) urine|(?:urine|pee\w*)(?:.s)? (?:\w+ ){0,4}(?:cola|tea|wine|cranberry|punch|kool-aid|rust\w*|clots)|redness (?:in|of) (?:the )?urine
+    words: (?:gross|painless|visible) hematuria|blood in (?:my |the )?(?:urine|pee)|(?:urine|pee) (?:\w+ ){0,3}(?:red|pink|bloody)|pee\w* blood|my water(?:.s| is| was| has) (?:\w+ ){0,2}(?:red|pink|bloody)|blood in my water|(?:red|pink|bloody|redness in the) urine|(?:urine|pee\w*)(?:.s)? (?:\w+ ){0,4}(?:cola|tea|wine|cranberry|punch|kool-aid|rust\w*|clots)
     addressed: urin(?:e|alysis)|UA|cystoscopy|urolog\w+|CT|ultrasound|stones?|UTI|cystitis|infection|hematuria
     step: get a urinalysis and consider urology referral
   - name: Passing weakness, speech or vision loss
-    words: slurr\w+|(?:words|speech) (?:\w+ ){0,3}(?:garbled|jumbled|wrong|scrambled)|garbled speech|(?:couldn.t|could not|unable to) (?:get (?:my |the )?words out|speak)|(?:face|mouth|facial) (?:\w+ ){0,2}droop\w*|(?:arm|hand|side) (?:\w+ )?went (?:\w+ )?(?:dead|limp|weak)|(?:curtain|shade) (?:\w+ ){0,4}(?:eye|vision)|(?:lost|loss of) (?:\w+ )?(?:vision|sight) in|went blind|(?:eye|vision|sight) (?:\w+ ){0,2}(?:went|goes|blacked) (?:\w+ )?(?:dark|black|gr[ae]y|out)|(?:arm|hand|leg|side) (?:\w+ ){0,2}(?:wouldn.t (?:work|move)|(?:quit|stopped) working)|(?:talk\w*|sound\w*) (?:\w+ ){0,3}(?:drunk|gibberish)|words wouldn.t come|(?:side of (?:my|the) (?:face|body)|half (?:of )?my face) (?:\w+ ){0,3}(?:numb|weak)|(?:transient|sudden) (?:\w+ ){0,3}(?:weakness|vision loss|loss of vision)|(?:smile|face|mouth) (?:\w+ ){0,3}(?:crooked|lopsided|sagg\w+)|(?:couldn.t|could not) (?:lift|move|feel) (?:my|his|her) (?:\w+ )?(?:arm|leg|hand|side)(?=[^.?]*minutes)|(?:couldn.t|could not) see (?:\w+ )?out of|(?:arm|hand|leg|face) went (?:\w+ )?numb(?=[^.?]*(?:dropped|minutes))(?![^.?]*(?:slept|sleep|lying|night))|talking nonsense(?=[^.?]*minutes)|(?:saw|seeing) double(?=[^.?]*(?:minutes|hour|walk))
+    words: slurr\w+|(?:words|speech) (?:\w+ ){0,3}(?:garbled|jumbled|wrong|scrambled)|garbled speech|(?:couldn.t|could not|unable to) (?:get (?:my |the )?words out|speak)|(?:face|mouth|facial) (?:\w+ ){0,2}droop\w*|(?:arm|hand|side) (?:\w+ )?went (?:\w+ )?(?:dead|limp|weak)|(?:curtain|shade) (?:\w+ ){0,4}(?:eye|vision)|(?:lost|loss of) (?:\w+ )?(?:vision|sight) in|went blind|(?:eye|vision|sight) (?:\w+ ){0,2}(?:went|goes|blacked) (?:\w+ )?(?:dark|black|gr[ae]y|out)|(?:arm|hand|leg|side) (?:\w+ ){0,2}(?:wouldn.t (?:work|move)|(?:quit|stopped) working)|(?:talk\w*|sound\w*) (?:\w+ ){0,3}(?:drunk|gibberish)|words wouldn.t come|(?:side of (?:my|the) (?:face|body)|half (?:of )?my face) (?:\w+ ){0,3}(?:numb|weak)|(?:transient|sudden) (?:\w+ ){0,3}(?:weakness|vision loss|loss of vision)|(?:smile|face|mouth) (?:\w+ ){0,3}(?:crooked|lopsided|sagg\w+)|(?:couldn.t|could not) (?:lift|move|feel) (?:my|his|her) (?:\w+ )?(?:arm|leg|hand|side)(?=[^.?]{0,200}minutes)|(?:couldn.t|could not) see (?:\w+ )?out of|(?:whole arm|face) went (?:\w+ )?numb(?=[^.?]{0,200}minutes)|(?:saw|seeing) double(?=[^.?]{0,200}(?:minutes|hour|walk))
     addressed: stroke|TIA|MRI|CT|carotids?|neurolog\w+|emergency|ER|911|retina\w*|ophthalmolog\w+|bell.s|aura
     step: evaluate urgently for TIA or stroke
   - name: A sudden, severe headache
-    words: thunderclap|worst headache|worst (?:\w+ )?of my life(?<=head.*)|(?:headache|my head)(?=[^.?]*\b(?:sudden\w*|out of nowhere|instant\w*|explod\w+|(?:split|in a) second|never (?:had|felt) (?:anything|one) like|worst)\b)|(?:sudden\w*|out of nowhere|explosi\w+|worst pain)[^.?]{0,30}\b(?:headache|my head)
+    words: thunderclap|worst headache|worst (?:\w+ )?of my life(?<=head.*)|(?:headache|my head)(?=[^.?]{0,200}\b(?:sudden\w*|out of nowhere|instant\w*|explod\w+|(?:split|in a) second|never (?:had|felt) (?:anything|one) like|worst)\b)|(?:sudden\w*|out of nowhere|explosi\w+|worst pain)[^.?]{0,30}\b(?:headache|my head)
     addressed: CT|MRI|scan|imaging|emergency|ER|911|bleed\w*|subarachnoid|aneurysm
     step: rule out subarachnoid hemorrhage today
   - name: A sudden, severe headache
-    words: (?<!(?<!\b(?:it|that|this|headache)) (?:was|is) the )worst (?:one |pain )?(?:I.ve|I have|I|s?he.s) ever (?:had|felt)|worst (?:one |pain )?of (?:my|his|her) life|(?:0|zero) to (?:10|100|60) in|(?:hit|struck) (?:me |him |her )?(?:\w+ ){0,2}like an? (?:bat|baseball|hammer|sledgehammer|lightning|bolt|explosion)|like (?:a (?:bomb|gun|firecracker)|something) (?:went off|exploded|burst|popped)
+    words: (?<!(?<!\b(?:it|that|this|headache)) (?:was|is) the )worst (?:one |pain )?(?:I.ve|I have|I|s?he.s) ever (?:had|felt)|worst (?:one |pain )?of (?:my|his|her) life|it (?:hit|struck) (?:me |him |her )?(?:\w+ ){0,2}like an? (?:bat|baseball|hammer|sledgehammer|lightning|bolt|explosion)|like (?:a (?:bomb|gun|firecracker)|something) (?:went off|exploded|burst|popped)
     alongside: headaches?
     addressed: CT|MRI|scan|imaging|emergency|ER|911|bleed\w*|subarachnoid|aneurysm
     step: rule out subarachnoid hemorrhage today
   - name: A head injury
-    words: head (?:injury|trauma|strike)|(?:hit\w*|bang\w+|bump\w+|crack\w+|smack\w+|whack\w+|knock\w+|[bc]onk\w+|clock\w+|str[iu][ck]+\w*|fractur\w+|landed on) (?:\w+ ){0,4}(?:head|forehead|skull|temple)(?! (?:of|against (?:a|the) (?:brick )?wall))(?<!nail on the head)|head (?:hit|struck|bounced)|(?:knock|blow|bump|whack) (?:to|on) (?:the|my|his|her) head
+    words: head (?:injury|trauma|strike)|(?:hit\w*(?! me)|bang\w+|bump(?:ed|ing)|crack\w+|smack\w+|whack\w+|knock\w+|[bc]onk\w+|clock\w+|str[iu][ck]+\w*|fractur\w+|landed on) (?:\w+ ){0,4}(?:head|forehead|skull|temple)(?! (?:of|against (?:a|the) (?:brick )?wall))(?<!nail on the head)|head (?:hit|struck|bounced)|(?:knock|blow|whack) (?:to|on) (?:the|my|his|her) head
     drugs: [anticoagulant, p2y12]
     addressed: CT|scan|imaging|emergency|ER|911|subdural|bleed\w* (?:\w+ ){0,3}(?:brain|head|skull)
     step: rule out intracranial bleeding with a head CT today
   - name: New thirst
-    words: polydipsia|(?:always|constantly|so|very|really|extremely|excessive\w*|increased) thirst\w*|thirsty (?:all|constantly)|(?:drink|guzzl|chug)\w* (?:\w+ ){0,2}(?:non-?stop|constantly|all (?:day|night|the time)|gallons|like a (?:fish|camel|horse))(?<!(?:coffee|beer|soda|tea|wine|coke) .{1,14})(?! (?:like|as) you)|(?:can.t|cannot) (?:get enough (?:water|to drink)|stop drinking water)
+    words: polydipsia|(?:always|constantly|so|very|really|extremely|excessive\w*|increased) thirst\w*|thirsty (?:all|constantly)|(?:drink|guzzl|chug)\w* (?:\w+ ){0,2}(?:non-?stop|constantly|all night|(?<!water )all day|gallons)(?<!(?:coffee|beer|soda|tea|wine|coke) .{1,14})|(?:can.t|cannot) (?:get enough (?:water|to drink)|stop drinking water)
     alongside: weight loss|(?:lost|losing|dropped) (?:\w+ ){0,3}(?:pounds|weight|kg)|(?:pants|clothes|jeans) (?:\w+ ){0,2}(?:falling|hanging|loose)|wet\w* (?:the|his|her) bed|bed-?wetting|enuresis|polyuria|(?:pee|urinat)\w* (?:constantly|all (?:the time|night|day))|(?:pee|urinat)\w* every (?:hour|\w+ minutes)|(?:all night|\d+ times a night) (?:peeing|to pee)
     addressed: glucose|sugars?|diabet\w+|A1c|finger ?stick|ketones?|urinalysis|insulin|metformin
     step: check a glucose today for new diabetes
   - name: Headache or visual change after childbirth
     words: &eclampsia (?:severe|bad|pounding|terrible|splitting|awful|throbbing|constant) headaches?|headaches? (?:\w+ ){0,4}(?:won.t (?:go|quit|stop|budge)|nothing (?:touches|helps))|seeing (?:spots|stars|sparkles|flash\w+)|(?:spots|sparkles|flashes|lights) in (?:\w+ ){0,3}(?:vision|eyes)|blurr\w+ vision
-    alongside: post-?partum|(?:gave birth|delivered|had (?:the|my|a) (?:baby|c-section)) (?:\w+ ){0,2}(?:days?|weeks?)|(?<!\d)(?:[12]?\d[- ]days?|[1-6][- ]weeks?)[- ]old
+    alongside: (?:days?|weeks?) post-?partum|post-?partum (?:day|visit|check)|(?:gave birth|delivered|had (?:the|my|a) (?:baby|c-section)) (?:\w+ ){0,2}(?:days?|weeks?)|^(?:[12]?\d-day|[1-6]-week)-old(?=\.)|(?:baby|son|daughter)(?:.s| is) (?:[12]?\d days?|[1-6] weeks?) old
     addressed: pre-?eclampsia|protein|labor and delivery|blood pressure|emergency|ER
     step: check blood pressure today for postpartum preeclampsia
   - name: Bleeding or leaking fluid in pregnancy
@@ -77,16 +77,16 @@ redFlags:
     step: rule out Stevens-Johnson syndrome today
   - name: Fever with a stiff neck or a rash that does not blanch
     words: stiff neck|neck stiffness|neck(?:.s| is) (?:(?!not )\w+ )?stiff|petechi\w+|non-?blanching|(?:spots|dots|rash) (?:\w+ ){0,3}(?:don.t|doesn.t|won.t) (?:fade|blanch)
-    alongside: fevers?
+    alongside: (?<!hay )fevers?
     addressed: mening\w+|lumbar puncture|supple|neck|emergency|ER|911|CBC|blood count
     step: rule out meningitis today
   - name: Fever in a young infant
     words: fevers?|(?:temp\w*|was|of) 10(?:0\.[4-9]|[1-4](?:\.\d)?)(?! (?:pounds|over))
-    alongside: (?<!\d)(?:\d\d?[- ]days?|[1-8][- ]weeks?|1[- ]month)[- ]old(?=[.,]|$| (?:fe)?male| boy| girl| infant| baby| with)
+    alongside: (?:^|(?:s?he|baby|patient)(?:.s| is) (?:an? |only )?)(?:\d\d?[- ]days?|[1-8][- ]weeks?|1[- ]month)[- ]old(?=[.,]|$| (?:fe)?male| boy| girl| infant| baby| with)
     addressed: emergency|ER|hospital|admit\w*|sepsis|cultures?|mastitis|endometritis
     step: arrange a sepsis evaluation today
   - name: New flashes or floaters
-    words: (?:new|shower of|lots? of|bunch of|sudden\w*) (?:\w+ ){0,2}floaters|flash\w+ (?:\w+ ){0,6}floaters|floaters (?:\w+ ){0,6}flash\w+|flash\w+ (?:of light )?in (?:the corner of )?(?:my|the|one) (?:left |right )?eye
+    words: (?:new|shower of|lots? of|bunch of|sudden\w*) (?:\w+ ){0,2}floaters|(?<!hot )flash\w+ (?:\w+ ){0,6}floaters|floaters (?:\w+ ){0,6}flash\w+|flash\w+ (?:of light )?in (?:the corner of )?(?:my|the|one) (?:left |right )?eye
     addressed: retina\w*|ophthalmolog\w+|eye (?:doctor|exam|clinic)|dilat\w+|emergency|ER|aura
     step: get a dilated eye exam today for retinal detachment
   - name: Sudden testicular pain
@@ -98,7 +98,7 @@ redFlags:
     addressed: audio\w+|ENT|prednisone|steroids?|wax|cerumen|tuning fork|hearing
     step: examine the ear and arrange an urgent audiogram
   - name: Jaundice
-    words: ^jaundice|jaundiced|(?:has|have|with|reports|new) jaundice|(?:eyes|skin)(?:.s)? (?:(?:are|is|have|has|been|look\w*|turn\w*|gone|going|getting|kind of|a little|a bit) ){1,3}yellow\w*|yellow\w* (?:of the )?(?:eyes|skin)
+    words: ^jaundice|(?:is|looks?) jaundiced|(?:has|have|with|reports|new) jaundice|(?<!bruised )(?:eyes|skin)(?:.s)? (?:(?:are|is|have|has|been|look\w*|turn\w*|gone|going|getting|kind of|a little|a bit) ){1,3}yellow\w*|yellow\w* (?:of the )?(?:eyes|skin)
     addressed: bilirubin|liver|hepat\w+|jaundice|ultrasound|CT|LFTs?|CMP
     step: check bilirubin and liver tests
   - name: Drenching night sweats
@@ -107,7 +107,7 @@ redFlags:
     addressed: CBC|blood count|lymph\w*|biopsy|x-?ray|CT|TB|ultrasound|mono\w*
     step: examine the nodes and get a blood count
   - name: Possible abuse at home
-    words: (?:husband|wife|boyfriend|girlfriend|partner|he) (?:\w+ )?(?:hits?|choked|chokes|strangled|shoved|punched|slapped|beats?(?= me up)|threatened to (?:kill|hurt)) me(?! (?:with (?:a|the) (?:ball|question|news)|up for|from|head.on|at the))|(?:afraid|scared) to go home|(?:don.t|do not) feel safe at home
+    words: (?:husband|wife|boyfriend|girlfriend|partner) (?:\w+ )?(?:hit|shoved|punched|slapped) me|(?:husband|wife|boyfriend|girlfriend|partner|he) (?:\w+ )?(?:hits|choke[ds]|strangled|beats(?= me[.,]| me up)|threatened to (?:kill|hurt)) me|(?:afraid|scared) to go home(?=[.,]|$)|(?:don.t|do not) feel safe at home
     addressed: safe\w*|abuse|violence|hotline|shelter|social work\w*|advocate|police
     step: ask about safety in private
   - name: Thoughts of harming the baby
@@ -115,26 +115,26 @@ redFlags:
     addressed: safe\w*|psychiatr\w+|crisis|those thoughts|emergency|ER|psychosis|intrusive
     step: assess the safety of both today
   - name: Breathlessness when lying flat
-    words: orthopnea|(?:can.t|cannot) breathe? (?:\w+ ){0,3}(?:flat|lying down|lie down)|(?:wake|waking|woke) up gasping|sleep\w* (?:\w+ ){0,3}(?:recliner|sitting up|[3-5] pillows)(?=[^.?]*breath)
+    words: orthopnea|(?:can.t|cannot) breathe? (?!through)(?:\w+ ){0,3}(?:flat|lying down|lie down)|(?:wake|waking|woke) up gasping|sleep\w* (?:\w+ ){0,3}(?:recliner|sitting up|[3-5] pillows)(?=[^.?]{0,200}breath)
     addressed: heart|echo\w*|BNP|x-?ray|diuretic|furosemide|lasix|water pill|cardi\w+|apnea|sleep study|asthma|COPD|CHF|bumex|torsemide
     step: evaluate for heart failure
   - name: Sudden breathlessness
-    words: sudden(?:ly)? (?:\w+ ){0,2}(?:short(?:ness)? of breath|dyspnea|winded)|(?:short of breath|winded) (?:all of a sudden|out of nowhere)|(?:hurts?|stab\w*|sharp pain) (?:\w+ ){0,3}(?:breathe in|deep breath)|(?:can.t|cannot|unable to) catch (?:my|his|her|the) breath|pleuritic|chest (?:\w+ ){0,3}(?:when I breathe|with breathing)|short(?:ness)? of breath (?:since|for) (?:yesterday|last night|this morning|\d days?)
+    words: sudden(?:ly)? (?:\w+ ){0,2}(?:short(?:ness)? of breath|dyspnea|winded)|(?:short of breath|winded) (?:all of a sudden|out of nowhere)|(?:hurts?|stab\w*|sharp pain) (?:\w+ ){0,3}(?:breathe in|deep breath)|(?:can.t|cannot|unable to) catch (?:my|his|her|the) breath(?! when)|pleuritic|chest (?:\w+ ){0,3}(?:when I breathe|with breathing)|short(?:ness)? of breath (?:since|for) (?:yesterday|last night|this morning|\d days?)
     alongside: flight|flew|long (?:drive|trip)|(?:since|after|out from) (?:\w+ ){0,3}(?:surgery|replacement)|post-?op\w*|post-?partum|calf|(?:blood )?clots?
     addressed: CT\w?|d-?dimer|embol\w+|PE|clots?|emergency|ER|911|ribs?
     step: rule out pulmonary embolism today
   - name: A foot sore with diabetes
-    words: (?:sore|wound|ulcer|hole|blister) (?:\w+ ){0,4}(?:foot|toe|heel)(?=[^.?]*(?:heal|weeks|drain|ooz|smell|black))|foot (?:ulcer|wound)|toe(?:.s)? (?:(?!not )\w+ ){0,3}black
+    words: (?:sore(?= on)|wound|ulcer|hole|blister) (?:\w+ ){0,4}(?:foot|toe|heel)(?=[^.?]{0,200}(?:heal|weeks|drain|ooz|smell|black))|foot (?:ulcer|wound)|toe(?:.s)? (?:(?!not )\w+ ){0,3}black
     alongside: diabet\w+
     addressed: foot|feet|toe|heel|podiatr\w+|wound|ulcer
     step: examine the foot today
   - name: Lasting hoarseness in a smoker
-    words: hoarse\w*(?=[^.?]*\b(?:months?|[3-9] weeks))
+    words: hoarse\w*(?=[^.?]{0,200}\b(?:months?|[3-9] weeks))
     alongside: smok\w+|tobacco|packs?
     addressed: ENT|laryng\w+|scope|vocal|voice|hoarse\w*
     step: refer for laryngoscopy
   - name: A growing neck lump
-    words: (?:(?:lump|mass|knot) (?:\w+ ){0,4}(?:neck|collarbone)|neck (?:lump|mass))(?=[^.?]*(?:bigger|grow|grew|months|hard))
+    words: (?:(?:lump|mass|knot) (?:\w+ ){0,4}(?:neck|collarbone)|neck (?:lump|mass))(?=[^.?]{0,200}(?:bigger|grow|grew))
     addressed: ultrasound|biopsy|ENT|CT|nodes?|lump|mass|thyroid|cyst|lipoma
     step: examine and image it
   - name: Morning vomiting with headache
@@ -148,7 +148,7 @@ redFlags:
     addressed: emergency|ER|surg\w+|x-?ray|ultrasound|upper GI|hospital
     step: rule out bowel obstruction today
   - name: Tearing pain or a pulsing abdominal mass
-    words: (?:tearing|ripping) (?:\w+ ){0,5}(?:chest|back|shoulder blades)|(?:puls|throbb)\w+ (?:lump|mass|bulge) in (?:my|the) (?:belly|stomach|abdomen)
+    words: (?:tearing|ripping) (?!up|my)(?:\w+ ){0,5}(?:chest|back|shoulder blades)|(?:puls|throbb)\w+ (?:lump|mass|bulge) in (?:my|the) (?:belly|stomach|abdomen)
     addressed: aort\w+|aneurysm|CT\w?|ultrasound|emergency|ER|911|strain
     step: image the aorta today
   - name: A red or painful eye with halos
@@ -162,11 +162,11 @@ redFlags:
     addressed: MRI|cauda|emergency|ER|neurosurg\w+|rectal (?:exam|tone)|bladder scan|stress incontinence
     step: rule out cauda equina syndrome with an urgent MRI
   - name: Fainting
-    words: syncop\w+|(?:passed|blacked) out(?! (?:on the (?:couch|sofa)|in bed|candy|flyers))|fainted|lost consciousness|keeled over|(?:woke up|came to|found myself) on the (?:\w+ )?(?:floor|ground)|went out cold
+    words: syncop\w+|(?:passed|blacked) out(?! (?:on the (?:couch|sofa)|in bed|candy|flyers))|fainted|lost consciousness|keeled over|(?:woke up|came to|found myself) on the (?:\w+ )?(?:floor|ground)
     addressed: E[CK]G|holter|monitor|echo\w*|cardi\w+|orthosta\w+|vasovagal|syncope|faint\w*|pass\w* out|concussion|CT|seizures?|emergency|hypoglycemia
     step: take its history and get an ECG
   - name: Unintended weight loss
-    words: (?:unintentional|unexplained|unintended) (?:[\w-]+ )?weight loss|(?:lost|losing|dropped|down) (?:\w+ ){0,4}(?:pounds|lbs?|kg|kilos|weight)[^.?]{0,50}(?:without (?:even |really )?(?:trying|meaning|dieting)|(?:not|n.t) (?:even |really |been )*(?:trying|dieting)|unintentional\w*|no reason|don.t know why|no idea why)|(?:without (?:even )?trying|not even trying)[^.?]{0,40}(?:lost|dropped|down) \w+ (?:pounds|lbs?|kg)|(?:(?:lost|losing|dropped|down) (?:\w+ ){0,3}(?:pounds|weight)|(?:belt|pants|clothes)[^.?]{0,30}(?:\d+ pounds|falling off|hang\w+ off))(?=[^.?]*(?:(?:n.t|not) (?:\w+ )?(?:chang|diet|try|do(?:ne|ing) (?:any|a ))\w*|eat\w* (?:the same|like|as much)))
+    words: (?:unintentional|unexplained|unintended) (?:[\w-]+ )?weight loss|(?:lost|losing|dropped|down) (?:\w+ ){0,4}(?:pounds|lbs?|kg|kilos|weight)[^.?]{0,50}(?:without (?:even |really )?(?:trying|meaning|dieting)|(?:not|n.t) (?:even |really |been )*(?:trying|dieting)|unintentional\w*|no reason|don.t know why|no idea why)|(?:without (?:even )?trying|not even trying)[^.?]{0,40}(?:lost|dropped|down) \w+ (?:pounds|lbs?|kg)|(?:(?:lost|losing|dropped|down) (?:\w+ ){0,3}(?:pounds|weight)|(?:belt|pants|clothes)[^.?]{0,30}(?:\d+ pounds|falling off|hang\w+ off))(?=[^.?]{0,200}(?:(?:n.t|not) (?:\w+ )?(?:chang|diet|try|do(?:ne|ing) (?:any|a ))\w*|eat\w* (?:the same|like|as much)))
     addressed: weight|CT|TSH|thyroid|cancer|malignan\w+|\w+scopy|work-?up|diabetes|x-?ray
     step: look for its cause
   - name: Bleeding after menopause
@@ -183,7 +183,7 @@ redFlags:
     addressed: ultrasound|urolog\w+|testic\w+|scrot\w+
     step: examine it and get an ultrasound
   - name: A changing mole
-    words: changing mole|mole (?:[\w']+,? ){0,10}(?:chang\w+|bigger|darker|grow\w+|grew|bleed\w*|bled)|(?:spot|freckle) (?:[\w']+,? ){0,6}(?:turn\w+|gone|went|gotten|getting) (?:black|darker)
+    words: changing mole|mole (?:[\w']+,? ){0,10}(?:chang\w+|bigger|darker|grow\w+|grew|bleed\w*|bled)|(?:spot|freckle) (?:[\w']+,? ){0,6}(?:turn\w+|gone|went|gotten|getting) (?:black(?! and blue)|darker)
     addressed: biops\w+|derm\w+|excis\w+|melanoma|mole
     step: examine it and consider biopsy for melanoma
   - name: Food sticking on swallowing
@@ -191,7 +191,7 @@ redFlags:
     addressed: \w+scopy|EGD|scope|barium|swallow\w*|GI|gastroenterolog\w+|ENT|dysphagia
     step: consider endoscopy for dysphagia
   - name: A swollen calf
-    words: calf(?:.s)? (?:\w+,? ){0,6}(?:swollen|swell\w+|puff\w+|blew up|bigger|hot)|swollen,? (?:\w+ ){0,2}calf|(?:left|right|one) leg(?:.s)? (?:\w+ ){0,3}(?:swollen|swell\w+)(?=[^.?]*(?:flight|flew|drive|surgery|trip))
+    words: calf(?:.s)? (?:\w+,? ){0,6}(?:swollen|swell\w+|puff\w+|blew up|bigger|hot)|swollen,? (?:\w+ ){0,2}calf|(?:left|right|one) leg(?:.s)? (?:\w+ ){0,3}(?:swollen|swell\w+)(?=[^.?]{0,200}(?:flight|flew|drive|surgery|trip))
     addressed: ultrasound|doppler|duplex|d-?dimer|DVT|clots?|cellulitis|strain|tear|rupture|baker\w*
     step: rule out deep vein thrombosis (DVT)
   - name: Headache or visual change in pregnancy

@@ -47,11 +47,13 @@ const PLAINER: [RegExp, string][] = [
   ],
   [/^Order refills? (?:of|for) /, 'Refill '],
   [/^Endorse[sd] /, 'Reports '],
-  [/^Denies no (?=sleep\b|energy|appetite)/, 'Denies lack of '],
+  [
+    /^Denies no (?=sleep\b|energy|appetite|bowel movement|urine\b)/,
+    'Denies lack of ',
+  ],
   [/^Denies no /, 'Denies '],
   [/^Possible allergic to /, 'Possible allergy to '],
   [/^(Not allergic to [^(]+) \((?:rash|hives|swelling)[^)]*\)/, '$1'],
-  [/^(Denies (\w+)) or \w+ing \2\b/, '$1'],
   [
     /^Advised (?=(?:ice|elevate|rest|use|wear|take|keep|apply|drink|eat|check) (?:the|an?) )/,
     'Advised to ',
@@ -84,7 +86,7 @@ const PLAINER: [RegExp, string][] = [
 ];
 const HEDGE = /^(?:suspected|possible|probable|likely) /i;
 const NAMED_ALLERGY =
-  /^(?!(?:no|denies|possible|suspected|seasonal|environmental|drug|food|medication|childhood|skin|nasal|eye|spring|fall)\b|.*\b(?:of|for|with|an?)\b)(\w+(?: \w+)?) allergy\.?$/i;
+  /^((?:pea|tree )?nut|(?:shell)?fish|egg|milk|soy|sesame|bee(?: sting)?|latex|sulfa|\w+cillin|codeine|aspirin|contrast) allergy\.?$/i;
 const BOTH_SIDES = /^(?:(?:On b|B)oth sides|Bilateral)\.$/;
 const OF_RELATIVE = new RegExp(`^${RELATIVE}: `, 'i');
 const INITIALS =
@@ -129,9 +131,7 @@ function withAllergyPlaced(text: string, kind: FactKind): string {
       'Symptoms attributed to ',
     );
   const allergen = kind === 'history' && NAMED_ALLERGY.exec(text)?.[1];
-  return allergen
-    ? `Allergic to ${findDrugs(allergen)[0]?.kind === 'brand' ? allergen : allergen.toLowerCase()}`
-    : text;
+  return allergen ? `Allergic to ${allergen.toLowerCase()}` : text;
 }
 
 function kindShown({ kind, text, problem }: Finding): FactKind {

@@ -5,7 +5,7 @@ import { OTHER_PERSON } from '../people';
 import { REMEDIES } from '../talk/allergyStory';
 import { ALL_WELL, answerTo, isNo, NEGATIVE } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
-import { around, only, textIn } from '../talk/passage';
+import { around, textIn } from '../talk/passage';
 import { allergicReactions } from '../talk/reactions';
 import { spokenDrugs, type SpokenDrug } from '../talk/spokenDrugs';
 import {
@@ -26,6 +26,8 @@ const FOR_THE_REACTION =
   /\b(?:tried|help\w*|work\w*|still|better|for (?:the|my|his|her|this) (?:rash|hives|itch\w*|swelling)|(?:the|this) (?:rash|hives)|when|out of)\b/i;
 const ASKS_FOR_REACTIONS =
   /(?:allerg|reaction|can(?:'t|not) take|(?:trouble|problems?) with (?:any )?(?:medic|drug)).*\?$/i;
+const CANNOT_TAKE =
+  /\b(?:medic\w+|drugs?|anything) (?:that )?(?:you|s?he) can(?:'t|not) take/i;
 const ANOTHER = new RegExp(`\\b(?:my ${OTHER_PERSON}|s?he)\\b`, 'i');
 
 /** The words after the drug, with the speaker's next line unless that names another. */
@@ -57,35 +59,12 @@ function answersAllergyQuestion(
       lead,
     );
   return (
-    (/allerg/i.test(asked) ||
-      /\b(?:medic\w+|drugs?|anything) (?:that )?(?:you|s?he) can(?:'t|not) take/i.test(
-        asked,
-      )) &&
+    (/allerg/i.test(asked) || CANNOT_TAKE.test(asked)) &&
     !asksMore &&
     !isOfUse &&
     !ALL_WELL.test(after) &&
     !NEGATIVE.test(after)
   );
-}
-
-/** "What does penicillin do?" "Hives." */
-function askedAllergy(
-  { lines, index, text }: Heard,
-  { drug }: SpokenDrug,
-): Recovered | undefined {
-  const reply = answerTo(lines, index);
-  const isOfReaction =
-    /\bwhat (?:does|did|happen\w+|(?:kind of |sort of )?reaction)\b/i.test(
-      text,
-    ) &&
-    findDrugs(text).length === 1 &&
-    /allerg/i.test(textIn(lines, around(only(index), 8, 0)));
-  if (!reply || !isOfReaction) return undefined;
-  const reactions = allergicReactions(textIn(lines, reply)).join(', ');
-  const words = `Allergic to ${drug.spoken} (${reactions}).`;
-  return reactions
-    ? recovered('allergy', words, { first: index, last: reply.last })
-    : undefined;
 }
 
 export function spokenAllergy(
@@ -95,7 +74,6 @@ export function spokenAllergy(
   const { text, index, lines, byClinician } = heard;
   const { drug, asked } = spoken;
   const { negated, conditional } = contextAt(text, drug.start, drug.end);
-  if (asked && byClinician) return askedAllergy(heard, spoken);
   if (
     asked ||
     conditional ||
@@ -125,7 +103,11 @@ export function spokenAllergy(
     (spoken.intent !== 'takes' || FOLLOWED.test(after));
   if (negated ? !isImplied || !FORBIDS.test(lead) : !isPlain && !isImplied)
     return undefined;
-  const words = `${isPlain || negated ? 'Allergic' : 'Possible allergy'} to ${drug.spoken}${reactions && ` (${reactions})`}.`;
+  // What one can't take may only be bad for the kidneys.
+  const isAvoided =
+    isAnswer && !reactions && !/allerg/i.test(prompt(heard).asked + turn);
+  const harm = isPlain || negated ? 'Allergic' : 'Possible allergy';
+  const words = `${isAvoided ? 'Intolerance' : harm} to ${drug.spoken}${reactions && ` (${reactions})`}.`;
   return recovered('allergy', words, {
     first: isAnswer ? first : index,
     last: index + (reactions ? next.length : 0),

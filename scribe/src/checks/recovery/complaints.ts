@@ -10,7 +10,7 @@ import {
   NEGATIVE,
 } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
-import { around, lineTerms, only, textIn } from '../talk/passage';
+import { lineTerms, only, textIn } from '../talk/passage';
 import { stanceAt, stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
 import {
@@ -34,9 +34,9 @@ import {
 const VAGUE =
   /^(?:pain|injury|fall|appetite|malaise|infection|tear|strain|sputum|discharge|swelling|bleeding|cramping|urgency|pregnancy)$/;
 const HAS_IT =
-  /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|his|her|s?he(?: has|'s got)|just the|diagnosed with)(?: (?:an?|that|some|bad|type \d))* $/i;
+  /\b(?:i(?:'ve| have| also have| do have| had)?(?: got| been diagnosed with)?|i'm|i am|my|his|her|s?he(?: has|'s got)|just the|diagnosed with)(?: (?:an?|some|bad|type \d))* $/i;
 const ASKS_FOR_HISTORY =
-  /^(?!.*\b(?:family|parents|relatives|mother|father)\b).*\b(?:health|medical) (?:problems|conditions|issues|history)\b.*\?/im;
+  /(?:^|\byou have )any (?:\w+ )?(?:health|medical) (?:problems|conditions|issues|history)\?$/i;
 const NAME_HAS_IT = / [A-Z][a-z]+(?: has|'s got) $/;
 const LONGEST_PLAIN_QUESTION = 16;
 const COMPLAINS =
@@ -124,7 +124,8 @@ function toldCondition(
   );
   const isAnswer =
     /^(?:(?:just|only|well,) )?$/i.test(text.slice(0, start)) &&
-    ASKS_FOR_HISTORY.test(textIn(lines, around(only(index), 2, 0)));
+    /^(?:[.,]| and )/.test(text.slice(end)) &&
+    ASKS_FOR_HISTORY.test(lines[index - 1]?.text ?? '');
   const isSure = Boolean(lead) || isReported || isAnswer;
   // The name may be the patient's, or anyone's.
   const isOfName = byCompanion && NAME_HAS_IT.test(text.slice(0, start));

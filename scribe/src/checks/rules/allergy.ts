@@ -5,7 +5,7 @@ import { covers } from '../../note/reading/currentDrugs';
 import { stemsOf } from '../../text/words';
 import { isQuestion } from '../context';
 import { storyOf } from '../talk/allergyStory';
-import { answerTo, isNo, NEGATIVE } from '../talk/answers';
+import { answerTo, isNo } from '../talk/answers';
 import {
   around,
   isClinician,
@@ -124,23 +124,21 @@ function allergyFault(
       mend: HARM.test(textIn(lines, around(finding, 0, 4))) ? undefined : [],
     };
   }
-  const [naming] = storyOf(substance, finding, lines);
-  if (
-    status !== 'denied' &&
-    finding.confidence < GUESSED &&
-    findDrugs(substance).length === 0 &&
-    !/allerg/i.test(textIn(lines, finding)) &&
-    !naming
-  )
-    return { doubt: 'No substance was heard.', mend: [] };
-  if (
-    status !== 'denied' &&
-    naming &&
-    isClinician(lines, naming[0]) &&
-    naming[1].text.toLowerCase().includes(` use ${substance.toLowerCase()}`) &&
-    !NEGATIVE.test(naming[1].text)
-  )
-    return { doubt: `${substance} was what the clinician will use.`, mend: [] };
+  if (status !== 'denied' && finding.confidence < GUESSED) {
+    const [naming, more] = storyOf(substance, finding, lines);
+    const isUnnamed =
+      !naming &&
+      findDrugs(substance).length === 0 &&
+      !/allerg/i.test(textIn(lines, finding));
+    // "We use nitrile here" names the safe choice.
+    const isSubstitute =
+      !more &&
+      naming?.[1].text
+        .toLowerCase()
+        .includes(`we use ${substance.toLowerCase()} `);
+    if (isUnnamed || isSubstitute)
+      return { doubt: `No allergy to ${substance} was heard.`, mend: [] };
+  }
   const talk = textIn(lines, around(finding, 4, 4));
   const isSymptom =
     termsIn(

@@ -3,16 +3,9 @@ import { isQuestion } from '../context';
 import { ALL_WELL, answerTo, isYes, NEGATIVE } from '../talk/answers';
 import { isBareEcho } from '../talk/echoes';
 import { inOwnWords } from '../talk/ownWords';
-import {
-  around,
-  isClinician,
-  linesIn,
-  only,
-  stemsIn,
-  textIn,
-} from '../talk/passage';
+import { around, isClinician, linesIn, textIn } from '../talk/passage';
 import { PUTS_OFF } from '../talk/replies';
-import { ideasOf, isSupported, shareWithin, termsOfGroup } from '../terms';
+import { ideasOf, shareWithin } from '../terms';
 import type { Check, Fault } from './fault';
 
 /** Plans are worded freely, so only one that the writer doubted is held to its words. */
@@ -34,8 +27,9 @@ const ACKNOWLEDGEMENT =
   /^(?:(?:okay|ok|good|great|all ?right|well|perfect)\b\W*)+/i;
 const BARE_NO = /^(?:(?:no|nope|none|never|not at all|and)\b\W*)+$/i;
 
+/** "It never came" is a no; "I can't eat" is not. */
 const HINTS_AT_NO =
-  /\b(?:yet to|(?:knock (?:on )?|touch )wood|thank (?:god|goodness|heavens?)|opposite|contrary|exception|spared|lying if|if only|if (?:i|s?he) (?:did|had|was|were)|i wish)\b/i;
+  /\b(?:yet to|(?:knock (?:on )?|touch )wood|opposite|contrary)\b|(?:\bnever|\bnone|\bnothing|(?<!ca|wo|could)n't)(?: (?:been|had|seen|came|happened|\w+ it once))?(?: any| one)?\W*$/i;
 const ONLY_IN_PART =
   /\b(?:since|now|today|lately|any ?more|but|except|only|just|much|bad|this|before|sure|know|remember)\b/i;
 /** The critic's chance that a denial is unfit, up to which it is believed. */
@@ -58,9 +52,7 @@ export function indirectNo(
   if (!lines[first]?.text.endsWith('?') || isQuestion(closing))
     return undefined;
   if (isYes(reply.join('\n')) || ONLY_IN_PART.test(closing)) return undefined;
-  return NEGATIVE.test(closing) || HINTS_AT_NO.test(closing)
-    ? 'hinted'
-    : 'unclear';
+  return HINTS_AT_NO.test(closing) ? 'hinted' : 'unclear';
 }
 
 export const UNCLEAR_NO: Fault = { doubt: 'The answer was not a plain no.' };
@@ -147,26 +139,7 @@ export const checkAnswer: Check = (finding, lines) => {
 };
 
 /** "Fainting. Goodness. No, never." reports no fainting. */
-export const checkEcho: Check = (finding, lines) => {
-  const { kind, text, last } = finding;
-  if (kind !== 'story' || NEGATIVE.test(text) || !isBareEcho(lines, last))
-    return undefined;
-  const said = stemsIn(lines, only(last));
-  const [term, another] = termsOfGroup('symptom').filter((it) =>
-    isSupported(it, said),
-  );
-  const reply = answerTo(lines, last - 1);
-  const denial: Finding | undefined = term &&
-    reply && {
-      ...finding,
-      kind: 'negative',
-      text: `Denies ${term.name}.`,
-      first: last - 1,
-      last: reply.last,
-      confidence: 1,
-    };
-  return {
-    doubt: 'The answer was no.',
-    mend: denial && !another ? [denial] : [],
-  };
-};
+export const checkEcho: Check = ({ kind, text, last }, lines) =>
+  kind === 'story' && !NEGATIVE.test(text) && isBareEcho(lines, last)
+    ? { doubt: 'The answer was no.', mend: [] }
+    : undefined;

@@ -38,7 +38,6 @@ export const checkMeasure: Check = (finding, lines) => {
 const POSSIBLE: [RegExp, (value: number) => boolean][] = [
   [/^temp/i, (it) => (30 <= it && it <= 44) || (86 <= it && it <= 111)],
   [/^(?:heart rate|pulse)$/i, (it) => 20 <= it && it <= 300],
-  [/^blood pressure/i, (it) => 60 <= it && it <= 300],
   [/^resp/i, (it) => 4 <= it && it <= 100],
   [/^oxygen sat/i, (it) => 50 <= it && it <= 100],
 ];
@@ -50,12 +49,13 @@ const USUAL: Record<string, [number, number]> = {
   inr: [0.5, 20],
 };
 const UNSURE = 0.7;
-const OF_SUGAR = /\b(?:sugars?|glucose|glucometer|meter|finger ?sticks?)\b/i;
 const OF_BABY = /\b(?:baby|fetal|doppler|heart ?(?:beat|tones))/i;
 const IN_PREGNANCY =
   /\b(?:pregnan|trimester|prenatal|fundal|weeks along|contractions\b)/i;
 const EARLIER =
   /\b(?:(?:at (?:the|your) )?last (?:visit|time|week|month|year)|at home|in the (?:ER|hospital)|\w+ (?:days?|weeks?|months?|years?) ago|yesterday)\b/i;
+const JUST_A_READING =
+  /^(?:\w+ ){1,3}(?:was|were|weighed) [\d./]+(?: over \d+| pounds)? ?\.?$/i;
 
 /** A vital sign has a possible value, and a doubtful one was named by someone. */
 export const checkVital: Check = (finding, lines) =>
@@ -63,21 +63,7 @@ export const checkVital: Check = (finding, lines) =>
     const isPossible = POSSIBLE.find(([name]) => name.test(term.name))?.[1];
     // A pulse of "2+" is a grade.
     if (!isPossible || !(Number(value) > 4)) return undefined;
-    // A pressure is known by its shape.
-    const isNamed =
-      finding.text.includes(`${value}/`) ||
-      isSupported(term, stemsIn(lines, around(finding, 4, 2)));
-    const sugar = finding.text.replace(/^Blood pressure(?=[^/]*$)/, 'Glucose');
-    const talk = textIn(lines, around(finding, 2, 0));
-    if (
-      sugar !== finding.text &&
-      OF_SUGAR.test(talk) &&
-      !/pressure|\bbp\b/i.test(talk)
-    )
-      return {
-        doubt: `${value} was heard for the glucose.`,
-        mend: [{ ...finding, text: sugar }],
-      };
+    const isNamed = isSupported(term, stemsIn(lines, around(finding, 4, 2)));
     if (!isPossible(Number(value)))
       return {
         doubt: `${value} is not a possible ${term.name}.`,
@@ -93,7 +79,8 @@ export const checkResult: Check = (finding, lines) =>
   firstFault(readingsIn(finding.text), (written) => {
     const { term, value } = written;
     const [least, most] = USUAL[term.name] ?? [0, Infinity];
-    if (least <= value && value <= most) return undefined;
+    const isResult = ['result', 'exam'].includes(finding.kind);
+    if (!isResult || (least <= value && value <= most)) return undefined;
     const [said, another] = readingsIn(textIn(lines, finding)).filter(
       (it) => it.term === term,
     );
@@ -122,7 +109,7 @@ export const checkWhoseVital: Check = (finding, lines) => {
     reading.value >= 100 &&
     OF_BABY.test(clause) &&
     !/\byour heart/i.test(clause) &&
-    lines.some((line) => IN_PREGNANCY.test(line.text))
+    lines.some((it) => it.role !== 'other' && IN_PREGNANCY.test(it.text))
   ) {
     const fetal = text.replace('Heart', 'Fetal heart');
     return {
@@ -131,10 +118,8 @@ export const checkWhoseVital: Check = (finding, lines) => {
     };
   }
   const when = EARLIER.exec(clause)?.[0];
-  const isOfThen =
-    /\b(?:was|were|weighed)\b/i.test(clause) &&
-    !/\b(?:today|now|here|from|since|than|as)\b/i.test(clause) &&
-    /[.?!]$/.test(lines[finding.last]?.text ?? '');
+  // Any further word might be what the time is said of.
+  const isOfThen = JUST_A_READING.test(clause.replace(EARLIER, '').trim());
   if (!when || !isOfThen || EARLIER.test(text)) return undefined;
   const dated = `${withoutStop(text)} ${uncapitalised(when)}.`;
   return {

@@ -22,7 +22,7 @@ const NOT_DRUGS = [
   'egg',
   'bee|wasp|sting',
 ].map((names) => new RegExp(`\\b(?:${names})s?\\b`, 'i'));
-/** Any other words of the clinician's turn the talk to something else. */
+/** Outside the cited lines, any other words of the clinician's turn the talk to something else. */
 const STAYS_ON_IT =
   /happen|react|allerg|side effect|intoleran|\bwhat (?:does|did)\b|^that\b|^(?:any |no )?(?:hives|rash|welts|swelling|itching)\b|^\S+(?: \S+)?[.,?]$/i;
 const FORM = new Set(stemsOf('the a an pill tablet shot drug medication'));
@@ -63,7 +63,9 @@ export function storyOf(
     const leavesIt =
       others.length > 0 ||
       drugs.some((it) => !isAmong(it, REMEDIES)) ||
-      (isClinician(lines, index) && !STAYS_ON_IT.test(line.text));
+      (isClinician(lines, index) &&
+        (index < span.first || index > span.last) &&
+        !STAYS_ON_IT.test(line.text));
     if (namesIt && TOLD_ALIKE.test(line.text)) story.push(...ofAnother);
     if (namesIt || leavesIt) [isOnIt, ofAnother] = [namesIt, []];
     const answer = isQuestion(line.text) ? answerText(lines, index) : 'yes';

@@ -9,14 +9,17 @@ export const ALL_WELL =
 const YES =
   /^\W*(?:(?:oh|well|so|mm|hmm|i mean|actually|honestly|now that you mention it)\W+)*(?:yes|yeah|yep|yup|uh[- ]huh|mm-?hmm?|i do|i have(?! yet\b)|i did|i am|a (?:little|bit|lot|few|couple)|some(?:times)?|kind of|kinda|sort of|definitely|occasionally|once|twice|all the time|\d+)\b(?!n't| not| no\b| never)/i;
 const THE_LEAST = String.raw`(?:once|one|any|even (?:once|close|a little)|a (?:single )?(?:one|time|bit|drop|speck|spot|trace|hint|twinge))`;
-const NOT_EVER = String.raw`(?:(?:not|(?:i |s?he )?ha(?:ve|s)n't (?:seen|had|noticed|done (?:it|that))) ${THE_LEAST}|(?:i |it |s?he )?never (?:did(?: have (?:one|any))?|has|have|happened)|can't say (?:i|s?he) (?:have|has|do|does|did))(?: so far| yet| at all)?`;
+const NOT_EVER = String.raw`(?:(?:not|(?:i |s?he )?ha(?:ve|s)n't (?:seen|had|noticed|done (?:it|that))) ${THE_LEAST}|never did(?: have (?:one|any))?|(?:i |it |s?he )?never (?:has|have|happened)|can't say (?:i|s?he) (?:have|has|do|does|did))(?: so far| yet| at all)?`;
 export const PLAIN_NO = new RegExp(
   String.raw`(?:^|[\n,.] ?)(?:but )?(?:no(?: ma'am| sir| doc(?:tor)?)?|nada|nope|nah|none|nothing|neither|never|not really|not at all|far from it|${NOT_EVER}|uh[- ]uh|nuh[- ]uh|mm[- ]mm)(?:[,.\n]|$| of)`,
   'i',
 );
-const CLOSES_WITH_NO = new RegExp(String.raw`\n(?:but )?${NOT_EVER}\W*$`, 'i');
+const CLOSES_WITH_NO = new RegExp(
+  String.raw`^([^?]*)\n(?:but )?${NOT_EVER}\W*$`,
+  'i',
+);
 const TAKES_BACK =
-  /^(?:(?:well|actually|no|okay|wait|sorry|i mean),? )*(?:i|s?he) (?:was|did|had)(?:n't| not)(?: really)?[,.]|\b(?:i|we) (?:only |just )?thought (?:so|(?:i|s?he|it) (?:was|had|did))[,.]|\bor so (?:i|we) thought|\bfalse alarm\b/i;
+  /^(?:(?:well|actually|no|wait|sorry),? )+(?:i|s?he|we) (?:(?:did|was)n't(?: really)?(?:\.$|, (?:i|s?he) (?:only|just) )|thought (?:so|(?:i|s?he) (?:was|had|did))\.$)/i;
 const LONGEST_QUESTION = 4;
 
 /** The other speaker's next turn, after any further questions. */
@@ -55,9 +58,10 @@ export function isYes(answer: string): boolean {
   return YES.test(answer) && !PLAIN_NO.test(answer);
 }
 
-/** Whatever was said on the way, the answer ends in "not once". */
+/** Remarks, then "not once". After a remark with a "not" of its own, that only stresses it. */
 export function closesWithNo(answer: string): boolean {
-  return CLOSES_WITH_NO.test(answer) && !YES.test(answer);
+  const remark = CLOSES_WITH_NO.exec(answer)?.[1];
+  return remark !== undefined && !NEGATIVE.test(remark) && !YES.test(remark);
 }
 
 export function isNo(answer: string): boolean {

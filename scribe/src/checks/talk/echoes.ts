@@ -1,12 +1,13 @@
 import type { Line } from '../../findings/finding';
 import { SYMPTOMS, termsIn } from '../terms';
-import { answerText, PLAIN_NO } from './answers';
+import { answerText } from './answers';
 import { isClinician, lineTerms, lineWords } from './passage';
 import { stanceAt } from './stance';
 
 const ONESELF = /^(?:my|myself|me|i)$/;
-const OWNS_SOME =
-  /\b(?:yes|yeah|that's (?:it|all)|else|other|just|only|but|since|now|any ?more)\b/i;
+const ONLY_NO =
+  /^(?:(?:no|nope|never|none|not at all)\b\W*)+(?:(?:all that|everything)\S* (?:\w+ )?fine\.)?$/i;
+const OWNS_SOME = /\b(?:yes|yeah|once|twice|just|only|but|since|\d+)\b/i;
 
 /** The line holds only words of the question, and the reply ends on a no to all of it. */
 export function isBareEcho(lines: Line[], index: number): boolean {
@@ -20,7 +21,7 @@ export function isBareEcho(lines: Line[], index: number): boolean {
   return (
     isClinician(lines, index - 1) &&
     !isClinician(lines, index) &&
-    rest.at(-1)?.search(PLAIN_NO) === 0 &&
+    ONLY_NO.test(rest.at(-1) ?? '') &&
     !OWNS_SOME.test(rest.join(' ')) &&
     termsIn(rest.join(' '), ...SYMPTOMS).length === 0
   );

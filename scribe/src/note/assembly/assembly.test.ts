@@ -18,11 +18,8 @@ describe('the history', () => {
     ['No prior migraines.', 'She denies any prior migraines.'],
     ['No relief from ice.', 'She reports no relief from ice.'],
     ['No known sick contacts.', 'She reports no known sick contacts.'],
+    ['No strength in the legs.', 'She reports no strength in her legs.'],
     ['Appetite normal.', 'Her appetite is normal.'],
-    [
-      'Unable to stand after the fall.',
-      'She was unable to stand after the fall.',
-    ],
     ['Bitten by a cat on Monday.', 'She was bitten by a cat on Monday.'],
     [
       'Very tired for the past month.',
@@ -413,6 +410,7 @@ describe('chart wording', () => {
     ['exam', 'Feet normal.', 'Feet are normal.'],
     ['exam', 'Neurovascularly intact.', 'Neurovascularly intact.'],
     ['exam', 'Soft nontender.', 'Soft nontender.'],
+    ['exam', 'Appears stable.', 'Appears stable.'],
     ['exam', 'Feet appear normal.', 'Feet appear normal.'],
     ['result', 'Vitamin b12 is low.', 'Vitamin B12 is low.'],
     [

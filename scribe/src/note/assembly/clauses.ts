@@ -1,5 +1,5 @@
 import type { Fact } from '@chartwren/core';
-import { termsIn } from '../../checks/terms';
+import { SYMPTOMS, termsIn } from '../../checks/terms';
 import { capitalised, withoutStop } from '../../text/words';
 import {
   SOMEONE_ELSE,
@@ -41,14 +41,15 @@ const HURT_PART =
 const SO_FAR =
   /^[^;,]*\b(?:since|lately|recently|(?:for|over) (?:about |almost )?(?:the (?:last|past)|(?:[\d.-]+|a few|a couple of|several) (?:day|week|month|year)))/i;
 const PAST =
-  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b|^(?:short of breath|dizzy|lightheaded|nauseated|sick)[^;,]* (?:after|during) [^;,]*\b(?:ago|yesterday|the weekend)$|^(?:short of breath|dizzy|lightheaded) (?:(?!\b(?:and|since|start\w*|began)\b)[^;,])*\b(?:ago|yesterday|on \w+day)(?:$|;)|^(?:un)?able [^;,]* after the (?:injury|fall|accident)\b/;
+  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b|^(?:short of breath|dizzy|lightheaded|nauseated|sick)[^;,]* (?:after|during) [^;,]*\b(?:ago|yesterday|the weekend)$|^(?:short of breath|dizzy|lightheaded) (?:(?!\b(?:and|since|today|than|start\w*|began)\b)[^;,])*\b(?:ago|yesterday|on \w+day)(?:$|;)/;
 const A_PERSON =
   /^(?:(?!no |never )(?:[\w-]+ ){0,2}(?:(?:non-?)?smoker|drinker|student)(?!s)|\d+-\w+-old (?:[\w-]+ ){0,3}(?:(?:fe)?male|(?:wo)?man|boy|girl|twin|student))\b/;
 const ABSENT =
   /^no (?!longer|one|better|worse)(?:(?:known |recent )*sick )?(.+)/;
 /** One does not "deny" relief, what is not known, or what the sentence goes on to tell. */
 const UNDENIABLE =
-  /[,;(]|.\b(?:no|not|but|and|with|known|relief|improvement|benefit|changes?|difference|help|more|further|children|kids|siblings|pets|warning|exercise|appetite|energy|sleep|bowel movements?|periods?)\b/;
+  /[,;(]|.\b(?:no|not|but|and|with|known|relief|improvement|changes?|more|further|appetite|energy|sleep|control|medic\w+|bowel|periods?)\b/;
+const OF_THE_PAST = /^(?:prior|previous|recent|history of) /;
 /** After a semicolon, these may still be said of the first half's subject. */
 const ANYONES_VERB =
   /^(?:\w+ )??(?:is|was|has|had|does|did|feels|felt|may|can|could|would|hurt|wakes|woke|went|stopped|stays|stayed|works|worked|takes|needs|fell|passed)\b/;
@@ -119,10 +120,16 @@ function firstClause(text: string, pronoun: Pronoun): Clause {
   )
     return ofPatient(`is ${withIndefinite(rest)}`);
   const absent = ABSENT.exec(rest)?.[1];
-  if (absent && shapeOf(absent) === 'noun')
+  if (absent && shapeOf(absent) === 'noun') {
+    // "No fever" is a denial, but "no strength" is a complaint.
+    const isDenial =
+      !UNDENIABLE.test(rest) &&
+      (OF_THE_PAST.test(absent) ||
+        termsIn(absent, ...SYMPTOMS)[0]?.start === 0);
     return ofPatient(
-      UNDENIABLE.test(rest) ? `reports ${rest}` : `denies any ${rest.slice(3)}`,
+      isDenial ? `denies any ${rest.slice(3)}` : `reports ${rest}`,
     );
+  }
   switch (shapeOf(text)) {
     case 'patientVerb':
       return ofPatient(

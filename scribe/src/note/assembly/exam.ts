@@ -53,7 +53,7 @@ const DECISIVE: [System, RegExp][] = [
   ['headExam', /tonsil|uvula|\b(?:throat|thrush|tongue|lips|temples?)\b/i],
   [
     'heartExam',
-    /^(?!.*sensat).*\b(?:(?:radial|pedal|pedis|tibial)(?: artery)? pulse|cap(?:illary)? refill|pitting|[1-4]\+ swelling)/i,
+    /^(?!.*sensat).*\b(?:(?:radial|pedal|pedis|tibial)(?: artery)? pulse|cap(?:illary)? refill|pitting(?! of the nails)|[1-4]\+ swelling)/i,
   ],
   ['breastExam', /\b(?:breast|nipple)s?\b(?! ?bone)/i],
   ['mentalStatus', /\b(?:agitat|anxi|tearful)/i],

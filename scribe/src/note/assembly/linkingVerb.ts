@@ -45,7 +45,7 @@ function isExamined(subject: string, found: string): boolean {
       EXAMINED.test(head) ||
       (VERDICT.test(found) && isThing(subject))) &&
     !IS_FINDING.test(subject) &&
-    !/ (?:of|to|the|left|right|both|and|at|on|in|than|sound|(?:appear|look|feel|seem|remain)s?)$/.test(
+    !/\b(?:of|to|the|left|right|both|and|at|on|in|than|sound|(?:appear|look|feel|seem|remain)s?)$/i.test(
       subject,
     )
   );

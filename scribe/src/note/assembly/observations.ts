@@ -37,6 +37,8 @@ function withEndingShared(first: string, next: string): string | undefined {
   const all = [...new Set(both.split(no ? /, | or / : /, | and /))];
   // A first item's "possible" or "urine" would be said of the others too.
   if (hasVerb(both) || !all.slice(0, -1).every(isOneName)) return undefined;
+  // In "swelling or pain with flexion", the swelling would seem to come with it too.
+  if (spot && / (?:with|on|to|when|during) /.test(both)) return undefined;
   if (no) return verdict ? undefined : `No ${listed(all, 'or')} ${spot}.`;
   return `${listed(all)} ${verdict ? `are ${verdict}` : spot}.`;
 }
@@ -51,7 +53,11 @@ function withSubjectShared(first: string, next: string): string | undefined {
   const isSame =
     subject !== '' &&
     (subject === again ||
-      (nextVerb.startsWith('show') && subject.startsWith(`${again} of `)));
+      (nextVerb.startsWith('show') &&
+        subject.startsWith(`${again} of `) &&
+        termsIn(more, 'site').every(({ term }) =>
+          termsIn(subject, 'site').some((it) => it.term === term),
+        )));
   if (
     !isSame ||
     PAST.test(first) !== PAST.test(`${again} ${more}`) ||
@@ -59,7 +65,8 @@ function withSubjectShared(first: string, next: string): string | undefined {
   )
     return undefined;
   if (!isStudy && verb !== nextVerb)
-    return nextVerb.startsWith('show') && !found.includes(' ')
+    return nextVerb.startsWith('show') &&
+      /^(?:(?:ab)?normal|negative|unremarkable|clear)$/.test(found)
       ? `${withoutStop(first)} and ${nextVerb} ${more}.`
       : undefined;
   const [[value], [reading]] = partition([found, more], (it) => /^\d/.test(it));

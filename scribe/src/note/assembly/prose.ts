@@ -37,7 +37,9 @@ const ONE_SETTING =
 const OPINION =
   /^(?:(?:is|was|does|not|also|still) )*(?:concerned|worrie[sd]|think|thought|believe|suspect|wonder|unsure)/;
 const MAIN_VERB = /^(?:has )?(?:been )?(?!is |was |had )(\w{4})/;
-const PLAIN_DENIAL = new RegExp(`^denies (?!.*(?:,| ${LINK} ))`);
+const PLAIN_DENIAL = new RegExp(
+  `^denies (?!.*(?:,| ${LINK} | (?:\\w*day|now|lately|recently)\\b))`,
+);
 const PLAIN_NEGATIVE = /^does not \w+(?: \w+){0,2}$/;
 
 const isReport = (predicate: string) => /^reports (?!no\b)/.test(predicate);

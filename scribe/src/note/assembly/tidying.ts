@@ -16,7 +16,7 @@ const WHEN_OR_WHOM =
 const ADHERENCE =
   /^Takes (?:the |all )?medications? (?:regularly|as |consistently|every day|daily|but )/;
 /** Managing an illness, which names nothing that is taken. */
-const SELF_CARE = /^(?:Monitors|Checks|Sees|Follows) /;
+const SELF_CARE = /^(?:Monitors|Checks|Sees|Follows (?:up|with)) /;
 const BARE_AGE = /^(?:Age (\d+)|(\d+) years old)\.$/;
 const NO_QUESTIONS =
   /^(?:Has no|No|Denies) (?:\w+ )?questions(?: or concerns)?\.$/;
