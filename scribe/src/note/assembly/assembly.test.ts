@@ -19,6 +19,10 @@ describe('the history', () => {
     ['No relief from ice.', 'She reports no relief from ice.'],
     ['No known sick contacts.', 'She reports no known sick contacts.'],
     ['No strength in the legs.', 'She reports no strength in her legs.'],
+    [
+      'Unable to stand after the fall.',
+      'She was unable to stand after the fall.',
+    ],
     ['Appetite normal.', 'Her appetite is normal.'],
     ['Bitten by a cat on Monday.', 'She was bitten by a cat on Monday.'],
     [

@@ -41,7 +41,7 @@ const HURT_PART =
 const SO_FAR =
   /^[^;,]*\b(?:since|lately|recently|(?:for|over) (?:about |almost )?(?:the (?:last|past)|(?:[\d.-]+|a few|a couple of|several) (?:day|week|month|year)))/i;
 const PAST =
-  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b|^(?:short of breath|dizzy|lightheaded|nauseated|sick)[^;,]* (?:after|during) [^;,]*\b(?:ago|yesterday|the weekend)$|^(?:short of breath|dizzy|lightheaded) (?:(?!\b(?:and|since|today|than|start\w*|began)\b)[^;,])*\b(?:ago|yesterday|on \w+day)(?:$|;)/;
+  /^(?:previously|initially|then|first) |^(?:\w+ ){1,3}(?:yesterday|last (?:night|week|month))\b|^(?:short of breath|dizzy|lightheaded|nauseated|sick)[^;,]* (?:after|during) [^;,]*\b(?:ago|yesterday|the weekend)$|^(?:short of breath|dizzy|lightheaded) (?:(?!\b(?:and|since|today|than|start\w*|began)\b)[^;,])*\b(?:ago|yesterday|on \w+day)(?:$|;)|^(?:un)?able [^;,]* after the (?:injury|fall|accident)\b/;
 const A_PERSON =
   /^(?:(?!no |never )(?:[\w-]+ ){0,2}(?:(?:non-?)?smoker|drinker|student)(?!s)|\d+-\w+-old (?:[\w-]+ ){0,3}(?:(?:fe)?male|(?:wo)?man|boy|girl|twin|student))\b/;
 const ABSENT =
