@@ -6,7 +6,14 @@ import { drugActionsOf, type Claim } from './claim';
 import { isQuestion } from './context';
 import { scheduleIn } from './rules/frequency';
 import { spokenDirections } from './talk/directions';
-import { isClinician, linesIn, textIn, turnOf } from './talk/passage';
+import {
+  around,
+  isClinician,
+  linesIn,
+  only,
+  textIn,
+  turnOf,
+} from './talk/passage';
 import { findQuantities, firstValue, type Quantity } from './talk/quantities';
 import { isPrice, OWNS_A_SLIP } from './talk/retractions';
 import { spokenDrugs } from './talk/spokenDrugs';
@@ -18,9 +25,9 @@ const SAID_ALONE =
 const LEADS_TO_IT =
   /(?:^|\b(?:it's|it is|says|reads|has|i meant|make (?:it|that)|write|(?:we'll|let's) (?:do|say|go with)) |, )$/i;
 const READS_OUT =
-  /\b(?:bottle|label|box|pharmacy|chart|list|this|it)(?: \w+)? (?:says|reads|has) $/i;
-const REJECTS_A_DOSE =
-  /\b(?:too (?:much|high|strong|low)|cross (?:\w+ )?out|old dose)\b/i;
+  /\b(?:bottle|label|box|pharmacy)(?: \w+)? (?:says|reads|has) $/i;
+const OF_SUPPLY = /\b(?:how many|refills?|left)\b/i;
+const REJECTS_A_DOSE = /\btoo (?:much|high|strong|low)\b/i;
 const ANOTHER_OCCASION = /\b(?:if|then|half|split|cut|double|but i)\b/i;
 
 const IS_TAKEN =
@@ -56,10 +63,13 @@ function rethought(claim: Claim, lines: Line[]): Claim {
       last: at,
     });
     const isReadOut =
-      claim.kind === 'medication' && READS_OUT.test(text.slice(0, rival.start));
+      claim.kind === 'medication' &&
+      READS_OUT.test(text.slice(0, rival.start)) &&
+      !OF_SUPPLY.test(textIn(lines, around(only(at), 1, 0)));
     const isRetracted =
       role === lines[claim.last]?.role &&
-      (OWNS_A_SLIP.test(told) || REJECTS_A_DOSE.test(told));
+      (OWNS_A_SLIP.test(told) ||
+        (claim.kind === 'plan' && REJECTS_A_DOSE.test(told)));
     const values = valuesIn(told).filter((value) => value !== dose.value);
     const isCorrection =
       (isReadOut || isRetracted) &&
@@ -73,7 +83,8 @@ function rethought(claim: Claim, lines: Line[]): Claim {
     const heard = { ...claim, last: Math.max(claim.last, at) };
     const reply = textIn(lines, { first: turn.last + 1, last: turn.last + 2 });
     const isAgreed =
-      (firstValue(reply) === rival.value || /^\S+ right\b/i.test(reply)) &&
+      (firstValue(reply) === rival.value ||
+        /^(?:s?he's|you're) right\b/i.test(reply)) &&
       !valuesIn(reply).includes(dose.value);
     const slip = findQuantities(claim.text).find(
       ({ value }) => value === dose.value,
@@ -125,20 +136,7 @@ function withScheduleDoubted(claim: Claim, lines: Line[]): Claim {
  * or schedule last given. It is certain once the listener says it back.
  */
 export function withAfterthoughts(claims: Claim[], lines: Line[]): Claim[] {
-  const weighed = claims.map((claim) => rethought(claim, lines));
-  const mended = weighed.filter((it, at) => it.text !== claims[at]?.text);
-  return weighed.map((claim) => {
-    // The writer may have given the corrected dose to another drug.
-    const owner = mended.find(
-      (it) =>
-        Math.abs(it.last - claim.first) <= 2 &&
-        drugActionsOf(claim).some(
-          ({ name, dose }) =>
-            !it.text.includes(name) && firstValue(dose) === firstValue(it.text),
-        ),
-    );
-    return owner
-      ? { ...claim, doubt: 'This dose was heard for another drug.' }
-      : withScheduleDoubted(claim, lines);
-  });
+  return claims.map((claim) =>
+    withScheduleDoubted(rethought(claim, lines), lines),
+  );
 }

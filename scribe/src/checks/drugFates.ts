@@ -5,6 +5,7 @@ import { capitalised } from '../text/words';
 import { drugActionsOf, type Claim } from './claim';
 import { blameOn, lastWordOn } from './talk/lastWord';
 
+export const MAY_BE_STOPPED = 'This may be the drug that was stopped.';
 const IN_USE = ['takes', 'continue', 'refill'];
 const SETTLED = [
   'stop',
@@ -35,11 +36,14 @@ function followed(
     const doubt = `${capitalised(name)} was blamed, and it was not heard whether it goes on.`;
     return [isOpen ? { ...claim, doubt } : claim];
   }
-  const { index, byClinician, distance } = word.remark;
+  const { index, byClinician, distance, about } = word.remark;
   const isOrderedLater = same.some(
     ({ fact }) => fact.kind === 'plan' && (fact.evidence[0] ?? 0) > index,
   );
   if (isOrderedLater) return [claim];
+  // "The night one" may be one dose of it, or another drug.
+  if (about.some(({ described }) => described))
+    return [{ ...claim, doubt: MAY_BE_STOPPED }];
   const ending = {
     ...claim,
     first: index - distance,

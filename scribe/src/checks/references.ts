@@ -5,7 +5,7 @@ import { readDosing } from '../note/reading/dosing';
 import { OUT_OF_USE } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
 import { spokenDirections } from './talk/directions';
-import { around, textIn } from './talk/passage';
+import { around, isClinician, textIn } from './talk/passage';
 import { spokenDrugs, type SpokenDrug } from './talk/spokenDrugs';
 import { whose } from './talk/whose';
 
@@ -14,10 +14,10 @@ const UNNAMED =
 const UNNAMED_DOSE =
   /(?<=^(?:Increase|Decrease|Change) )the (?:dos(?:ag)?e|medication)(?= to \d)/;
 const UNCHANGED_DOSE =
-  /(?<=^(?:Continue|Refill|Takes|Uses) )(?:the )?(?:(?:current|same) (?:dose|medication)|medication)(?=\.| (?:for|with \d|\d|daily|nightly|every|once|twice|as|at))|(?<=^Start )(?:the )?(?=extended.release \d)/;
+  /(?<=^(?:Continue|Refill) )(?:the )?(?:(?:current|same) (?:dose|medication)|medication)(?=\.| for | (?:with )?\d)/;
 /** A drug that goes unnamed may be the one that is meant. */
 const DESCRIBED =
-  /\b(?:pressure|sugar|thyroid|cholesterol|heart|water|other) (?:pill|tablet|med)/i;
+  /\b(?:pressure|sugar|thyroid|cholesterol|heart|water|other|new) (?:pill|tablet|med)/i;
 const FAR = 400;
 const WHICH_DRUG = 'It is not clear which drug this changes.';
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
@@ -91,7 +91,7 @@ function named(
 function rulesOut(claim: Claim, drug: DrugMention): boolean {
   if (claim.kind === 'allergy')
     return (
-      /^(?!No\b|Not\b|Intolerance)/.test(claim.text) &&
+      !/^Not? /.test(claim.text) &&
       findDrugs(claim.text).some((it) => covers(it, drug))
     );
   // "Took it this morning" is past only in its tense.
@@ -120,24 +120,24 @@ function withKeptNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
     return claim;
   const said = soleDrug(claim, claims, lines);
   const meant = said.findLast(({ dose }) => dose) ?? said[0];
-  const talk = textIn(lines, around(claim, FAR, 0));
-  if (!meant || meant.drug.kind === 'class' || DESCRIBED.test(talk))
-    return claim;
-  const isCharted = claims.some(
-    (it) =>
-      it.kind !== 'story' &&
-      !it.doubt &&
-      drugActionsOf(it).some(({ dose }) => dose),
-  );
+  if (!meant || meant.drug.kind === 'class') return claim;
   const next = spokenDirections(lines[meant.index + 1]?.text ?? '');
-  const { dose, frequency } = readDosing(next);
-  const told = meant.directions || (dose && frequency ? next : '');
-  const lacking = /(?:dose|medication)\.$/.test(claim.text) ? told : meant.dose;
-  const isDosed = isCharted || /\d/.test(claim.text);
-  const name = `${meant.drug.spoken} ${isDosed ? '' : (lacking ?? '')} `;
-  const text = claim.text
-    .replace(UNCHANGED_DOSE, name)
-    .replace(/ +(?=[ .])/g, '');
+  const told = meant.directions || (readDosing(next).dose ? next : '');
+  const charted = claims
+    .filter((it) => it.kind === 'medication' && !it.doubt)
+    .flatMap(drugActionsOf);
+  const isInUse =
+    charted.some(({ drug }) => drug) ||
+    readDosing(told).dose ||
+    (claim.text.startsWith('Refill') &&
+      said.some(({ index, intent }) => isClinician(lines, index) && !intent));
+  if (!isInUse || DESCRIBED.test(textIn(lines, around(claim, FAR, 0))))
+    return claim;
+  const lacksDose =
+    /(?:dose|medication)\.$/.test(claim.text) &&
+    !charted.some(({ dose }) => dose);
+  const name = `${meant.drug.spoken} ${lacksDose ? told : ''}`.trim();
+  const text = claim.text.replace(UNCHANGED_DOSE, name);
   return { ...claim, text, first: meant.index, verdicts: undefined };
 }
 
@@ -146,9 +146,7 @@ function withDoseNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
   if (!UNNAMED_DOSE.test(claim.text) || findDrugs(claim.text).length > 0)
     return claim;
   const [meant] = soleDrug(claim, claims, lines);
-  const reactions = claims.filter(({ text }) => text.startsWith('Intolerance'));
-  return meant &&
-    !reactions.some(({ text }) => text.includes(meant.drug.spoken))
+  return meant
     ? { ...claim, text: claim.text.replace(UNNAMED_DOSE, meant.drug.spoken) }
     : { ...claim, doubt: claim.doubt ?? WHICH_DRUG };
 }

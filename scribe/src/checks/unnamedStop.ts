@@ -1,11 +1,14 @@
 import type { DrugMention } from '../drugs/lexicon';
 import type { Line } from '../findings/finding';
 import { covers } from '../note/reading/currentDrugs';
+import type { DrugAction } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
+import { isQuestion } from './context';
+import { MAY_BE_STOPPED } from './drugFates';
 import { recovered } from './recovery/recovered';
-import { lastWordOn, takesAway } from './talk/lastWord';
-import { around, isClinician, only, textIn } from './talk/passage';
-import { spokenDrugs } from './talk/spokenDrugs';
+import { blameOn, lastWordOn, takesAway } from './talk/lastWord';
+import { around, isClinician, linesIn, only, textIn } from './talk/passage';
+import { spokenDrugs, type SpokenDrug } from './talk/spokenDrugs';
 import { ANOTHER_DRUG, remarksIn } from './talk/threads';
 
 const UNNAMED_STOP =
@@ -63,11 +66,14 @@ function meantBy(stop: Claim, claims: Claim[], lines: Line[]) {
     : spokenDrugs(lines, around(stop, 3 * REACH, 0)).map(({ drug }) => drug);
   if (said.some((drug) => plans.some((it) => doesWith(it, drug, ['stop']))))
     return { open: [] };
+  const isStarted = (drug: DrugMention) =>
+    plans.some((it) => doesWith(it, drug, ['start']));
+  // With no new drug, "the other one" is other than the one that was named.
+  if (/ other /.test(stop.text) && !said.some(isStarted)) return { open: [] };
   const isOfOld = /\b(?:other|old|current|previous)\b/.test(stop.text);
   const unkept = said.filter(
     (drug) =>
-      !isKeptAfter(stop.last, drug, lines) &&
-      !(isOfOld && plans.some((it) => doesWith(it, drug, ['start']))),
+      !isKeptAfter(stop.last, drug, lines) && !(isOfOld && isStarted(drug)),
   );
   const open = unkept.filter(
     (drug) => isTaken(drug) && !plans.some((it) => doesWith(it, drug)),
@@ -76,8 +82,17 @@ function meantBy(stop: Claim, claims: Claim[], lines: Line[]) {
   const singledOut = near.findLast(({ about }) => about.some((it) => it.drug));
   const isSingledOut =
     singledOut?.byClinician && !singledOut.asked && singledOut.about.length < 2;
+  // The patient may since have told of something that has no drug's name.
+  const isOnTopic =
+    claims.includes(stop) ||
+    (last && blameOn(last, lines)) ||
+    (singledOut &&
+      linesIn(lines, { first: singledOut.index + 1, last: stop.last }).every(
+        ([at, { text }]) => !isClinician(lines, at) || !isQuestion(text),
+      ));
   const isPlain =
     last &&
+    isOnTopic &&
     open.includes(last) &&
     (open.every((drug) => covers(drug, last)) ||
       (isSingledOut && last === said.at(-1)));
@@ -88,11 +103,10 @@ function withOneNamed(claims: Claim[], stop: Claim, lines: Line[]): Claim[] {
   const { open, meant } = meantBy(stop, claims, lines);
   const isWritten = claims.includes(stop);
   if (!meant) {
-    const doubt = 'This may be the drug that was stopped.';
     return claims.map((claim) =>
       open.some((drug) => doesWith(claim, drug, ['takes'])) ||
       (claim === stop && !UNNAMED_STOP.test(stop.text))
-        ? { ...claim, doubt }
+        ? { ...claim, doubt: MAY_BE_STOPPED }
         : claim,
     );
   }
@@ -111,39 +125,30 @@ function withOneNamed(claims: Claim[], stop: Claim, lines: Line[]): Claim[] {
   return rest.toSpliced(place, 0, { ...named, problem: problem ?? null });
 }
 
-/** "We'll switch you to losartan" ends the one drug of its class that is taken. */
-function replacedBy(start: Claim, claims: Claim[], lines: Line[]): Claim[] {
-  const [order] = drugActionsOf(start);
-  const { drug: next } = order ?? {};
-  if (!next || order?.action !== 'start' || start.doubt) return [];
-  const isSwitch = spokenDrugs(lines, start).some(
-    ({ drug, index }) =>
-      covers(next, drug) &&
-      isClinician(lines, index) &&
-      SWITCHES.test(lines[index]?.text.slice(0, drug.start) ?? ''),
-  );
-  if (!isSwitch) return [];
-  const [old, ...others] = claims
+/** "We'll switch you to losartan" may end a drug of its class that the plan leaves open. */
+function withSwitchesMarked(claims: Claim[], lines: Line[]): Claim[] {
+  const plans = claims.filter(({ kind }) => kind === 'plan');
+  const isSwitch = ({ drug, index }: SpokenDrug) =>
+    SWITCHES.test(lines[index]?.text.slice(0, drug.start) ?? '') &&
+    plans.some((it) => doesWith(it, drug, ['start']));
+  const classes = spokenDrugs(lines, { first: 0, last: lines.length - 1 })
+    .filter(isSwitch)
+    .flatMap(({ drug }) => drug.classes);
+  const isKin = (drug?: DrugMention) =>
+    drug?.classes.some((id) => classes.includes(id));
+  const isSettled = plans
     .flatMap(drugActionsOf)
-    .filter(
-      ({ drug, action }) =>
-        action !== 'mentioned' &&
-        drug &&
-        !covers(next, drug) &&
-        drug.classes.some((id) => next.classes.includes(id)),
-    );
-  return old?.action === 'takes' &&
-    old.fact.kind === 'medication' &&
-    others.length === 0
-    ? [
-        {
-          ...start,
-          text: `Stop ${old.name}.`,
-          corrects: false,
-          verdicts: undefined,
-        },
-      ]
-    : [];
+    .some(({ action, drug }) => action === 'stop' && isKin(drug));
+  const isOpen = ({ action, drug }: DrugAction) =>
+    action === 'takes' &&
+    drug &&
+    isKin(drug) &&
+    !plans.some((it) => doesWith(it, drug));
+  return claims.map((claim) =>
+    !isSettled && drugActionsOf(claim).some(isOpen)
+      ? { ...claim, doubt: MAY_BE_STOPPED }
+      : claim,
+  );
 }
 
 /**
@@ -165,8 +170,9 @@ export function withStopNamed(claims: Claim[], lines: Line[]): Claim[] {
       ...recovered('plan', '', { first: index, last: index }),
       doubt: null,
     }));
-  return [...written, ...missed].reduce(
+  const named = [...written, ...missed].reduce(
     (all, stop) => withOneNamed(all, stop, lines),
-    claims.flatMap((claim) => [...replacedBy(claim, claims, lines), claim]),
+    claims,
   );
+  return withSwitchesMarked(named, lines);
 }

@@ -1,5 +1,6 @@
 import type { Line } from '../../findings/finding';
 import type { Claim } from '../claim';
+import { around, only, textIn } from '../talk/passage';
 import { isUndone } from '../talk/replies';
 import {
   isSameSubject,
@@ -31,6 +32,9 @@ export function unwrittenRefusal(
   );
   if (
     isSettled ||
+    /\b(?:already|had|got|did|done)\b/i.test(
+      textIn(lines, around(only(refusal.index), 0, 1)),
+    ) ||
     !RECOMMENDS.test(made.text) ||
     refusal.index - made.index > 2 ||
     !refusal.about.some(isIt) ||

@@ -138,7 +138,7 @@ function supersededFault(held: Held): Fault | undefined {
 
 /** The number was only said as what the drug costs. */
 function priceFault(
-  { finding, lines, written }: Held,
+  { finding, lines }: Held,
   value: number,
 ): Fault | undefined {
   const prices = linesIn(lines, finding).flatMap(([at, { text }]) =>
@@ -146,12 +146,9 @@ function priceFault(
       .filter((it) => it.value === value)
       .map((it) => isPrice(it, lines, at)),
   );
-  if (prices.length === 0 || prices.includes(false)) return undefined;
-  const text = `${finding.text.slice(0, written.drug?.end)}.`;
-  return {
-    doubt: `${value} was heard as a price.`,
-    mend: [{ ...finding, text }],
-  };
+  return prices.length === 0 || prices.includes(false)
+    ? undefined
+    : { doubt: `${value} was heard as a price.` };
 }
 
 /** Each drug has the dose that was spoken for it, not its neighbour's. */

@@ -2,6 +2,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { answerTo, isNo, NEGATIVE } from '../talk/answers';
+import { LONG_AGO } from '../talk/lastWord';
 import { around, isClinician, runningOn, textIn } from '../talk/passage';
 import { firstValue } from '../talk/quantities';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
@@ -37,12 +38,14 @@ const OUTRIGHT: Partial<Record<Intent, RegExp>> = {
   continue: /\b(?:continu|stay|keep)/i,
   increase: /\b(?:increas|rais)/i,
   decrease: /\b(?:decreas|lower|reduc)/i,
-  past: /\b(?:stopped|quit|finished|me off|was (?:on|taking) [^,]{1,40} (?:until|till)(?!.{0,80}\b(?:now|then|went up|upped|doubled)\b))/i,
+  past: /\b(?:stopped|quit|finished|me off)/i,
 };
 const ENDS_IT =
   /(?<!(?:not|n't|never|if \w+|can|could|should|might|to|then) )\b(?:stop(?:ped|ping)?|discontinu\w+|quit|no more of|get rid of|(?:come|came|you|me|i'm|im) off(?: of)?|ditch|toss|gave up on)(?: taking| using)? (?:it|that|those|them|both)\b(?! if| when| after| before)|\bnot any ?more\b|\byour last (?:one|dose|pill)\b|\bnever (?:picked it up|filled it|started it|took it)/i;
-const LONG_AGO =
-  /^(?:(?:oh|no)\W+)*not (?:since (?!yesterday|this|last night|\w+day|\d)|(?:in|for) (?:months|years|ages))/i;
+const NOT_LATELY = new RegExp(
+  String.raw`^(?:(?:oh|no)\W+)*not ${LONG_AGO}`,
+  'i',
+);
 /** "@" stands for the drug. */
 const TAKEN_NOW =
   /\b(?:it's|on|takes?|taking|uses?|using) (?:the )?@(?: [\d.]+(?: \w+)?)? (?:now|these days|instead(?! of))\b|\bnow (?:\S+ ){0,2}(?:it's|on|takes?|taking) (?:the )?@/i;
@@ -126,7 +129,7 @@ function endedFault(held: Held): Fault | undefined {
     reply &&
     last.intent === 'takes' &&
     ((isNo(textIn(lines, reply)) && textIn(lines, reply).length < 12) ||
-      LONG_AGO.test(textIn(lines, reply)));
+      NOT_LATELY.test(textIn(lines, reply)));
   const isEnded = [own, ...later].some(
     (text, at) => speaks(at) && ENDS_IT.test(text),
   );

@@ -23,7 +23,7 @@ const CHART_WORDING: [RegExp, string][] = [
     /(?<=\b\d\d?) (?:(?:of (?:the|those) )?(?:little|small|tiny|big|white|yellow|pink|blue) (?:ones|pills|tablets)|of (?:them|those))\b/gi,
     ' tablets',
   ],
-  [/\b\d+ (?:dollars|bucks|copay|out of pocket).*/gi, ''],
+  [/\b\d+ (?:dollars|bucks|copay|out of pocket)(?: a month)?/gi, ''],
   [/\bmils\b/gi, 'mL'],
 ];
 

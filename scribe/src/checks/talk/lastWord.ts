@@ -8,36 +8,40 @@ export interface LastWord {
   remark: Remark;
 }
 
-const IN_THE_BIN = String.raw`(?:in|into|to|down) the (?:[\w-]+ )?(?:trash|garbage|bin|box|toilet)`;
+export const LONG_AGO = String.raw`(?:(?:in|for) (?:months|years|ages)|since (?:last )?(?:the )?(?:year|spring|summer|fall|winter|christmas|january|february|march|april|may|june|july|august|september|october|november|december|20\d\d))\b`;
+const IN_THE_BIN = String.raw`(?:in|into|to|down) the (?:trash|garbage|(?:take-back )?bin|toilet)`;
 /** In these patterns "@" stands for the drug, by its name or by a pronoun. */
 const ENDS = new RegExp(
   [
     String.raw`\b(?:stop\w*|discontinu\w+|quit\w*|ditch\w*|toss\w*|scrap\w*|cancel\w*|retir\w+|rid of|(?:done|finished|through) with|no more(?: of)?|(?:cross|strike|scratch|c[ao]me|coming|been|went|got|get|you|me|him|her|myself|i'm|s?he's) off(?: of)?|(?:thr[eo]w\w*|cut) (?:out|away)|ga?i?ve up(?: on)?|(?:good)?bye to|the (?:end|last) of|your last)(?: taking| using)? @`,
-    String.raw`\b(?:thr[eo]w\w*|put|cross|cut|dump|want) @ (?:out|away|off|gone|${IN_THE_BIN})\b`,
-    String.raw`\b(?:won't|not|never)(?: going to| be)? (?:go(?:ing)? back (?:to|on)|(?:refill|renew)(?:ing)?) @(?! early| yet)`,
-    String.raw`\b(?:don't|do not|never) (?:ever )?(?:take|give (?:him|her)|use) (?:@ (?:ever )?again|another (?:\w+ of )?@)`,
-    String.raw`\bha(?:ve|s)(?:n't| not) (?:taken|given(?: him| her)?|swallowed|touched) (?:@|one|any) (?:in (?:months|years|ages)|since(?! yesterday| this| last night| \w+day| \d))`,
-    String.raw`\bused to (?:take|be on) @(?=\W*$|,)|\bnever (?:went back (?:on|to)|restarted)\b|\b(?:the one|what) (?:i|s?he) (?:was on|used to take)`,
+    String.raw`\b(?:thr[eo]w\w*|put|cross|cut|dump) @ (?:out|away|off|${IN_THE_BIN})\b`,
+    String.raw`\b(?:won't|not|never)(?: going to| be)? go(?:ing)? back (?:to|on) @(?=\W*$|,)`,
+    String.raw`\b(?:don't|do not|never) (?:ever )?(?:take|give (?:him|her)|use) @ (?:ever )?again(?=\W*$)`,
+    String.raw`\bha(?:ve|s)(?:n't| not) (?:taken|given(?: him| her)?|touched) (?:@|any) ${LONG_AGO}`,
+    String.raw`\bused to (?:take|be on) @(?=\W*$|,)`,
     String.raw`@(?:'s| is| are| was) (?:history|done|finished|over with|an? no\b|out\b(?! of))`,
-    String.raw`@(?:'s| is)?(?: com(?:es|ing))? off (?:the table|(?:the|your) list)|tak(?:e|ing) @ off (?:the|your|his|her) (?:\w+ )?(?<!allergy )list|@ (?:was|is) (?:your|his|her) last\b`,
-    String.raw`\b(?:drop(?:ping)?|lose|(?:takes? the|in) place of) @(?=[,.]|$| altogether| completely| today| entirely)`,
+    String.raw`@(?:'s| is)?(?: com(?:es|ing))? off (?:the table|(?:the|your) list)|tak(?:e|ing) @ off (?:the|your|his|her) (?:med\w* )?list`,
+    String.raw`\bdrop(?:ping)? @ (?:altogether|completely|entirely)`,
     String.raw`(?:don't|do not) want (?:you|him|her) (?:on|taking|to take) @(?= any ?more| again|\W*$)`,
     String.raw`@ (?:(?:has|have|needs?|got) to|can|must|should) (?:stop|retire|go(?=\W*$|,))`,
-    String.raw`@ (?:stops|ends|(?:goes|go|can go|belongs) ${IN_THE_BIN})`,
+    String.raw`@ (?:stops|ends|(?:goes|go|can go) ${IN_THE_BIN})`,
     String.raw`(?:n't|\bnot) (?:take|taking|use|using|on|need) @ any ?more`,
   ].join('|'),
   'i',
 );
 const GOES_ON =
-  /\b(?:continu|stay|keep|stick|same|(?<!\bthe \w+ )still|unchanged|(?:as|like) (?:it is|is|usual|before|always|ever)|resum|restart|carry on|back on|again|refill|leave)|(?:n't|\bnot|\bno) (?:\w+ )?(?:touch|chang|mess)/i;
+  /\b(?:continu|stay|keep|stick|same|still|unchanged|(?:as|like) (?:it is|is|usual|before|always|ever)|resum|restart|carry on|back on|again|refill|leave)|(?:n't|\bnot|\bno) (?:\w+ )?(?:touch|chang|mess)/i;
 const NOT_MEANT =
-  /(?:\b(?:not|never|no need|before|when|whenever|once|until|after|want\w*|wish|like|love|tr(?:y|ied)|almost|nearly|about|thought)\b|n't)(?! you)[^,]*$/i;
+  /(?:\b(?:not|never|no need|before|when|whenever|once|until|after|want\w*|wish|like|love|tr(?:y|ied)|almost|nearly|about|thought|who)\b|n't)(?! you)[^,]*$/i;
 const FOR_A_TIME =
   /^[^,]*\b(?:if|when|once|until|after|before|for (?:a|\d)|in \d|sometimes|in (?:the|my) (?!trash|garbage|bin|spring|summer|fall|winter|hospital)\w+)\b/i;
+/** "Stop taking it at night" changes how it is taken. */
+const IN_ONE_WAY =
+  /^ (?:at (?:night|bedtime)|on an empty|with(?:out)?|so (?:often|late|early)|every|twice|the (?:morning|night|day))\b/i;
 const BLAMES =
   /\b(?:from|since|because of|due to|caused by|effects? of|blame) (?:starting )?@|@(?:'s| is| was| can| could| may)?(?: \w+){0,2} (?:culprit|caus\w+|to blame|behind|doing (?:this|that|it)|does (?:this|that))/i;
 const SOME_DRUG =
-  /\b(?:(?:that|this|those|these) (?:pill|tablet|capsule|medicine|medication|drug)|(?:that|this|those|the) bottle)s?\b(?! of)/gi;
+  /\b(?:(?:that|this|those|these) (?:pill|tablet|capsule|medicine|medication|drug)|(?:that|this|those) bottle)s?\b(?! of)/gi;
 const PRONOUN = new RegExp(
   String.raw`${SOME_DRUG.source}|\b(?:(?:that|this|those) (?:ones?|stuff)|it|that|those|them)\b`,
   'gi',
@@ -72,7 +76,8 @@ function fateIn(
   const isMeant =
     !NOT_MEANT.test(words.slice(0, ending.index)) &&
     !isOnlyPossible(words, ending.index) &&
-    !FOR_A_TIME.test(rest);
+    !FOR_A_TIME.test(rest) &&
+    !IN_ONE_WAY.test(rest);
   return isMeant && !GOES_ON.test(rest) ? 'ended' : 'goesOn';
 }
 

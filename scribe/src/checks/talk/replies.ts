@@ -6,15 +6,15 @@ import { isSameSubject, remarksIn, type Remark, type Subject } from './threads';
 const THAT = String.raw`(?:it|that|this|those|them|any|an?|another|the|one)\b`;
 /** "I won't take it with wine" and "I don't want another winter like that" refuse no treatment. */
 const OF_SOMETHING_ELSE =
-  /\b(?:it|them) (?:with|without|before|at night|on an empty)\b|\bwant (?:(?:it|that|this|them) (?:to|getting|coming|spreading)|(?:an?|another|the) (?!.*\b(?:pill|tablet|med|drug|shot|needle|script|prescription|test|scan|one|thing|stuff)))/i;
+  /\b(?:it|them) (?:with|without|before|at night|on an empty)\b|\b(?:more than|too (?:many|much))\b|\bwant (?:(?:it|that|this|them) (?:to|getting|coming|spreading)|(?:an?|another|the) (?!.*\b(?:pill|tablet|med|drug|shot|needle|script|prescription|test|scan|one|thing|stuff)))/i;
 const REFUSES = new RegExp(
   [
-    String.raw`\b(?:(?:i'm|i am|we're|we are|s?he's|s?he is) (?:\w+ )?not|(?:i|we|s?he) (?:aren't|isn't|ain't)) (?:(?:going to|gonna|willing to|ready to|about to) (?:be (?:taking|on|getting|having)|take|start|do|try|use|get|have|go|put|give|inject)|(?:taking|doing|starting|getting|putting(?: (?:him|her) on)?|wearing|injecting|swallowing|filling|going on|giving (?:him|her)) ${THAT}(?!.*any ?more)|interested|ready for|up for|comfortable)`,
+    String.raw`\b(?:(?:i'm|i am|we're|we are|s?he's|s?he is) (?:\w+ )?not|(?:i|we|s?he) (?:aren't|isn't|ain't)) (?:(?:going to|gonna|willing to|ready to|about to) (?:be (?:taking|getting)|take|start|do|try|use|get|have|go|put|give|inject)|(?:taking|doing|starting|getting|putting(?: (?:him|her) on)?|wearing|injecting|swallowing|filling|going on|giving (?:him|her)) ${THAT}(?!.*any ?more)|interested|ready for|up for|comfortable)`,
     String.raw`\b(?:i|we)(?: (?:\w+ )?(?:won't|will not|refuse to)|(?:'d|'ll) never) (?:take|do|use|be (?:taking|on)|fill|have|go|wear|inject|start)\b`,
     String.raw`\b(?:i|we) (?:\w+ )?(?:don't|do not) (?:think (?:i|we) )?want (?:${THAT}|to (?:take|start|be on|go on|try|do)|(?:him|her) on|pills|surgery|more)`,
     String.raw`\b(?:i|we)(?:'ll| will|'m (?:\w+ )?(?:going to|gonna)| think i'll) (?:have to )?(?:pass|skip|decline|say no|hold off|go without|live with|take (?:my|our) chances)\b`,
     String.raw`\b(?:i|we)(?:'d| would) (?:\w+ )?(?:rather|prefer) (?:not|to (?:wait|avoid|skip)|wait|tough|live|skip)`,
-    String.raw`\b(?:don't (?:send|bother)|no,? thank(?:s| you)(?! so| very| for)|thanks,? but|not for me|no way|not a chance|not happening|let's not|count me out|absolutely not|hard pass|not to bother|(?:i|we) don't do (?:needles|pills|shots)|changed (?:my|our) minds?, no \w+|decided against|(?<=^|then |, )forget it|over my dead body|not (?:that|those)(?: one)? either|(?:a|a \w+|answer(?:'s| is)|still) no(?=[,.]|$| from| for))`,
+    String.raw`\b(?:don't (?:send|bother)|no,? thank(?:s| you)(?! so| very| for)|thanks,? but|not for me|no way|not a chance|not happening|let's not|count me out|absolutely not|hard pass|decided against (?:it|that)|^(?:then )?forget it|over my dead body|not (?:that|those)(?: one)? either|(?:a|a \w+|answer(?:'s| is)|still) no(?=[,.]|$| from| for))`,
   ].join('|'),
   'i',
 );
@@ -26,11 +26,10 @@ const AGREES =
   /\b(?:i'll (?:try|take|do|give|start)|i'd do|i can (?:do|try|live with)|go ahead|send it|let's (?:try|do)|(?:okay|ok|all right|alright),? (?:fine|then)|convinced me|you win)\b/i;
 /** The clinician takes an offer back. */
 const WITHDRAWS =
-  /\b(?:(?:won't|not (?:going to |gonna )?)\s?(?:send|prescrib|order|start|writ|giv)\w* (?:it|that|them)|no (?:prescription|script)|(?:i'll|we'll|i've|i'm|let's) (?:just )?(?:cancel|delet|scrap|shelv|skip|hold off on)\w* (?:it|that)|tak(?:e|ing) (?:it|that) (?:off the|out of the|back out))\b(?! (?:to|until|if|unless|needed|for (?!now))\b)/i;
+  /\b(?:(?:won't|not (?:going to |gonna )?)\s?(?:send|prescrib|order|start|writ|giv)\w* (?:it|that|them)|(?:i'll|we'll|i've|i'm|let's) (?:just )?(?:cancel|delet|scrap|shelv|skip|hold off on)\w* (?:it|that))(?: in| then| today| for now)?(?:[,.]|$)/i;
 export const PUTS_OFF =
   /\b(?:rather|prefer|pass|skip|later|think about|hold off|(?:like|want) to wait)\b/i;
-const RELUCTANT =
-  /\b(?:rather|prefer|first|keep your|save (?:the|your)|leave|forget|afford|hate|scare\w*)\b/i;
+const RELUCTANT = /\b(?:rather|prefer|first|keep your|afford|hate|scare\w*)\b/i;
 const ASKS_A_FACT =
   /\b(?:else|questions|mind|still|any\w*|allerg\w+|ever|before|problem|(?:do|did|does|have|has|had|is|are|was) (?:you|it|that|s?he)(?! (?:want|like|willing|okay|ok|open|up for|ready|interested|sound)))\b.*\?$/i;
 

@@ -55,7 +55,7 @@ const BEFORE = cues(
     ],
     [
       'stop',
-      `no more|stop(?:ping)?|discontinu\\w+|quit|(?<!hold )off|get rid|ditch|toss|throw (?:out|away)|done with|(?:was|is) your last|swap(?: out)?|instead of|(?:in|takes? the) place of|replaces|(?:switch|change)\\w*(?: you)? from|${NOT} need`,
+      `no more|stop(?:ping)?|discontinu\\w+|quit|(?<!hold )off|get rid|ditch|toss|throw (?:out|away)|done with|(?:was|is) your last|swap(?: out)?|instead of|in place of|(?<!nothing )(?:takes the place of|replaces)|(?:switch|change)\\w*(?: you)? from|${NOT} need`,
     ],
     [
       'rejected',

@@ -40,7 +40,7 @@ const IN_ONE_LIST =
   /^(?: [\d.]+(?: \w+)?)?,? (?:(?:and|or|plus) )?(?:the |your |my |an? )?$/;
 const CLAUSE_BREAK = /[,;] (?:(?:and|but|so) )?| (?:and|but|so) /g;
 const DESCRIBED =
-  /\b(?:the|that|your|my|his|her) (?:(?!new|old|same|first|last|next|only|right|wrong|best|whole)(?:[a-z]+ )??([a-z]{3,}) (?:one|pill|tablet|capsule|medicine|medication)s?|(chewable|vitamin|patch|inhaler|cream|spray|drops))\b(?!-)/i;
+  /\b(?:the|that|your|my|his|her) (?:(?!new|old|same|first|last|next|only|right|wrong|best|whole)(?:[a-z]+ )??([a-z]{3,}) (?:one|pill|tablet|capsule|medicine|medication)s?|(vitamin|patch|inhaler|cream|spray|drops))\b(?!-)/i;
 
 export function subjectsIn(text: string): Subject[] {
   const found: Subject[] = [
@@ -62,7 +62,9 @@ type Marks = Map<string, DrugMention | null>;
 function noteMarks(marks: Marks, text: string): void {
   const drugs = findDrugs(text);
   for (const [at, drug] of drugs.entries()) {
-    const own = text.slice(at ? drug.start : 0, drugs[at + 1]?.start);
+    const [own = ''] = text
+      .slice(drug.start, drugs[at + 1]?.start)
+      .split(/ and (?:an?|the|i|use)\b/i);
     for (const stem of stemsOf(own)) {
       const known = marks.get(stem);
       const isOwn = known === undefined || (known && covers(known, drug));

@@ -56,7 +56,7 @@ const VERBS: [DrugVerb, string][] = [
   ],
   [
     'avoid',
-    '(?:do not|not to|never|cannot|unable to) (?:take|use)|avoid\\w*(?: taking| using)?|stay off|(?:do not|not to|will not|never) (?:restart|resume|go back (?:to|on))',
+    '(?:do not|not to|never|cannot|unable to) (?:take|use)|avoid\\w*(?: taking| using)?|stay off',
   ],
   ['stop', 'no more|stop(?:ping)?|discontinu\\w+|d/c|come off'],
   ['declined', '(?:do|will) not (?:start|give)|declin\\w+|refus\\w+|no'],
@@ -86,6 +86,9 @@ const ASIDE =
   /\b(?:with|while|after|before|for|because|due to|if|when|on|until|(?<!other )than|that|not|to (?!take|use|try)\w+|of (?:the )?effects?|from|but|despite)\b/i;
 const JOINED =
   /(?:,|\b(?:and|or|plus|then|such as|like)|[/(])\s*(?:an? |the )?$/i;
+const NOT_AGAIN =
+  /\b(?:do not|not to|will not|never) (?:restart|resume|go back (?:to|on)) (?:the )?$/i;
+const FOR_GOOD = /^ (?:\w+ )?(?:again|any ?more)\W*$/;
 const REPLACED =
   /\b(?:instead of|in place of|replac(?:es|ing)|to replace) (?:the )?$/i;
 const ONLY_IF =
@@ -145,6 +148,10 @@ function verbFor(
   const lead = clause.slice(0, drug.start);
   if (contextAt(clause, drug.start, drug.end).other) return 'mentioned';
   if (REPLACED.test(lead)) return 'stop';
+  if (NOT_AGAIN.test(lead))
+    return /^ (?:until|before|for \d)/.test(clause.slice(drug.end))
+      ? 'mentioned'
+      : 'avoid';
   if (/\bmedications (?:other than|besides|except) $/i.test(lead))
     return 'takes';
   const last = verbsIn(lead).at(-1);
@@ -169,10 +176,8 @@ function verbFor(
       )) ||
     (last.verb === 'past' && /\b(?:never|not)\b/i.test(lead));
   if (isLimited && isOfTiming) return 'mentioned';
-  const isForGood = /^ (?:\w+ )?(?:again|any ?more)\b/.test(
-    clause.slice(drug.end),
-  );
-  if (last.verb === 'declined' && isForGood) return 'avoid';
+  if (last.verb === 'declined' && FOR_GOOD.test(clause.slice(drug.end)))
+    return 'avoid';
   const isNewDose =
     last.isSwitch && /^[^,;]* to \d/.test(clause.slice(drug.end));
   return isNewDose ? 'continue' : last.verb;
