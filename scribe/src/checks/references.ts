@@ -129,7 +129,7 @@ function withKeptNamed(claim: Claim, claims: Claim[], lines: Line[]): Claim {
   const isInUse =
     charted.some(({ drug }) => drug) ||
     readDosing(told).dose ||
-    (claim.text.startsWith('Refill') &&
+    (/^Refill|\d/.test(claim.text) &&
       said.some(({ index, intent }) => isClinician(lines, index) && !intent));
   if (!isInUse || DESCRIBED.test(textIn(lines, around(claim, FAR, 0))))
     return claim;

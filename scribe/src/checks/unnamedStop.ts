@@ -9,7 +9,7 @@ import { recovered } from './recovery/recovered';
 import { blameOn, lastWordOn, takesAway } from './talk/lastWord';
 import { around, isClinician, linesIn, only, textIn } from './talk/passage';
 import { spokenDrugs, type SpokenDrug } from './talk/spokenDrugs';
-import { ANOTHER_DRUG, remarksIn } from './talk/threads';
+import { ANOTHER_DRUG, MOVES_ON, remarksIn } from './talk/threads';
 
 const UNNAMED_STOP =
   /^(?:Stop(?: taking| using)?|Do not refill) (?:it|them|(?:the|that|this|both|all) (?:(?:other|old|current|previous|remaining) )?(?:medication|medicine|(?:pill|tablet|capsule|bottle)s?))(?: today| tonight| now)?[.;]/;
@@ -83,13 +83,15 @@ function meantBy(stop: Claim, claims: Claim[], lines: Line[]) {
   const isSingledOut =
     singledOut?.byClinician && !singledOut.asked && singledOut.about.length < 2;
   // The patient may since have told of something that has no drug's name.
+  const asked = linesIn(lines, {
+    first: (singledOut?.index ?? Math.max(0, stop.first - REACH)) + 1,
+    last: stop.last,
+  }).filter(([at, { text }]) => isClinician(lines, at) && isQuestion(text));
   const isOnTopic =
-    claims.includes(stop) ||
     (last && blameOn(last, lines)) ||
-    (singledOut &&
-      linesIn(lines, { first: singledOut.index + 1, last: stop.last }).every(
-        ([at, { text }]) => !isClinician(lines, at) || !isQuestion(text),
-      ));
+    (claims.includes(stop)
+      ? !asked.some(([, { text }]) => MOVES_ON.test(text))
+      : singledOut && asked.length === 0);
   const isPlain =
     last &&
     isOnTopic &&

@@ -3,7 +3,7 @@ import { isFiled, namesProblem } from '../../findings/format';
 import { covers } from '../../note/reading/currentDrugs';
 import { readDosing } from '../../note/reading/dosing';
 import { drugActionsOf, type Claim } from '../claim';
-import { contextAt, isQuestion } from '../context';
+import { contextAt } from '../context';
 import { GUESSED } from '../rules/fault';
 import { spokenOrder } from '../rules/heldDrug';
 import { answerTo, isYes, NEGATIVE } from '../talk/answers';
@@ -11,12 +11,7 @@ import { asCharted } from '../talk/ownWords';
 import { around, only, remembered, textIn } from '../talk/passage';
 import { OF_SPEAKERS } from '../talk/referents';
 import { SECOND_THOUGHT } from '../talk/retractions';
-import {
-  isOnlyPossible,
-  spokenDrugs,
-  type Intent,
-  type SpokenDrug,
-} from '../talk/spokenDrugs';
+import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
 import { whose } from '../talk/whose';
 import { spokenAllergy } from './allergies';
 import {
@@ -228,58 +223,4 @@ export const recoverDrugs: Recovery = (heard) => {
       recovered(byClinician ? 'plan' : 'story', words, only(index), false);
     return taken(heard, spoken) ?? (quoted || []);
   });
-};
-
-const STOP_IT =
-  /(?:^|\b(?:so|but|and|let's|we'll|to|gonna|just|please|should|can) |, )(?:stop|discontinue|quit|come off(?: of)?|get rid of|no more of|(?:i want|take) you off(?: of)?)(?: taking| using)? (?:it|that|that one|those|them)\b(?! (?:if|when|after|before|for|from|in|on)\b)/i;
-const LONGEST_SUBJECT = 15;
-
-/** "So stop it" is of the drug that was last named, if the patient takes it. */
-export const recoverStopIt: Recovery = ({
-  lines,
-  index,
-  text,
-  claims,
-  byClinician,
-}) => {
-  const order = byClinician && !isQuestion(text) ? STOP_IT.exec(text) : null;
-  if (
-    !order ||
-    isOnlyPossible(text, order.index + 1) ||
-    NEGATIVE.test(
-      text
-        .slice(0, order.index)
-        .split(/,|\bbut\b|\bso\b/i)
-        .at(-1) ?? '',
-    )
-  )
-    return [];
-  const said = spokenDrugs(
-    lines,
-    around(only(index), LONGEST_SUBJECT, 0),
-  ).filter(
-    (it) =>
-      it.drug.kind !== 'class' &&
-      (it.index < index || it.drug.start < order.index),
-  );
-  const meant = said.at(-1);
-  const isWritten = claims.some(
-    (claim) =>
-      Math.abs(claim.last - index) <= 1 &&
-      /^(?:Stop|Hold|Do not|Avoid)/.test(claim.text) &&
-      drugsOf(claim).length > 0,
-  );
-  if (!meant || isWritten) return [];
-  const known = about(claims, meant);
-  if (known.length === 0 || known.some(({ kind }) => kind === 'plan'))
-    return [];
-  const isOnly = said.every(({ drug }) => covers(drug, meant.drug));
-  return [
-    recovered(
-      'plan',
-      `Stop ${meant.drug.spoken}.`,
-      { first: meant.index, last: index },
-      isOnly || meant.index >= index - 1,
-    ),
-  ];
 };

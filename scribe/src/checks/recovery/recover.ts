@@ -7,7 +7,7 @@ import { tidied } from '../tidy';
 import { recoverNoAllergies, recoverReaction } from './allergies';
 import { recoverComplaints } from './complaints';
 import { recoverDiagnoses } from './diagnoses';
-import { recoverDrugs, recoverStopIt } from './drugs';
+import { recoverDrugs } from './drugs';
 import { recoverExamination } from './examination';
 import { recoverFoundProblem } from './foundProblems';
 import { recoverKeptForm } from './keptForm';
@@ -30,7 +30,6 @@ const RECOVERIES: Recovery[] = [
   recoverPrecaution,
   recoverExamination,
   recoverDrugs,
-  recoverStopIt,
   recoverKeptForm,
   recoverNoAllergies,
   recoverReaction,

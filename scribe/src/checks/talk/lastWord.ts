@@ -32,22 +32,22 @@ const ENDS = new RegExp(
 const GOES_ON =
   /\b(?:continu|stay|keep|stick|same|still|unchanged|(?:as|like) (?:it is|is|usual|before|always|ever)|resum|restart|carry on|back on|again|refill|leave)|(?:n't|\bnot|\bno) (?:\w+ )?(?:touch|chang|mess)/i;
 const NOT_MEANT =
-  /(?:\b(?:not|never|no need|before|when|whenever|once|until|after|want\w*|wish|like|love|tr(?:y|ied)|almost|nearly|about|thought|who)\b|n't)(?! you)[^,]*$/i;
+  /(?:\b(?:not|never|no need|before|when|whenever|once|until|after|want\w*|wish|like|love|tr(?:y|ied)|almost|nearly|about|thought|who|maybe|because you)\b|n't)(?! you)[^,]*$/i;
 const FOR_A_TIME =
   /^[^,]*\b(?:if|when|once|until|after|before|for (?:a|\d)|in \d|sometimes|in (?:the|my) (?!trash|garbage|bin|spring|summer|fall|winter|hospital)\w+)\b/i;
 /** "Stop taking it at night" changes how it is taken. */
 const IN_ONE_WAY =
-  /^ (?:at (?:night|bedtime)|on an empty|with(?:out)?|so (?:often|late|early)|every|twice|the (?:morning|night|day))\b/i;
+  /^ (?:at (?:night|bedtime)|on an empty|with(?:out)?|so (?:often|late|early)|every|twice|personally|the (?:morning|night|day))\b/i;
 const BLAMES =
   /\b(?:from|since|because of|due to|caused by|effects? of|blame) (?:starting )?@|@(?:'s| is| was| can| could| may)?(?: \w+){0,2} (?:culprit|caus\w+|to blame|behind|doing (?:this|that|it)|does (?:this|that))/i;
 const SOME_DRUG =
   /\b(?:(?:that|this|those|these) (?:pill|tablet|capsule|medicine|medication|drug)|(?:that|this|those) bottle)s?\b(?! of)/gi;
 const PRONOUN = new RegExp(
-  String.raw`${SOME_DRUG.source}|\b(?:(?:that|this|those) (?:ones?|stuff)|it|that|those|them)\b`,
+  String.raw`${SOME_DRUG.source}|\b(?:(?:that|this|those) (?:ones?|stuff)|(?:it|that)(?!'s (?:done|finished))|those|them)\b`,
   'gi',
 );
 const TAKING_IT =
-  /\b(?:taking|don't take|(?:you|him|her) off(?: of)?) (?:it|that|them|those)\b/i;
+  /\b(?:stop(?:ping)?|discontinue|taking|don't take|(?:you|him|her) off(?: of)?) (?:it|that|them|those)\b/i;
 const NEARBY = 3;
 
 function withDrugAsSign({ text, distance, about }: Remark): string {

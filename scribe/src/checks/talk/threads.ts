@@ -35,6 +35,8 @@ export interface Remark {
 
 export const ANOTHER_DRUG =
   /\b(?:a(?= bottle)|some|old|leftover) (?:\w+ ){0,2}(?:pill|tablet|bottle|medic)/i;
+export const MOVES_ON =
+  /\b(?:(?:anything|what) else|supplements|over.the.counter|how(?:'s| is| are) (?!it|that|they)).*\?$/i;
 const LONGEST_THREAD = 12;
 const IN_ONE_LIST =
   /^(?: [\d.]+(?: \w+)?)?,? (?:(?:and|or|plus) )?(?:the |your |my |an? )?$/;
@@ -140,7 +142,8 @@ export const remarksIn = remembered((lines: Line[]): Remark[] => {
       }));
     }
     topic.strayed ||= byClinician
-      ? lineTerms(line).some(({ term }) => term.group !== 'word')
+      ? lineTerms(line).some(({ term }) => term.group !== 'word') ||
+        MOVES_ON.test(text)
       : ANOTHER_DRUG.test(text);
     const distance = index - topic.since;
     const about = distance <= LONGEST_THREAD ? topic.about : [];
