@@ -136,7 +136,7 @@ function withSwitchesMarked(claims: Claim[], lines: Line[]): Claim[] {
   const classes = spokenDrugs(lines, { first: 0, last: lines.length - 1 })
     .filter(isSwitch)
     .flatMap(({ drug }) => drug.classes);
-  const isKin = (drug?: DrugMention) =>
+  const isKin = (drug: DrugMention | null) =>
     drug?.classes.some((id) => classes.includes(id));
   const isSettled = plans
     .flatMap(drugActionsOf)

@@ -14,9 +14,9 @@ const ENDING = new RegExp(` (?!of |with(?:out)? contrast)${LINK}\\b(?!-)|$`);
 /** Openings that actions can share, if they also end alike: "Order A and B today". */
 const ORDERING =
   /^(?:Order|Refer to|(?:Continue|Refill)(?! to | \w+ing\b|.*\d)) (?!.*[,;(])/;
-/** Openings that actions can share, each with an ending of its own. */
+/** Openings that short pieces of advice can share. */
 const TELLING =
-  /^(?:Advised(?= to )|Recommended|Avoid|Discussed(?! that| possible)) /;
+  /^(?:Advised(?= to )|Recommended|Avoid|Discussed(?! that| possible)) (?!.* (?:and|or) )(?=\S+(?: \S+){0,3}$)/;
 const WARNING =
   /^(?:Call(?: 911| back| the office)?|Return|Seek \w+ care) (?=(?:if|for) [^;]*$)/;
 /** "Limiting salt and walking" would limit both, and "for 2 weeks" time both. */

@@ -117,6 +117,8 @@ function inPlainWords({ kind, text }: CheckedFact): string {
     )
     .replace(/\bpain (?:to|with|on) palpation\b/i, 'tenderness')
     .replace(/\bno evidence of\b/, 'no')
+    .replace(/(?<=\bin )14 days/, '2 weeks')
+    .replace(/(?<=\bin )7 days/, '1 week')
     .replace(/\b(?:(?:every|each) day|(?<=twice |times )a day)\b/g, 'daily')
     .replace(
       /(?<=^Tenderness) (?:with|to|on) (?:touch|palpation|exam\w*)\.$/,

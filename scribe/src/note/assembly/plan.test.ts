@@ -247,3 +247,25 @@ it('keeps a procedure that was done apart from advice about it', () => {
     linesOf('Performed Epley maneuver.', 'Advised the Epley maneuver at home.'),
   ).toHaveLength(2);
 });
+
+describe('a line of the plan', () => {
+  it('holds several pieces of advice only if each is short', () => {
+    expect(
+      linesOf(
+        'Advised rest.',
+        'Advised ice.',
+        'Advised keeping the leg raised when sitting.',
+      ),
+    ).toEqual([
+      '• Recommended rest and ice.',
+      '• Recommended keeping the leg raised when sitting.',
+    ]);
+  });
+
+  it.each([
+    ['Follow up in 14 days.', 'Follow up in 2 weeks.', 'Follow up in 14 days.'],
+    ['Order A1c today.', 'Order fasting A1c.', 'Order fasting A1c today.'],
+  ])('joins "%s" and "%s"', (first, second, both) => {
+    expect(linesOf(first, second)).toEqual([`• ${both}`]);
+  });
+});

@@ -14,7 +14,7 @@ export interface Action {
 
 /** Where an action turns from what is done to why, how long or how. */
 const DETAIL =
-  /(?<!^Refer),? (?:for|to(?! \d)|as (?:needed|an?)|with (?:food|meals)|at (?:night|bedtime)|quantity)\b/;
+  /(?<!^Refer),? (?:for|to(?! \d)|as (?:needed|an?)|with (?:food|meals)|at (?:night|bedtime)|quantity|today)\b/;
 /** Two tellings that each hold one of these may be two actions. */
 const SAID_ONCE = [
   /\bfor (?:about )?(?:\d|a )/,
