@@ -32,6 +32,15 @@ interface Read {
 const BEGINS = ['start', 'increase', 'decrease', 'continue', 'refill'];
 const ENDS = ['stop', 'declined', 'avoid'];
 const ROUTE = /\b(?:IV\b|intravenous|inject|infus|topical|inhaled|nasal)/;
+const ONE_OCCASION =
+  /^(?:Took|Used|(?:Has|Did) not (?:take|use)[nd]?)\b(?!.*\b(?:last (?!night)|final|until|since|stopp|finish)).*\b(?:this morning|today|last night|yesterday)\b/;
+
+/** One dose, taken or missed, does not say that the drug is over. */
+function asEvent(claim: Claim): Claim {
+  return claim.kind === 'medication' && ONE_OCCASION.test(claim.text)
+    ? { ...claim, kind: 'story' }
+    : claim;
+}
 
 function admittedIn({ kind, text, corrects }: Claim): Term[] {
   if (kind !== 'story') return [];
@@ -285,7 +294,7 @@ const leftOf: Override = (earlier, later, lines) => {
 /** Corrections and refusals win over what was said before them. */
 export function applyCorrections(claims: Claim[], lines: Line[]): Claim[] {
   const standing: Read[] = [];
-  for (const later of claims.map(read)) {
+  for (const later of claims.map(asEvent).map(read)) {
     // What is itself in doubt overturns nothing.
     if (!later.claim.doubt) {
       const corrected = correctedBy(later, standing);

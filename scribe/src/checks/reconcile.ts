@@ -16,6 +16,8 @@ const NEW_DOSE = /^(?:Change|Increase|Decrease) (\S+) to (?=\d)/;
 const FOR_A_TIME = /^for (?:about )?[\d-]+ (?:day|week|month)s?$/;
 const ONLY_ITS_KIND =
   /^Start (?:an? )?(?:\w+\.|antibiotics? (?:for|to) (?!.*\bif\b)\D+)$/;
+/** Nobody is told to go on with a drug at once. */
+const AT_ONCE = /\b(?:immediately|(?:right|straight) away|as soon as)\b/;
 const REACH = 10;
 
 const soundActions = (claim: Claim) =>
@@ -82,6 +84,13 @@ function asNewDrug(claim: Claim, lines: Line[]): Claim[] {
     : [claim];
 }
 
+function isPrescription({ name, fact: { text } }: DrugAction): boolean {
+  return (
+    text.startsWith(`Order ${name}`) &&
+    !/\b(?:injection|infusion|shot|test|level|monitor)/.test(text)
+  );
+}
+
 /** True when another line of the plan already says this of the drug. */
 function isRedundant(
   { text }: Claim,
@@ -114,10 +123,9 @@ function isRedundant(
       )
     );
   }
-  const isBareOrder =
-    text.startsWith(`Order ${order.name}`) &&
-    !/\b(?:injection|infusion|shot|test|level|monitor)/.test(text);
-  return isBareOrder && plans.some(({ action }) => action !== 'mentioned');
+  return (
+    isPrescription(order) && plans.some(({ action }) => action !== 'mentioned')
+  );
 }
 
 /** "Start antibiotics" adds nothing to "Start amoxicillin". */
@@ -154,6 +162,16 @@ function reconciled(claim: Claim, all: DrugAction[], lines: Line[]): Claim[] {
       },
     ];
   }
+  // The prescription may be the only line that gives the dose.
+  const plans = same.filter(({ fact }) => fact.kind === 'plan');
+  const verb = /^(?:Start|Continue|Refill)\b/.exec(plans[0]?.fact.text ?? '');
+  if (
+    verb &&
+    order.dose &&
+    isPrescription(order) &&
+    plans.every(({ dose }) => !dose)
+  )
+    return [{ ...claim, text: claim.text.replace(/^Order/, verb[0]) }];
   if (claim.kind === 'plan' && isRedundant(claim, order, same)) return [];
   // "Keep it up for 3 weeks", of a drug that starts today, is part of that order.
   const isNew =
@@ -169,7 +187,8 @@ function reconciled(claim: Claim, all: DrugAction[], lines: Line[]): Claim[] {
   const isRestart = same.some(({ action }) =>
     ['past', 'stop', 'hold'].includes(action),
   );
-  if (taken && !isRestart) return [restated(claim, order, taken)];
+  if (taken && !isRestart && !AT_ONCE.test(claim.text))
+    return [restated(claim, order, taken)];
   return [claim.corrects ? withFirstDose(claim, order, lines) : claim];
 }
 

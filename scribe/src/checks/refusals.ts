@@ -28,8 +28,11 @@ const SUGGESTS =
   /\b(?:i'd|i would|recommend|suggest|could|offer|how about|want to try|time for)\b/i;
 const OBJECTS =
   /^but\b|\b(?:i|we)(?:'m|'re|'ve)? (?:\w+ )?(?:not|don't|can't|won't|never|hate|scared|afraid|rather)\b/i;
-const GOES_AHEAD =
-  /\b(?:sen[dt]\w*|prescri\w+|pharmacy|script|pick it up|take (?:it|one|them)|(?:we'll|let's|you'll) (?:start|try|do))\b/i;
+const DECIDES = /\b(?:we'll|let's|you'll) (?:start|try|do)\b/i;
+const GOES_AHEAD = new RegExp(
+  String.raw`\b(?:sen[dt]\w*|prescri\w+|pharmacy|script|pick it up|take (?:it|one|them))\b|${DECIDES.source}`,
+  'i',
+);
 const REACH = 16;
 const SAME_BREATH = 4;
 
@@ -143,7 +146,12 @@ function objectionTo(offer: Offer, remarks: Remark[]): Remark | undefined {
       ? isOf(it, offer)
       : offer.index < it.index && it.index <= offer.index + REACH,
   );
-  if (!offer.subject.drug || !made || !SUGGESTS.test(made.text))
+  if (
+    !offer.subject.drug ||
+    !made ||
+    !SUGGESTS.test(made.text) ||
+    DECIDES.test(made.text)
+  )
     return undefined;
   const isSettled = after.some(({ text, byClinician }) =>
     byClinician ? GOES_AHEAD.test(text) : accepts(text),

@@ -24,7 +24,7 @@ const IF_CLAUSE =
 const UNCHARTABLE =
   /\byou\b| (?:an?|the|to|of|and|or|but|that|with|for|is|was)$/;
 const IF_AFTER =
-  /^(?:[\w-]+,? ){1,4}(?<!see |check |out |and )(?:only )?if (?:we need to|needed|(?:\S+ ){1,3}(?:still|not|no better|doesn't|don't|worse|persists?|positive))/i;
+  /^(?:[\w-]+,? ){1,4}(?<!see |check |out |and )(?:only )?if (?![^,.]*\bthen (?:we|i)\b)(?:we need to|needed|(?:\S+ ){1,3}(?:still|not|no better|doesn't|don't|worse|persists?|positive))/i;
 const DID_NOT_HAPPEN =
   /\b(?:had (?:it|that|this) been|(?:ideally|normally|usually|ordinarily),? (?:i|we)(?:'d| would)(?=.*\bbut\b)|if (?:it|that|this)(?: had|'d) been|would(?:'ve| have) (?:been|\w+ed))\b/i;
 const AGREED =
@@ -76,6 +76,7 @@ export const checkCondition: Check = (finding, lines) => {
   const clause = IF_CLAUSE.exec(
     words.replace(/if we need to/i, 'if needed,'),
   )?.[0].trim();
+  if (/^if you haven't (?:had|already)\b/i.test(clause ?? '')) return undefined;
   // An offer that is taken up is a plan.
   if (
     !clause &&

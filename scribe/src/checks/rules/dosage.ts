@@ -19,6 +19,9 @@ const OPENS_LINE =
   /(?:^|\n)(?:(?:so|okay|no|just|only|it's|make (?:it|that)|let's (?:do|say|go with)),? )*$/i;
 /** Said bare, these are not taken for drugs, yet a dose after one is its own. */
 const SUPPLEMENT = /\b(?:calcium|iron|magnesium|zinc|fiber)\b/i;
+/** The talk is cut at the next drug's name, and its dose may come before that. */
+const LEADS_TO_NEXT_DRUG =
+  /\b\d[\d.]{0,6}(?: \w+){0,4}\s+of(?: the| your)?\s$|\b\d[\d.]{0,6} mc?g $/;
 const GIVES_NEW_DOSE = /(?:\b(?:to|now|is|not|take|better,)|'s) $/i;
 
 /** No dose was said for this drug, and the written one was said for another. */
@@ -88,6 +91,7 @@ function supersededFault(held: Held): Fault | undefined {
   const isPrescriber = (at: number) =>
     lines[last.index + at]?.role === lines[last.index]?.role;
   const talk = followedBy(held, last, isPlan ? 2 * LATER_LINES : LATER_LINES)
+    .replace(LEADS_TO_NEXT_DRUG, '')
     .split('\n')
     .filter(
       (text, at) =>

@@ -74,13 +74,13 @@ function drugFault(
     return undefined;
 
   const doubt = `${capitalised(drug.spoken)} was not heard here.`;
-  const next = finding.last + 1;
-  if (
-    runningOn(lines, next).offset > 0 &&
-    spokenDrugs(lines, only(next)).some(isIt)
-  ) {
-    return { doubt, mend: [widened(finding, next)] };
-  }
+  // A sentence that was cut may name it just outside the cited lines.
+  const beside = [finding.last + 1, finding.first - 1].find(
+    (at) =>
+      runningOn(lines, Math.max(at, finding.first)).offset > 0 &&
+      spokenDrugs(lines, only(at)).some(isIt),
+  );
+  if (beside !== undefined) return { doubt, mend: [widened(finding, beside)] };
   const written = findDrugs(finding.text);
   const unused = cited.filter(
     (said) =>

@@ -25,11 +25,20 @@ interface Held {
 }
 
 const UNIT_WORDS: Record<string, RegExp> = {
-  mg: /\b(?:mg|millig)/i,
+  mg: /\b(?:mg|m g\b|millig)/i,
+  unit: /\bunit|(?:\b|\d)iu\b/i,
   mcg: /\b(?:mcg|mic)/i,
   ml: /\b(?:ml|mils?\b|millil)/i,
 };
 const DOSE_IN_WORDS = /\b(?:half|quarter|one|a (?:gram|mil))/;
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'.split(
+    ' ',
+  );
+const ORDINAL = new RegExp(
+  String.raw`\b(?:(twenty|20|thirty|30)[ -])?(${ORDINALS.join('|')}|thirtieth)\b`,
+  'g',
+);
 const REACH = 6;
 
 function wording(text: string, { start, unitEnd }: Quantity): string {
@@ -49,12 +58,28 @@ function withValue(
   return { ...finding, text };
 }
 
-/** "98 4" is 98.4, and "in 96" is 1996. */
+/** "The twenty-first" gives 21. */
+function ordinalsIn(talk: string): number[] {
+  return [...talk.toLowerCase().matchAll(ORDINAL)].map(
+    ([, tens, word = '']) =>
+      (ORDINALS.indexOf(word) + 1 || 30) +
+      (tens ? (/^(?:tw|2)/.test(tens) ? 20 : 30) : 0),
+  );
+}
+
+/** "98 4" is 98.4, "point 9" is 0.9, and "in 96" is 1996. */
 function isRunTogether(number: string, talk: string): boolean {
   const digits = number.replace(/\D/g, '').replace(/^(?:19|20)(?=\d\d$)/, '');
-  const spoken = [...digits].join(String.raw`(?:[,.]?\s|[-:])?`);
+  const spoken = [...digits].join(String.raw`(?:[,.]?\s|[-:]| point[. ])?`);
   const pattern = new RegExp(String.raw`(?<![\d.])${spoken}(?!\.?\d)`);
-  return digits.length > 1 && pattern.test(talk);
+  return (
+    digits.length > 1 &&
+    pattern.test(
+      talk
+        .replace(/(?<!\d |(?:this|that|some|one) )\bpoint (?=\d)/g, '0 ')
+        .replace(/\bone(?=\s\d\d\b)/g, '1'),
+    )
+  );
 }
 
 function wasSaid({ written, finding, lines }: Held): boolean {
@@ -72,20 +97,26 @@ function wasSaid({ written, finding, lines }: Held): boolean {
   const later = textIn(lines, around(finding, 0, 2));
   if (
     value === 1 &&
-    kind === 'story' &&
-    new RegExp(`\\ban? ${unit}\\b`, 'i').test(later)
+    (kind === 'story' || kind === 'allergy') &&
+    new RegExp(`\\b(?:an?|whole) ${unit}\\b`, 'i').test(later)
   )
     return true;
   if (value === 1 && unit && kind === 'plan') {
     // Of all the uses of "a", only "a week" gives 1 week.
-    const one = String.raw`\b(?:an?|one|next|another|every|per)[ -](?:\w+ ){0,2}${unit}(?!s)|tomorrow`;
+    const one = String.raw`\b(?:an?|one|first|next|another|every|per)[ -](?:\w+ ){0,2}${unit}(?!s)|tomorrow`;
     return new RegExp(one, 'i').test(talk);
   }
   const implied =
     value === 1 && !unit ? textIn(lines, around(finding, 2, 2)) : talk;
+  // A line may be cut in the middle of a number.
+  const cut =
+    !Number.isInteger(value) || text[end] === '/'
+      ? textIn(lines, around(finding, 1, 1))
+      : talk;
   return (
     valuesSaid(implied).has(value) ||
-    isRunTogether(text.slice(start, end), talk)
+    (!unit && ordinalsIn(talk).includes(value)) ||
+    isRunTogether(text.slice(start, end), cut)
   );
 }
 
@@ -187,7 +218,9 @@ function unitFault(held: Held): Fault | undefined {
   const doubt = `${wording(finding.text, written)} was not heard with that unit.`;
   const words =
     UNIT_WORDS[written.unit] ?? new RegExp(`\\b${written.unit}`, 'i');
-  const isDose = isDoseUnit(written.unit);
+  const isDose =
+    isDoseUnit(written.unit) &&
+    !wording(finding.text, written).endsWith('miles');
 
   const said = same.find(({ unit }) => isSameFamily(unit, written.unit));
   if (said) {

@@ -5,6 +5,7 @@ import { GUESSED, type Check } from './fault';
 /** The examination and its questions, and whatever happens before the patient leaves. */
 const STEP_OF_VISIT =
   /^Order (?!.*\b(?:eye|retinal|dental) )(?:(?!for |to )\S+ ){0,4}(?:exam(?:ination)?|questions|history)\b|^Follow up\b\D*\b(?:moment|minutes|to (?:\w+ )?discharge)\b/;
+const ANOTHER_DAY = /\b(?:tomorrow|(?:day|week|month|year)s?)\b/;
 const SENDS_ELSEWHERE =
   /\b(?:order|refer|send|schedul|arrang|book|(?:over)?due|needs? an?)/i;
 const BEHIND =
@@ -22,7 +23,8 @@ export const checkOrder: Check = (finding, lines) => {
   if (
     STEP_OF_VISIT.test(text) &&
     subjectsIn(text.split(' to ')[0] ?? '').length === 0 &&
-    !SENDS_ELSEWHERE.test(talk)
+    !SENDS_ELSEWHERE.test(talk) &&
+    !ANOTHER_DAY.test(text)
   )
     return { doubt: 'No order was heard.', mend: [] };
   const isDone =

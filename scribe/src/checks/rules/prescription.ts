@@ -3,7 +3,7 @@ import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
 import { answerTo, isNo, NEGATIVE } from '../talk/answers';
 import { LONG_AGO } from '../talk/lastWord';
-import { around, isClinician, runningOn, textIn } from '../talk/passage';
+import { around, isClinician, only, runningOn, textIn } from '../talk/passage';
 import { firstValue } from '../talk/quantities';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
 import type { Fault } from './fault';
@@ -90,6 +90,12 @@ function contraryFault(held: Held): Fault | undefined {
   // "Change" says that the dose is new, and nothing of which way it went.
   if (finding.text.startsWith('Change ') && last?.intent !== 'stop')
     return undefined;
+  if (
+    finding.text.startsWith('Advised ') &&
+    written.action === 'start' &&
+    last?.intent === 'continue'
+  )
+    return undefined;
   if (!last?.intent || !CONTRARY[written.action]?.includes(last.intent))
     return undefined;
   const isReversal = ['stop', 'rejected', 'past'].includes(last.intent);
@@ -134,11 +140,19 @@ function endedFault(held: Held): Fault | undefined {
     (text, at) => speaks(at) && ENDS_IT.test(text),
   );
   if (!isEnded && !isDenied) return undefined;
-  return rewritten(
+  const fault = rewritten(
     held,
     written.action === 'continue' ? 'stop' : isEnded ? 'past' : 'rejected',
     last,
   );
+  // With a second drug in the same line, "quit that" may be of either.
+  const isOneOfTwo =
+    isEnded &&
+    !ENDS_IT.test(own) &&
+    spokenDrugs(lines, only(last.index)).some(
+      ({ drug }) => !covers(drug, last.drug),
+    );
+  return isOneOfTwo ? { doubt: fault.doubt } : fault;
 }
 
 /** The drug that is taken now is not the one that was given up. */

@@ -38,7 +38,11 @@ function talkOf(held: Held): string {
   const closing = only(finding.last);
   const remark =
     spokenDrugs(lines, closing).length === 0 ? textIn(lines, closing) : '';
-  return [...leads, followedBy(held, last, 0), remark].join('\n');
+  // "Off both of them" comes after the other drug's name.
+  const shared = /(?:\S+ ){0,3}(?:both|all) of (?:them|those)\b/i.exec(
+    lines[last.index]?.text.slice(last.drug.end) ?? '',
+  )?.[0];
+  return [...leads, followedBy(held, last, 0), remark, shared].join('\n');
 }
 
 /** The clinician said "that one" some way after two drugs were named, and the writer was unsure which. */
@@ -70,7 +74,18 @@ export function stopFault(held: Held): Fault | undefined {
   if (action === 'continue' && !GOING_ON.test(talk)) {
     if (PLAIN_ENDING.test(talk))
       return { doubt: `${capitalised(name)} may have been stopped.` };
-    const near = textIn(held.lines, around(held.finding, 0, 1));
+    const near = textIn(
+      held.lines,
+      around(
+        held.finding,
+        /^(?:and|or) (?:the|your)\b/.test(
+          held.lines[held.finding.first]?.text ?? '',
+        )
+          ? 1
+          : 0,
+        1,
+      ),
+    );
     const isFounded =
       held.said.length === 0 ||
       /\d/.test(held.written.directions) ||

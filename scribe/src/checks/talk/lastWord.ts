@@ -48,6 +48,8 @@ const PRONOUN = new RegExp(
 );
 const TAKING_IT =
   /\b(?:stop(?:ping)?|discontinue|taking|don't take|(?:you|him|her) off(?: of)?) (?:it|that|them|those)\b/i;
+const EXPIRED = /\b(?:expire[ds]|out of date|past (?:its|the|their) date)\b/i;
+const DISCARDS = /\b(?:thr[eo]w|toss|dump|rid of|trash|garbage|bin\b)/i;
 const NEARBY = 3;
 
 function withDrugAsSign({ text, distance, about }: Remark): string {
@@ -61,8 +63,28 @@ function withDrugAsSign({ text, distance, about }: Remark): string {
     );
 }
 
+/** The lines before it show an ending to be of one old bottle, or under an "if". */
+function isQualified(
+  { index, text, distance, byClinician }: Remark,
+  all: Remark[],
+): boolean {
+  const near = all.filter(
+    (it) => index - NEARBY <= it.index && it.index <= index,
+  );
+  if (DISCARDS.test(text) && near.some((it) => EXPIRED.test(it.text)))
+    return true;
+  const before = near.find((it) => it.index === index - 1);
+  return (
+    distance > 0 &&
+    before?.byClinician === byClinician &&
+    /^(?:(?:and|but) )?if\b/i.test(before.text) &&
+    !/\b(?:today|tonight|now|but|either way|anyway)\b/i.test(text)
+  );
+}
+
 function fateIn(
   remark: Remark,
+  all: Remark[],
   pronouns = PRONOUN,
 ): LastWord['fate'] | undefined {
   const named = withDrugAsSign(remark);
@@ -77,19 +99,22 @@ function fateIn(
     !NOT_MEANT.test(words.slice(0, ending.index)) &&
     !isOnlyPossible(words, ending.index) &&
     !FOR_A_TIME.test(rest) &&
-    !IN_ONE_WAY.test(rest);
+    !IN_ONE_WAY.test(rest) &&
+    // A patient whose drug "is out" has none left.
+    (remark.byClinician || !/^@.* out$/.test(ending[0])) &&
+    !isQualified(remark, all);
   return isMeant && !GOES_ON.test(rest) ? 'ended' : 'goesOn';
 }
 
 /** The clinician ends "that pill", which is a drug however long ago it was named. */
-export function takesAway(remark: Remark): boolean {
+export function takesAway(remark: Remark, _at: number, all: Remark[]): boolean {
   const { byClinician, asked, distance, text } = remark;
   return (
     byClinician &&
     !asked &&
     distance > 0 &&
     (text.search(SOME_DRUG) >= 0 || TAKING_IT.test(text)) &&
-    fateIn(remark, TAKING_IT.test(text) ? PRONOUN : SOME_DRUG) === 'ended'
+    fateIn(remark, all, TAKING_IT.test(text) ? PRONOUN : SOME_DRUG) === 'ended'
   );
 }
 
@@ -110,7 +135,7 @@ export function lastWordOn(
 ): LastWord | undefined {
   const word = statementsOn(drug, lines)
     .flatMap((remark) => {
-      const fate = fateIn(remark);
+      const fate = fateIn(remark, remarksIn(lines));
       return fate ? { fate, remark } : [];
     })
     .at(-1);

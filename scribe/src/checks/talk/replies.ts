@@ -31,7 +31,7 @@ export const PUTS_OFF =
   /\b(?:rather|prefer|pass|skip|later|think about|hold off|(?:like|want) to wait)\b/i;
 const RELUCTANT = /\b(?:rather|prefer|first|keep your|afford|hate|scare\w*)\b/i;
 const ASKS_A_FACT =
-  /\b(?:else|questions|mind|still|any\w*|allerg\w+|ever|before|problem|(?:do|did|does|have|has|had|is|are|was) (?:you|it|that|s?he)(?! (?:want|like|willing|okay|ok|open|up for|ready|interested|sound)))\b.*\?$/i;
+  /\bany (?:\w+ )?questions(?: for me)?\W*$|\b(?:else|questions|mind|still|any\w*|allerg\w+|ever|before|problem|(?:do|did|does|have|has|had|is|are|was) (?:you|it|that|s?he)(?! (?:want|like|willing|okay|ok|open|up for|ready|interested|sound)))\b.*\?$/i;
 
 const OFFERS_ANOTHER =
   /\b(?:want|need|like) (?:an?|some) (?!prescription|script|try|go\b|trial|referral).*\?$/i;

@@ -11,7 +11,7 @@ import {
 } from './quantities';
 
 export const SECOND_THOUGHT =
-  /\b(?:sorry|i meant?|wait|hang on|hold on|scratch that|strike that|take (?:that|it) back|good catch|correction|misspoke|misread|my (?:mistake|bad)|i lied|wrong (?:line|one|chart|dose|number)|make (?:that|it)|second thought|(?:did i say|i said|i told you)|actually|rather|instead|oops|excuse me|let me redo|forget)\b|(?<=[,.?\n] ?)no\b(?=[,.]| wait| no\b| \d)/i;
+  /\b(?:sorry|i meant?|(?<!(?:\b(?:can|could|may|might|will|would|to)|'ll|'t) )(?:wait|hang on|hold on)|scratch that|strike that|take (?:that|it) back|good catch|correction|misspoke|misread|my (?:mistake|bad)|i lied|wrong (?:line|one|chart|dose|number)|make (?:that|it)|second thought|(?:did i say|i said|i told you)|actually|rather|instead|oops|excuse me|let me redo|forget)\b|(?<=[,.?\n] ?)no\b(?=[,.]| wait| no\b| \d)/i;
 
 /** Surer than a second thought: "actually" and "sorry" are mostly just talk. */
 export const OWNS_A_SLIP =
