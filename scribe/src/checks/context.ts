@@ -23,7 +23,7 @@ const SENTENCE_END = /[.!?](?=\s|$)|\n/;
 const NEW_SUBJECT =
   "i|i'm|i've|it|it's|that's|this is|you|you're|you've|we|he|she|they|there's|my|your|what";
 const TURN = new RegExp(
-  String.raw`;|\b(?:but|however|although|though|except|aside from|apart from|other than|besides|because|due to|secondary to|which|reports?|endorses|positive for|instead)\b|(?:,|\band|\bso) (?=(?:${NEW_SUBJECT})\b)|, (?=(?:so|just|only|now|has|takes|start|continue)\b)`,
+  String.raw`;|\b(?:but|however|although|though|except|aside from|apart from|other than|besides|because|due to|secondary to|which|reports?|endorses|positive for|instead)\b|(?:,|\band|\bso) (?=(?:${NEW_SUBJECT})\b)|, (?=(?:so|just|only|now|all (?:i|s?he)|for(?! example| instance)|has|takes|start|continue)\b)`,
   'i',
 );
 

@@ -78,7 +78,9 @@ export function withAllergiesJoined(claims: Claim[]): Claim[] {
       const all = [ONE_ALLERGY.exec(earlier.text)?.[3], reaction].flatMap(
         (it) => it?.split(BETWEEN_REACTIONS) ?? [],
       );
-      const told = [...new Set(all)].join(', ');
+      const told = [...new Set(all)]
+        .filter((it) => !all.some((fuller) => fuller.startsWith(`${it} `)))
+        .join(', ');
       joined[place] = { ...earlier, text: `${name}${told && ` (${told})`}.` };
     } else places.set(name, joined.push(claim) - 1);
   }

@@ -1,3 +1,4 @@
+import { findDrugs } from '../../drugs/lexicon';
 import type { Finding, Line } from '../../findings/finding';
 import { isQuestion } from '../context';
 import { ALL_WELL, answerTo, isYes, NEGATIVE } from '../talk/answers';
@@ -19,7 +20,7 @@ const DENIES_NORMAL = /\bdenies (?:any |[^;]*(?:,| or) )?normal\b/i;
 const IF_NOT =
   /^(?:If|Return if|Call if) (?:[^,]* )?not (?!improv|better|resolv|gone|reliev|control|help)/;
 const LEAVES_OUT =
-  /\b(?:just|only|quit|stopped|off|first|free|skip|rather|unlikely|doubt|hold|avoid|away|out|that's (?:it|all))\b/i;
+  /\b(?:just|only|quit|stopped|off|first|free|skip|rather|unlikely|doubt|hold|avoid|away|out|un[a-z]{4,}ed|that's (?:it|all))\b/i;
 const NO_RELIEF = /\b(?:(?:without|no) (?:\w+ )?relief|(?:did|does) not help)/;
 const HELPED =
   /(?<!\b(?:but|still|barely|hardly)\b.*)\b(?:help|work)(?:s|ed)\b(?!.*(?:\?|\bbut\b))/i;
@@ -75,11 +76,13 @@ export const checkDenial: Check = (finding, lines) => {
     return { doubt: 'This denies what is normal, and may be reversed.' };
   if (['diagnosis', 'suspected', 'reasoning'].includes(kind)) return undefined;
   if (kind === 'plan' && confidence >= DOUBTFUL) return undefined;
+  const isCut = lines[finding.first - 1]?.text.endsWith(' no') ?? false;
   // The clinician's "okay" after a question is no answer to it.
-  const near = linesIn(lines, around(finding, 0, 1)).map(([at, line]) =>
-    kind === 'negative' && isClinician(lines, at)
-      ? line.text.replace(ACKNOWLEDGEMENT, '')
-      : line.text,
+  const near = linesIn(lines, around(finding, Number(isCut), 1)).map(
+    ([at, line]) =>
+      kind === 'negative' && isClinician(lines, at)
+        ? line.text.replace(ACKNOWLEDGEMENT, '')
+        : line.text,
   );
   if (!addsDenial(text, near.join('\n'))) return undefined;
   const indirect = kind === 'negative' && indirectNo(finding, lines);
@@ -93,18 +96,25 @@ export const checkRefusal: Check = (finding, lines) => {
   const { kind, text, confidence } = finding;
   const below = text.startsWith('Declined') ? UNSURE : DOUBTFUL;
   if (kind !== 'plan' || confidence >= below) return undefined;
-  const isRefused = linesIn(lines, around(finding, 0, 1)).some(
-    ([at, line]) =>
-      !isClinician(lines, at) &&
-      (NEGATIVE.test(line.text) || PUTS_OFF.test(line.text)),
-  );
+  const reply = linesIn(lines, around(finding, 0, 1))
+    .flatMap(([at, line]) => (isClinician(lines, at) ? [] : line.text))
+    .join('\n');
+  const isRefused = NEGATIVE.test(reply) || PUTS_OFF.test(reply);
   if (/^Do not start \S+ (?:with|before) (?:food|milk|meals)/.test(text))
     return { doubt: 'How to take it may have been misread.' };
   const isUnfounded = text.startsWith('Declined')
     ? !isRefused
     : text.startsWith('Do not stop') &&
       !/\b(?:stop|quit|keep|stay|continu)/i.test(textIn(lines, finding));
-  return isUnfounded ? { doubt: 'No refusal was heard.', mend: [] } : undefined;
+  if (!isUnfounded) return undefined;
+  // A drug is refused in endless ways, and a lost refusal leaves it ordered.
+  const mayRefuse =
+    confidence >= DOUBTFUL &&
+    findDrugs(text).length > 0 &&
+    reply !== '' &&
+    !isYes(reply) &&
+    !ALL_WELL.test(reply);
+  return { doubt: 'No refusal was heard.', mend: mayRefuse ? undefined : [] };
 };
 
 /** A question that got a bare "no" gives no positive finding. */

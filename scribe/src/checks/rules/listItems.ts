@@ -1,4 +1,6 @@
+import { findDrugs } from '../../drugs/lexicon';
 import { listed } from '../../text/words';
+import { CONDITIONS, SYMPTOMS, termsIn } from '../terms';
 
 const LIST =
   /\((?<aside>[^)]+)\)|^(?:Denies|Advised|Order|Reports|No history of|No family history of) (?<list>[^;()]+)(?=[.;])|^Tried (?<tried>[^;()]+?),? with(?:out)? (?:\w+ )?relief/dg;
@@ -7,6 +9,20 @@ const CLOSING_CLAUSE =
 const HANGS_ON =
   /^(?:in|on|at|near|around|under|behind|with|when|after|during|the) |^(?:others|(?:any|some)one else)$/;
 const BETWEEN = /,? (?:or|and) |, /g;
+const GOES_ON = / (?:in|on|to|for|with|from|of (?:the|left|right|both)) /;
+const SORTS = [
+  [...SYMPTOMS, 'sign', ...CONDITIONS],
+  ['test', 'treatment'],
+];
+
+/** "Near the eyes" says nothing alone, nor does "stools" after "blood in the urine". */
+function hangsOn(head: string, item: string): boolean {
+  if (HANGS_ON.test(item) || / being /.test(head)) return true;
+  if (!GOES_ON.test(head) || findDrugs(item).length > 0) return false;
+  const [first] = termsIn(head, ...SORTS.flat());
+  const sort = SORTS.find((it) => first && it.includes(first.term.group));
+  return termsIn(item, ...(sort ?? SORTS.flat())).length === 0;
+}
 
 /** The sentence without the list item, aside or closing clause at `offset`. */
 export function withoutPartAt(
@@ -30,13 +46,13 @@ export function withoutPartAt(
   const list = text.slice(start, end);
   const place = text.slice(start, offset).match(BETWEEN)?.length ?? 0;
   const items = list.split(BETWEEN);
-  // "Or near the eyes" says nothing without the item that it hangs on.
-  const next = items.findIndex(
-    (item, at) => at > place && !HANGS_ON.test(item),
-  );
-  const kept = items.filter((_, at) =>
-    place === 0 ? next > 0 && at >= next : at !== place,
-  );
+  const [head = '', ...later] = items.slice(place);
+  const isHead = place === 0 || !HANGS_ON.test(head);
+  const next = later.findIndex((item) => !isHead || !hangsOn(head, item));
+  const kept = [
+    ...items.slice(0, place),
+    ...(next < 0 ? [] : later.slice(next)),
+  ];
   const [before, after] = [text.slice(0, start), text.slice(end)];
   if (before.endsWith('(')) {
     return (before + kept.join(', ') + after).replace(' ()', '');

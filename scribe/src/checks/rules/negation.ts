@@ -8,7 +8,12 @@ import { ALL_WELL, isTakenBack, NEGATIVE } from '../talk/answers';
 import { inOwnWords } from '../talk/ownWords';
 import { around, textIn, type Span } from '../talk/passage';
 import { spokenDrugs } from '../talk/spokenDrugs';
-import { occurrences, stancesOn, type Stance } from '../talk/stance';
+import {
+  occurrences,
+  stancesOn,
+  type Occurrence,
+  type Stance,
+} from '../talk/stance';
 import { CONDITIONS, SYMPTOMS, termsIn, type TermMention } from '../terms';
 import { indirectNo, UNCLEAR_NO } from './denial';
 import { firstFault, GUESSED, type Check, type Fault } from './fault';
@@ -19,6 +24,48 @@ type Polarity = 'present' | 'denied';
 const DENIAL = /\b(?:no|denies|without|negative for)\b/i;
 /** Past one of these, a "no" is seldom still about the term. */
 const ENDS_DENIAL = /\b(?:and|with|mild|longer|since|that|the|of)\b|\bin $/;
+const NOT_AFFIRMED =
+  /resolved|\b(?:rather than|instead of|(?<!a )little|relief from|worried about)\b/i;
+/** "Does the pain spread?" and "any other pain?" take the pain as given. */
+const GIVEN =
+  /(?<!\b(?:ha(?:ve|d|s)|having|g[eo]t|getting|feel|felt|without|of) )\b(?:the|this) $|\bother (?:\w+ )?$/i;
+const NEVER_BEFORE =
+  /(?<!\b(?:not|n't) (?:the |my )?)\bfirst time\W*$|\bnever had (?:that|this|it) before/im;
+
+function isQualified(text: string): boolean {
+  return [NEGATIVE, ALL_WELL, NOT_AFFIRMED].some((words) => words.test(text));
+}
+
+function isGiven({ index, start, named }: Occurrence, lines: Line[]): boolean {
+  const text = lines[index]?.text ?? '';
+  return (
+    (named && GIVEN.test(text.slice(0, start))) ||
+    /^[^,]*\b(?:elsewhere|anywhere else)\b/.test(text.slice(start))
+  );
+}
+
+/** Talk without punctuation is cut anywhere: "there is no" "carotid bruit". */
+function isDeniedOverCut(
+  { index, start, end }: Occurrence,
+  lines: Line[],
+): boolean {
+  const [before, line] = [lines[index - 1], lines[index]];
+  if (!before || before.role !== line?.role) return false;
+  const offset = before.text.length + 1;
+  const { negated, asked } = contextAt(
+    `${before.text} ${line.text}`,
+    offset + start,
+    offset + end,
+  );
+  const isCut =
+    /\b(?:no|any|n?or)(?: \w+)?$/.test(before.text) || /^n?or /.test(line.text);
+  return (
+    isCut &&
+    /^(?:\S+ ){0,2}$/.test(line.text.slice(0, start)) &&
+    negated &&
+    !asked
+  );
+}
 
 /** A reaction belongs to the drug that was last named on its own. */
 function reactionSpan(finding: Finding, lines: Line[]): Span | undefined {
@@ -45,11 +92,7 @@ function polarityOf(
   // "Nontender" is itself a denial.
   if (conditional || uncertain || /^(?:non|afeb)/i.test(text.slice(start)))
     return undefined;
-  if (!negated) {
-    const isQualified =
-      NEGATIVE.test(text) || ALL_WELL.test(text) || text.includes('resolved');
-    return isQualified ? undefined : 'present';
-  }
+  if (!negated) return isQualified(text) ? undefined : 'present';
   const [before = '', ...denials] = text.slice(0, start).split(DENIAL);
   const scope = denials.at(-1);
   const isAlsoAffirmed = before
@@ -84,10 +127,7 @@ function termFault(
 ): Fault | undefined {
   const { text, kind } = finding;
   const isGuess =
-    kind === 'story' &&
-    finding.confidence < GUESSED &&
-    !NEGATIVE.test(text) &&
-    !ALL_WELL.test(text);
+    kind === 'story' && finding.confidence < GUESSED && !isQualified(text);
   const polarity =
     polarityOf(mention, text) ?? (isGuess ? 'present' : undefined);
   if (!polarity) return undefined;
@@ -105,7 +145,15 @@ function termFault(
   if (!denies && lastSaid && isTakenBack(lines, lastSaid.index))
     return { doubt: `${capitalised(words)} was taken back.`, mend: [] };
   if (agrees(polarity, stances)) return undefined;
+  const lead = text.slice(0, mention.start);
+  // A pain that is asked about nearby is seldom the same pain.
+  const isAnyPain = denies && /(?:Denies|No|,|or) $/.test(lead);
+  if (mention.term.name === 'pain' && !isCited && !isAnyPain) return undefined;
+  if (!denies && lastSaid && isGiven(lastSaid, lines)) return undefined;
   if (denies) {
+    if (lastSaid && isDeniedOverCut(lastSaid, lines)) return undefined;
+    if (/^No prior /.test(lead) && NEVER_BEFORE.test(textIn(lines, finding)))
+      return undefined;
     // A reply that owns one symptom of several is no "no" to that one.
     const isOwned =
       stances.has('present') &&

@@ -1,4 +1,5 @@
 import type { Finding, Line } from '../../findings/finding';
+import { contextAt, isStated } from '../context';
 import { BETWEEN_REACTIONS, ONE_ALLERGY, storyOf } from '../talk/allergyStory';
 import { allergicReactions, sideEffects } from '../talk/reactions';
 import { unsaidParts } from '../talk/unsaid';
@@ -15,6 +16,12 @@ function toldByPatient(story: [number, Line][], lines: Line[]): string {
     .join('\n');
 }
 
+function affirms(words: RegExp, text: string): boolean {
+  return [...text.matchAll(words)].some(({ index, 0: said }) =>
+    isStated(contextAt(text, index, index + said.length), 'past'),
+  );
+}
+
 /** The talk on the substance tells of a reaction, or calls it an allergy. */
 export function isAllergyAsSpoken(finding: Finding, lines: Line[]): boolean {
   const [, , substance] = ONE_ALLERGY.exec(finding.text) ?? [];
@@ -22,9 +29,11 @@ export function isAllergyAsSpoken(finding: Finding, lines: Line[]): boolean {
   const story = storyOf(substance, finding, lines);
   const told = toldByPatient(story, lines);
   return finding.text.startsWith('Allergic')
-    ? allergicReactions(told).length > 0 || /\ballerg/i.test(told)
+    ? allergicReactions(told).length > 0 || affirms(/\ballerg\w*/gi, told)
     : sideEffects(told).length > 0 ||
-        story.some(([, { text }]) => /side effect|intoleran/i.test(text));
+        story.some(([, { text }]) =>
+          affirms(/side effects?|intoleran\w*/gi, text),
+        );
 }
 
 /** A reaction that was not told of this substance gives way to the one that was. */

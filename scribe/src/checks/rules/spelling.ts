@@ -28,7 +28,9 @@ export const checkSpelling: Check = (finding, lines) => {
     const word = written.toLowerCase();
     const isSuspect =
       /^\p{L}\p{Ll}{4,}$/u.test(written) && !talk.includes(word);
-    if (!isSuspect || isReal(word)) return undefined;
+    const root = word.replace(/(?:ness|s)$/, '');
+    if (!isSuspect || isReal(word) || talk.split(/\P{L}/u).includes(root))
+      return undefined;
     const astray = (said: string) =>
       distance(said, word) / Math.max(said.length, word.length);
     const [meant] = (talk.match(LONG_WORD) ?? [])

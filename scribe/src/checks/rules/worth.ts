@@ -51,6 +51,7 @@ export const checkSense: Check = (finding) => {
   if (
     !tail ||
     /^(?:No|Denies)\b/.test(head) ||
+    (tail[1]?.startsWith('prior') && !/\bprior\b/i.test(head)) ||
     shareWithin(ideas(tail[1] ?? ''), ideas(head)) < 1
   )
     return undefined;

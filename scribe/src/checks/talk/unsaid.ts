@@ -3,7 +3,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { stemsOf } from '../../text/words';
 import { findTerms, isSupported, otherWords } from '../terms';
-import { around, stemsIn, type Span } from './passage';
+import { around, stemsIn, textIn, type Span } from './passage';
 
 export interface UnsaidPart {
   start: number;
@@ -15,8 +15,16 @@ export interface UnsaidPart {
 }
 
 const FAR = 400;
+const SPELLED_OUT = /\b[A-Z](?: [A-Z]\b)+/g;
 /** Talk has endless ways to say these. */
-const BROAD = ['pain', 'injury', 'sensation', 'infection', 'blood work'];
+const BROAD = [
+  'pain',
+  'injury',
+  'sensation',
+  'infection',
+  'lesion',
+  'blood work',
+];
 /** Words that other checks answer for, or that a chart adds as a matter of course. */
 const CHART_WORDS = new Set(
   stemsOf(`avoid stop hold increase decrease refill call left right bilateral
@@ -71,7 +79,12 @@ export function unsaidParts(
     ({ start }) =>
       !drugs.some((drug) => drug.start <= start && start < drug.end),
   );
-  const near = stemsIn(lines, around(span, 4, 2));
+  const nearby = around(span, 4, 2);
+  const spelled = textIn(lines, nearby).match(SPELLED_OUT) ?? [];
+  const near = new Set([
+    ...stemsIn(lines, nearby),
+    ...spelled.flatMap((letters) => stemsOf(letters.replaceAll(' ', ''))),
+  ]);
   const unsaid = parts.filter(({ isIn }) => !isIn(near));
   const far = unsaid.length > 0 ? stemsIn(lines, around(span, FAR, 10)) : near;
   return unsaid.map(({ isIn, ...part }) => ({ ...part, elsewhere: isIn(far) }));
