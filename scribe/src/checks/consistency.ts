@@ -94,7 +94,12 @@ export function withoutEchoes(claims: Claim[], lines: Line[]): Claim[] {
         shareWithin(ideas, complaint) < 1
       );
     if (kind !== 'story' && kind !== 'reason') return true;
+    // A denial or a course ("comes and goes") is not told by the symptom's name.
+    const addsToIt =
+      /^(?:Denies|No)\b/.test(text) ||
+      (ideas.size === 1 && !text.startsWith('Reports'));
     const isRetold =
+      !addsToIt &&
       kind === 'story' &&
       !claim.corrects &&
       shareWithin(ideas, told) >= RECAPPED &&

@@ -24,7 +24,7 @@ const UNSURE = 0.5;
 const RUN_ON_WORDS = 12;
 
 const UNWILLING =
-  /\b(?:won't|(?:not|\w+n't) (?:\w+ ){0,3}(?:want|wanna|need|going|gonna|doing|taking|having|ready|keen|afford))\b/i;
+  /\b(?:won't|will not|(?:not|\w+n't) (?:\w+ ){0,3}(?:want|wanna|need|going|gonna|doing|taking|having|ready|keen|afford))\b/i;
 const ENDED = /\b(?:complet|finish|stopp?|discontinu)(?:e|ed)?\b/i;
 const OVER = /\b(?:done|quit|off|out|ended|over|all|last|used to|until)\b/i;
 const ALREADY_SENT = /\b(?:sent|referred) (?:me|us)\b/i;
@@ -62,10 +62,11 @@ const unheardUnit: Sign = (claim, lines) => {
   const { text } = claim;
   if (!/\d/.test(text)) return undefined;
   const unit = unsaidParts(text, claim, lines).find(
-    ({ start, elsewhere }) => !elsewhere && /\d $/.test(text.slice(0, start)),
+    ({ start, elsewhere }) =>
+      !elsewhere && /(?<![A-Z])\d $/.test(text.slice(0, start)),
   );
   const [word] =
-    /^(?![ap]m\b|o'clock|score)[\w/]+/i.exec(
+    /^(?![ap]m\b|o'clock|score|vision|non-)[\w/]+/i.exec(
       unit ? text.slice(unit.start) : '',
     ) ?? [];
   return word && `"${word}" was not heard with this number.`;
@@ -74,7 +75,11 @@ const unheardUnit: Sign = (claim, lines) => {
 /** "Did you finish them?" is no word that they were finished. */
 const unheardEnding: Sign = (claim, lines) => {
   const { kind, text } = claim;
-  if (!['story', 'medication'].includes(kind) || !ENDED.test(text))
+  if (
+    !['story', 'medication'].includes(kind) ||
+    !ENDED.test(text) ||
+    NEGATIVE.test(text)
+  )
     return undefined;
   const answer = patientsWords(claim, lines);
   const isOnlyAsked =
@@ -105,7 +110,7 @@ const advisedInability: Sign = (claim, lines) => {
 const lostException: Sign = (claim, lines) =>
   claim.kind === 'story' &&
   /\b(?:does|do|is|has) not\b/.test(claim.text) &&
-  !/[,;]|\b(?:but|help)\b/.test(claim.text) &&
+  !/[,;]|\b(?:but|and|help\w*)\b/.test(claim.text) &&
   runsOn(claim, lines) &&
   EXCEPTION.test(patientsWords(claim, lines))
     ? 'The answer made an exception that this leaves out.'

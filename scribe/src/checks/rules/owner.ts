@@ -7,18 +7,32 @@ import { uncapitalised } from '../../text/words';
 import { contextAt } from '../context';
 import { OF_ANOTHER, OTHER_PERSON } from '../people';
 import { namings } from '../talk/namings';
-import { around, isClinician, linesIn, textIn } from '../talk/passage';
+import {
+  around,
+  isClinician,
+  linesIn,
+  remembered,
+  textIn,
+} from '../talk/passage';
 import { whomClinicianMeans } from '../talk/referents';
 import { spokenDrugs } from '../talk/spokenDrugs';
 import { occurrences, type Occurrence } from '../talk/stance';
 import {
+  companion,
   IS_ANOTHERS,
   isCompanionsOwn,
   TAKEN,
   tellsOwnHistory,
   whose,
 } from '../talk/whose';
-import { CONDITIONS, findTerms, SYMPTOMS, termsIn } from '../terms';
+import {
+  CONDITIONS,
+  findTerms,
+  ideasOf,
+  shareWithin,
+  SYMPTOMS,
+  termsIn,
+} from '../terms';
 import { isAnothersAge } from './ages';
 import { isRelative, relativeName } from './family';
 import type { Check } from './fault';
@@ -51,6 +65,14 @@ const OF_SELF =
   /\bi\b(?!(?:'ve|'m)? (?:\w+n't |not |been )?(?:think|mean|guess|believe|know|sure|remember|g[ai]v|notic|s[ae][weyi]|brought))/i;
 const OWN_AILMENT =
   /\b(?:sorry|forgive|excuse|pardon)\b.*\b(?:i'm|my)\b|\bmyself\W*$|\bmy own\b/i;
+const SENDS_REGARDS =
+  /\b(?:give|send|tell) (?:him|her) (?:my|our|hi|hello|congrat\w+|i said (?:hi|hello))\b/i;
+const INTERPRETS =
+  /\b(?:interpret(?:er|ing)?|translat\w+|(?:no|much|any|speaks?|little) English)\b/i;
+
+const isInterpreted = remembered((lines: Line[]) =>
+  lines.some(({ role, text }) => role === 'other' && INTERPRETS.test(text)),
+);
 
 /** Where the cited lines speak of what the finding is about. */
 function placesOf(
@@ -129,7 +151,9 @@ function ownersOf(finding: Finding, lines: Line[]): (string | undefined)[] {
 function planFault(finding: Finding, lines: Line[]): ReturnType<Check> {
   const owners = linesIn(lines, finding)
     .filter(([at]) => isClinician(lines, at))
-    .map(([at]) => whomClinicianMeans(lines, at));
+    .map(([at, { text }]) =>
+      SENDS_REGARDS.test(text) ? undefined : whomClinicianMeans(lines, at),
+    );
   if (owners.length === 0 || !owners.every(Boolean)) return undefined;
   return {
     doubt: `This may have been meant for the patient's ${owners[0]}.`,
@@ -152,6 +176,29 @@ function companionFault(finding: Finding, lines: Line[]): ReturnType<Check> {
   return isOfSelf
     ? { doubt: 'A companion may have said this of themselves.' }
     : undefined;
+}
+
+/** A companion's own illness is filed under who they said they are. */
+function kinFault(finding: Finding, lines: Line[]): ReturnType<Check> {
+  const [, written, illness] = /^([\w ]+)(: .+)/.exec(finding.text) ?? [];
+  const [condition] = termsIn(illness ?? '', ...CONDITIONS);
+  if (!written || !condition) return undefined;
+  const span = around(finding, 2, 1);
+  const told = occurrences(condition.term, lines, span).find(({ index }) =>
+    tellsOwnHistory(lines, index),
+  );
+  const teller = told ? companion(lines, told.index) : '';
+  const talk = ideasOf(textIn(lines, span));
+  if (
+    !isRelative(teller) ||
+    shareWithin(ideasOf(teller), talk) === 0 ||
+    shareWithin(ideasOf(written), talk) > 0
+  )
+    return undefined;
+  return {
+    doubt: `It was the ${teller} who told of this.`,
+    mend: [{ ...finding, text: relativeName(teller) + illness }],
+  };
 }
 
 /** Another person's drug or illness never becomes the patient's. */
@@ -192,6 +239,7 @@ export const checkOwner: Check = (finding, lines) => {
   if (isFiled(kind)) return planFault(finding, lines);
   if (isAnothersAge(finding, lines))
     return { doubt: "This is another person's age.", mend: [] };
+  if (kind === 'family') return kinFault(finding, lines);
   const isOwnWorry = /^(?:Asks|Worried|Concerned|Suspects)\b/.test(text);
   if (!PATIENTS_OWN.includes(kind) || NAMES_PERSON.test(text) || isOwnWorry)
     return undefined;
@@ -199,6 +247,8 @@ export const checkOwner: Check = (finding, lines) => {
   const [owner] = owners;
   if (!owner || !owners.every(Boolean)) return companionFault(finding, lines);
   const doubt = 'This was said of someone other than the patient.';
+  if (owner === companion(lines, finding.last) && isInterpreted(lines))
+    return { doubt: 'An interpreter may have said this for the patient.' };
   // A drug or allergy is not dropped on the strength of other lines alone.
   const isInferred =
     cited.every(([, { role }]) => role !== 'other') &&

@@ -137,8 +137,16 @@ function isAbbreviated(name: string, talk: string): boolean {
 
 const unheardName: NameCheck = (name, finding, lines) => {
   const words = ({ start, end }: UnsaidPart) => name.slice(start, end);
+  // "Gall bladder" is "gallbladder".
+  const joined = textIn(lines, finding)
+    .toLowerCase()
+    .split(/\W+/)
+    .map((word, at, all) => `${all[at - 1]}${word}`);
   const unsaid = unsaidParts(name, finding, lines).find(
-    (part) => !part.elsewhere && namesDisease(words(part)),
+    (part) =>
+      !part.elsewhere &&
+      namesDisease(words(part)) &&
+      !joined.includes(words(part).toLowerCase()),
   );
   if (
     !unsaid ||

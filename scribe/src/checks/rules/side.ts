@@ -1,8 +1,14 @@
 import type { Finding, Line } from '../../findings/finding';
 import { namesProblem } from '../../findings/format';
 import { capitalised, spliced } from '../../text/words';
-import { findSides, isUnaffected, type Side, type SideMention } from '../sides';
-import { around, only, textIn, widened } from '../talk/passage';
+import {
+  findSides,
+  isUnaffected,
+  sidesOf,
+  type Side,
+  type SideMention,
+} from '../sides';
+import { around, linesIn, only, textIn, widened } from '../talk/passage';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import { settledSides } from '../talk/settledSides';
 import { standingSides } from '../talk/spokenSides';
@@ -38,7 +44,9 @@ function sidesHeard(
           (isSignPutRight && reach === 0 && it.start >= citedLength)
         ),
     );
-    const settled = said.findLast(({ settles }) => settles);
+    const settled = said.findLast(
+      ({ settles, isAside }) => settles && !isAside,
+    );
     if (settled && isComplaint) return [settled.side];
     const fitting = said.filter((it) => !site || !it.site || it.site === site);
     const cited = fitting.filter(({ start }) => start < citedLength);
@@ -53,6 +61,29 @@ function sidesHeard(
   return [];
 }
 
+/** The clinician named the side and went on with it; the next side is the next subject's. */
+function isCarriedOver(
+  written: SideMention,
+  finding: Finding,
+  lines: Line[],
+): boolean {
+  const before = { first: around(finding, NEAR, 0).first, last: finding.last };
+  const after = around(only(finding.last + 1), 0, 2);
+  const said = standingSides(lines, before).at(-1);
+  return (
+    ['exam', 'result', 'plan'].includes(finding.kind) &&
+    said?.side === written.side &&
+    (!said.site || !written.site || said.site === written.site) &&
+    !isUnaffected(textIn(lines, before), said) &&
+    !SECOND_THOUGHT.test(textIn(lines, after)) &&
+    linesIn(lines, after).every(([at, { role }]) =>
+      standingSides(lines, only(at)).every(
+        (it) => role === 'clinician' && !it.settles,
+      ),
+    )
+  );
+}
+
 function isBorneOut(
   written: SideMention,
   heard: Side[],
@@ -63,6 +94,7 @@ function isBorneOut(
   const talk = textIn(lines, around(finding, 1, 0));
   const cited = standingSides(lines, finding).map((it) => it.side);
   if (heard.includes(side) || heard.join() === 'bilateral') return true;
+  if (cited.length === 0 && isCarriedOver(written, finding, lines)) return true;
   const isWell = isUnaffected(finding.text, written);
   // To settle which side is ill takes back nothing that was said of the good one.
   if (
@@ -88,7 +120,12 @@ function isBorneOut(
   }
   const answersWhich = new RegExp(`\\bwhich\\b.*\\n\\W*${side}`, 'i');
   const denied = new RegExp(`not (?:the )?${side}`, 'i');
-  const compares = findSides(finding.text).length > 1 && cited.includes(side);
+  const reach = isWell ? 1 : 0;
+  const compares =
+    findSides(finding.text).length > 1 &&
+    standingSides(lines, around(finding, reach, reach)).some(
+      (it) => it.side === side,
+    );
   return (
     compares ||
     answersWhich.test(talk) ||
@@ -128,6 +165,7 @@ function sideFault(
       (it) =>
         it.side === written.side && (!it.site || it.site === written.site),
     );
+    const cited = textIn(lines, finding);
     const next = lines[finding.last + 1];
     const isSaidNext = standingSides(lines, only(finding.last + 1)).some(
       (it) => it.side === written.side && !isUnaffected(next?.text ?? '', it),
@@ -142,11 +180,10 @@ function sideFault(
     if (
       isSaidToo &&
       finding.first < finding.last &&
-      !SECOND_THOUGHT.test(textIn(lines, finding))
+      !(SECOND_THOUGHT.test(cited) && sidesOf(cited).has(written.side))
     )
       return { doubt };
-    if (finding.kind === 'exam' && /\bother\b/i.test(textIn(lines, finding)))
-      return { doubt };
+    if (finding.kind === 'exam' && /\bother\b/i.test(cited)) return { doubt };
     const isOfPast =
       /\b(?:resolved|last (?:year|month|time)|prior|previous)/i.test(text);
     if (sides.length > 1 || (side && (!isNear || isOfPast))) return { doubt };

@@ -1,7 +1,7 @@
 import type { FactKind } from '@chartwren/core';
 import { findDrugs } from '../../drugs/lexicon';
 import { isOutsideVisit } from '../talk/interruptions';
-import { isClinician, widened, linesIn } from '../talk/passage';
+import { isClinician, linesIn, turnOf, widened } from '../talk/passage';
 import { ideasOf, shareWithin } from '../terms';
 import { namesProblem } from '../../findings/format';
 import { wordCount } from '../../findings/stretches';
@@ -15,6 +15,9 @@ const CLINICIANS_KINDS: FactKind[] = [
   'plan',
 ];
 const SHOW_ME = /^(?:hey,? \w+[,.?]? )?(?:show me|pull up|bring up|open)\b/i;
+/** A bare "yeah" or "okay" only shows that the clinician is listening. */
+const CONFIRMS =
+  /^(?:\w+,? ){0,2}(?<!not )(?:correct|exactly|that's (?:right|correct|a good idea))[.!]?$/i;
 
 /** A longer line may go on to read the result out. */
 const LONGEST_REQUEST = 7;
@@ -72,19 +75,22 @@ export const checkSpeaker: Check = (finding, lines) => {
   const doubt = 'The clinician was not heard to say this.';
   const reply = finding.last + 1;
   const ideas = ideasOf(namesProblem(kind) ? (finding.problem ?? '') : text);
-  if (
-    isClinician(lines, reply) &&
-    shareWithin(ideas, ideasOf(lines[reply]?.text ?? '')) >= 0.5
-  ) {
+  const answer = lines[reply]?.text ?? '';
+  if (isClinician(lines, reply) && shareWithin(ideas, ideasOf(answer)) >= 0.5) {
     return { doubt, mend: [widened(finding, reply)] };
   }
+  if (kind === 'plan' && isClinician(lines, reply) && CONFIRMS.test(answer))
+    return undefined;
   const said = cited.map(([, line]) => line.text).join(' ');
   // Words aimed at "you" may be the clinician's under the wrong speaker.
   if (
-    /\b(?:your?\b(?! know)|we will|let's|let me|i do see)/i.test(said) &&
+    /\b(?:your?\b(?! know)|we will|let's|i do see)/i.test(said) &&
     !/\b(?:my|me)\b|\?/i.test(said)
   ) {
-    return findDrugs(text).length > 0 ? { doubt } : undefined;
+    const isMistagged = linesIn(lines, turnOf(lines, finding.first)).some(
+      ([at]) => isClinician(lines, at),
+    );
+    return findDrugs(text).length > 0 && !isMistagged ? { doubt } : undefined;
   }
   return {
     doubt,

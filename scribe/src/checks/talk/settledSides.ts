@@ -36,6 +36,7 @@ function isThePatients(said: SpokenSide, lead: string, line: Line): boolean {
   const foreign = line.role === 'patient' ? /\byour $/i : /\bmy $/i;
   return (
     said.side !== 'bilateral' &&
+    !said.isAside &&
     !foreign.test(lead) &&
     !IS_USED.test(lead) &&
     isStated(contextAt(line.text, said.start, said.end), 'negated')

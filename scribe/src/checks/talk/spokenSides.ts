@@ -5,14 +5,25 @@ import {
   PAIRED_PART,
   type SideMention,
 } from '../sides';
-import { linesIn, remembered, textIn, type Span } from './passage';
+import {
+  around,
+  only,
+  linesIn,
+  remembered,
+  textIn,
+  type Span,
+} from './passage';
+import { lastPerson } from './referents';
 import { SECOND_THOUGHT } from './retractions';
+import { whose } from './whose';
 
 export interface SpokenSide extends SideMention {
   /** "Not the left." */
   denied: boolean;
   /** Its line does nothing but settle the side: "That's her right." */
   settles: boolean;
+  /** It is a relative's or an old injury's, and puts right nothing of today. */
+  isAside: boolean;
 }
 
 const SETTLING =
@@ -34,6 +45,10 @@ const ASKS_WHICH = /\b(?:which|what side)\b/i;
 const ASKS_COMPLAINT =
   /\b(?:which|what)(?: \w+)?(?: (?:is|was) (?:it|this|that))?[?,]|\b(?:hurt|pain|sore|bother|troubl|injur)/i;
 const ADDS_A_SIDE = /^(?: \w+)?,? (?:too|also|as well)\b/i;
+const LONG_AGO =
+  /\b(?:years? (?:ago|back)|as an? (?:kid|child|teen\w*)|in (?:high school|college))\b/i;
+const OF_THEN =
+  /\b(?:it|that) was (?:\w+ ){0,2}(?:left|right)\b|\b(?:left|right) (?:\w+ )?(?:that )?(?:i|they) (?:broke|had|did|\w+ed)\b/i;
 const LONGEST_SECOND_THOUGHT = 60;
 
 /** The side after these words is someone else's account of it. */
@@ -72,8 +87,22 @@ const lineSides = remembered(({ text, role }: Line) =>
     ...mention,
     denied: notThePatients({ text, role }).test(text.slice(0, mention.start)),
     settles: SETTLING.test(text),
+    isAside: false,
   })),
 );
+
+function isAside(
+  lines: Line[],
+  at: number,
+  { start, end }: SideMention,
+): boolean {
+  const line = lines[at];
+  if (line?.role !== 'patient') return false;
+  return /\b(?:his|her) $/i.test(line.text.slice(0, start))
+    ? whose(lines, at, start, end) !== undefined
+    : OF_THEN.test(line.text) &&
+        LONG_AGO.test(textIn(lines, around(only(at), 1, 0)));
+}
 
 /** "It's the other one" settles on the opposite of the one side just named. */
 function otherSide(lines: Line[], index: number): SpokenSide[] {
@@ -96,6 +125,19 @@ function otherSide(lines: Line[], index: number): SpokenSide[] {
 function changesSubject(said: SpokenSide, gap: string): boolean {
   const part = gap.toLowerCase().match(PAIRED_PART)?.at(-1);
   return asksOfAnother(gap) || Boolean(said.site && part && part !== said.site);
+}
+
+/** "I broke the left years ago. No, it was the right." */
+function isOfSameTale(
+  said: SpokenSide,
+  aside: SpokenSide,
+  talk: string,
+): boolean {
+  const line =
+    talk
+      .slice(talk.lastIndexOf('\n', said.start) + 1, aside.start)
+      .split('\n')[0] ?? '';
+  return LONG_AGO.test(line) || lastPerson(line) !== undefined;
 }
 
 function isTakenBack(
@@ -138,11 +180,21 @@ export function standingSides(lines: Line[], span: Span): SpokenSide[] {
     offset += line.text.length + 1;
     return [...lineSides(line), ...otherSide(lines, index)].map((it) => ({
       ...it,
+      isAside: isAside(lines, index, it),
       start: it.start + from,
       end: it.end + from,
     }));
   });
   return sides.filter(
-    (said, at) => !isTakenBack(said, sides.slice(at + 1), talk),
+    (said, at) =>
+      !isTakenBack(
+        said,
+        sides
+          .slice(at + 1)
+          .filter(
+            (it) => !it.isAside || said.isAside || isOfSameTale(said, it, talk),
+          ),
+        talk,
+      ),
   );
 }

@@ -6,6 +6,9 @@ import { tokensOf, type Token } from './vocabulary';
 /** "Pregnancy test" and "Lyme titer" state no condition. */
 const TESTED_FOR =
   /^ (?:test(?:ing)?|swab|culture|panel|titer|antibod\w+|work-?up|precaution|vaccine|vaccination|booster)s?\b/i;
+/** "Once you're pregnant" and "trying to get pregnant" tell of no pregnancy. */
+const NOT_YET =
+  /\b(?:(?:once|when|until|before)(?: (?:you|she|the patient)(?:['’](?:re|s))?)?(?: (?:are|is|gets?|getting|becomes?|becoming))?|to (?:get|become)) pregnant$/i;
 
 /** The words of a text that are stated of the patient, as fact. */
 export function assertedTokens(text: string, tokens = tokensOf(text)): Token[] {
@@ -29,6 +32,7 @@ export function assertedTokens(text: string, tokens = tokensOf(text)): Token[] {
       !/\bpositive\b/i.test(text)
     )
       return false;
+    if (NOT_YET.test(text.slice(Math.max(0, start - 32), end))) return false;
     return isStated(contextAt(plain, start, end), 'past');
   });
 }
