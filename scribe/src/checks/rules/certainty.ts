@@ -27,9 +27,6 @@ const TAKEN_AS_KNOWN =
   /\b(?:your|for the|plan for this|brings (?:me|us) to the|how(?:'s| is) the|regarding|problem (?:\w+ ){0,2}(?:of|the|is)|(?:your|next) (?:\w+ )?problem, the)(?: \w+){0,2} $|\b(?:for|touch|treat|cover|help|clear) (?:this|these) (?:(?!(?:is|are|was|to|not|possible|probable|likely|suspected|presumed) )\w+ )?$/i;
 const PREVENTED =
   /\b(?:screen\w*|vaccine|shot|risk|prevent\w*|chance) (?:\w+ ){0,2}$|\b(?:once|until|before) you(?:'re| are| get| become) $/i;
-/** Talk without stops: "this is not the flu this is strep". */
-const SAYS_INSTEAD =
-  /(?:^not|\bis not|\bisn't|'s not) (?:(?!(?:if|whether|th[io]\w+|sure|clear|that|like|say\w*|mean\w*) )\w+ ){1,7}this is (?:an? )?$/i;
 const IS_NOT =
   /^(?:(?:so|but|no),? )?(?:this|it|that)(?: isn't| is not|'s not) (?:an? )?$/i;
 /** The name after these is what someone else made of it. */
@@ -81,7 +78,7 @@ function holding(at: Occurrence, lines: Line[]): Holding {
     (other && whose(lines, at.index, at.start, at.end)) ||
     (asked && /\b(?:who|whose|anyone|anybody)\b/i.test(lead));
   const isDenied =
-    (negated && !SAYS_INSTEAD.test(lead)) ||
+    negated ||
     (asked &&
       /\b(?:any|ever)\b/i.test(lead) &&
       isNo(answerText(lines, at.index)));
