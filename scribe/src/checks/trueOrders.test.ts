@@ -6,6 +6,8 @@ const TAKES = 'P I take lisinopril. | > 1 medication Takes lisinopril.';
 test.each([
   'P I took my lisinopril this morning. | > 1 medication Took lisinopril this morning.',
   'P My lisinopril is out.',
+  "D We'll stop the lisinopril if you get dizzy.",
+  "D We'll stop the lisinopril once you're pregnant.",
   'P This lisinopril expired last year. | D Throw that bottle out.',
   'D Lisinopril can swell the lips. | D If that happens, call me. Stop taking it.',
 ])('a drug stays on the list after "%s"', (talk) => {

@@ -11,7 +11,12 @@ import { asCharted } from '../talk/ownWords';
 import { around, only, remembered, textIn } from '../talk/passage';
 import { OF_SPEAKERS } from '../talk/referents';
 import { SECOND_THOUGHT } from '../talk/retractions';
-import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
+import {
+  spokenDrugs,
+  waitsOnSomething,
+  type Intent,
+  type SpokenDrug,
+} from '../talk/spokenDrugs';
 import { whose } from '../talk/whose';
 import { spokenAllergy } from './allergies';
 import {
@@ -93,6 +98,11 @@ function order(
     isPlanned(known, intent, spoken)
   )
     return undefined;
+  // Without its condition it would be another order.
+  if (waitsOnSomething(text.slice(drug.end))) {
+    const words = asCharted(text, true);
+    return words ? recovered('plan', words, only(index), false) : undefined;
+  }
   const isWhole = Boolean(dose) || (/[.?]$/.test(text) && intent !== 'start');
   const isRethought = SECOND_THOUGHT.test(
     textIn(lines, around(only(index), 0, 3)).slice(drug.end),

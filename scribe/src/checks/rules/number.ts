@@ -218,9 +218,7 @@ function unitFault(held: Held): Fault | undefined {
   const doubt = `${wording(finding.text, written)} was not heard with that unit.`;
   const words =
     UNIT_WORDS[written.unit] ?? new RegExp(`\\b${written.unit}`, 'i');
-  const isDose =
-    isDoseUnit(written.unit) &&
-    !wording(finding.text, written).endsWith('miles');
+  const isDose = isDoseUnit(written.unit);
 
   const said = same.find(({ unit }) => isSameFamily(unit, written.unit));
   if (said) {

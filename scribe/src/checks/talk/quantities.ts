@@ -18,7 +18,7 @@ const FAMILIES = [
 ];
 
 const QUANTITY = new RegExp(
-  String.raw`(?<![\p{L}\d]|\d[.,])(\d+(?:,\d{3})*(?:\.\d+)?)(?:[ -]?(?:more )?(${FAMILIES.flat().join('|')}|mil)(?:e?s)?\b)?`,
+  String.raw`(?<![\p{L}\d]|\d[.,])(\d+(?:,\d{3})*(?:\.\d+)?)(?:[ -]?(?:more )?(${FAMILIES.flat().join('|')}|mil(?!e))(?:e?s)?\b)?`,
   'giu',
 );
 

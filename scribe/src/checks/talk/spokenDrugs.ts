@@ -128,6 +128,12 @@ export function isOnlyPossible(text: string, start: number): boolean {
   );
 }
 
+/** The words after a drug go straight on to a condition: "if you get dizzy". */
+export function waitsOnSomething(after: string): boolean {
+  const [clause = ''] = after.replace(POLITE_IF, '').split(/[,;]| and /);
+  return /\b(?:if(?! needed)|unless|once (?:you|we|it|the))\b/.test(clause);
+}
+
 const readLine = remembered(({ text }: Line) => {
   const drugs = findDrugs(text);
   let intent: Intent | null = null;
