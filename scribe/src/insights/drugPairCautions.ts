@@ -120,8 +120,13 @@ function areAlternatives(
 
 function duplicate(patient: Patient, pair: Pair): Flag | undefined {
   const isNamed = pair.every(({ drug }) => drug.kind !== 'class');
-  const overlap = isNamed && !areAlternatives(patient, pair) && overlapOf(pair);
-  if (!overlap || wasDiscussed(patient, pair, REPLACES)) return undefined;
+  const overlap = isNamed && overlapOf(pair);
+  if (
+    !overlap ||
+    areAlternatives(patient, pair) ||
+    wasDiscussed(patient, pair, REPLACES)
+  )
+    return undefined;
   const rest = `${overlap}, which is duplicate therapy; stop one or confirm that both are meant`;
   return flag('duplicate', pair, ' and ', rest);
 }

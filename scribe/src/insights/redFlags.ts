@@ -21,17 +21,15 @@ function wasTakenUp(patient: Patient, { evidence }: Statement, words: RegExp) {
 }
 
 export function redFlags(patient: Patient): Flag[] {
+  const { lines } = patient;
   const { facts } = patient.reading;
   // While only a history has been taken, nothing can be said to have been passed over.
   if (!facts.some(({ kind }) => ['plan', 'exam', 'diagnosis'].includes(kind)))
     return [];
-  const takenBack = new Set(
-    patient.lines.flatMap(({ text }, at, lines) =>
-      isTakenBack(lines, at) || isEchoed(lines, at) ? text : [],
-    ),
-  );
   const spoken = (words: RegExp) =>
-    spokenOfPatient(patient, words).filter(({ text }) => !takenBack.has(text));
+    spokenOfPatient(patient, words).filter(
+      ({ at }) => !isTakenBack(lines, at) && !isEchoed(lines, at),
+    );
   const find = (written: Statement[], words: RegExp, mustBeCurrent: boolean) =>
     findStated([...written, ...spoken(words)], words, { mustBeCurrent });
   const reported = facts.filter(
