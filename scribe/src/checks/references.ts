@@ -5,7 +5,7 @@ import { readDosing } from '../note/reading/dosing';
 import { OUT_OF_USE } from '../note/reading/drugActions';
 import { drugActionsOf, type Claim } from './claim';
 import { spokenDirections } from './talk/directions';
-import { around, isClinician, textIn } from './talk/passage';
+import { around, FAR, isClinician, textIn } from './talk/passage';
 import { spokenDrugs, type SpokenDrug } from './talk/spokenDrugs';
 import { whose } from './talk/whose';
 
@@ -18,7 +18,6 @@ const UNCHANGED_DOSE =
 /** A drug that goes unnamed may be the one that is meant. */
 const DESCRIBED =
   /\b(?:pressure|sugar|thyroid|cholesterol|heart|water|other|new) (?:pill|tablet|med)/i;
-const FAR = 400;
 const WHICH_DRUG = 'It is not clear which drug this changes.';
 const DURATION = /\bfor (?:about )?\d+ (?:day|week|month)s?\b/;
 

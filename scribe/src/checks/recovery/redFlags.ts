@@ -5,6 +5,7 @@ import { isTakenBack, NEGATIVE } from '../talk/answers';
 import { asCharted } from '../talk/ownWords';
 import { around, lineTerms, lineWords, only, textIn } from '../talk/passage';
 import { isEchoed } from '../talk/echoes';
+import { literally } from '../talk/figures';
 import { stancesOn } from '../talk/stance';
 import { whose } from '../talk/whose';
 import { termsOfGroup, type Term } from '../terms';
@@ -22,8 +23,6 @@ const ORGAN_TROUBLE =
 const NEAR = 12;
 const LONG = 100;
 const FIREARM = /\b(?:(?:hand|shot)?gun|firearm|pistol|revolver|rifle)s?\b/i;
-const NOT_IN_EARNEST =
-  /\b(?:die|died|dying) (?:laughing|(?:of|from) (?:embarrass|shame|boredom))/i;
 const ORGANS: Record<string, RegExp> = {
   kidney: /kidney|renal|CKD/i,
   liver: /liver|hepat|cirrho/i,
@@ -105,7 +104,7 @@ export const recoverRedFlags: Recovery = (heard) => {
   const line = lines[index];
   if (byClinician || !line || FIGURE_OF_SPEECH.test(text)) return [];
   if (
-    NOT_IN_EARNEST.test(text) ||
+    literally(text) !== text ||
     isTakenBack(lines, index) ||
     isEchoed(lines, index)
   )

@@ -5,6 +5,7 @@ import { answerText, isNo } from '../talk/answers';
 import { isOfPrevention, namings } from '../talk/namings';
 import {
   around,
+  FAR,
   isClinician,
   linesIn,
   runningOn,
@@ -18,7 +19,6 @@ import { GUESSED, type Check, type Fault } from './fault';
 
 type Holding = 'certain' | 'uncertain' | 'unfounded';
 
-const FAR = 400;
 /** The writer may cite the lines that lead up to a name. */
 const SOON = 12;
 /** Talk runs on without stops, so only this many words before a name count. */

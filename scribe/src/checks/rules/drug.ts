@@ -7,6 +7,7 @@ import { capitalised, spliced } from '../../text/words';
 import { inOwnWords } from '../talk/ownWords';
 import {
   around,
+  FAR,
   isClinician,
   only,
   runningOn,
@@ -21,7 +22,6 @@ import { firstFault, GUESSED, type Check, type Fault } from './fault';
 import { isNewlyOffered } from './heldDrug';
 
 const NEAR = 8;
-const FAR = 400;
 const ONE_WORD_ORDER =
   /^(?:Start|Continue|Refill|Stop|Hold|Increase|Decrease|Takes) (\p{L}{7,})(?<!ing|s)(?=\.| (?:to )?\d)/u;
 

@@ -4,7 +4,7 @@ import { covers } from '../../note/reading/currentDrugs';
 import type { DrugAction } from '../../note/reading/drugActions';
 import { capitalised } from '../../text/words';
 import { drugActionsOf } from '../claim';
-import { around, isClinician, only, textIn } from '../talk/passage';
+import { around, FAR, isClinician, only, textIn } from '../talk/passage';
 import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
 import { firstFault, type Check, type Fault } from './fault';
 
@@ -32,8 +32,6 @@ export function followedBy(
     findDrugs(rest).find((next) => !covers(next, drug))?.start,
   );
 }
-
-const FAR = 400;
 
 /** A drug that is first named to be prescribed is not the one that is being stopped. */
 export function isNewlyOffered(said: SpokenDrug, lines: Line[]): boolean {
@@ -78,4 +76,23 @@ export function forEachDrug(faultOf: (held: Held) => Fault | undefined): Check {
         said: byName.length > 0 ? byName : said,
       });
     });
+}
+
+export function rewritten(
+  { finding, written }: Held,
+  intent: Intent,
+  spoken: SpokenDrug,
+): Fault {
+  const doubt = `What was said of ${written.name} differs from this.`;
+  // Only the plainest sentence is rewritten; a person judges the rest.
+  if (
+    !/^(?:\w+|Do not start) $/.test(finding.text.slice(0, written.drug?.start))
+  )
+    return { doubt };
+  const told = intent === 'past' ? 'Previously took' : 'Does not take';
+  const text =
+    finding.kind === 'plan'
+      ? spokenOrder(intent, spoken)
+      : `${told} ${written.name}.`;
+  return { doubt, mend: [{ ...finding, text }] };
 }

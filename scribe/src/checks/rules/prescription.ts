@@ -1,20 +1,19 @@
 import { findDrugs } from '../../drugs/lexicon';
 import { covers } from '../../note/reading/currentDrugs';
 import type { DrugVerb } from '../../note/reading/drugActions';
-import { answerTo, isNo, NEGATIVE } from '../talk/answers';
-import { LONG_AGO } from '../talk/lastWord';
-import { around, isClinician, only, runningOn, textIn } from '../talk/passage';
+import { answerTo, NEGATIVE } from '../talk/answers';
+import { around, isClinician, runningOn, textIn } from '../talk/passage';
 import { firstValue } from '../talk/quantities';
-import { spokenDrugs, type Intent, type SpokenDrug } from '../talk/spokenDrugs';
+import { spokenDrugs, type Intent } from '../talk/spokenDrugs';
 import type { Fault } from './fault';
 import {
-  followedBy,
   forEachDrug,
   isNewlyOffered,
   movesDose,
-  spokenOrder,
+  rewritten,
   type Held,
 } from './heldDrug';
+import { ambiguousFault, currentFault, endedFault } from './inUse';
 import { stopFault } from './stopping';
 
 /** For each written action, the spoken ones that it cannot stand beside. */
@@ -40,15 +39,6 @@ const OUTRIGHT: Partial<Record<Intent, RegExp>> = {
   decrease: /\b(?:decreas|lower|reduc)/i,
   past: /\b(?:stopped|quit|finished|me off)/i,
 };
-const ENDS_IT =
-  /(?<!(?:not|n't|never|if \w+|can|could|should|might|to|then) )\b(?:stop(?:ped|ping)?|discontinu\w+|quit|no more of|get rid of|(?:come|came|you|me|i'm|im) off(?: of)?|ditch|toss|gave up on)(?: taking| using)? (?:it|that|those|them|both)\b(?! if| when| after| before)|\bnot any ?more\b|\byour last (?:one|dose|pill)\b|\bnever (?:picked it up|filled it|started it|took it)/i;
-const NOT_LATELY = new RegExp(
-  String.raw`^(?:(?:oh|no)\W+)*not ${LONG_AGO}`,
-  'i',
-);
-/** "@" stands for the drug. */
-const TAKEN_NOW =
-  /\b(?:it's|on|takes?|taking|uses?|using) (?:the )?@(?: [\d.]+(?: \w+)?)? (?:now|these days|instead(?! of))\b|\bnow (?:\S+ ){0,2}(?:it's|on|takes?|taking) (?:the )?@/i;
 const OFFERS = /(?:'d|'ll|will|would|to|gonna) (?:start|prescribe) (?!with\b)/i;
 const UP =
   /\b(?:increas|rais|up\b|upping|higher|doubl|bump|boost|more\b|stronger|add)/i;
@@ -56,25 +46,6 @@ const DOWN =
   /\b(?:decreas|reduc|down\b|lower|hal[fv]|cut|less\b|taper|wean|drop|off\b|back (?:off|to))/i;
 const ASSENT =
   /\b(?:yes|yeah|yep|sure|okay|fine|of course|absolutely|can do|will do|good idea|i'll|let's|refill\w*|sen[dt]|done)\b|\d/i;
-
-function rewritten(
-  { finding, written }: Held,
-  intent: Intent,
-  spoken: SpokenDrug,
-): Fault {
-  const doubt = `What was said of ${written.name} differs from this.`;
-  // Only the plainest sentence is rewritten; a person judges the rest.
-  if (
-    !/^(?:\w+|Do not start) $/.test(finding.text.slice(0, written.drug?.start))
-  )
-    return { doubt };
-  const told = intent === 'past' ? 'Previously took' : 'Does not take';
-  const text =
-    finding.kind === 'plan'
-      ? spokenOrder(intent, spoken)
-      : `${told} ${written.name}.`;
-  return { doubt, mend: [{ ...finding, text }] };
-}
 
 /** The words beside the drug plainly do something else with it. */
 function contraryFault(held: Held): Fault | undefined {
@@ -112,100 +83,6 @@ function contraryFault(held: Held): Fault | undefined {
   return finding.corrects && last.index < finding.last
     ? undefined
     : { doubt: `What was said of ${written.name} differs from this.` };
-}
-
-/** "I quit it in June", "so no more of that". */
-function endedFault(held: Held): Fault | undefined {
-  const { written, said, lines } = held;
-  const last = said.at(-1);
-  if (
-    !last ||
-    !['takes', 'continue'].includes(written.action) ||
-    last.intent === 'continue'
-  )
-    return undefined;
-  const [own = '', ...later] = followedBy(held, last, 1).split('\n');
-  const speaks = (at: number) =>
-    isClinician(lines, last.index + at) === (written.action === 'continue');
-  const reply =
-    last.asked && spokenDrugs(lines, held.finding).length === 1
-      ? answerTo(lines, last.index)
-      : undefined;
-  const isDenied =
-    reply &&
-    last.intent === 'takes' &&
-    ((isNo(textIn(lines, reply)) && textIn(lines, reply).length < 12) ||
-      NOT_LATELY.test(textIn(lines, reply)));
-  const isEnded = [own, ...later].some(
-    (text, at) => speaks(at) && ENDS_IT.test(text),
-  );
-  if (!isEnded && !isDenied) return undefined;
-  const fault = rewritten(
-    held,
-    written.action === 'continue' ? 'stop' : isEnded ? 'past' : 'rejected',
-    last,
-  );
-  // With a second drug in the same line, "quit that" may be of either.
-  const isOneOfTwo =
-    isEnded &&
-    !ENDS_IT.test(own) &&
-    spokenDrugs(lines, only(last.index)).some(
-      ({ drug }) => !covers(drug, last.drug),
-    );
-  return isOneOfTwo ? { doubt: fault.doubt } : fault;
-}
-
-/** The drug that is taken now is not the one that was given up. */
-function currentFault(held: Held): Fault | undefined {
-  const { finding, lines, written, said } = held;
-  const last = said.at(-1);
-  if (!last || last.asked || !finding.text.startsWith('No longer'))
-    return undefined;
-  const lead = lines[last.index]?.text.slice(0, last.drug.start) ?? '';
-  const after = followedBy(held, last, 0);
-  if (
-    !TAKEN_NOW.test(`${lead}@${after}`) ||
-    NEGATIVE.test(lead) ||
-    ENDS_IT.test(after)
-  )
-    return undefined;
-  const doubt = `The patient may be taking ${written.name} now.`;
-  if (findDrugs(finding.text).length > 1 || isClinician(lines, last.index))
-    return { doubt };
-  const directions =
-    last.directions ||
-    (/\((?:currently |now )?(\d[^)]*)\)/.exec(finding.text)?.[1] ?? '');
-  return {
-    doubt,
-    mend: [{ ...finding, text: spokenOrder('takes', { ...last, directions }) }],
-  };
-}
-
-/** Of several drugs that the clinician read out, the patient stopped an unnamed one. */
-function ambiguousFault({
-  finding,
-  lines,
-  written,
-  said,
-}: Held): Fault | undefined {
-  if (
-    !finding.text.startsWith('No longer') ||
-    isClinician(lines, finding.last) ||
-    /\b(?:both|all|neither|those|them)\b/i.test(textIn(lines, finding))
-  )
-    return undefined;
-  const listed = spokenDrugs(lines, finding).filter(
-    ({ index }) => index === said.at(-1)?.index,
-  );
-  const isReadOut = listed.every(
-    ({ intent, index }) =>
-      intent !== 'past' && intent !== 'stop' && isClinician(lines, index),
-  );
-  if (!isReadOut || listed.length <= findDrugs(finding.text).length)
-    return undefined;
-  return {
-    doubt: `It is not clear that ${written.name} is the drug that was stopped.`,
-  };
 }
 
 function directionFault({

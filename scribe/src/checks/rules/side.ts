@@ -8,14 +8,13 @@ import {
   type Side,
   type SideMention,
 } from '../sides';
-import { around, linesIn, only, textIn, widened } from '../talk/passage';
+import { around, FAR, linesIn, only, textIn, widened } from '../talk/passage';
 import { SECOND_THOUGHT } from '../talk/retractions';
 import { settledSides } from '../talk/settledSides';
 import { standingSides } from '../talk/spokenSides';
 import { firstFault, type Check, type Fault } from './fault';
 
 const NEAR = 6;
-const FAR = 400;
 const BOTH = /\b(?:both|either|each)\b/i;
 const PLURAL = /\b(?:two|2|symmetric\w*|\w+s|feet)\b/i;
 

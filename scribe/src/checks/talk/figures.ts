@@ -3,7 +3,8 @@ import { CONDITIONS, SYMPTOMS, termsIn } from '../terms';
 
 const CALAMITY = '(?:stroke|heart attack|coronary|aneurysm|cardiac arrest)';
 const NEARLY = '(?:about|nearly|almost|practically)';
-const FEELING = '(?:embarrassment|boredom|fright|envy|curiosity|laughter)';
+const FEELING =
+  '(?:embarrassment|shame|boredom|fright|envy|curiosity|laughter)';
 /** Nobody means these as they are said. */
 const IDIOM = new RegExp(
   [

@@ -7,6 +7,9 @@ export type Span = Pick<Finding, 'first' | 'last'>;
 
 const LONGEST_TURN = 6;
 
+/** So many lines hold a whole visit of ordinary length, and bound the work on a long one. */
+export const FAR = 400;
+
 /** A line or claim is looked at many times, so each reading lives as long as it does. */
 export function remembered<Of extends object, T>(
   read: (of: Of) => T,

@@ -3,7 +3,7 @@ import { findDrugs } from '../../drugs/lexicon';
 import type { Line } from '../../findings/finding';
 import { stemsOf } from '../../text/words';
 import { findTerms, isSupported, otherWords } from '../terms';
-import { around, stemsIn, textIn, type Span } from './passage';
+import { around, FAR, stemsIn, textIn, type Span } from './passage';
 
 export interface UnsaidPart {
   start: number;
@@ -14,7 +14,6 @@ export interface UnsaidPart {
   elsewhere: boolean;
 }
 
-const FAR = 400;
 const SPELLED_OUT = /\b[A-Z](?: [A-Z]\b)+/g;
 /** Talk has endless ways to say these. */
 const BROAD = [
