@@ -2,13 +2,7 @@ import type { Line } from '../findings/finding';
 import { isSameDrug } from '../note/reading/currentDrugs';
 import { drugActionsOf, type Claim } from './claim';
 import { isYes, NEGATIVE } from './talk/answers';
-import {
-  around,
-  isClinician,
-  linesIn,
-  textIn,
-  type Span,
-} from './talk/passage';
+import { around, linesIn, patientsWords, textIn } from './talk/passage';
 import { PUTS_OFF, refusalsIn } from './talk/replies';
 import { unsaidParts } from './talk/unsaid';
 
@@ -31,12 +25,6 @@ const ALREADY_SENT = /\b(?:sent|referred) (?:me|us)\b/i;
 const THE_REST = /\b(?:other\w*|rest|else|remain\w+)\b[^.,\n]* normal/i;
 const EXCEPTION = /\b(?:but|except|other than|apart from)\b \w+ \w+/i;
 
-function patientsWords(span: Span, lines: Line[]): string {
-  return linesIn(lines, span)
-    .flatMap(([at, { text }]) => (isClinician(lines, at) ? [] : text))
-    .join('\n');
-}
-
 function runsOn(claim: Claim, lines: Line[]): boolean {
   return linesIn(lines, claim).some(
     ([, { text }]) =>
@@ -48,7 +36,7 @@ function runsOn(claim: Claim, lines: Line[]): boolean {
 const unheardRefusal: Sign = (claim, lines) => {
   if (!claim.text.startsWith('Declined')) return undefined;
   const near = around(claim, 1, 1);
-  const reply = patientsWords(near, lines);
+  const reply = patientsWords(linesIn(lines, near), lines);
   const isRefused =
     refusalsIn(lines).some(
       ({ index }) => near.first <= index && index <= near.last,
@@ -81,7 +69,7 @@ const unheardEnding: Sign = (claim, lines) => {
     NEGATIVE.test(text)
   )
     return undefined;
-  const answer = patientsWords(claim, lines);
+  const answer = patientsWords(linesIn(lines, claim), lines);
   const isOnlyAsked =
     answer !== '' &&
     ENDED.test(textIn(lines, claim)) &&
@@ -112,7 +100,7 @@ const lostException: Sign = (claim, lines) =>
   /\b(?:does|do|is|has) not\b/.test(claim.text) &&
   !/[,;]|\b(?:but|and|help\w*)\b/.test(claim.text) &&
   runsOn(claim, lines) &&
-  EXCEPTION.test(patientsWords(claim, lines))
+  EXCEPTION.test(patientsWords(linesIn(lines, claim), lines))
     ? 'The answer made an exception that this leaves out.'
     : undefined;
 

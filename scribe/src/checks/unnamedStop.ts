@@ -169,7 +169,7 @@ export function withStopNamed(claims: Claim[], lines: Line[]): Claim[] {
       return !ANOTHER_DRUG.test(textIn(lines, since));
     })
     .map(({ index }) => ({
-      ...recovered('plan', '', { first: index, last: index }),
+      ...recovered('plan', '', only(index)),
       doubt: null,
     }));
   const named = [...written, ...missed].reduce(

@@ -72,6 +72,7 @@ export function recordedStatements(items: HistoryItem[]): Statement[] {
 export function patientOf(
   source: PatientSource,
   identify: (name: string) => DrugName | undefined = () => undefined,
+  lines = toLines(source.utterances),
 ): Patient {
   const { reading, history, date } = source;
   const { facts, problems } = reading;
@@ -83,7 +84,7 @@ export function patientOf(
   ];
   return {
     ...source,
-    lines: toLines(source.utterances),
+    lines,
     age: ageOf(facts, history.birthDate, date),
     drugs: takenDrugs(reading, history.medications, identify),
     allergies: [

@@ -72,15 +72,15 @@ export function visitInsights(
   { terminology, ifMarksHold, ...source }: VisitSource,
   previous: Insight[],
 ): Insight[] {
-  const patientBy = (reading: NoteReading) =>
-    patientOf({ ...source, reading }, (name) =>
-      identifyDrug(name, terminology),
-    );
-  const patient = patientBy(source.reading);
+  const identify = (name: string) => identifyDrug(name, terminology);
+  const patient = patientOf(source, identify);
+  const markedPatient =
+    ifMarksHold &&
+    patientOf({ ...source, reading: ifMarksHold }, identify, patient.lines);
   const flags = [
     ...RULES.flatMap((rule) => rule(patient)),
     ...unlistedDrugs(source.reading.drugs, terminology),
-    ...(ifMarksHold ? cautionsIfMarksHold(patientBy(ifMarksHold)) : []),
+    ...(markedPatient ? cautionsIfMarksHold(markedPatient) : []),
   ].sort((a, b) => rankOf(a) - rankOf(b));
 
   const insights = new Map<string, Insight>();

@@ -4,7 +4,13 @@ import { isQuestion } from '../context';
 import { ALL_WELL, answerTo, isYes, NEGATIVE } from '../talk/answers';
 import { isBareEcho } from '../talk/echoes';
 import { inOwnWords } from '../talk/ownWords';
-import { around, isClinician, linesIn, textIn } from '../talk/passage';
+import {
+  around,
+  isClinician,
+  linesIn,
+  patientsWords,
+  textIn,
+} from '../talk/passage';
 import { PUTS_OFF } from '../talk/replies';
 import { ideasOf, shareWithin } from '../terms';
 import type { Check, Fault } from './fault';
@@ -45,14 +51,12 @@ export function indirectNo(
   lines: Line[],
 ): 'hinted' | 'unclear' | undefined {
   const { first, verdicts } = finding;
-  const reply = linesIn(lines, finding).flatMap(([at, { text }]) =>
-    isClinician(lines, at) ? [] : text,
-  );
-  const closing = DENIES.test(finding.text) && reply.at(-1);
+  const reply = patientsWords(linesIn(lines, finding), lines);
+  const closing = DENIES.test(finding.text) && reply.split('\n').at(-1);
   if (!closing || !verdicts || verdicts.unfit > FIT) return undefined;
   if (!lines[first]?.text.endsWith('?') || isQuestion(closing))
     return undefined;
-  if (isYes(reply.join('\n')) || ONLY_IN_PART.test(closing)) return undefined;
+  if (isYes(reply) || ONLY_IN_PART.test(closing)) return undefined;
   return HINTS_AT_NO.test(closing) ? 'hinted' : 'unclear';
 }
 
@@ -96,9 +100,7 @@ export const checkRefusal: Check = (finding, lines) => {
   const { kind, text, confidence } = finding;
   const below = text.startsWith('Declined') ? UNSURE : DOUBTFUL;
   if (kind !== 'plan' || confidence >= below) return undefined;
-  const reply = linesIn(lines, around(finding, 0, 1))
-    .flatMap(([at, line]) => (isClinician(lines, at) ? [] : line.text))
-    .join('\n');
+  const reply = patientsWords(linesIn(lines, around(finding, 0, 1)), lines);
   const isRefused = NEGATIVE.test(reply) || PUTS_OFF.test(reply);
   if (/^Do not start \S+ (?:with|before) (?:food|milk|meals)/.test(text))
     return { doubt: 'How to take it may have been misread.' };

@@ -3,18 +3,12 @@ import { contextAt, isStated } from '../context';
 import { BETWEEN_REACTIONS, ONE_ALLERGY, storyOf } from '../talk/allergyStory';
 import { allergicReactions, sideEffects } from '../talk/reactions';
 import { unsaidParts } from '../talk/unsaid';
-import { isClinician } from '../talk/passage';
+import { patientsWords } from '../talk/passage';
 import type { Check } from './fault';
 
 const UNSURE = 0.7;
 const SAYS_NOTHING =
   /side effects?$|allergy$|^(?:lips?|face|tongue|throat|eyes)$/;
-
-function toldByPatient(story: [number, Line][], lines: Line[]): string {
-  return story
-    .flatMap(([at, { text }]) => (isClinician(lines, at) ? [] : text))
-    .join('\n');
-}
 
 function affirms(words: RegExp, text: string): boolean {
   return [...text.matchAll(words)].some(({ index, 0: said }) =>
@@ -27,7 +21,7 @@ export function isAllergyAsSpoken(finding: Finding, lines: Line[]): boolean {
   const [, , substance] = ONE_ALLERGY.exec(finding.text) ?? [];
   if (finding.kind !== 'allergy' || !substance) return false;
   const story = storyOf(substance, finding, lines);
-  const told = toldByPatient(story, lines);
+  const told = patientsWords(story, lines);
   return finding.text.startsWith('Allergic')
     ? allergicReactions(told).length > 0 || affirms(/\ballerg\w*/gi, told)
     : sideEffects(told).length > 0 ||
@@ -45,7 +39,7 @@ export const checkReaction: Check = (finding, lines) => {
   if (story.length === 0) return undefined;
   const said = story.map(([, line]) => line);
   const whole = { first: 0, last: said.length - 1 };
-  const told = toldByPatient(story, lines);
+  const told = patientsWords(story, lines);
   const signs = allergicReactions(told);
   const spoken =
     harm === 'Allergic' && signs.length > 0 ? signs : sideEffects(told);

@@ -120,3 +120,13 @@ export function isClinician(lines: Line[], index: number): boolean {
   if (role === 'patient' && line && cueOf(line) > 0) return true;
   return (role === 'clinician') === swapped < 2;
 }
+
+/** What anyone but the clinician says in these lines, a line each. */
+export function patientsWords(
+  passage: [number, Line][],
+  lines: Line[],
+): string {
+  return passage
+    .flatMap(([at, { text }]) => (isClinician(lines, at) ? [] : text))
+    .join('\n');
+}

@@ -46,11 +46,13 @@ function matchesOf(text: string, visit: Visit): readonly Match[] {
   return matcherOf(visit)(text);
 }
 
+const inheritedIn = remembered(({ reading }: Visit) =>
+  reading.family.map(({ condition }) => wordsOf(condition)),
+);
+
 /** What talk states, less any disease that the note gives to a relative. */
 function spokenMatches(sentence: string, visit: Visit): Match[] {
-  const inherited = visit.reading.family.map(({ condition }) =>
-    wordsOf(condition),
-  );
+  const inherited = inheritedIn(visit);
   return matchesOf(sentence, visit).filter(({ term }) => {
     const telling = term.words.filter(isTelling);
     const own = telling.length > 0 ? telling : term.words;
